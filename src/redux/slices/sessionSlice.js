@@ -1,0 +1,118 @@
+import {createSlice, original} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+
+import {accountApi} from '~services/accountService';
+
+const initialState = {
+  /** @type {'restoring' | 'signedOut' | 'signingIn' | 'notLinked' | 'signedIn'} */
+  status: 'restoring',
+  error: null,
+  isExpired: false,
+  unlinkedAccount: null,
+  // `me` and `company` outlast a 401, to tell whether the next account differs.
+  me: null,
+  company: null,
+  // Whether the token in the keychain is known to belong to `me`.
+  isTokenVerified: false,
+  // `{state, codeVerifier}` while the browser shows the login.
+  loginAttempt: null,
+  shouldPromptLogin: false,
+};
+
+const storeAccount = (state, {me, company}) => {
+  const previous = original(state);
+  state.me = copyWithStructuralSharing(previous.me, me);
+  state.company = copyWithStructuralSharing(previous.company, company);
+};
+
+const slice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionRestored(state, {payload: {hasToken}}) {
+      state.status =
+        hasToken && state.isTokenVerified ? 'signedIn' : 'signedOut';
+    },
+    loginOpened(state, {payload: loginAttempt}) {
+      state.loginAttempt = loginAttempt;
+      state.isTokenVerified = false;
+      state.error = null;
+    },
+    signInStarted(state) {
+      state.status = 'signingIn';
+      state.loginAttempt = null;
+      state.error = null;
+    },
+    signInFailed(state, {payload: error}) {
+      state.status = state.unlinkedAccount ? 'notLinked' : 'signedOut';
+      state.error = error;
+    },
+    accountNotLinked(state, {payload: {authSubject, email}}) {
+      state.status = 'notLinked';
+      state.unlinkedAccount = {authSubject, email};
+      state.isTokenVerified = false;
+      state.shouldPromptLogin = true;
+    },
+    signedIn(state, {payload: account}) {
+      storeAccount(state, account);
+      state.status = 'signedIn';
+      state.isTokenVerified = true;
+      state.isExpired = false;
+      state.unlinkedAccount = null;
+      state.shouldPromptLogin = false;
+    },
+    sessionExpired(state) {
+      state.isExpired = state.status === 'signedIn';
+      state.status = 'signedOut';
+      state.isTokenVerified = false;
+      state.unlinkedAccount = null;
+    },
+    signedOut: () => ({
+      ...initialState,
+      status: 'signedOut',
+      shouldPromptLogin: true,
+    }),
+    /** Every slice that holds an account's data resets on this action. */
+    accountDataErased() {},
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      accountApi.endpoints.getAccount.matchFulfilled,
+      (state, action) => storeAccount(state, action.payload),
+    ),
+});
+
+export const sessionSlice = {
+  ...slice,
+  persistence: {
+    version: 1,
+    whitelist: [
+      'me',
+      'company',
+      'isTokenVerified',
+      'loginAttempt',
+      'shouldPromptLogin',
+    ],
+  },
+};
+
+export const {
+  accountDataErased,
+  accountNotLinked,
+  loginOpened,
+  sessionExpired,
+  sessionRestored,
+  signedIn,
+  signedOut,
+  signInFailed,
+  signInStarted,
+} = slice.actions;
+
+export const selectSession = state => state.session;
+export const selectIsSignedIn = state => state.session.status === 'signedIn';
+export const selectMe = state => state.session.me;
+export const selectCompany = state => state.session.company;
+
+/** Returns the signed-in employee's id, or null. */
+export const selectEmployeeId = state =>
+  selectIsSignedIn(state) ? selectMe(state).id : null;

@@ -1,0 +1,97 @@
+import noop from 'lodash-es/noop';
+import throttle from 'lodash-es/throttle';
+
+import {api, TOPICS} from '~services/api';
+import {savePushToken} from '~services/notificationService';
+
+import {selectLastSequence} from './slices/notificationsSlice';
+import {selectEmployeeId} from './slices/sessionSlice';
+import {syncedEndpoints} from './syncedSlices';
+import {
+  receiveNotification,
+  requestNotificationPermission,
+} from './thunks/notifications';
+import {sendPendingActions} from './thunks/queue';
+import {refreshTopics} from './thunks/refresh';
+
+const CHANGE_COALESCING_MS = 300;
+
+/**
+ * Keeps a signed-in account's data current: the synced queries, the queue and
+ * the push gateway. Returns `{resume, stop}`; `resume` catches up after a time
+ * in the background or offline.
+ */
+export const startAccountSync = ({dispatch, getState}, {device, http}) => {
+  const {crashReporter, pushGateway} = device;
+  const changedTopics = new Set();
+  let savedPushToken = null;
+
+  const refreshChangedTopics = throttle(
+    () => {
+      dispatch(refreshTopics([...changedTopics]));
+      changedTopics.clear();
+    },
+    CHANGE_COALESCING_MS,
+    {leading: false},
+  );
+
+  const markChanged = topics => {
+    // A newer server may name topics that this version does not know.
+    topics
+      .filter(topic => TOPICS.includes(topic))
+      .forEach(topic => changedTopics.add(topic));
+    refreshChangedTopics();
+  };
+
+  const registerGateway = async () => {
+    const pushToken = await pushGateway.register({
+      token: http.getToken(),
+      afterSequence: selectLastSequence(getState()) ?? undefined,
+    });
+    if (pushToken !== savedPushToken) {
+      await savePushToken(http, pushToken);
+      savedPushToken = pushToken;
+    }
+  };
+
+  const connect = () => {
+    dispatch(sendPendingActions());
+    // Without push, data still refreshes, and the next `resume` tries again.
+    registerGateway().catch(noop);
+  };
+
+  const unsubscribe = pushGateway.onMessage(message => {
+    if (message.type === 'ready') {
+      // Changes made while the socket was down were not announced.
+      markChanged(TOPICS);
+      dispatch(sendPendingActions());
+    } else if (message.type === 'change') {
+      markChanged(message.topics);
+    } else if (message.type === 'notification') {
+      dispatch(receiveNotification(message.notification));
+      markChanged(['notifications', 'jobs']);
+    } else if (message.type === 'unauthenticated') {
+      // The socket's token may predate a renewal, so `/me` decides.
+      markChanged(['employees']);
+    }
+  });
+
+  crashReporter.setEmployeeId(selectEmployeeId(getState()));
+  syncedEndpoints.forEach(endpoint => dispatch(endpoint.initiate()));
+  connect();
+  dispatch(requestNotificationPermission());
+
+  return {
+    resume: () => {
+      connect();
+      dispatch(refreshTopics(TOPICS));
+    },
+    stop: () => {
+      unsubscribe();
+      refreshChangedTopics.cancel();
+      pushGateway.unregister();
+      crashReporter.setEmployeeId(null);
+      dispatch(api.util.resetApiState());
+    },
+  };
+};

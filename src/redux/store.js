@@ -1,0 +1,87 @@
+import {configureStore} from '@reduxjs/toolkit';
+import Toast from 'react-native-toast-message';
+
+import {api} from '~services/api';
+import {createHttpClient} from '~services/httpClient';
+
+import {createLane} from './createLane';
+import {createPersistence} from './persistence';
+import {responseCacheMiddleware} from './responseCacheMiddleware';
+import {
+  networkSlice,
+  reachabilityChanged,
+  selectIsApiReachable,
+} from './slices/networkSlice';
+import {notificationsSlice} from './slices/notificationsSlice';
+import {pendingActionsSlice} from './slices/pendingActionsSlice';
+import {preferencesSlice} from './slices/preferencesSlice';
+import {responseCacheSlice} from './slices/responseCacheSlice';
+import {sessionSlice} from './slices/sessionSlice';
+import {startStore} from './startStore';
+import {syncedSlices} from './syncedSlices';
+import {expireSession} from './thunks/session';
+
+const SLICES = [
+  networkSlice,
+  notificationsSlice,
+  pendingActionsSlice,
+  preferencesSlice,
+  responseCacheSlice,
+  sessionSlice,
+  ...syncedSlices,
+];
+
+const createReducers = persistence => ({
+  [api.reducerPath]: api.reducer,
+  ...Object.fromEntries(
+    SLICES.map(slice => [
+      slice.name,
+      slice.persistence ? persistence.createReducer(slice) : slice.reducer,
+    ]),
+  ),
+});
+
+const connectHttpClient = ({dispatch, getState}, {device, config}) =>
+  createHttpClient({
+    apiUrl: config.apiUrl,
+    fileStore: device.fileStore,
+    onUnauthenticated: () => dispatch(expireSession()),
+    onTokenRenewed: token =>
+      device.tokenStore.setToken(token).catch(device.crashReporter.recordError),
+    onReachabilityChange: isReachable => {
+      if (isReachable !== selectIsApiReachable(getState())) {
+        dispatch(reachabilityChanged(isReachable));
+      }
+    },
+  });
+
+const showActionFailure = action =>
+  Toast.show({type: 'error', text1: `Couldn't sync: ${action.label}`});
+
+/**
+ * Creates the store. `start()` loads the stored state, begins syncing, and
+ * returns the function that stops it. Thunks receive
+ * `{device, config, http, persistence}` as their extra argument.
+ */
+export const createStore = ({device, config}) => {
+  const persistence = createPersistence(device);
+  const extra = {device, config, persistence, activeDownloads: new Map()};
+  const store = configureStore({
+    reducer: createReducers(persistence),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: extra},
+        // Both development checks walk the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, responseCacheMiddleware),
+  });
+
+  const http = connectHttpClient(store, extra);
+  const buildLane = name =>
+    createLane({name, store, http, onActionFailed: showActionFailure});
+  extra.http = http;
+  extra.lanes = {main: buildLane('main'), uploads: buildLane('uploads')};
+
+  return {store, start: () => startStore(store, extra)};
+};

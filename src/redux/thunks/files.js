@@ -1,0 +1,46 @@
+import uuid from 'react-native-uuid';
+
+/** Erased at sign-out. */
+export const DOWNLOAD_DIRECTORY = 'downloads';
+
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
+const MAX_FILE_NAME_LENGTH = 100;
+
+// The end of the name is kept, because viewers choose by its extension.
+const buildDownloadPath = (key, name) =>
+  `${DOWNLOAD_DIRECTORY}/${key}-${name
+    .replace(UNSAFE_FILE_NAME_CHARACTERS, '_')
+    .slice(-MAX_FILE_NAME_LENGTH)}`;
+
+/**
+ * Returns the LocalFile of a stored file that never changes, such as an
+ * attachment or a photo. It is downloaded only the first time, so it opens
+ * offline afterwards.
+ */
+export const fetchCachedFile =
+  ({id, url, name, type}) =>
+  async (_dispatch, _getState, {activeDownloads, device, http}) => {
+    const path = buildDownloadPath(id, name);
+    const downloadIfMissing = async () => {
+      if (!(await device.fileStore.hasFile(path))) {
+        await http.download({url, path});
+      }
+    };
+    if (!activeDownloads.has(path)) {
+      activeDownloads.set(
+        path,
+        downloadIfMissing().finally(() => activeDownloads.delete(path)),
+      );
+    }
+    await activeDownloads.get(path);
+    return {path, name, type};
+  };
+
+/** Downloads a generated file, such as a PDF or a CSV, and opens the share sheet. */
+export const shareDownload =
+  ({url, params, name, type}) =>
+  async (_dispatch, _getState, {device, http}) => {
+    const path = buildDownloadPath(uuid.v4(), name);
+    await http.download({url, params, path});
+    await device.fileSharer.shareFile({path, name, type});
+  };

@@ -1,0 +1,24 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../../app.json';
+import {version as appVersion} from '../../package.json';
+import App from '../../src/App';
+import {createDevice} from './device/createDevice';
+import {loadFonts} from './loadFonts';
+import './preview.css';
+
+const config = {
+  apiUrl: `${location.origin}/api`,
+  authRedirectUri: `${location.origin}/auth/callback`,
+  appVersion,
+};
+
+async function startPreview() {
+  const [device] = await Promise.all([createDevice(config), loadFonts()]);
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    initialProps: {device, config},
+    rootTag: document.getElementById('root'),
+  });
+}
+
+startPreview();

@@ -1,0 +1,10 @@
+export const storedItems = new Map();
+
+beforeEach(() => storedItems.clear());
+
+export const keyValueStore = {
+  getItem: async key => storedItems.get(key) ?? null,
+  setItem: async (key, value) => {
+    storedItems.set(key, value);
+  },
+};

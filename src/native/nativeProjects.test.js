@@ -1,0 +1,23 @@
+import fs from 'fs';
+import {version} from '../../app.json';
+import {fonts} from '~theme/typography';
+
+const readProjectFile = path =>
+  fs.readFileSync(require.resolve(`../../${path}`), 'utf8');
+
+const xcodeProject = readProjectFile(
+  'ios/Crewsquare.xcodeproj/project.pbxproj',
+);
+
+test('the iOS version equals the version in app.json', () => {
+  const settings = new Set(xcodeProject.match(/MARKETING_VERSION = .*;/g));
+  expect([...settings]).toEqual([`MARKETING_VERSION = ${version};`]);
+});
+
+// iOS falls back to the system font without an error.
+test.each(Object.values(fonts))('iOS bundles the font %s', fontFamily => {
+  expect(xcodeProject).toContain(`${fontFamily}.ttf in Resources`);
+  expect(readProjectFile('ios/Crewsquare/Info.plist')).toContain(
+    `<string>${fontFamily}.ttf</string>`,
+  );
+});

@@ -1,6 +1,5 @@
 import {AppRegistry} from 'react-native';
-import {name as appName} from '../../app.json';
-import {version as appVersion} from '../../package.json';
+import {name as appName, version as appVersion} from '../../app.json';
 import App from '../../src/App';
 import {createDevice} from './device/createDevice';
 import {loadFonts} from './loadFonts';

@@ -1,0 +1,93 @@
+const {setTimeout: sleep} = require('node:timers/promises');
+const {expect} = require('@playwright/test');
+const {createAppPage} = require('../browser/appPage');
+const {isStalled} = require('../browser/network');
+const {
+  drawStatusBar,
+  scaleText,
+  setSafeAreaInsets,
+} = require('./phoneEmulation');
+
+const STEP_TIMEOUT_MS = 20000;
+// Longer than the app's transitions and its search debounce.
+const IDLE_DURATION_MS = 500;
+
+/** Returns a function that waits until the page has no request under way. */
+function trackRequests(page) {
+  const openRequests = new Set();
+  let requestCount = 0;
+  page.on('request', request => {
+    openRequests.add(request);
+    requestCount += 1;
+  });
+  page.on('requestfinished', request => openRequests.delete(request));
+  page.on('requestfailed', request => openRequests.delete(request));
+  page.on('domcontentloaded', () => openRequests.clear());
+
+  async function isIdle() {
+    const initialRequestCount = requestCount;
+    const hasNoOpenRequest = [...openRequests].every(isStalled);
+    await sleep(hasNoOpenRequest ? IDLE_DURATION_MS : 0);
+    return hasNoOpenRequest && requestCount === initialRequestCount;
+  }
+
+  return async () => {
+    await page.locator('#splash-screen').waitFor({state: 'detached'});
+    await expect
+      .poll(isIdle, {
+        message: 'the page keeps sending requests',
+        timeout: STEP_TIMEOUT_MS,
+        intervals: [50],
+      })
+      .toBe(true);
+  };
+}
+
+async function playScene(page, {scene, variant}, sceneContext) {
+  const waitUntilIdle = trackRequests(page);
+  const context = {...sceneContext, page, waitUntilIdle};
+  await setSafeAreaInsets(page, variant.insets);
+  await scene.beforeOpen?.(context);
+  const {link = ''} = scene;
+  await page.goto(`/${typeof link === 'string' ? link : await link(context)}`);
+  if (!scene.showsSystemBanner) {
+    await page.addStyleTag({content: '.system-banner {display: none}'});
+  }
+  await waitUntilIdle();
+  if (scene.steps) {
+    await scene.steps(context);
+    await waitUntilIdle();
+  }
+  if (variant.textScale) {
+    await scaleText(page, variant.textScale);
+    await waitUntilIdle();
+  }
+}
+
+/** Saves one shot, a failed one too, and returns what went wrong in it. */
+async function captureShot(browser, shot, {stack, token, ...sceneContext}) {
+  const {scene, variant, filePath} = shot;
+  const problems = [];
+  const page = await createAppPage(browser, {
+    previewUrl: stack.previewUrl,
+    token,
+    viewport: variant.viewport,
+    colorScheme: variant.colorScheme,
+    deviceScaleFactor: 2,
+    onProblem: problem => problems.push(problem),
+    ...scene.options,
+  });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  try {
+    await playScene(page, shot, sceneContext);
+  } catch (error) {
+    problems.push(error.message);
+  }
+  const {timeZone} = sceneContext;
+  await drawStatusBar(page, {height: variant.insets.top, timeZone});
+  await page.screenshot({path: filePath});
+  await page.context().close();
+  return problems;
+}
+
+module.exports = {captureShot};

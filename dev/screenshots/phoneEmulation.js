@@ -1,0 +1,44 @@
+const moment = require('moment-timezone');
+
+async function setSafeAreaInsets(page, insets) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+}
+
+/** Imitates the system's text size, which react-native-web does not follow. */
+function scaleText(page, textScale) {
+  return page.evaluate(scale => {
+    const elements = document.querySelectorAll(
+      '#root :is([dir="auto"], [dir="auto"] span, input, textarea)',
+    );
+    // Read every size first: scaling a parent changes what its children inherit.
+    const sizes = [...elements].map(element => {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      return {element, fontSize, lineHeight};
+    });
+    for (const {element, fontSize, lineHeight} of sizes) {
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  }, textScale);
+}
+
+const STATUS_ICONS = `<svg width="58" height="13" fill="currentColor">
+  <path d="M0 9h3v4H0zM5 6h3v7H5zM10 3h3v10h-3zM15 0h3v13h-3z"/>
+  <rect x="29.5" y=".5" width="25" height="12" rx="3.5" fill="none" stroke="currentColor"/>
+  <rect x="31.5" y="2.5" width="18" height="8" rx="2"/><path d="M56 4.5h1.5v4H56z"/>
+</svg>`;
+
+/** Draws a phone's status bar, so that content under it shows as a fault. */
+function drawStatusBar(page, {height, timeZone}) {
+  const html = `<div style="position: fixed; inset: 0 0 auto; z-index: 9999;
+    height: ${height}px; padding: 0 28px; display: flex; align-items: center;
+    justify-content: space-between; color: #fff; font: 15px Poppins-SemiBold">
+    ${moment.tz(timeZone).format('h:mm')}${STATUS_ICONS}</div>`;
+  return page.evaluate(
+    markup => document.body.insertAdjacentHTML('beforeend', markup),
+    html,
+  );
+}
+
+module.exports = {setSafeAreaInsets, scaleText, drawStatusBar};

@@ -1,0 +1,4 @@
+module.exports = [
+  {name: 'sign-in', isMain: true},
+  {name: 'not-linked', login: 'unlinked'},
+];

@@ -1,0 +1,42 @@
+const path = require('node:path');
+const {PROJECT_ROOT} = require('./settings');
+
+function getViteConfig({listenAddress, ports, apiUrl, outputDirectory}) {
+  const serverOptions = {
+    host: listenAddress,
+    port: ports.preview,
+    strictPort: true,
+    proxy: {
+      '/api': {
+        target: apiUrl,
+        ws: true,
+        rewrite: url => url.replace(/^\/api/, ''),
+      },
+    },
+  };
+  return {
+    configFile: path.join(PROJECT_ROOT, 'dev/preview/vite.config.mjs'),
+    configLoader: 'native',
+    build: {outDir: path.join(outputDirectory, 'preview')},
+    server: serverOptions,
+    preview: serverOptions,
+  };
+}
+
+/** Serves the source files, and reloads the page when one changes. */
+async function startLivePreview(stack) {
+  const vite = await import('vite');
+  const server = await vite.createServer(getViteConfig(stack));
+  await server.listen();
+  return () => server.close();
+}
+
+/** Serves one bundle, which a new browser context loads much faster. */
+async function startBuiltPreview(stack) {
+  const vite = await import('vite');
+  await vite.build(getViteConfig(stack));
+  const server = await vite.preview(getViteConfig(stack));
+  return () => server.close();
+}
+
+module.exports = {startLivePreview, startBuiltPreview};

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import {transformAsync} from '@babel/core';
-import {defineConfig, transformWithOxc} from 'vite';
+import {createLogger, defineConfig, transformWithOxc} from 'vite';
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
@@ -32,11 +32,23 @@ const compileAppPlugin = {
   },
 };
 
+// Closing a page resets its WebSocket, which the proxy would log as an error.
+const logger = createLogger('error');
+const customLogger = {
+  ...logger,
+  error(message, options) {
+    if (!message.includes('ws proxy')) {
+      logger.error(message, options);
+    }
+  },
+};
+
 // dev/stack/preview.js adds the port and the API proxy.
 export default defineConfig({
   root: import.meta.dirname,
   clearScreen: false,
   logLevel: 'error',
+  customLogger,
   plugins: [compileAppPlugin],
   // Builds stay in development mode too, so that tests see React's warnings.
   define: {

@@ -65,7 +65,7 @@ const showActionFailure = action =>
  */
 export const createStore = ({device, config}) => {
   const persistence = createPersistence(device);
-  const extra = {device, config, persistence, activeDownloads: new Map()};
+  const extra = {device, config, persistence};
   const store = configureStore({
     reducer: createReducers(persistence),
     middleware: getDefaultMiddleware =>

@@ -19,20 +19,11 @@ const buildDownloadPath = (key, name) =>
  */
 export const fetchCachedFile =
   ({id, url, name, type}) =>
-  async (_dispatch, _getState, {activeDownloads, device, http}) => {
+  async (_dispatch, _getState, {device, http}) => {
     const path = buildDownloadPath(id, name);
-    const downloadIfMissing = async () => {
-      if (!(await device.fileStore.hasFile(path))) {
-        await http.download({url, path});
-      }
-    };
-    if (!activeDownloads.has(path)) {
-      activeDownloads.set(
-        path,
-        downloadIfMissing().finally(() => activeDownloads.delete(path)),
-      );
+    if (!(await device.fileStore.hasFile(path))) {
+      await http.download({url, path});
     }
-    await activeDownloads.get(path);
     return {path, name, type};
   };
 

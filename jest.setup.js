@@ -1,0 +1,8 @@
+import {installFakeAppState} from './dev/jest/appState';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+installFakeAppState();

@@ -1,0 +1,136 @@
+import {
+  addNoteRoutes,
+  buildNoteAction,
+  selectOverlayIds,
+} from '../../dev/jest/noteResource';
+import {
+  advanceTime,
+  createTestPhone,
+  startSignedInStore,
+  startStoreOn,
+} from '../../dev/jest/testPhone';
+import {appearanceChanged, selectAppearance} from './slices/preferencesSlice';
+import {enqueueAction} from './thunks/queue';
+
+const QUEUE_KEY = 'crewsquare:pendingActions';
+const PREFERENCES_KEY = 'crewsquare:preferences';
+
+let phone;
+let keyValueStore;
+let notes;
+let app;
+
+beforeEach(async () => {
+  phone = createTestPhone();
+  keyValueStore = phone.device.keyValueStore;
+  notes = addNoteRoutes(phone.server);
+  app = await startSignedInStore(phone);
+});
+
+const enqueueNote = id => app.dispatch(enqueueAction(buildNoteAction(id)));
+
+const setUnreadableKey = unreadableKey =>
+  keyValueStore.getItem.mockImplementation(async key => {
+    if (key === unreadableKey) {
+      throw new Error(`Failed to read ${key}`);
+    }
+    return keyValueStore.rows.get(key) ?? null;
+  });
+
+const restartApp = async ({unreadableKey} = {}) => {
+  await app.stop();
+  setUnreadableKey(unreadableKey);
+  app = await startStoreOn(phone);
+  await advanceTime(5000);
+};
+
+describe('a failed write of the queue', () => {
+  beforeEach(() => {
+    keyValueStore.setItem.mockRejectedValue(new Error('Disk is full'));
+  });
+
+  it('is not reported as saved', async () => {
+    await expect(enqueueNote('a')).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+  });
+
+  it('withdraws the action, unsent', async () => {
+    await Promise.allSettled([enqueueNote('a')]);
+    await advanceTime(5000);
+
+    expect(app.select(selectOverlayIds)).toEqual([]);
+    expect(notes).toEqual([]);
+  });
+});
+
+describe('a failed read of the queue', () => {
+  beforeEach(async () => {
+    await phone.setOffline(true);
+    await enqueueNote('a');
+    await restartApp({unreadableKey: QUEUE_KEY});
+  });
+
+  it('leaves the queue for the next start', async () => {
+    await restartApp();
+
+    expect(app.select(selectOverlayIds)).toEqual(['a']);
+  });
+
+  it('refuses a new action, which would overwrite the queue', async () => {
+    await expect(enqueueNote('b')).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
+    await restartApp();
+
+    expect(app.select(selectOverlayIds)).toEqual(['a']);
+  });
+
+  it('is retried by the next action', async () => {
+    setUnreadableKey(null);
+
+    await enqueueNote('b');
+
+    expect(app.select(selectOverlayIds)).toEqual(['a', 'b']);
+  });
+
+  it('is retried on reconnection', async () => {
+    setUnreadableKey(null);
+
+    await phone.setOffline(false);
+
+    expect(notes).toMatchObject([{id: 'a'}]);
+  });
+});
+
+describe('a replaceable slice', () => {
+  beforeEach(() => {
+    app.dispatch(appearanceChanged('dark'));
+  });
+
+  it('is not erased by a failed read', async () => {
+    await restartApp({unreadableKey: PREFERENCES_KEY});
+    await restartApp();
+
+    expect(app.select(selectAppearance)).toBe('dark');
+  });
+
+  it('takes new data after a failed read', async () => {
+    await restartApp({unreadableKey: PREFERENCES_KEY});
+    app.dispatch(appearanceChanged('light'));
+    await restartApp();
+
+    expect(app.select(selectAppearance)).toBe('light');
+  });
+
+  it('is discarded when stored in another format version', async () => {
+    await app.stop();
+    const row = JSON.parse(keyValueStore.rows.get(PREFERENCES_KEY));
+    row._persist = JSON.stringify({version: 0});
+    keyValueStore.rows.set(PREFERENCES_KEY, JSON.stringify(row));
+
+    app = await startStoreOn(phone);
+
+    expect(app.select(selectAppearance)).toBe('system');
+  });
+});

@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import {storedItems} from './keyValueStore';
+import {keyValueStore} from './keyValueStore';
 import {tokenStore} from './tokenStore';
 
 jest.mock('./keyValueStore');
@@ -44,7 +44,7 @@ test('returns null after clearToken', async () => {
 
 test('erases a token left by a previous installation', async () => {
   await tokenStore.setToken('token-1');
-  storedItems.clear();
+  await keyValueStore.clear();
 
   expect(await tokenStore.getToken()).toBeNull();
   expect(credentials).toBe(false);

@@ -1,4 +1,4 @@
-export const storedItems = new Map();
+const storedItems = new Map();
 
 beforeEach(() => storedItems.clear());
 
@@ -7,4 +7,5 @@ export const keyValueStore = {
   setItem: async (key, value) => {
     storedItems.set(key, value);
   },
+  clear: async () => storedItems.clear(),
 };

@@ -9,6 +9,6 @@ module.exports = {
   testTimeout: 60000,
   transform: {'^.+\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@noble|@reduxjs/toolkit|immer|lodash-es|lucide-react-native|react-redux))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@noble|@notifee|@reduxjs/toolkit|immer|lodash-es|lucide-react-native|react-redux))',
   ],
 };

@@ -121,12 +121,11 @@ export const createHttpClient = ({
         path,
       });
     } catch (error) {
-      throw reportError(
-        error.status
-          ? createResponseError(error.status)
-          : createLocalError('offline'),
-        requestSession,
-      );
+      // A failure with no status may be the disk's, so it is no sign that the
+      // API is unreachable.
+      throw error.status
+        ? reportError(createResponseError(error.status), requestSession)
+        : createLocalError('offline');
     }
     // A download cannot be aborted, and must not outlive its account.
     if (requestSession !== session) {

@@ -27,11 +27,22 @@ export const fetchCachedFile =
     return {path, name, type};
   };
 
+/** Deletes the local copy that `fetchCachedFile` made. */
+export const removeCachedFile =
+  ({id, name}) =>
+  (_dispatch, _getState, {device}) =>
+    device.fileStore.remove(buildDownloadPath(id, name));
+
 /** Downloads a generated file, such as a PDF or a CSV, and opens the share sheet. */
 export const shareDownload =
   ({url, params, name, type}) =>
   async (_dispatch, _getState, {device, http}) => {
     const path = buildDownloadPath(uuid.v4(), name);
     await http.download({url, params, path});
-    await device.fileSharer.shareFile({path, name, type});
+    try {
+      await device.fileSharer.shareFile({path, name, type});
+    } finally {
+      // The sharer works on a copy of its own.
+      await device.fileStore.remove(path);
+    }
   };

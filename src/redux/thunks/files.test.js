@@ -52,11 +52,20 @@ it('discards a download that finishes after a sign-out', async () => {
 });
 
 it('shares a download under its own name', async () => {
+  const sharedFiles = [];
+  phone.device.fileSharer.shareFile.mockImplementation(async ({name, path}) =>
+    sharedFiles.push({name, content: files.get(path)}),
+  );
+
   await app.dispatch(shareDownload({...FILE, name: 'Q-0001.pdf'}));
 
-  const [file] = phone.device.fileSharer.shareFile.mock.lastCall;
-  expect(file.name).toBe('Q-0001.pdf');
-  expect(files.get(file.path)).toBe('content');
+  expect(sharedFiles).toEqual([{name: 'Q-0001.pdf', content: 'content'}]);
+});
+
+it('deletes a download once it has been shared', async () => {
+  await app.dispatch(shareDownload(FILE));
+
+  expect(files.size).toBe(0);
 });
 
 it('reports a refused download as an ApiError', async () => {

@@ -1,0 +1,56 @@
+import {api, definePagedQuery} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Job']} Job */
+
+export const ACKNOWLEDGE_JOB = 'job/acknowledge';
+
+const MAX_PAGE_SIZE = 200;
+const EARLIER_PAGE_SIZE = 20;
+const JOB_TOPICS = [
+  'jobs',
+  'assignments',
+  'workOrders',
+  'projects',
+  'contacts',
+  'documents',
+  'updates',
+];
+
+export const jobApi = api.injectEndpoints({
+  endpoints: builder => ({
+    listJobs: builder.query({
+      query: () => ({
+        url: '/jobs',
+        params: {limit: MAX_PAGE_SIZE},
+        allPages: true,
+      }),
+      providesTags: JOB_TOPICS,
+    }),
+    listEarlierJobs: builder.infiniteQuery(
+      definePagedQuery({
+        query: () => ({
+          url: '/jobs',
+          params: {earlier: true, limit: EARLIER_PAGE_SIZE},
+        }),
+        providesTags: JOB_TOPICS,
+      }),
+    ),
+    getJob: builder.query({
+      query: id => `/jobs/${encodeURIComponent(id)}`,
+      providesTags: JOB_TOPICS,
+    }),
+  }),
+});
+
+/** @param {Job} job */
+export const buildAcknowledgeAction = ({id, version, workOrder}) => ({
+  type: ACKNOWLEDGE_JOB,
+  label: `Acknowledge ${workOrder.title}`,
+  requests: [
+    {method: 'POST', url: `/assignments/${id}/acknowledge`, data: {version}},
+  ],
+  topics: ['jobs'],
+  payload: {id, version},
+});
+
+export const {useGetJobQuery, useListEarlierJobsInfiniteQuery} = jobApi;

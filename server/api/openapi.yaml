@@ -1,0 +1,964 @@
+# Generated from base.yaml and resources/ by `npm run generate`. Do not edit.
+openapi: 3.0.3
+info:
+  title: Crewsquare API
+  version: 1.0.0
+  description: "Each operation's `x-roles` lists who may call it: a role,
+    `account` (signed in, with or without an employee) or `public`. Everyone
+    else is refused."
+security:
+  - bearerToken: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers 200 when the database does
+      x-roles:
+        - public
+      security: []
+      responses:
+        '200':
+          description: The server is ready
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/login:
+    get:
+      operationId: startLogin
+      summary: Sends the browser to the company login
+      x-roles:
+        - public
+      security: []
+      parameters:
+        - name: redirectUri
+          in: query
+          required: true
+          description: One of APP_REDIRECT_URIS. It receives `state` and either `code` or
+            `error`.
+          schema:
+            type: string
+            maxLength: 2000
+        - name: state
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+        - name: codeChallenge
+          in: query
+          required: true
+          description: The PKCE S256 challenge
+          schema:
+            type: string
+            pattern: ^[A-Za-z0-9_-]{43}$
+        - name: prompt
+          in: query
+          description: Makes the provider ask who is signing in
+          schema:
+            type: string
+            enum:
+              - login
+      responses:
+        '302':
+          description: To the identity provider
+          headers:
+            Location:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+  /auth/callback:
+    get:
+      operationId: finishLogin
+      summary: Receives the identity provider's answer
+      x-roles:
+        - public
+      security: []
+      parameters:
+        - name: state
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: code
+          in: query
+          schema:
+            type: string
+            maxLength: 8000
+      responses:
+        '302':
+          description: To the app's redirectUri
+          headers:
+            Location:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+  /auth/token:
+    post:
+      operationId: exchangeCode
+      summary: Exchanges the single-use code for a bearer token
+      description: The token lasts 30 days. Any later response may carry its
+        replacement in the header X-Renewed-Token.
+      x-roles:
+        - public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - codeVerifier
+              properties:
+                code:
+                  type: string
+                  maxLength: 200
+                codeVerifier:
+                  type: string
+                  maxLength: 128
+      responses:
+        '200':
+          description: The token
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - token
+                properties:
+                  token:
+                    type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Ends the session and clears the push token
+      x-roles:
+        - account
+      responses:
+        '204':
+          description: The session has ended
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - auth
+  /company:
+    get:
+      operationId: getCompany
+      summary: The caller's company and its settings
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The company
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - company
+    patch:
+      operationId: updateCompany
+      summary: Changes the settings
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyPatch'
+      responses:
+        '200':
+          description: The company
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - company
+  /emails:
+    get:
+      operationId: listEmails
+      summary: The emails sent about a quote, document or employee, newest first
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: referenceId
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of emails
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - emails
+  /me:
+    get:
+      operationId: getMe
+      summary: The caller's employee record
+      description: 404 account_not_linked, with authSubject and email, when the
+        account has none.
+      x-roles:
+        - account
+      responses:
+        '200':
+          description: The employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      summary: Stores the push token of the caller's device
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pushToken
+              properties:
+                pushToken:
+                  $ref: '#/components/schemas/Name'
+      responses:
+        '204':
+          description: Stored
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+  /employees:
+    get:
+      operationId: listEmployees
+      summary: Employees by name
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: active
+          in: query
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Archived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of employees
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+    post:
+      operationId: createEmployee
+      summary: Adds an employee and emails an invitation
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEmployee'
+      responses:
+        '201':
+          description: The employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+  /employees/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getEmployee
+      summary: One employee
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+    patch:
+      operationId: updateEmployee
+      summary: Changes an employee
+      description: Deactivating ends their sessions, stops their timer and cancels
+        their future assignments. 409 last_admin protects the last active admin.
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeePatch'
+      responses:
+        '200':
+          description: The employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+    delete:
+      operationId: deleteEmployee
+      summary: Deletes an employee, or archives one that records depend on
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: Which of the two happened
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeleteResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+  /employees/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: restoreEmployee
+      summary: Makes an archived employee active again
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: The employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - employees
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: The caller's notices, newest first
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of notices
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Marks the caller's notices as read
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - throughSequence
+              properties:
+                throughSequence:
+                  type: integer
+                  format: int64
+      responses:
+        '204':
+          description: Marked
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+  /live:
+    get:
+      operationId: openLiveConnection
+      summary: The WebSocket that carries notices and change events
+      description: |
+        Frames are JSON objects with a `type`.
+
+        From the app: `authenticate {token, afterSequence?}` as the first frame,
+        `confirm {ids}` for each notice received, and `ping` every 25 s.
+
+        From the server: `ready`, `notification {notification}` for each notice
+        that is after `afterSequence` or unconfirmed, `change {topics}`, and
+        `pong`. Close code 4401 means that the session has ended.
+      x-roles:
+        - public
+      security: []
+      responses:
+        '101':
+          description: The connection is now a WebSocket
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - notifications
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    PathId:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's nextCursor
+      schema:
+        type: string
+        maxLength: 2000
+    Limit:
+      name: limit
+      in: query
+      description: The page size; 50 if absent
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 200
+    Search:
+      name: search
+      in: query
+      description: Words to find, ignoring case and accents
+      schema:
+        $ref: '#/components/schemas/ShortText'
+    Archived:
+      name: archived
+      in: query
+      description: Lists the archived records instead of the others
+      schema:
+        type: boolean
+    From:
+      name: from
+      in: query
+      required: true
+      description: The first date, in the company's time zone
+      schema:
+        $ref: '#/components/schemas/Date'
+    To:
+      name: to
+      in: query
+      required: true
+      description: The last date, inclusive; a range has at most 366 days
+      schema:
+        $ref: '#/components/schemas/Date'
+  responses:
+    Problem:
+      description: The request was refused or failed
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+  schemas:
+    Id:
+      type: string
+      format: uuid
+    Version:
+      description: Increases with each edit. A write names the version that it was made to.
+      type: integer
+      minimum: 1
+      maximum: 2147483647
+    Instant:
+      type: string
+      format: date-time
+    Date:
+      type: string
+      format: date
+      x-go-type: localdate.Date
+      x-go-type-import:
+        path: crewsquare/internal/localdate
+    Name:
+      description: A name or title that is not blank
+      type: string
+      minLength: 1
+      maxLength: 200
+      pattern: ^\s*[^\s\x00][^\x00]*$
+    ShortText:
+      type: string
+      maxLength: 200
+      pattern: ^[^\x00]*$
+    LongText:
+      type: string
+      maxLength: 20000
+      pattern: ^[^\x00]*$
+    RequiredLongText:
+      type: string
+      minLength: 1
+      maxLength: 20000
+      pattern: ^\s*[^\s\x00][^\x00]*$
+    EmailAddress:
+      type: string
+      minLength: 1
+      maxLength: 200
+      pattern: ^[^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+$
+    OptionalEmailAddress:
+      type: string
+      maxLength: 200
+      pattern: ^([^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+)?$
+    Money:
+      description: An amount from 0 to below 10^12, with up to 2 decimals
+      type: string
+      pattern: ^\d{1,12}(\.\d{1,2})?$
+    TaxRate:
+      description: A fraction from 0 to 1, with up to 5 decimals
+      type: string
+      pattern: ^(0(\.\d{1,5})?|1(\.0{1,5})?)$
+    Seconds:
+      type: integer
+      format: int64
+    NextCursor:
+      description: The cursor of the next page; null on the last page
+      type: string
+      nullable: true
+    DeleteResult:
+      type: object
+      required:
+        - outcome
+      properties:
+        outcome:
+          description: A record that other records depend on is archived instead
+          type: string
+          enum:
+            - deleted
+            - archived
+    Problem:
+      description: RFC 9457 problem details. Some codes add further members.
+      type: object
+      required:
+        - status
+        - title
+        - code
+        - detail
+      properties:
+        status:
+          type: integer
+        title:
+          type: string
+        code:
+          type: string
+          description: Stable identifier of the cause
+        detail:
+          type: string
+        errors:
+          type: array
+          items:
+            type: object
+            required:
+              - field
+              - code
+            properties:
+              field:
+                type: string
+              code:
+                type: string
+              limit:
+                type: integer
+                format: int64
+        current:
+          description: With code stale_version, the record as it is now
+          type: object
+    DailyThreshold:
+      description: Hours a day above which time is overtime; null switches the rule off
+      type: number
+      format: double
+      nullable: true
+      minimum: 1
+      maximum: 24
+    WeeklyThreshold:
+      description: Regular hours a workweek above which time is overtime
+      type: number
+      format: double
+      minimum: 1
+      maximum: 168
+    PayPeriodDays:
+      type: integer
+      enum:
+        - 7
+        - 14
+    Company:
+      type: object
+      required:
+        - id
+        - name
+        - address
+        - phone
+        - email
+        - timeZone
+        - currency
+        - defaultTaxRate
+        - quoteTerms
+        - periodAnchor
+        - payPeriodDays
+        - overtimeDailyHours
+        - overtimeWeeklyHours
+        - isEmailConfigured
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+        timeZone:
+          type: string
+          description: IANA name
+        currency:
+          type: string
+          description: ISO 4217 code
+        defaultTaxRate:
+          $ref: '#/components/schemas/TaxRate'
+        quoteTerms:
+          type: string
+        periodAnchor:
+          $ref: '#/components/schemas/Date'
+        payPeriodDays:
+          $ref: '#/components/schemas/PayPeriodDays'
+        overtimeDailyHours:
+          $ref: '#/components/schemas/DailyThreshold'
+        overtimeWeeklyHours:
+          $ref: '#/components/schemas/WeeklyThreshold'
+        isEmailConfigured:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    CompanyPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        name:
+          $ref: '#/components/schemas/Name'
+        address:
+          $ref: '#/components/schemas/LongText'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        email:
+          $ref: '#/components/schemas/OptionalEmailAddress'
+        timeZone:
+          $ref: '#/components/schemas/Name'
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+        defaultTaxRate:
+          $ref: '#/components/schemas/TaxRate'
+        quoteTerms:
+          $ref: '#/components/schemas/LongText'
+        periodAnchor:
+          $ref: '#/components/schemas/Date'
+        payPeriodDays:
+          $ref: '#/components/schemas/PayPeriodDays'
+        overtimeDailyHours:
+          $ref: '#/components/schemas/DailyThreshold'
+        overtimeWeeklyHours:
+          $ref: '#/components/schemas/WeeklyThreshold'
+    Email:
+      type: object
+      required:
+        - id
+        - recipient
+        - status
+        - attemptCount
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        recipient:
+          type: string
+        status:
+          type: string
+          enum:
+            - pending
+            - sent
+            - failed
+        attemptCount:
+          type: integer
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+    EmailList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Email'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewEmail:
+      type: object
+      required:
+        - id
+        - recipient
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        recipient:
+          $ref: '#/components/schemas/EmailAddress'
+        message:
+          $ref: '#/components/schemas/LongText'
+    Role:
+      type: string
+      enum:
+        - admin
+        - office
+        - field
+    Employee:
+      type: object
+      required:
+        - id
+        - companyId
+        - name
+        - email
+        - phone
+        - role
+        - active
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        companyId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        active:
+          type: boolean
+        authSubject:
+          description: The sign-in id, once linked. For admins and the employee.
+          type: string
+        pushToken:
+          type: string
+          description: For the employee only
+        hourlyRate:
+          description: Today's rate. For admins and the employee.
+          type: string
+        rates:
+          description: Every rate, oldest first. For admins and the employee.
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeRate'
+        futureAssignmentCount:
+          description: What deactivating would cancel. Absent in lists.
+          type: integer
+        archivedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    EmployeeRate:
+      type: object
+      description: The first rate has no effectiveDate, as it covers all earlier days.
+      required:
+        - hourlyRate
+      properties:
+        hourlyRate:
+          $ref: '#/components/schemas/Money'
+        effectiveDate:
+          $ref: '#/components/schemas/Date'
+    EmployeeList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Employee'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    HourlyRate:
+      type: string
+      pattern: ^\d{1,7}(\.\d{1,2})?$
+    NewEmployee:
+      type: object
+      required:
+        - id
+        - name
+        - email
+        - role
+        - hourlyRate
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/EmailAddress'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        role:
+          $ref: '#/components/schemas/Role'
+        hourlyRate:
+          $ref: '#/components/schemas/HourlyRate'
+        authSubject:
+          $ref: '#/components/schemas/ShortText'
+    EmployeePatch:
+      type: object
+      description: rateEffectiveDate defaults to the start of the current pay period.
+        An empty authSubject unlinks the sign-in id.
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        name:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/EmailAddress'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        role:
+          $ref: '#/components/schemas/Role'
+        active:
+          type: boolean
+        hourlyRate:
+          $ref: '#/components/schemas/HourlyRate'
+        rateEffectiveDate:
+          $ref: '#/components/schemas/Date'
+        authSubject:
+          $ref: '#/components/schemas/ShortText'
+    Notification:
+      type: object
+      required:
+        - id
+        - sequence
+        - type
+        - text
+        - link
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        sequence:
+          type: integer
+          format: int64
+        type:
+          type: string
+        text:
+          type: string
+        link:
+          type: string
+          description: The deep-link path that a tap opens
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        readAt:
+          $ref: '#/components/schemas/Instant'
+    NotificationList:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - unreadCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        unreadCount:
+          type: integer
+          format: int64

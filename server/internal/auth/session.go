@@ -1,0 +1,175 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/localdate"
+	"crewsquare/internal/model"
+)
+
+const (
+	tokenLifetime = 30 * 24 * time.Hour
+	renewalAge    = 24 * time.Hour
+	tokenIssuer   = "crewsquare"
+	tokenAudience = "crewsquare-app"
+)
+
+// Account is the holder of a valid token.
+type Account struct {
+	SessionID   uuid.UUID
+	AuthSubject string
+	Email       string
+	// Caller is nil when no active employee has AuthSubject.
+	Caller   *access.Caller
+	issuedAt time.Time
+}
+
+// CreateSession starts a session and returns its token.
+func (s *Service) CreateSession(ctx context.Context, authSubject, email string) (string, error) {
+	now := database.Now(s.db)
+	session := model.Session{ID: uuid.New(), AuthSubject: authSubject, Email: email, ExpiresAt: now.Add(tokenLifetime)}
+	if err := s.db.WithContext(ctx).Create(&session).Error; err != nil {
+		return "", fmt.Errorf("create the session: %w", err)
+	}
+	return s.signToken(session.ID, now)
+}
+
+const selectAccount = `
+SELECT sessions.auth_subject, sessions.email AS account_email,
+	employees.id AS employee_id, employees.name AS employee_name, employees.role, companies.*
+FROM sessions
+LEFT JOIN employees ON employees.auth_subject = sessions.auth_subject AND employees.active
+LEFT JOIN companies ON companies.id = employees.company_id
+WHERE sessions.id = ?`
+
+// Authenticate checks token and reads the account's current employee, role and company.
+func (s *Service) Authenticate(ctx context.Context, token string) (Account, error) {
+	sessionID, issuedAt, err := s.parseToken(token)
+	if err != nil {
+		return Account{}, apperror.Unauthenticated("the bearer token is missing, invalid or expired")
+	}
+	var row struct {
+		AuthSubject  string
+		AccountEmail string
+		EmployeeID   *uuid.UUID
+		EmployeeName string
+		Role         model.Role
+		Company      model.Company `gorm:"embedded"`
+	}
+	query := s.db.WithContext(ctx).Raw(selectAccount, sessionID).Scan(&row)
+	if query.Error != nil {
+		return Account{}, fmt.Errorf("read the session: %w", query.Error)
+	}
+	if query.RowsAffected == 0 {
+		return Account{}, apperror.Unauthenticated("the session has ended")
+	}
+
+	account := Account{SessionID: sessionID, AuthSubject: row.AuthSubject, Email: row.AccountEmail, issuedAt: issuedAt}
+	if row.EmployeeID == nil {
+		return account, nil
+	}
+	location, err := localdate.LoadLocation(row.Company.TimeZone)
+	account.Caller = &access.Caller{
+		EmployeeID: *row.EmployeeID,
+		CompanyID:  row.Company.ID,
+		Name:       row.EmployeeName,
+		Role:       row.Role,
+		Company:    row.Company,
+		Location:   location,
+	}
+	return account, err
+}
+
+// RenewToken returns a token that lasts from now, or "" while the account's token is still recent.
+func (s *Service) RenewToken(ctx context.Context, account Account) (string, error) {
+	now := database.Now(s.db)
+	if now.Sub(account.issuedAt) < renewalAge {
+		return "", nil
+	}
+	err := s.db.WithContext(ctx).Model(&model.Session{ID: account.SessionID}).Update("expires_at", now.Add(tokenLifetime)).Error
+	if err != nil {
+		return "", fmt.Errorf("extend the session: %w", err)
+	}
+	return s.signToken(account.SessionID, now)
+}
+
+// SignOut ends the account's session and closes its WebSocket.
+func (s *Service) SignOut(ctx context.Context, account Account) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Delete(&model.Session{ID: account.SessionID}).Error; err != nil || account.Caller == nil {
+			return err
+		}
+		return disconnectEmployee(tx, account.Caller.CompanyID, account.Caller.EmployeeID)
+	})
+}
+
+// EndSessions signs an active employee out of every device.
+func EndSessions(tx *gorm.DB, employee model.Employee) error {
+	// An inactive employee's sign-in id may belong to another employee by now.
+	if employee.AuthSubject == nil || !employee.Active {
+		return nil
+	}
+	if err := tx.Where("auth_subject = ?", employee.AuthSubject).Delete(&model.Session{}).Error; err != nil {
+		return err
+	}
+	return disconnectEmployee(tx, employee.CompanyID, employee.ID)
+}
+
+// RecheckConnections makes the employee's WebSockets read their session and role again.
+func RecheckConnections(tx *gorm.DB, companyID, employeeID uuid.UUID) error {
+	return live.Publish(tx, live.Event{CompanyID: companyID, Topics: []live.Topic{live.Session}, EmployeeIDs: []uuid.UUID{employeeID}})
+}
+
+func disconnectEmployee(tx *gorm.DB, companyID, employeeID uuid.UUID) error {
+	if err := tx.Model(&model.Employee{}).Where("id = ?", employeeID).Update("push_token", nil).Error; err != nil {
+		return err
+	}
+	return RecheckConnections(tx, companyID, employeeID)
+}
+
+// DeleteExpired removes the login attempts and sessions that can no longer be used.
+func DeleteExpired(ctx context.Context, db *gorm.DB) error {
+	for _, table := range []any{&model.LoginAttempt{}, &model.Session{}} {
+		if err := db.WithContext(ctx).Where("expires_at < ?", database.Now(db)).Delete(table).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) signToken(sessionID uuid.UUID, now time.Time) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		Issuer:    tokenIssuer,
+		Audience:  jwt.ClaimStrings{tokenAudience},
+		Subject:   sessionID.String(),
+		IssuedAt:  jwt.NewNumericDate(now),
+		ExpiresAt: jwt.NewNumericDate(now.Add(tokenLifetime)),
+	}).SignedString([]byte(s.config.JWTSecret))
+}
+
+func (s *Service) parseToken(token string) (sessionID uuid.UUID, issuedAt time.Time, err error) {
+	var claims jwt.RegisteredClaims
+	_, err = jwt.ParseWithClaims(token, &claims,
+		func(*jwt.Token) (any, error) { return []byte(s.config.JWTSecret), nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
+		jwt.WithExpirationRequired(),
+		jwt.WithIssuer(tokenIssuer),
+		jwt.WithAudience(tokenAudience),
+		jwt.WithTimeFunc(s.db.NowFunc),
+	)
+	if err != nil {
+		return uuid.Nil, time.Time{}, err
+	}
+	sessionID, err = uuid.Parse(claims.Subject)
+	return sessionID, claims.ExpiresAt.Add(-tokenLifetime), err
+}

@@ -1,0 +1,89 @@
+// Package database opens PostgreSQL and holds the query patterns that every service uses.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const (
+	maxConnectionCount = 20
+	maxIdleTime        = 5 * time.Minute
+	connectTimeout     = 5 * time.Second
+)
+
+// Open connects to PostgreSQL. The rules and the created_at columns read the time from clock.
+func Open(databaseURL string, clock func() time.Time) (*gorm.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanInstantsAsUTC))
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetConnMaxIdleTime(maxIdleTime)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// Services open their own transactions.
+		SkipDefaultTransaction: true,
+		// Errors are logged where they are handled; GORM's log would include users' data.
+		Logger:  logger.Discard,
+		NowFunc: func() time.Time { return clock().UTC().Truncate(time.Microsecond) },
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	return db, nil
+}
+
+func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// Close closes db's connections.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+// Now returns the time of the clock given to Open, in whole seconds.
+func Now(db *gorm.DB) time.Time { return TruncateInstant(db.NowFunc()) }
+
+// TruncateInstant returns instant as it is stored: in UTC and in whole seconds.
+func TruncateInstant(instant time.Time) time.Time { return instant.UTC().Truncate(time.Second) }
+
+// Transact runs write in one transaction and returns its result.
+func Transact[Result any](ctx context.Context, db *gorm.DB, write func(tx *gorm.DB) (Result, error)) (Result, error) {
+	var result Result
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		result, err = write(tx)
+		return err
+	})
+	return result, err
+}
+
+// IsViolation reports whether err is a violation of the named constraint or unique index.
+func IsViolation(err error, constraintName string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.ConstraintName == constraintName
+}

@@ -1,0 +1,117 @@
+package employee
+
+import (
+	"context"
+	"fmt"
+	netmail "net/mail"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/auth"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/mail"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+const invitationBody = `Hi %s,
+
+%s has added you to %s on Crewsquare, the app for your jobs and hours.
+
+1. Install Crewsquare on your phone.
+2. Tap "Sign in with your company" and sign in as %s.
+
+If the app says "Account not linked to a company.", send the sign-in id that it shows to %[2]s.
+`
+
+// Create adds an employee and, where email is set up, invites them.
+func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewEmployee) (openapi.Employee, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
+		isReplay, err := database.ClaimID[model.Employee](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = s.insertEmployee(tx, caller, body)
+		}
+		if err != nil {
+			return openapi.Employee{}, err
+		}
+		return getEmployee(tx, caller, body.ID)
+	})
+}
+
+func (s *Service) insertEmployee(tx *gorm.DB, caller access.Caller, body openapi.NewEmployee) error {
+	employee := model.Employee{
+		Record:      model.NewRecord(body.ID, caller.CompanyID),
+		AuthSubject: toAuthSubject(lo.FromPtr(body.AuthSubject)),
+		Name:        body.Name,
+		Email:       body.Email,
+		Phone:       lo.FromPtr(body.Phone),
+		Role:        model.Role(body.Role),
+		Active:      true,
+	}
+	if err := tx.Create(&employee).Error; err != nil {
+		return explainDuplicate(err)
+	}
+	if err := saveRate(tx, newFirstRate(caller.CompanyID, employee.ID, body.HourlyRate)); err != nil {
+		return err
+	}
+	if s.isEmailConfigured {
+		_, err := mail.Enqueue(tx, caller.Company, model.Email{
+			ReferenceID: &employee.ID,
+			Recipient:   employee.Email,
+			Subject:     fmt.Sprintf("Join %s on Crewsquare", caller.Company.Name),
+			Body:        fmt.Sprintf(invitationBody, employee.Name, caller.Name, caller.Company.Name, employee.Email),
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Employees)
+}
+
+// CreateFirstAdmin adds the admin of a new company, with no rate yet.
+func CreateFirstAdmin(tx *gorm.DB, companyID uuid.UUID, name, email string) error {
+	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
+		return apperror.Invalid("email", "invalid", "email %q is not an email address", email)
+	}
+	admin := model.Employee{Record: model.NewRecord(uuid.New(), companyID), Name: name, Email: email, Role: model.RoleAdmin, Active: true}
+	return explainDuplicate(tx.Create(&admin).Error)
+}
+
+// LinkAccount gives the active employee with email the sign-in id authSubject.
+func LinkAccount(tx *gorm.DB, email, authSubject string) error {
+	var employee model.Employee
+	query := database.ForUpdate(tx).Where("active AND lower(email) = lower(?)", email).Find(&employee)
+	if query.Error != nil {
+		return query.Error
+	}
+	if query.RowsAffected == 0 {
+		return apperror.NotFound("no active employee has email %q", email)
+	}
+	if lo.FromPtr(employee.AuthSubject) == authSubject {
+		return nil
+	}
+	if err := auth.EndSessions(tx, employee); err != nil {
+		return err
+	}
+	return explainDuplicate(database.Changes{"auth_subject": authSubject}.Save(tx, &employee))
+}
+
+func toAuthSubject(text string) *string { return lo.EmptyableToPtr(strings.TrimSpace(text)) }
+
+func explainDuplicate(err error) error {
+	switch {
+	case database.IsViolation(err, "employees_active_email"):
+		return apperror.Conflict("email_taken", "another active employee has this email").
+			With("errors", []apperror.FieldError{{Field: "email", Code: "email_taken"}})
+	case database.IsViolation(err, "employees_active_auth_subject"):
+		return apperror.Conflict("auth_subject_taken", "another active employee has this authSubject").
+			With("errors", []apperror.FieldError{{Field: "authSubject", Code: "auth_subject_taken"}})
+	}
+	return err
+}

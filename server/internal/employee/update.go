@@ -1,0 +1,143 @@
+package employee
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/auth"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// Update changes an employee.
+func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.EmployeePatch) (openapi.Employee, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
+		employee, err := lockEmployee(tx, caller, id)
+		if err != nil {
+			return openapi.Employee{}, err
+		}
+		changes := listChanges(employee, patch)
+		rate, err := findRateChange(tx, caller, id, patch)
+		if err != nil {
+			return openapi.Employee{}, err
+		}
+		if rate != nil {
+			// Rates have their own table, but a new one is an edit of the employee.
+			changes["version"] = employee.Version + 1
+		}
+		if changes.IsStale(employee, patch.Version) {
+			return openapi.Employee{}, apperror.StaleOr(getEmployee(tx, caller, id))
+		}
+		if rate != nil {
+			if err := saveRate(tx, *rate); err != nil {
+				return openapi.Employee{}, err
+			}
+		}
+		if err := applyChanges(tx, caller, employee, changes); err != nil {
+			return openapi.Employee{}, err
+		}
+		return getEmployee(tx, caller, id)
+	})
+}
+
+// Restore makes an archived employee active again.
+func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Employee, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
+		employee, err := lockEmployee(tx, caller, id)
+		if err == nil && employee.ArchivedAt != nil {
+			err = applyChanges(tx, caller, employee, database.Changes{"active": true, "archived_at": nil})
+		}
+		if err != nil {
+			return openapi.Employee{}, err
+		}
+		return getEmployee(tx, caller, id)
+	})
+}
+
+// Delete removes an employee, or archives one that any record refers to.
+func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
+		deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
+		employee, err := lockEmployee(tx, caller, id)
+		if err != nil {
+			return deleted, database.IgnoreDeleted[model.Employee](tx, caller.CompanyID, id, err)
+		}
+		if employee.ArchivedAt == nil {
+			changes := database.Changes{"archived_at": database.Now(tx)}
+			database.SetChange(changes, "active", employee.Active, new(false))
+			if err := applyChanges(tx, caller, employee, changes); err != nil {
+				return deleted, err
+			}
+		}
+		wasDeleted, err := database.DeleteUnlessReferenced(tx, &employee)
+		if !wasDeleted {
+			return openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}, err
+		}
+		return deleted, nil
+	})
+}
+
+// lockEmployee locks the company first, so that two admins cannot demote each other at once.
+func lockEmployee(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Employee, error) {
+	if _, err := access.LockCompany(tx, caller.CompanyID); err != nil {
+		return model.Employee{}, err
+	}
+	return database.Lock[model.Employee](tx, caller.CompanyID, id)
+}
+
+func listChanges(employee model.Employee, patch openapi.EmployeePatch) database.Changes {
+	changes := database.Changes{}
+	database.SetChange(changes, "name", employee.Name, patch.Name)
+	database.SetChange(changes, "email", employee.Email, patch.Email)
+	database.SetChange(changes, "phone", employee.Phone, patch.Phone)
+	database.SetChange(changes, "role", employee.Role, (*model.Role)(patch.Role))
+	database.SetChange(changes, "active", employee.Active, patch.Active)
+	if patch.AuthSubject != nil {
+		database.SetNullableChange(changes, "auth_subject", employee.AuthSubject, toAuthSubject(*patch.AuthSubject))
+	}
+	if changes["active"] == true {
+		changes["archived_at"] = nil
+	}
+	return changes
+}
+
+func applyChanges(tx *gorm.DB, caller access.Caller, employee model.Employee, changes database.Changes) error {
+	if len(changes) == 0 {
+		return nil
+	}
+	isDeactivation := changes["active"] == false
+	if employee.Active && employee.Role == model.RoleAdmin && (isDeactivation || changes.Has("role")) {
+		if err := requireAnotherAdmin(tx, employee); err != nil {
+			return err
+		}
+	}
+	if isDeactivation || changes.Has("auth_subject") {
+		if err := auth.EndSessions(tx, employee); err != nil {
+			return err
+		}
+	}
+	if err := changes.Save(tx, &employee); err != nil {
+		return explainDuplicate(err)
+	}
+	topics := []live.Topic{live.Employees}
+	if err := live.Publish(tx, live.Event{CompanyID: caller.CompanyID, Topics: topics, Audience: live.Office, EmployeeIDs: []uuid.UUID{employee.ID}}); err != nil {
+		return err
+	}
+	return auth.RecheckConnections(tx, caller.CompanyID, employee.ID)
+}
+
+func requireAnotherAdmin(tx *gorm.DB, admin model.Employee) error {
+	otherAdmins := tx.Model(&model.Employee{}).Scopes(database.InCompany(admin.CompanyID)).
+		Where("active AND role = ? AND id <> ?", model.RoleAdmin, admin.ID)
+	hasAnother, err := database.Exists(tx, otherAdmins)
+	if err == nil && !hasAnother {
+		return apperror.Conflict("last_admin", "employee %s is the company's last active admin", admin.ID)
+	}
+	return err
+}

@@ -1,0 +1,40 @@
+package httpapi
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"crewsquare/internal/auth"
+	"crewsquare/internal/company"
+	"crewsquare/internal/config"
+	"crewsquare/internal/employee"
+	"crewsquare/internal/mail"
+	"crewsquare/internal/notification"
+	"crewsquare/internal/openapi"
+)
+
+// handlers implements openapi.StrictServerInterface, one file per resource.
+type handlers struct {
+	db            *gorm.DB
+	auth          *auth.Service
+	companies     *company.Service
+	emails        *mail.Service
+	employees     *employee.Service
+	notifications *notification.Service
+}
+
+func newHandlers(db *gorm.DB, config config.Config) *handlers {
+	return &handlers{
+		db:            db,
+		auth:          auth.NewService(db, config),
+		companies:     company.NewService(db, config.IsEmailConfigured()),
+		emails:        mail.NewService(db),
+		employees:     employee.NewService(db, config.IsEmailConfigured()),
+		notifications: notification.NewService(db),
+	}
+}
+
+func (h *handlers) GetHealth(ctx context.Context, _ openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
+	return openapi.GetHealth200JSONResponse{Status: "ok"}, h.db.WithContext(ctx).Exec("SELECT 1").Error
+}

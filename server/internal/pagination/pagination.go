@@ -1,0 +1,79 @@
+// Package pagination reads lists a page at a time with keyset cursors.
+package pagination
+
+import (
+	"encoding/base64"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/apperror"
+)
+
+const defaultPageSize = 50
+
+// Order sorts a list by one column, with the id as the tiebreaker.
+type Order[Row, Key any] struct {
+	Column       string
+	IDColumn     string
+	IsDescending bool
+	// GetKey returns a row's values of Column and IDColumn.
+	GetKey func(Row) (Key, uuid.UUID)
+}
+
+// Page is one page of rows. NextCursor is null on the last page.
+type Page[Row any] struct {
+	Rows       []Row
+	NextCursor nullable.Nullable[string]
+}
+
+type position[Key any] struct {
+	Key Key       `json:"key"`
+	ID  uuid.UUID `json:"id"`
+}
+
+// FindPage returns the rows of query that follow cursor.
+func (o Order[Row, Key]) FindPage(query *gorm.DB, cursor *string, limit *int) (Page[Row], error) {
+	operator, direction := ">", "ASC"
+	if o.IsDescending {
+		operator, direction = "<", "DESC"
+	}
+	if lo.FromPtr(cursor) != "" {
+		after, err := decodeCursor[Key](*cursor)
+		if err != nil {
+			return Page[Row]{}, apperror.Invalid("cursor", "invalid", "cursor is not a nextCursor of this list")
+		}
+		query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", o.Column, o.IDColumn, operator), after.Key, after.ID)
+	}
+
+	pageSize := lo.FromPtrOr(limit, defaultPageSize)
+	var rows []Row
+	// The extra row shows whether another page follows.
+	err := query.Order(o.Column + " " + direction).Order(o.IDColumn + " " + direction).Limit(pageSize + 1).Find(&rows).Error
+	if err != nil || len(rows) <= pageSize {
+		return Page[Row]{Rows: rows, NextCursor: nullable.NewNullNullable[string]()}, err
+	}
+
+	key, id := o.GetKey(rows[pageSize-1])
+	encoded, err := json.Marshal(position[Key]{Key: key, ID: id})
+	nextCursor := nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(encoded))
+	return Page[Row]{Rows: rows[:pageSize], NextCursor: nextCursor}, err
+}
+
+func decodeCursor[Key any](cursor string) (after position[Key], err error) {
+	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
+	if err != nil {
+		return after, err
+	}
+	err = json.Unmarshal(encoded, &after)
+	return after, err
+}
+
+// MapRows converts a page's rows to response items. The result is never nil, so it encodes as [].
+func MapRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
+	return lo.Map(rows, func(row Row, _ int) Item { return convert(row) })
+}

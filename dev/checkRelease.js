@@ -1,5 +1,5 @@
 // Checks as much of the iOS and Android release builds as needs no SDK.
-const {execFileSync} = require('node:child_process');
+const {spawnSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {dependencies} = require('../package.json');
@@ -26,12 +26,15 @@ const DEVELOPMENT_SOURCE_PATTERN =
 
 /** Returns the command's standard output. A failure throws with its stderr. */
 function runCommand(command, args) {
-  return execFileSync(command, args, {
+  const {status, error, stdout, stderr} = spawnSync(command, args, {
     cwd: PROJECT_ROOT,
     encoding: 'utf8',
     maxBuffer: Infinity,
-    stdio: 'pipe',
   });
+  if (status !== 0) {
+    throw error ?? new SetupError(`${command} ${args[0]} failed:\n${stderr}`);
+  }
+  return stdout;
 }
 
 function checkNone(description, names) {
@@ -76,12 +79,11 @@ function hasNativeCode(packageName) {
 
 function checkAutolinking() {
   const config = JSON.parse(runCommand(REACT_NATIVE_PATH, ['config']));
-  const nativePackages = Object.keys(dependencies).filter(hasNativeCode);
-  for (const platform of PLATFORMS) {
+  const requiredPackages = Object.keys(dependencies)
+    .filter(hasNativeCode)
     // Without its configuration file, Firebase is unlinked on purpose.
-    const requiredPackages = nativePackages.filter(
-      name => !name.startsWith('@react-native-firebase/'),
-    );
+    .filter(name => !name.startsWith('@react-native-firebase/'));
+  for (const platform of PLATFORMS) {
     checkNone(
       `Not autolinked on ${platform}`,
       requiredPackages.filter(

@@ -16,7 +16,7 @@ export const sizes = {
   input: 50,
   button: 52,
   cardPadding: 14,
-  maxContentWidth: 720,
+  maxContentWidth: 820,
 };
 
 export const breakpoints = {tablet: 768, fullSidebar: 1024};

@@ -1,0 +1,46 @@
+import sumBy from 'lodash-es/sumBy';
+import {View} from 'react-native';
+import {createStyles, useTheme} from '~theme';
+import {getInitials} from '~utils/textFormat';
+import Text from './Text';
+
+const TONES = ['info', 'success', 'warning', 'danger'];
+
+// Derived from the name, so that a person has one colour on every screen.
+const getTone = name =>
+  TONES[sumBy([...name], letter => letter.codePointAt(0)) % TONES.length];
+
+const Avatar = ({
+  name,
+  size = 40,
+  text = getInitials(name),
+  tone = getTone(name),
+}) => {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[`${tone}Fill`];
+  const fontSize = Math.max(12, Math.round(size * 0.32));
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, {width: size, height: size, backgroundColor}]}>
+      <Text
+        variant="badge"
+        color={tone}
+        allowFontScaling={false}
+        style={{fontSize, lineHeight: fontSize * 1.5}}>
+        {text}
+      </Text>
+    </View>
+  );
+};
+
+const useStyles = createStyles(({radii}) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+}));
+
+export default Avatar;

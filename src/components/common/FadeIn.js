@@ -1,0 +1,20 @@
+import {useEffect} from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {ANIMATION_DURATION_MS} from '~theme';
+
+const FadeIn = ({style, ...props}) => {
+  const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
+
+  useEffect(() => {
+    opacity.value = withTiming(1, {duration: ANIMATION_DURATION_MS});
+  }, [opacity]);
+
+  return <Animated.View style={[style, animatedStyle]} {...props} />;
+};
+
+export default FadeIn;

@@ -1,0 +1,83 @@
+import Big from 'big.js';
+import {useState} from 'react';
+import {parseDecimal} from '~utils/decimal';
+import {getFieldErrorMessage} from '~utils/errorMessages';
+import {formatCount} from '~utils/numberFormat';
+import Text from '../common/Text';
+import FormInput from './FormInput';
+import useField from './useField';
+
+const toFieldValue = text => parseDecimal(text) ?? text.trim();
+
+const findDecimalError = (value, {decimalPlaces, isPositive, min, max}) => {
+  if (parseDecimal(value) === null) {
+    return 'Enter a number, without thousands separators.';
+  }
+  const number = Big(value);
+  if (!number.round(decimalPlaces).eq(number)) {
+    return decimalPlaces === 0
+      ? 'Enter a whole number.'
+      : `Use at most ${formatCount(decimalPlaces, 'decimal')}.`;
+  }
+  if (isPositive && number.lte(0)) {
+    return 'Enter more than 0.';
+  }
+  if (number.lt(min)) {
+    return getFieldErrorMessage({code: 'too_small', limit: min});
+  }
+  return max !== undefined && number.gt(max)
+    ? getFieldErrorMessage({code: 'too_large', limit: max})
+    : undefined;
+};
+
+/**
+ * A number typed with a point or a comma. The form's value is a canonical
+ * decimal string ("1.5"), or the typed text while that is not a number.
+ */
+const DecimalField = ({
+  name,
+  label,
+  required,
+  validate,
+  decimalPlaces = 2,
+  isPositive,
+  min = 0,
+  max,
+  prefix,
+  suffix,
+  ...props
+}) => {
+  const checkFormat = value =>
+    findDecimalError(value, {decimalPlaces, isPositive, min, max});
+  const {field, error} = useField({
+    name,
+    label,
+    required,
+    checkFormat,
+    validate,
+  });
+  const [typedText, setTypedText] = useState('');
+  const value = String(field.value ?? '');
+
+  const changeText = text => {
+    setTypedText(text);
+    field.onChange(toFieldValue(text));
+  };
+
+  return (
+    <FormInput
+      field={field}
+      error={error}
+      label={label}
+      inputMode={decimalPlaces === 0 ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      value={toFieldValue(typedText) === value ? typedText : value}
+      onChangeText={changeText}
+      leading={prefix && <Text color="textSecondary">{prefix}</Text>}
+      trailing={suffix && <Text color="textSecondary">{suffix}</Text>}
+      {...props}
+    />
+  );
+};
+
+export default DecimalField;

@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {createStyles} from '~theme';
+import LinkButton from '../common/LinkButton';
+import Row from '../common/Row';
+import Text from '../common/Text';
+
+/** A control with its label above and its error or hint below. `fill` shares a Row's width. */
+const Field = ({label, action, hint, error, fill, children}) => {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.field, fill && styles.fill]}>
+      <Row spread>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {action && <LinkButton {...action} />}
+      </Row>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : (
+        Boolean(hint) && <Text variant="caption">{hint}</Text>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStyles(({spacing}) => ({
+  field: {gap: spacing.xs},
+  fill: {flex: 1, alignSelf: 'flex-start'},
+  label: {flexShrink: 1},
+}));
+
+export default Field;

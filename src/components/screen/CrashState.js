@@ -1,0 +1,14 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EmptyState from './EmptyState';
+
+const CrashState = ({onRetry}) => (
+  <EmptyState
+    icon={CircleAlert}
+    tone="danger"
+    title="Something went wrong"
+    message="Your time and everything else you saved is safe."
+    action={{label: 'Try again', onPress: onRetry}}
+  />
+);
+
+export default CrashState;

@@ -1,0 +1,56 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import keyBy from 'lodash-es/keyBy';
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import OverlayHost from '~components/overlay/OverlayHost';
+import useOpenLink from '~hooks/useOpenLink';
+import {useTheme} from '~theme';
+import {ScreensContext} from './routeContexts';
+import TabNavigator from './TabNavigator';
+
+const DOCUMENT_TITLE = {enabled: false};
+
+const useNavigationTheme = () => {
+  const {colors, isDark} = useTheme();
+  return useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return {...base, colors: {...base.colors, background: colors.background}};
+  }, [colors, isDark]);
+};
+
+const LinkOpener = ({link, onOpened}) => {
+  const openLink = useOpenLink();
+  const openPendingLink = useEffectEvent(() => {
+    openLink(link);
+    onOpened();
+  });
+  useEffect(() => openPendingLink(), [link]);
+  return null;
+};
+
+const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
+  const theme = useNavigationTheme();
+  const screensByName = useMemo(() => keyBy(screens, 'name'), [screens]);
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <ScreensContext value={screensByName}>
+      <NavigationContainer
+        theme={theme}
+        documentTitle={DOCUMENT_TITLE}
+        onReady={() => setIsReady(true)}>
+        <OverlayHost>
+          <TabNavigator />
+        </OverlayHost>
+        {isReady && pendingLink && (
+          <LinkOpener link={pendingLink} onOpened={onLinkOpened} />
+        )}
+      </NavigationContainer>
+    </ScreensContext>
+  );
+};
+
+export default MainNavigator;

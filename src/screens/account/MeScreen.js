@@ -1,0 +1,85 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import {
+  Button,
+  NotificationBell,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '~components';
+import useAction from '~hooks/useAction';
+import useAppearance from '~hooks/useAppearance';
+import useCompany from '~hooks/useCompany';
+import useConfirm from '~hooks/useConfirm';
+import useSession from '~hooks/useSession';
+import useSyncQueue from '~hooks/useSyncQueue';
+import {useConfig} from '~providers/DeviceProvider';
+import {formatCount} from '~utils/numberFormat';
+import FailedActions from './components/FailedActions';
+import PendingActions from './components/PendingActions';
+import Permissions from './components/Permissions';
+import ProfileCard from './components/ProfileCard';
+
+const APPEARANCE_OPTIONS = [
+  {value: 'system', label: 'System'},
+  {value: 'light', label: 'Light'},
+  {value: 'dark', label: 'Dark'},
+];
+
+const useSignOut = () => {
+  const {signOut} = useSession();
+  const {pendingActions, failedActions} = useSyncQueue();
+  const askConfirmation = useConfirm();
+  const unsentCount = pendingActions.length + failedActions.length;
+
+  return useAction(async () => {
+    const canSignOut =
+      unsentCount === 0 ||
+      (await askConfirmation({
+        title: `Sign out with ${formatCount(unsentCount, 'unsent change')}?`,
+        message:
+          'Unsent work stays on this phone. The office won’t see it until you sign in here again.',
+        confirmLabel: 'Sign out anyway',
+        cancelLabel: 'Stay signed in',
+        isDestructive: true,
+      }));
+    if (canSignOut) {
+      await signOut();
+    }
+  });
+};
+
+const MeScreen = () => {
+  const company = useCompany();
+  const {appVersion} = useConfig();
+  const {appearance, setAppearance} = useAppearance();
+  const [signOut, isSigningOut] = useSignOut();
+
+  return (
+    <Screen title="Me" subtitle={company.name} actions={<NotificationBell />}>
+      <ProfileCard />
+      <FailedActions />
+      <PendingActions />
+      <SectionHeader title="Appearance" />
+      <SegmentedControl
+        label="Appearance"
+        options={APPEARANCE_OPTIONS}
+        value={appearance}
+        onChange={setAppearance}
+      />
+      <Permissions />
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label="Sign out"
+        isLoading={isSigningOut}
+        onPress={signOut}
+      />
+      <Text variant="small" align="center">
+        Crewsquare {appVersion}
+      </Text>
+    </Screen>
+  );
+};
+
+export default MeScreen;

@@ -21,8 +21,12 @@ const STARTUP_MS = 100;
  *   Without it, the app starts from what the phone has stored, as after a restart.
  * @param {string} [options.link] A deep-link path to open, such as `jobs/1`.
  * @param {number} [options.width] The window's width; a tablet from 768.
+ * @param {object[]} [options.screens] Replaces the registered screens.
  */
-export const renderApp = async (phone, {signInAs, link, width} = {}) => {
+export const renderApp = async (
+  phone,
+  {signInAs, link, width, screens} = {},
+) => {
   if (signInAs) {
     const app = await startSignedInStore(phone, signInAs);
     await app.stop();
@@ -32,7 +36,9 @@ export const renderApp = async (phone, {signInAs, link, width} = {}) => {
   phone.device.systemBrowser.getInitialUrl.mockResolvedValue(
     link ? `crewsquare://${link}` : null,
   );
-  const view = render(<App device={phone.device} config={config} />);
+  const view = render(
+    <App device={phone.device} config={config} screens={screens} />,
+  );
   await flushPromises();
   await advanceTime(STARTUP_MS);
   return view;

@@ -1,4 +1,5 @@
-import {useColorScheme} from 'react-native';
+import {useEffect} from 'react';
+import {Appearance, Platform, useColorScheme} from 'react-native';
 import useAppearance from '~hooks/useAppearance';
 import {darkTheme, lightTheme, ThemeContext} from '~theme';
 
@@ -6,6 +7,15 @@ const ThemeProvider = ({children}) => {
   const {appearance} = useAppearance();
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  // Android's date and time dialogs follow the app's native colour scheme.
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      );
+    }
+  }, [appearance]);
 
   return (
     <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>

@@ -5,13 +5,15 @@ import {
 } from '@react-navigation/native';
 import keyBy from 'lodash-es/keyBy';
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import OverlayHost from '~components/overlay/OverlayHost';
 import useOpenLink from '~hooks/useOpenLink';
-import {useTheme} from '~theme';
+import {createStyles, useTheme} from '~theme';
 import {ScreensContext} from './routeContexts';
 import TabNavigator from './TabNavigator';
 
 const DOCUMENT_TITLE = {enabled: false};
+const SIDE_EDGES = ['left', 'right'];
 
 const useNavigationTheme = () => {
   const {colors, isDark} = useTheme();
@@ -32,6 +34,7 @@ const LinkOpener = ({link, onOpened}) => {
 };
 
 const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
+  const styles = useStyles();
   const theme = useNavigationTheme();
   const screensByName = useMemo(() => keyBy(screens, 'name'), [screens]);
   const [isReady, setIsReady] = useState(false);
@@ -43,7 +46,9 @@ const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setIsReady(true)}>
         <OverlayHost>
-          <TabNavigator />
+          <SafeAreaView edges={SIDE_EDGES} style={styles.sides}>
+            <TabNavigator />
+          </SafeAreaView>
         </OverlayHost>
         {isReady && pendingLink && (
           <LinkOpener link={pendingLink} onOpened={onLinkOpened} />
@@ -52,5 +57,9 @@ const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
     </ScreensContext>
   );
 };
+
+const useStyles = createStyles(({colors}) => ({
+  sides: {flex: 1, backgroundColor: colors.header},
+}));
 
 export default MainNavigator;

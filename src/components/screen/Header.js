@@ -2,9 +2,8 @@ import {NavigationContext} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {useContext} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useIsTablet from '~hooks/useIsTablet';
-import {createStyles, spacing} from '~theme';
+import {createStyles} from '~theme';
 import Row from '../common/Row';
 import Text from '../common/Text';
 import HeaderButton from './HeaderButton';
@@ -13,18 +12,12 @@ import ScreenContext from './ScreenContext';
 /** Navy on a phone; on a tablet it lies on the background. */
 const Header = ({title, subtitle, actions, children}) => {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const navigation = useContext(NavigationContext);
   const {canGoBack, isTabScreen} = useContext(ScreenContext);
 
   return (
-    <View
-      style={[
-        styles.header,
-        isTablet ? styles.tablet : styles.phone,
-        !isTablet && {paddingHorizontal: spacing.xl + insets.left},
-      ]}>
+    <View style={[styles.header, isTablet ? styles.tablet : styles.phone]}>
       <Row gap="md" style={isTabScreen && styles.tabTitleRow}>
         {canGoBack && (
           <HeaderButton
@@ -59,10 +52,11 @@ const Header = ({title, subtitle, actions, children}) => {
   );
 };
 
-const useStyles = createStyles(({colors, radii}) => ({
+const useStyles = createStyles(({colors, radii, spacing}) => ({
   header: {gap: spacing.md},
   phone: {
     paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,

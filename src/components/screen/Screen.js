@@ -61,11 +61,7 @@ const Screen = ({
         {/* Of two panes, only the list shows the banner. */}
         {(!isPane || isTabScreen) && <OfflineBanner />}
         <View
-          style={[
-            styles.body,
-            {paddingLeft: insets.left, paddingRight: insets.right},
-            !footerContent && {paddingBottom: bottomInset},
-          ]}>
+          style={[styles.body, !footerContent && {paddingBottom: bottomInset}]}>
           {isReady && !isScrollable ? (
             resolveContent(children, data)
           ) : (
@@ -84,13 +80,7 @@ const Screen = ({
       </View>
       {footerContent ? (
         <View
-          style={[
-            styles.footer,
-            {
-              paddingBottom: spacing.md + bottomInset,
-              paddingHorizontal: insets.left,
-            },
-          ]}>
+          style={[styles.footer, {paddingBottom: spacing.md + bottomInset}]}>
           <View style={[styles.footerContent, !isWide && styles.column]}>
             {footerContent}
           </View>

@@ -1,8 +1,8 @@
 import {configureStore} from '@reduxjs/toolkit';
-import Toast from 'react-native-toast-message';
 
 import {api} from '~services/api';
 import {createHttpClient} from '~services/httpClient';
+import {showToast} from '~utils/toast';
 
 import {createLane} from './createLane';
 import {createPersistence} from './persistence';
@@ -56,7 +56,10 @@ const connectHttpClient = ({dispatch, getState}, {device, config}) =>
   });
 
 const showActionFailure = action =>
-  Toast.show({type: 'error', text1: `Couldn't sync: ${action.label}`});
+  showToast(`Couldn’t sync: ${action.label}`, {
+    type: 'error',
+    detail: 'Retry or discard it on Me.',
+  });
 
 /**
  * Creates the store. `start()` loads the stored state, begins syncing, and

@@ -54,6 +54,7 @@ const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
           <LinkOpener link={pendingLink} onOpened={onLinkOpened} />
         )}
       </NavigationContainer>
+      {screens.map(({name, Effects}) => Effects && <Effects key={name} />)}
     </ScreensContext>
   );
 };

@@ -1,5 +1,6 @@
 import noop from 'lodash-es/noop';
-import Toast from 'react-native-toast-message';
+
+import {showToast} from '~utils/toast';
 
 import {
   notificationShown,
@@ -14,7 +15,7 @@ export const receiveNotification =
     const {id, text, link} = notification;
     if (!selectWasShown(getState(), id)) {
       dispatch(notificationShown(notification));
-      Toast.show({type: 'info', text1: text});
+      showToast(text, {type: 'info'});
       await device.notifier
         .display({id, title: 'Crewsquare', body: text, link})
         .catch(device.crashReporter.recordError);

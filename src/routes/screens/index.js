@@ -21,6 +21,7 @@ import time from './time';
  * @property {() => string} [useSubtitle] A hook for the subtitle of its More row.
  * @property {() => number} [useBadgeCount] A hook for the count on its tab.
  * @property {Function} [TabBarAccessory] Shown above the tabs of every other screen.
+ * @property {Function} [Effects] Mounted once while signed in; renders nothing.
  */
 
 /** @type {ScreenDefinition[]} */

@@ -9,6 +9,7 @@ import (
 	"crewsquare/internal/company"
 	"crewsquare/internal/config"
 	"crewsquare/internal/employee"
+	"crewsquare/internal/job"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
@@ -21,6 +22,7 @@ type handlers struct {
 	companies     *company.Service
 	emails        *mail.Service
 	employees     *employee.Service
+	jobs          *job.Service
 	notifications *notification.Service
 }
 
@@ -31,6 +33,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		companies:     company.NewService(db, config.IsEmailConfigured()),
 		emails:        mail.NewService(db),
 		employees:     employee.NewService(db, config.IsEmailConfigured()),
+		jobs:          job.NewService(db),
 		notifications: notification.NewService(db),
 	}
 }

@@ -19,8 +19,11 @@ func SetChange[Value comparable](changes Changes, column string, stored Value, v
 
 // SetNullableChange records value for a nullable column, unless it equals stored. A nil value is NULL.
 func SetNullableChange[Value comparable](changes Changes, column string, stored, value *Value) {
-	isUnchanged := stored == value || stored != nil && value != nil && isEqual(*stored, *value)
-	if !isUnchanged {
+	switch {
+	case value == nil && stored != nil:
+		// Given a typed nil pointer, GORM would leave the old value in the saved row's struct.
+		changes[column] = nil
+	case value != nil && (stored == nil || !isEqual(*stored, *value)):
 		changes[column] = value
 	}
 }

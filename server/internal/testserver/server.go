@@ -23,7 +23,7 @@ import (
 const (
 	// TimeZone is the zone of a company from CreateCompany.
 	TimeZone = "America/New_York"
-	// InitialTime, a Monday, is what a new server's clock shows. The clock moves only when a test moves it.
+	// InitialTime is a Monday. A new server's clock stays there until the test moves it.
 	InitialTime = "2026-06-15T12:00:00-04:00"
 
 	// Parallel tests must fit in PostgreSQL's default limit of 100 connections.

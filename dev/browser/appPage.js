@@ -1,7 +1,5 @@
-const {
-  PERMISSION_KEY_PREFIX,
-  TOKEN_KEY,
-} = require('../preview/storageKeys.json');
+const {PERMISSION_KEY_PREFIX} = require('../preview/storageKeys.json');
+const {getStoredSession} = require('./storedSession');
 
 const VIEWPORTS = {
   phone: {width: 390, height: 844},
@@ -14,12 +12,12 @@ const DEVICE_TIME_ZONE = 'Asia/Kolkata';
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
-function getLocalStorage(token, permissions) {
+async function getLocalStorage(session, permissions) {
   const entries = Object.entries(permissions).map(([name, value]) => ({
     name: PERMISSION_KEY_PREFIX + name,
     value,
   }));
-  return token ? [...entries, {name: TOKEN_KEY, value: token}] : entries;
+  return session ? [...entries, ...(await getStoredSession(session))] : entries;
 }
 
 /** Reports each console error, console warning and uncaught exception. */
@@ -34,14 +32,14 @@ function watchConsole(page, onProblem) {
 }
 
 /**
- * Creates one phone: a blank page in a browser context of its own. Options that
- * are not named here go to Playwright's `newContext`.
+ * Creates one phone: a blank page in a browser context of its own, signed in if
+ * there is a `session`. Other options go to Playwright's `newContext`.
  */
 async function createAppPage(
   browser,
-  {previewUrl, token, permissions = {}, clockTime, onProblem, ...options},
+  {previewUrl, session, permissions = {}, clockTime, onProblem, ...options},
 ) {
-  const localStorage = getLocalStorage(token, permissions);
+  const localStorage = await getLocalStorage(session, permissions);
   const context = await browser.newContext({
     baseURL: previewUrl,
     locale: 'en-US',

@@ -65,12 +65,12 @@ async function playScene(page, {scene, variant}, sceneContext) {
 }
 
 /** Saves one shot, a failed one too, and returns what went wrong in it. */
-async function captureShot(browser, shot, {stack, token, ...sceneContext}) {
+async function captureShot(browser, shot, {session, ...sceneContext}) {
   const {scene, variant, filePath} = shot;
   const problems = [];
   const page = await createAppPage(browser, {
-    previewUrl: stack.previewUrl,
-    token,
+    previewUrl: sceneContext.stack.previewUrl,
+    session,
     viewport: variant.viewport,
     colorScheme: variant.colorScheme,
     deviceScaleFactor: 2,

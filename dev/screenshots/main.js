@@ -36,7 +36,8 @@ async function captureShots(browser, stack, shots) {
     const problems = await captureShot(browser, shot, {
       stack,
       adminApi,
-      ...session,
+      session,
+      api: session?.api,
       ...createLocalTime(timeZone),
     });
     const hasFailed = problems.length > 0;

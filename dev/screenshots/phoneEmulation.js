@@ -8,6 +8,19 @@ async function setSafeAreaInsets(page, insets) {
 /** Imitates the system's text size, which react-native-web does not follow. */
 function scaleText(page, textScale) {
   return page.evaluate(scale => {
+    // The prop never reaches the DOM, so it is read from React's fibers.
+    function getMaxScale(element) {
+      const key = Object.keys(element).find(name =>
+        name.includes('reactFiber'),
+      );
+      for (let fiber = element[key]; fiber; fiber = fiber.return) {
+        if (fiber.memoizedProps?.maxFontSizeMultiplier) {
+          return fiber.memoizedProps.maxFontSizeMultiplier;
+        }
+      }
+      return Infinity;
+    }
+
     const elements = document.querySelectorAll(
       '#root :is([dir="auto"], [dir="auto"] span, input, textarea)',
     );
@@ -17,8 +30,9 @@ function scaleText(page, textScale) {
       return {element, fontSize, lineHeight};
     });
     for (const {element, fontSize, lineHeight} of sizes) {
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      const factor = Math.min(scale, getMaxScale(element));
+      element.style.fontSize = `calc(${fontSize} * ${factor})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
   }, textScale);
 }

@@ -25,7 +25,7 @@ const test = baseTest.extend({
     await provide(async (employee, {link = '', ...options} = {}) => {
       const page = await createAppPage(browser, {
         previewUrl: stack.previewUrl,
-        token: employee?.token,
+        session: employee,
         onProblem: problem => consoleProblems.push(problem),
         ...options,
       });

@@ -1,0 +1,160 @@
+const {
+  test,
+  expect,
+  createEmail,
+  failRequests,
+  getButton,
+  openTab,
+  restoreRequests,
+} = require('./support');
+
+const getSignInButton = page => getButton(page, 'Sign in with your company');
+const getMeTab = page => page.getByRole('tab', {name: 'Me', exact: true});
+
+async function submitLoginForm(page, email) {
+  await page.getByLabel('Another email').fill(email);
+  await getButton(page, 'Continue').click();
+}
+
+async function signInAs(page, email) {
+  await getSignInButton(page).click();
+  await submitLoginForm(page, email);
+}
+
+async function signOut(page) {
+  await openTab(page, 'Me');
+  await getButton(page, 'Sign out').click();
+  await expect(getSignInButton(page)).toBeVisible();
+}
+
+async function expectSignedInAs(page, name) {
+  await openTab(page, 'Me');
+  await expect(page.getByText(name, {exact: true})).toBeVisible();
+}
+
+test('the first sign-in links the employee by email', async ({
+  company,
+  openApp,
+}) => {
+  const email = createEmail();
+  await company.admin.api.create('/employees', {
+    name: 'Jess Tran',
+    email,
+    role: 'field',
+    hourlyRate: '30.00',
+  });
+  const page = await openApp();
+
+  await signInAs(page, email);
+
+  await expectSignedInAs(page, 'Jess Tran');
+});
+
+test('a restart keeps the session', async ({company, openApp}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp();
+  await signInAs(page, installer.email);
+  await expect(getMeTab(page)).toBeVisible();
+
+  await page.reload();
+
+  await expectSignedInAs(page, installer.name);
+});
+
+test('a failed sign-in can be retried', async ({company, openApp}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp();
+  await failRequests(page, '/auth/token', {status: 503, code: 'unavailable'});
+  await signInAs(page, installer.email);
+  await expect(page.getByRole('alert')).toContainText(/try again/i);
+  await restoreRequests(page);
+
+  // The provider still has its session, so it asks nothing.
+  await getSignInButton(page).click();
+
+  await expectSignedInAs(page, installer.name);
+});
+
+test('an account with no employee is not linked', async ({openApp}) => {
+  const page = await openApp();
+
+  await signInAs(page, createEmail());
+
+  await expect(
+    page.getByText('Account not linked to a company.'),
+  ).toBeVisible();
+});
+
+test('the sign-in id on screen links the account', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp();
+  await signInAs(page, createEmail());
+  await company.admin.api.create('/employees', {
+    name: 'Jess Tran',
+    email: createEmail(),
+    role: 'field',
+    hourlyRate: '30.00',
+    authSubject: await page.getByText(/^dev-/).textContent(),
+  });
+
+  await getButton(page, 'Check again').click();
+
+  await expectSignedInAs(page, 'Jess Tran');
+});
+
+test('a 401 returns to Sign-in', async ({company, openApp}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp(installer);
+  await page.goto('about:blank');
+  await installer.api.post('/auth/sign-out');
+
+  await page.goto('/');
+
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+});
+
+test('deactivation signs an open app out', async ({company, openApp}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp(installer);
+  await expect(getMeTab(page)).toBeVisible();
+
+  await company.admin.api.update(`/employees/${installer.id}`, {active: false});
+
+  await expect(getSignInButton(page)).toBeVisible();
+});
+
+test('sign-out revokes the token', async ({company, openApp}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp(installer);
+
+  await signOut(page);
+
+  await expect
+    .poll(() => installer.api.get('/me').catch(error => error.status))
+    .toBe(401);
+});
+
+test('after a sign-out, the provider asks who is signing in', async ({
+  company,
+  openApp,
+}) => {
+  const firstInstaller = await company.addEmployee({name: 'Marco Ortiz'});
+  const secondInstaller = await company.addEmployee({name: 'Jess Tran'});
+  const page = await openApp();
+  await signInAs(page, firstInstaller.email);
+  await signOut(page);
+
+  await signInAs(page, secondInstaller.email);
+
+  await expectSignedInAs(page, 'Jess Tran');
+});
+
+test('a new employee is invited by email', async ({company, getEmails}) => {
+  const installer = await company.addEmployee();
+
+  await expect
+    .poll(() => getEmails(installer.email))
+    .toMatchObject([{subject: 'Join Northgate Fitters on Crewsquare'}]);
+});

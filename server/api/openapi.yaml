@@ -202,6 +202,139 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - company
+  /contacts:
+    get:
+      operationId: listContacts
+      summary: Contacts by name. A field user gets only those of their own jobs.
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: type
+          in: query
+          schema:
+            $ref: '#/components/schemas/ContactType'
+        - $ref: '#/components/parameters/Archived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of contacts
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+    post:
+      operationId: createContact
+      summary: Adds a contact
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewContact'
+      responses:
+        '201':
+          description: The contact
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+  /contacts/duplicates:
+    get:
+      operationId: listDuplicateContacts
+      summary: Up to 5 contacts, archived or not, with the same name, phone number or
+        email
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: name
+          in: query
+          schema:
+            $ref: '#/components/schemas/ShortText'
+        - name: phone
+          in: query
+          schema:
+            $ref: '#/components/schemas/ShortText'
+        - name: email
+          in: query
+          schema:
+            $ref: '#/components/schemas/ShortText'
+        - name: excludeId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The likely duplicates, on one page
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+  /contacts/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getContact
+      summary: One contact
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The contact
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+    patch:
+      operationId: updateContact
+      summary: Changes a contact
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactPatch'
+      responses:
+        '200':
+          description: The contact
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
   /emails:
     get:
       operationId: listEmails
@@ -525,6 +658,113 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - notifications
+  /requirements:
+    get:
+      operationId: listRequirements
+      summary: A contact's requirements, oldest first
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: contactId
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of requirements
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequirementList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - requirements
+    post:
+      operationId: createRequirement
+      summary: Adds a requirement to a contact, archived or not
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRequirement'
+      responses:
+        '201':
+          description: The requirement
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - requirements
+  /requirements/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getRequirement
+      summary: One requirement
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The requirement
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - requirements
+    patch:
+      operationId: updateRequirement
+      summary: Changes a requirement
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequirementPatch'
+      responses:
+        '200':
+          description: The requirement
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - requirements
+    delete:
+      operationId: deleteRequirement
+      summary: Deletes a requirement
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - requirements
 components:
   securitySchemes:
     bearerToken:
@@ -795,6 +1035,100 @@ components:
           $ref: '#/components/schemas/DailyThreshold'
         overtimeWeeklyHours:
           $ref: '#/components/schemas/WeeklyThreshold'
+    ContactType:
+      type: string
+      enum:
+        - client
+        - supplier
+        - other
+    Contact:
+      type: object
+      required:
+        - id
+        - name
+        - companyName
+        - phone
+        - email
+        - address
+        - type
+        - createdAt
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        companyName:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+        address:
+          type: string
+        type:
+          $ref: '#/components/schemas/ContactType'
+        archivedAt:
+          $ref: '#/components/schemas/Instant'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    ContactList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The number of contacts on all pages. On the first page only.
+          type: integer
+    NewContact:
+      type: object
+      required:
+        - id
+        - name
+        - type
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        companyName:
+          $ref: '#/components/schemas/ShortText'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        email:
+          $ref: '#/components/schemas/OptionalEmailAddress'
+        address:
+          $ref: '#/components/schemas/LongText'
+        type:
+          $ref: '#/components/schemas/ContactType'
+    ContactPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        name:
+          $ref: '#/components/schemas/Name'
+        companyName:
+          $ref: '#/components/schemas/ShortText'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        email:
+          $ref: '#/components/schemas/OptionalEmailAddress'
+        address:
+          $ref: '#/components/schemas/LongText'
+        type:
+          $ref: '#/components/schemas/ContactType'
     Email:
       type: object
       required:
@@ -1132,3 +1466,72 @@ components:
         unreadCount:
           type: integer
           format: int64
+    Quantity:
+      description: Above 0 and below 10^9, with up to 3 decimals
+      type: string
+      pattern: ^\d{1,9}(\.\d{1,3})?$
+    Requirement:
+      type: object
+      required:
+        - id
+        - contactId
+        - description
+        - quantity
+        - notes
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        description:
+          type: string
+        quantity:
+          $ref: '#/components/schemas/Quantity'
+        notes:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    RequirementList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Requirement'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewRequirement:
+      type: object
+      required:
+        - id
+        - contactId
+        - description
+        - quantity
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        description:
+          $ref: '#/components/schemas/RequiredLongText'
+        quantity:
+          $ref: '#/components/schemas/Quantity'
+        notes:
+          $ref: '#/components/schemas/LongText'
+    RequirementPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        description:
+          $ref: '#/components/schemas/RequiredLongText'
+        quantity:
+          $ref: '#/components/schemas/Quantity'
+        notes:
+          $ref: '#/components/schemas/LongText'

@@ -8,6 +8,7 @@ import (
 	"crewsquare/internal/auth"
 	"crewsquare/internal/company"
 	"crewsquare/internal/config"
+	"crewsquare/internal/contact"
 	"crewsquare/internal/employee"
 	"crewsquare/internal/job"
 	"crewsquare/internal/mail"
@@ -20,6 +21,7 @@ type handlers struct {
 	db            *gorm.DB
 	auth          *auth.Service
 	companies     *company.Service
+	contacts      *contact.Service
 	emails        *mail.Service
 	employees     *employee.Service
 	jobs          *job.Service
@@ -31,6 +33,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		db:            db,
 		auth:          auth.NewService(db, config),
 		companies:     company.NewService(db, config.IsEmailConfigured()),
+		contacts:      contact.NewService(db),
 		emails:        mail.NewService(db),
 		employees:     employee.NewService(db, config.IsEmailConfigured()),
 		jobs:          job.NewService(db),

@@ -1,6 +1,11 @@
 package model
 
-import "time"
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+)
 
 // ContactType is a contact's relation to the company.
 type ContactType string
@@ -22,4 +27,16 @@ type Contact struct {
 	Address     string
 	Type        ContactType
 	ArchivedAt  *time.Time
+	// FoldedName is Name without case and accents. The database generates it.
+	FoldedName string `gorm:"->"`
+}
+
+// Requirement is one item that a contact needs.
+type Requirement struct {
+	Record
+	ContactID   uuid.UUID
+	Sequence    int64 `gorm:"->"`
+	Description string
+	Quantity    decimal.Decimal
+	Notes       string
 }

@@ -1,0 +1,118 @@
+// Package contact manages a company's contacts and their requirements.
+package contact
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// Service serves contacts and requirements.
+type Service struct{ db *gorm.DB }
+
+// NewService returns a Service.
+func NewService(db *gorm.DB) *Service { return &Service{db: db} }
+
+// Get returns one contact.
+func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Contact, error) {
+	db := s.db.WithContext(ctx)
+	contact, err := database.Find[model.Contact](db, caller.CompanyID, id)
+	if err != nil {
+		return openapi.Contact{}, err
+	}
+	return ToResponse(contact), access.Contacts.RequireRead(db, caller, id)
+}
+
+// Create adds a contact.
+func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewContact) (openapi.Contact, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Contact, error) {
+		isReplay, err := database.ClaimID[model.Contact](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = insertContact(tx, caller, body)
+		}
+		if err != nil {
+			return openapi.Contact{}, err
+		}
+		contact, err := database.Find[model.Contact](tx, caller.CompanyID, body.ID)
+		return ToResponse(contact), err
+	})
+}
+
+func insertContact(tx *gorm.DB, caller access.Caller, body openapi.NewContact) error {
+	err := tx.Create(&model.Contact{
+		Record:      model.NewRecord(body.ID, caller.CompanyID),
+		Name:        body.Name,
+		CompanyName: lo.FromPtr(body.CompanyName),
+		Phone:       lo.FromPtr(body.Phone),
+		Email:       lo.FromPtr(body.Email),
+		Address:     lo.FromPtr(body.Address),
+		Type:        model.ContactType(body.Type),
+	}).Error
+	if err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Contacts)
+}
+
+// Update changes a contact.
+func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.ContactPatch) (openapi.Contact, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Contact, error) {
+		contact, err := database.Lock[model.Contact](tx, caller.CompanyID, id)
+		if err != nil {
+			return openapi.Contact{}, err
+		}
+		changes := database.Changes{}
+		database.SetChange(changes, "name", contact.Name, patch.Name)
+		database.SetChange(changes, "company_name", contact.CompanyName, patch.CompanyName)
+		database.SetChange(changes, "phone", contact.Phone, patch.Phone)
+		database.SetChange(changes, "email", contact.Email, patch.Email)
+		database.SetChange(changes, "address", contact.Address, patch.Address)
+		database.SetChange(changes, "type", contact.Type, (*model.ContactType)(patch.Type))
+		if changes.IsStale(contact, patch.Version) {
+			return openapi.Contact{}, apperror.Stale(ToResponse(contact))
+		}
+		err = saveContact(tx, &contact, changes)
+		return ToResponse(contact), err
+	})
+}
+
+// saveContact also tells the crews, whose jobs show the contact.
+func saveContact(tx *gorm.DB, contact *model.Contact, changes database.Changes) error {
+	if len(changes) == 0 {
+		return nil
+	}
+	if err := changes.Save(tx, contact); err != nil {
+		return err
+	}
+	return live.PublishToCrew(tx, contact.CompanyID, selectWorkOrderIDs(tx, contact.ID), live.Contacts)
+}
+
+func selectWorkOrderIDs(tx *gorm.DB, contactID uuid.UUID) *gorm.DB {
+	return tx.Model(&model.WorkOrder{}).Select("work_orders.id").
+		Joins("JOIN projects ON projects.id = work_orders.project_id").Where("projects.contact_id = ?", contactID)
+}
+
+// ToResponse converts a contact for the API.
+func ToResponse(contact model.Contact) openapi.Contact {
+	return openapi.Contact{
+		ID:          contact.ID,
+		Name:        contact.Name,
+		CompanyName: contact.CompanyName,
+		Phone:       contact.Phone,
+		Email:       contact.Email,
+		Address:     contact.Address,
+		Type:        openapi.ContactType(contact.Type),
+		ArchivedAt:  contact.ArchivedAt,
+		CreatedAt:   database.TruncateInstant(contact.CreatedAt),
+		Version:     contact.Version,
+	}
+}

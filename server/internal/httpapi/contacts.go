@@ -1,0 +1,33 @@
+package httpapi
+
+import (
+	"context"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/openapi"
+)
+
+func (h *handlers) ListContacts(ctx context.Context, request openapi.ListContactsRequestObject) (openapi.ListContactsResponseObject, error) {
+	list, err := h.contacts.List(ctx, access.GetCaller(ctx), request.Params)
+	return openapi.ListContacts200JSONResponse(list), err
+}
+
+func (h *handlers) ListDuplicateContacts(ctx context.Context, request openapi.ListDuplicateContactsRequestObject) (openapi.ListDuplicateContactsResponseObject, error) {
+	list, err := h.contacts.ListDuplicates(ctx, access.GetCaller(ctx), request.Params)
+	return openapi.ListDuplicateContacts200JSONResponse(list), err
+}
+
+func (h *handlers) CreateContact(ctx context.Context, request openapi.CreateContactRequestObject) (openapi.CreateContactResponseObject, error) {
+	contact, err := h.contacts.Create(ctx, access.GetCaller(ctx), *request.Body)
+	return openapi.CreateContact201JSONResponse(contact), err
+}
+
+func (h *handlers) GetContact(ctx context.Context, request openapi.GetContactRequestObject) (openapi.GetContactResponseObject, error) {
+	contact, err := h.contacts.Get(ctx, access.GetCaller(ctx), request.ID)
+	return openapi.GetContact200JSONResponse(contact), err
+}
+
+func (h *handlers) UpdateContact(ctx context.Context, request openapi.UpdateContactRequestObject) (openapi.UpdateContactResponseObject, error) {
+	contact, err := h.contacts.Update(ctx, access.GetCaller(ctx), request.ID, *request.Body)
+	return openapi.UpdateContact200JSONResponse(contact), err
+}

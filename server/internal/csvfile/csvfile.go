@@ -4,6 +4,7 @@ package csvfile
 import (
 	"bytes"
 	"encoding/csv"
+	"io"
 	"regexp"
 	"strings"
 )
@@ -19,23 +20,49 @@ var (
 	negativeNumberPattern = regexp.MustCompile(`^-\d+(\.\d+)?$`)
 )
 
-// Encode returns rows as CSV with a byte order mark. A cell that a spreadsheet would
-// evaluate as a formula gets a leading apostrophe; a negative number stays a number.
-func Encode(rows [][]string) ([]byte, error) {
-	buffer := bytes.NewBufferString(byteOrderMark)
-	writer := csv.NewWriter(buffer)
+// Writer writes CSV one row at a time. A cell that a spreadsheet would evaluate as
+// a formula gets a leading apostrophe; a negative number stays a number.
+type Writer struct {
+	writer *csv.Writer
+}
+
+// NewWriter writes a byte order mark to output and returns a Writer for the rows.
+func NewWriter(output io.Writer) (*Writer, error) {
+	writer := csv.NewWriter(output)
 	writer.UseCRLF = true
+	_, err := io.WriteString(output, byteOrderMark)
+	return &Writer{writer: writer}, err
+}
+
+// WriteRow buffers one row.
+func (w *Writer) WriteRow(row []string) error {
+	cells := make([]string, len(row))
+	for index, cell := range row {
+		cells[index] = escapeCell(cell)
+	}
+	return w.writer.Write(cells)
+}
+
+// Flush writes the buffered rows.
+func (w *Writer) Flush() error {
+	w.writer.Flush()
+	return w.writer.Error()
+}
+
+// Encode returns rows as a Writer writes them.
+func Encode(rows [][]string) ([]byte, error) {
+	var buffer bytes.Buffer
+	writer, err := NewWriter(&buffer)
+	if err != nil {
+		return nil, err
+	}
 	for _, row := range rows {
-		cells := make([]string, len(row))
-		for index, cell := range row {
-			cells[index] = escapeCell(cell)
-		}
-		if err := writer.Write(cells); err != nil {
+		if err := writer.WriteRow(row); err != nil {
 			return nil, err
 		}
 	}
-	writer.Flush()
-	return buffer.Bytes(), writer.Error()
+	err = writer.Flush()
+	return buffer.Bytes(), err
 }
 
 func escapeCell(cell string) string {

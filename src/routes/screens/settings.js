@@ -1,1 +1,45 @@
-export default [];
+import {ADMIN_ROLES} from '~domain/roles';
+import CompanyFormScreen from '~screens/settings/CompanyFormScreen';
+import EmployeeDetailScreen from '~screens/settings/EmployeeDetailScreen';
+import EmployeeFormScreen from '~screens/settings/EmployeeFormScreen';
+import EmployeesScreen from '~screens/settings/EmployeesScreen';
+import PayRulesFormScreen from '~screens/settings/PayRulesFormScreen';
+import SettingsScreen from '~screens/settings/SettingsScreen';
+
+export default [
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    roles: ADMIN_ROLES,
+    path: 'settings',
+    useSubtitle: () => 'Employees, overtime, company',
+  },
+  {
+    name: 'CompanyForm',
+    component: CompanyFormScreen,
+    roles: ADMIN_ROLES,
+    path: 'settings/company',
+  },
+  {
+    name: 'PayRulesForm',
+    component: PayRulesFormScreen,
+    roles: ADMIN_ROLES,
+    path: 'settings/pay-rules',
+  },
+  {
+    name: 'Employees',
+    component: EmployeesScreen,
+    roles: ADMIN_ROLES,
+    path: 'employees',
+    keepsTabBar: true,
+    detailRoute: 'EmployeeDetail',
+  },
+  {
+    name: 'EmployeeDetail',
+    component: EmployeeDetailScreen,
+    roles: ADMIN_ROLES,
+    path: 'employees/:employeeId',
+    keepsTabBar: true,
+  },
+  {name: 'EmployeeForm', component: EmployeeFormScreen, roles: ADMIN_ROLES},
+];

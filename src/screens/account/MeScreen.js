@@ -11,6 +11,7 @@ import useAction from '~hooks/useAction';
 import useAppearance from '~hooks/useAppearance';
 import useCompany from '~hooks/useCompany';
 import useConfirm from '~hooks/useConfirm';
+import useMe from '~hooks/useMe';
 import useSession from '~hooks/useSession';
 import useSyncQueue from '~hooks/useSyncQueue';
 import {useConfig} from '~providers/DeviceProvider';
@@ -50,6 +51,7 @@ const useSignOut = () => {
 };
 
 const MeScreen = () => {
+  const me = useMe();
   const company = useCompany();
   const {appVersion} = useConfig();
   const {appearance, setAppearance} = useAppearance();
@@ -57,7 +59,7 @@ const MeScreen = () => {
 
   return (
     <Screen title="Me" subtitle={company.name} actions={<NotificationBell />}>
-      <ProfileCard />
+      <ProfileCard employee={me} />
       <FailedActions />
       <PendingActions />
       <SectionHeader title="Appearance" />

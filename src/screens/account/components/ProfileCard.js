@@ -4,10 +4,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import {Avatar, Badge, Card, IconText, Row, Stack, Text} from '~components';
 import {ROLE_LABELS} from '~domain/roles';
 import useFormat from '~hooks/useFormat';
-import useMe from '~hooks/useMe';
 
-const ProfileCard = () => {
-  const {name, role, email, phone, hourlyRate} = useMe();
+const ProfileCard = ({employee}) => {
+  const {name, role, email, phone, hourlyRate} = employee;
   const {formatMoney} = useFormat();
 
   return (

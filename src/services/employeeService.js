@@ -1,0 +1,48 @@
+import {api, definePagedQuery} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Employee']} Employee */
+
+// Deactivating someone also cancels their assignments and stops their timer.
+const WRITE_TOPICS = ['employees', 'assignments', 'timeEntries'];
+
+export const {
+  useListEmployeesInfiniteQuery,
+  useGetEmployeeQuery,
+  useCreateEmployeeMutation,
+  useUpdateEmployeeMutation,
+  useDeleteEmployeeMutation,
+  useRestoreEmployeeMutation,
+} = api.injectEndpoints({
+  endpoints: builder => ({
+    listEmployees: builder.infiniteQuery(
+      definePagedQuery({
+        query: params => ({url: '/employees', params}),
+        providesTags: ['employees'],
+      }),
+    ),
+    getEmployee: builder.query({
+      query: id => `/employees/${id}`,
+      providesTags: ['employees', 'assignments'],
+    }),
+    createEmployee: builder.mutation({
+      query: data => ({method: 'POST', url: '/employees', data}),
+      invalidatesTags: ['employees'],
+    }),
+    updateEmployee: builder.mutation({
+      query: ({id, ...data}) => ({
+        method: 'PATCH',
+        url: `/employees/${id}`,
+        data,
+      }),
+      invalidatesTags: WRITE_TOPICS,
+    }),
+    deleteEmployee: builder.mutation({
+      query: id => ({method: 'DELETE', url: `/employees/${id}`}),
+      invalidatesTags: WRITE_TOPICS,
+    }),
+    restoreEmployee: builder.mutation({
+      query: id => ({method: 'POST', url: `/employees/${id}/restore`}),
+      invalidatesTags: ['employees'],
+    }),
+  }),
+});

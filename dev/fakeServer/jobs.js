@@ -2,7 +2,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import {getStartOfDay, getToday} from '~domain/localDate';
 
-import {findRecord, paginateRecords} from '../jest/fakeRoutes';
+import {createProblem, findRecord, paginateRecords} from '../jest/fakeRoutes';
 
 const RECENT_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -56,5 +56,11 @@ export const routes = {
     );
   },
 
-  'GET /jobs/:id': ({db, params}) => findRecord(db.jobs, params.id),
+  'GET /jobs/:id': ({db, params}) => {
+    const job = findRecord(db.jobs, params.id);
+    if (job.status === 'cancelled') {
+      throw createProblem(404, 'job_cancelled');
+    }
+    return job;
+  },
 };

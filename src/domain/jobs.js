@@ -4,14 +4,21 @@ import sumBy from 'lodash-es/sumBy';
 import {countSecondsBetween, getLocalDate} from './localDate';
 
 /** An acknowledgement covers only the version that the employee saw. */
-export const applyAcknowledgements = (jobs, acknowledgements) =>
-  jobs.map(job =>
-    acknowledgements.some(
-      ({id, version}) => id === job.id && version === job.version,
-    )
-      ? {...job, status: 'acknowledged'}
-      : job,
+export const applyAcknowledgements = (job, acknowledgements) =>
+  acknowledgements.some(
+    ({id, version}) => id === job.id && version === job.version,
+  )
+    ? {...job, status: 'acknowledged'}
+    : job;
+
+export const applySiteLocations = (job, siteLocations) => {
+  const site = siteLocations.find(
+    ({workOrderId}) => workOrderId === job.workOrder.id,
   );
+  return site
+    ? {...job, workOrder: {...job.workOrder, lat: site.lat, lng: site.lng}}
+    : job;
+};
 
 export const hasEnded = (job, now) => Date.parse(job.end) <= now;
 

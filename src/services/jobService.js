@@ -3,6 +3,7 @@ import {api, definePagedQuery} from './api';
 /** @typedef {import('./apiTypes').components['schemas']['Job']} Job */
 
 export const ACKNOWLEDGE_JOB = 'job/acknowledge';
+export const SAVE_SITE_LOCATION = 'job/saveSiteLocation';
 
 const MAX_PAGE_SIZE = 200;
 const EARLIER_PAGE_SIZE = 20;
@@ -51,6 +52,20 @@ export const buildAcknowledgeAction = ({id, version, workOrder}) => ({
   ],
   topics: ['jobs'],
   payload: {id, version},
+});
+
+export const buildSiteLocationAction = (workOrder, {lat, lng}) => ({
+  type: SAVE_SITE_LOCATION,
+  label: `Site location of ${workOrder.title}`,
+  requests: [
+    {
+      method: 'PUT',
+      url: `/work-orders/${workOrder.id}/site-location`,
+      data: {lat, lng, occurredAt: new Date().toISOString()},
+    },
+  ],
+  topics: ['jobs', 'workOrders'],
+  payload: {workOrderId: workOrder.id, lat, lng},
 });
 
 export const {useGetJobQuery, useListEarlierJobsInfiniteQuery} = jobApi;

@@ -1,7 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {applyAcknowledgements} from '~domain/jobs';
-import {ACKNOWLEDGE_JOB, jobApi} from '~services/jobService';
+import {applyAcknowledgements, applySiteLocations} from '~domain/jobs';
+import {
+  ACKNOWLEDGE_JOB,
+  jobApi,
+  SAVE_SITE_LOCATION,
+} from '~services/jobService';
 
 import {createSyncedSlice} from '../createSyncedSlice';
 import {createActionsSelector} from './pendingActionsSlice';
@@ -12,12 +16,23 @@ export const jobsSlice = createSyncedSlice({
   endpoint: jobApi.endpoints.listJobs,
 });
 
+const getPayloads = actions => actions.map(action => action.payload);
+
+/** Returns the function that lays the pending actions over a job. */
+export const selectJobOverlay = createSelector(
+  [
+    createActionsSelector(ACKNOWLEDGE_JOB),
+    createActionsSelector(SAVE_SITE_LOCATION),
+  ],
+  (acknowledgements, siteLocations) => job =>
+    applySiteLocations(
+      applyAcknowledgements(job, getPayloads(acknowledgements)),
+      getPayloads(siteLocations),
+    ),
+);
+
 /** Returns the employee's jobs from seven days ago on, earliest first. */
 export const selectJobs = createSelector(
-  [jobsSlice.selectData, createActionsSelector(ACKNOWLEDGE_JOB)],
-  (data, actions) =>
-    applyAcknowledgements(
-      data?.items ?? [],
-      actions.map(action => action.payload),
-    ),
+  [jobsSlice.selectData, selectJobOverlay],
+  (data, applyOverlay) => data?.items.map(applyOverlay) ?? [],
 );

@@ -1,1 +1,30 @@
-export default [];
+import useJobs from '~hooks/useJobs';
+import EarlierJobsScreen from '~screens/jobs/EarlierJobsScreen';
+import JobDetailScreen from '~screens/jobs/JobDetailScreen';
+import JobsScreen from '~screens/jobs/JobsScreen';
+import {formatCount} from '~utils/numberFormat';
+
+const useJobsSubtitle = () => {
+  const jobCount = useJobs().todayJobs.length;
+  return jobCount > 0
+    ? `${formatCount(jobCount, 'job')} today`
+    : 'No jobs today';
+};
+
+export default [
+  {
+    name: 'Jobs',
+    component: JobsScreen,
+    path: 'jobs',
+    detailRoute: 'JobDetail',
+    useSubtitle: useJobsSubtitle,
+  },
+  {
+    name: 'EarlierJobs',
+    component: EarlierJobsScreen,
+    path: 'earlier-jobs',
+    detailRoute: 'JobDetail',
+    keepsTabBar: true,
+  },
+  {name: 'JobDetail', component: JobDetailScreen, path: 'jobs/:assignmentId'},
+];

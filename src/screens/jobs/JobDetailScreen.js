@@ -1,0 +1,56 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+
+import {Card, EmptyState, Screen, Text} from '~components';
+import useFormat from '~hooks/useFormat';
+import useJob from '~hooks/useJob';
+import {getQueryData} from '~utils/queryResult';
+
+import AcknowledgeBanner from './components/AcknowledgeBanner';
+import JobCrew from './components/JobCrew';
+import SiteCard from './components/SiteCard';
+
+const renderBody = job => (
+  <>
+    <AcknowledgeBanner job={job} />
+    <SiteCard job={job} />
+    <Card>
+      <Text role="heading" variant="subheading">
+        Instructions
+      </Text>
+      <Text selectable color="textSecondary">
+        {job.workOrder.instructions || 'The office left no instructions.'}
+      </Text>
+    </Card>
+    <JobCrew crew={job.crew} />
+  </>
+);
+
+const JobDetailScreen = ({route}) => {
+  const query = useJob(route.params.assignmentId);
+  const {formatDateTimeRange} = useFormat();
+  const job = getQueryData(query);
+
+  if (query.error?.code === 'job_cancelled') {
+    return (
+      <Screen title="Job">
+        <EmptyState
+          icon={CalendarX}
+          tone="warning"
+          title="This job was cancelled"
+          message="You’re no longer needed on it. Any time that you recorded still counts."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={job?.workOrder.title ?? 'Job'}
+      subtitle={job && formatDateTimeRange(job.start, job.end)}
+      query={query}
+      skeleton="cards">
+      {renderBody}
+    </Screen>
+  );
+};
+
+export default JobDetailScreen;

@@ -81,6 +81,15 @@ it('forgets a response once access to it is denied', async () => {
   expect((await loadNotes()).data).toBeUndefined();
 });
 
+it('forgets the responses of an earlier role', async () => {
+  phone.server.db.employees.find(({id}) => id === 'field').role = 'office';
+  phone.device.pushGateway.emitChange(['employees']);
+  await advanceTime(500);
+  await restartOffline();
+
+  expect((await loadNotes()).data).toBeUndefined();
+});
+
 it('evicts the oldest responses past the size cap', async () => {
   notes.push({id: 'd', text: 'x'.repeat(600000)});
   for (const search of ['oldest', 'older', 'newest']) {

@@ -1,24 +1,27 @@
 import {AppState} from 'react-native';
 
+import {checkHealth} from '~services/accountService';
+
 import {
   connectionChanged,
   selectIsApiReachable,
   selectIsConnected,
 } from './slices/networkSlice';
-import {selectEmployeeId} from './slices/sessionSlice';
+import {responsesCleared} from './slices/responseCacheSlice';
+import {selectEmployeeId, selectMe} from './slices/sessionSlice';
 import {startAccountSync} from './startAccountSync';
 import {completeLogin, restoreSession} from './thunks/session';
 
 const PROBE_INTERVAL_MS = 10000;
 
-/** Calls `onChange` with each new result of `selector`. */
+/** Calls `onChange` with each new result of `selector`, and the previous one. */
 const watchState = (store, selector, onChange) => {
-  let previous = selector(store.getState());
+  let current = selector(store.getState());
   return store.subscribe(() => {
-    const current = selector(store.getState());
+    const previous = current;
+    current = selector(store.getState());
     if (current !== previous) {
-      previous = current;
-      onChange(current);
+      onChange(current, previous);
     }
   });
 };
@@ -29,7 +32,7 @@ const watchReachability = (store, http, onRecovered) => {
   let probeTimer = null;
 
   const probeApi = async () => {
-    const isHealthy = await http.request({url: '/health'}).then(
+    const isHealthy = await checkHealth(http).then(
       () => true,
       () => false,
     );
@@ -76,6 +79,14 @@ export const startStore = (store, extra) => {
     accountSync = employeeId ? startAccountSync(store, extra) : null;
   };
 
+  // The stored responses may hold what only the previous role could see.
+  const handleRoleChange = (role, previousRole) => {
+    if (role && previousRole) {
+      dispatch(responsesCleared());
+      resumeSync();
+    }
+  };
+
   const handleConnectionChange = isConnected => {
     const wasConnected = selectIsConnected(getState());
     dispatch(connectionChanged(isConnected));
@@ -112,6 +123,7 @@ export const startStore = (store, extra) => {
   const cleanups = [
     () => appStateSubscription.remove(),
     watchState(store, selectEmployeeId, handleAccountChange),
+    watchState(store, state => selectMe(state)?.role, handleRoleChange),
     watchReachability(store, http, resumeSync),
     device.networkMonitor.subscribe(handleConnectionChange),
     device.systemBrowser.onUrl(handleUrl),

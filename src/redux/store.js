@@ -62,7 +62,7 @@ const showActionFailure = action =>
   });
 
 /**
- * Creates the store. `start()` loads the stored state, begins syncing, and
+ * Creates the store. `start()`, called once, loads the stored state, begins syncing, and
  * returns the function that stops it. Thunks receive
  * `{device, config, http, persistence}` as their extra argument.
  */

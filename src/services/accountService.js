@@ -21,6 +21,8 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
+export const checkHealth = http => http.request({url: '/health'});
+
 export const buildLoginUrl = (apiUrl, params) => {
   const query = Object.entries(params)
     .filter(([, value]) => value !== undefined)

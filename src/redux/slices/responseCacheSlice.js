@@ -28,6 +28,7 @@ const slice = createSlice({
     responseRevoked(state, {payload: key}) {
       state.entries = omitKey(state.entries, key);
     },
+    responsesCleared: () => initialState,
   },
   extraReducers: builder =>
     builder.addCase(accountDataErased, () => initialState),
@@ -38,7 +39,8 @@ export const responseCacheSlice = {
   persistence: {version: 1, whitelist: ['entries'], throttle: 2000},
 };
 
-export const {responseReceived, responseRevoked} = slice.actions;
+export const {responseReceived, responseRevoked, responsesCleared} =
+  slice.actions;
 
 export const selectCachedJson = (state, key) =>
   state.responseCache.entries.find(entry => entry.key === key)?.json;

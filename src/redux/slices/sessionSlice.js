@@ -3,6 +3,8 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 import {accountApi} from '~services/accountService';
 
+const {getAccount} = accountApi.endpoints;
+
 const initialState = {
   /** @type {'restoring' | 'signedOut' | 'signingIn' | 'notLinked' | 'signedIn'} */
   status: 'restoring',
@@ -25,6 +27,20 @@ const storeAccount = (state, {me, company}) => {
   state.company = copyWithStructuralSharing(previous.company, company);
 };
 
+const markNotLinked = (state, {payload: {authSubject, email}}) => {
+  state.status = 'notLinked';
+  state.unlinkedAccount = {authSubject, email};
+  state.isTokenVerified = false;
+  state.shouldPromptLogin = true;
+};
+
+const markExpired = state => {
+  state.isExpired = state.status === 'signedIn';
+  state.status = 'signedOut';
+  state.isTokenVerified = false;
+  state.unlinkedAccount = null;
+};
+
 const slice = createSlice({
   name: 'session',
   initialState,
@@ -34,12 +50,14 @@ const slice = createSlice({
         hasToken && state.isTokenVerified ? 'signedIn' : 'signedOut';
     },
     loginOpened(state, {payload: loginAttempt}) {
+      // The user may close the browser, which the app does not hear about.
+      state.status = 'signedOut';
       state.loginAttempt = loginAttempt;
       state.isTokenVerified = false;
-      state.error = null;
+      state.unlinkedAccount = null;
     },
     signInStarted(state) {
-      state.status = 'signingIn';
+      state.status = state.unlinkedAccount ? 'notLinked' : 'signingIn';
       state.loginAttempt = null;
       state.error = null;
     },
@@ -47,12 +65,7 @@ const slice = createSlice({
       state.status = state.unlinkedAccount ? 'notLinked' : 'signedOut';
       state.error = error;
     },
-    accountNotLinked(state, {payload: {authSubject, email}}) {
-      state.status = 'notLinked';
-      state.unlinkedAccount = {authSubject, email};
-      state.isTokenVerified = false;
-      state.shouldPromptLogin = true;
-    },
+    accountNotLinked: markNotLinked,
     signedIn(state, {payload: account}) {
       storeAccount(state, account);
       state.status = 'signedIn';
@@ -61,12 +74,7 @@ const slice = createSlice({
       state.unlinkedAccount = null;
       state.shouldPromptLogin = false;
     },
-    sessionExpired(state) {
-      state.isExpired = state.status === 'signedIn';
-      state.status = 'signedOut';
-      state.isTokenVerified = false;
-      state.unlinkedAccount = null;
-    },
+    sessionExpired: markExpired,
     signedOut: () => ({
       ...initialState,
       status: 'signedOut',
@@ -76,10 +84,20 @@ const slice = createSlice({
     accountDataErased() {},
   },
   extraReducers: builder =>
-    builder.addMatcher(
-      accountApi.endpoints.getAccount.matchFulfilled,
-      (state, action) => storeAccount(state, action.payload),
-    ),
+    // An admin can unlink the sign-in id, or move it to another employee.
+    builder
+      .addMatcher(getAccount.matchFulfilled, (state, {payload: account}) => {
+        if (account.me.id === state.me?.id) {
+          storeAccount(state, account);
+        } else {
+          markExpired(state);
+        }
+      })
+      .addMatcher(getAccount.matchRejected, (state, action) => {
+        if (action.payload?.status === 404) {
+          markNotLinked(state, action);
+        }
+      }),
 });
 
 export const sessionSlice = {

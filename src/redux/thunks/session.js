@@ -2,6 +2,7 @@ import noop from 'lodash-es/noop';
 
 import {
   buildLoginUrl,
+  checkHealth,
   exchangeCode,
   fetchAccount,
 } from '~services/accountService';
@@ -63,7 +64,7 @@ export const restoreSession =
 /** Opens the company login in the system browser. */
 export const openLogin =
   () =>
-  async (dispatch, getState, {config, device, persistence}) => {
+  async (dispatch, getState, {config, device, http, persistence}) => {
     const state = createRandomSecret();
     const codeVerifier = createRandomSecret();
     const url = buildLoginUrl(config.apiUrl, {
@@ -72,8 +73,11 @@ export const openLogin =
       codeChallenge: computeCodeChallenge(codeVerifier),
       prompt: selectSession(getState()).shouldPromptLogin ? 'login' : undefined,
     });
-    dispatch(loginOpened({state, codeVerifier}));
+    dispatch(signInStarted());
     try {
+      // The browser's own error page would offer no way back.
+      await checkHealth(http);
+      dispatch(loginOpened({state, codeVerifier}));
       // The system may end this process while the browser is in front.
       await persistence.saveSlices([sessionSlice.name]);
       await device.systemBrowser

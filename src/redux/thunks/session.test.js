@@ -64,6 +64,16 @@ describe('sign-in', () => {
     expect(phone.server.getRequests('POST /auth/token')).toHaveLength(0);
   });
 
+  it('reports an unreachable API instead of opening the browser', async () => {
+    const app = await startStoreOn(phone);
+    await phone.setOffline(true);
+
+    await app.dispatch(openLogin());
+
+    expect(app.select(selectSession).error.code).toBe('offline');
+    expect(phone.device.systemBrowser.openUrl).not.toHaveBeenCalled();
+  });
+
   it('reports a timeout, and succeeds on retry', async () => {
     phone.server.timeOutNext('POST /auth/token');
     const app = await startSignedInStore(phone);
@@ -163,6 +173,18 @@ describe('a stored session', () => {
       isExpired: true,
     });
     expect(await phone.device.tokenStore.getToken()).toBeNull();
+  });
+
+  it.each([
+    ['unlinked', 'nobody', 'notLinked'],
+    ['moved to another employee', 'field2', 'signedOut'],
+  ])('ends when its sign-in id is %s', async (_name, employeeId, expected) => {
+    const app = await startSignedInStore(phone);
+    Object.values(phone.server.db.sessions)[0].employeeId = employeeId;
+
+    await resumeApp();
+
+    expect(app.select(selectSession).status).toBe(expected);
   });
 
   it('follows a change of role', async () => {

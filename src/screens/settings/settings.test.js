@@ -41,7 +41,7 @@ describe('Settings', () => {
   it('switches the daily threshold off', async () => {
     const server = await openAsAdmin('settings/pay-rules');
 
-    await pressByRole('switch', /Daily overtime/);
+    fireEvent(await screen.findByRole('switch'), 'valueChange', false);
     await pressButton('Save');
 
     expect(server.db.company.overtimeDailyHours).toBeNull();

@@ -1,8 +1,8 @@
 import LogIn from 'lucide-react-native/icons/log-in';
+import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner, Button, Logo, Stack, Text} from '~components';
-import useAction from '~hooks/useAction';
 import useSession from '~hooks/useSession';
 import {isConnectionError} from '~services/apiError';
 import {createStyles} from '~theme';
@@ -20,10 +20,17 @@ const SignInScreen = () => {
   const insets = useSafeAreaInsets();
   const session = useSession();
   const {status, error, isExpired, unlinkedAccount, unsentCount} = session;
-  const [checkAccount, isChecking] = useAction(session.checkAccount);
-  const isUnlinked = status === 'notLinked';
+  const [hasChecked, setHasChecked] = useState(false);
+  const isUnlinked = Boolean(unlinkedAccount);
+  const isSigningIn = status === 'signingIn';
+
+  const checkAccount = () => {
+    setHasChecked(true);
+    session.checkAccount();
+  };
 
   const switchAccount = async () => {
+    setHasChecked(false);
     await session.signOut();
     await session.signIn();
   };
@@ -59,6 +66,9 @@ const SignInScreen = () => {
         {error && (
           <Banner tone="danger" message={getSignInErrorMessage(error)} />
         )}
+        {hasChecked && status === 'notLinked' && !error && (
+          <Banner message="This account still isn’t linked." />
+        )}
         {isExpired && !error && (
           <Banner message="Your session has ended. Sign in again." />
         )}
@@ -77,7 +87,7 @@ const SignInScreen = () => {
             <Button
               variant="accent"
               label="Check again"
-              isLoading={isChecking}
+              isLoading={isSigningIn}
               onPress={checkAccount}
             />
             <Button
@@ -92,7 +102,7 @@ const SignInScreen = () => {
               variant="accent"
               icon={LogIn}
               label="Sign in with your company"
-              isLoading={status === 'signingIn'}
+              isLoading={isSigningIn}
               onPress={session.signIn}
             />
             <Text variant="caption" color="onHeaderSecondary" align="center">

@@ -7,18 +7,24 @@ import Text from '../common/Text';
 import FormInput from './FormInput';
 import useField from './useField';
 
-const toFieldValue = text => parseDecimal(text) ?? text.trim();
+// With three decimals allowed, "1,200" would pass as 1.2, which no one writes that way.
+const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d\d0$/;
 
-const findDecimalError = (value, {decimalPlaces, isPositive, min, max}) => {
-  if (parseDecimal(value) === null) {
+/** Checks the digits as typed, since "1.200" is not the price 1.20. */
+const findFormatError = (text, decimalPlaces) => {
+  if (parseDecimal(text) === null || THOUSANDS_PATTERN.test(text)) {
     return 'Enter a number, without thousands separators.';
   }
-  const number = Big(value);
-  if (!number.round(decimalPlaces).eq(number)) {
-    return decimalPlaces === 0
-      ? 'Enter a whole number.'
-      : `Use at most ${formatCount(decimalPlaces, 'decimal')}.`;
+  const [, decimals = ''] = text.split(/[.,]/);
+  if (decimals.length <= decimalPlaces) {
+    return undefined;
   }
+  return decimalPlaces === 0
+    ? 'Enter a whole number.'
+    : `Use at most ${formatCount(decimalPlaces, 'decimal')}.`;
+};
+
+const findRangeError = (number, {isPositive, min, max}) => {
   if (isPositive && number.lte(0)) {
     return 'Enter more than 0.';
   }
@@ -32,7 +38,7 @@ const findDecimalError = (value, {decimalPlaces, isPositive, min, max}) => {
 
 /**
  * A number typed with a point or a comma. The form's value is a canonical
- * decimal string ("1.5"), or the typed text while that is not a number.
+ * decimal string ("1.5"), or the typed text while that is not valid.
  */
 const DecimalField = ({
   name,
@@ -48,7 +54,12 @@ const DecimalField = ({
   ...props
 }) => {
   const checkFormat = value =>
-    findDecimalError(value, {decimalPlaces, isPositive, min, max});
+    findFormatError(String(value), decimalPlaces) ??
+    findRangeError(Big(value), {isPositive, min, max});
+  const toFieldValue = text =>
+    findFormatError(text.trim(), decimalPlaces)
+      ? text.trim()
+      : parseDecimal(text);
   const {field, error} = useField({
     name,
     label,

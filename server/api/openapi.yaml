@@ -30,6 +30,253 @@ paths:
                     type: string
         default:
           $ref: '#/components/responses/Problem'
+  /assignments:
+    get:
+      operationId: listAssignments
+      summary: Assignments by start; a field user gets only their own
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: from
+          in: query
+          description: The first local date
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: to
+          in: query
+          description: The last local date
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: employeeId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: workOrderId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: includeCancelled
+          in: query
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of assignments
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+    post:
+      operationId: createAssignment
+      summary: Assigns an employee to a work order and notifies them
+      description: 409 assignment_overlap, with `conflicts` (a list of
+        ScheduleConflict), until confirmOverlap is true. The same applies to a
+        batch, a move and a reassignment. 409 employee_inactive and
+        work_order_closed are final.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAssignment'
+      responses:
+        '201':
+          description: The assignment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+  /assignment-batches:
+    post:
+      operationId: createAssignments
+      summary: Creates all of the assignments or none, with one notice an employee
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAssignmentBatch'
+      responses:
+        '201':
+          description: The assignments
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentBatch'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+    patch:
+      operationId: moveAssignments
+      summary: Moves all of the assignments or none, with one notice an employee and
+        work order
+      description: This shifts a work order's remaining assignments. It takes the new
+        windows rather than an offset, so that a replay changes nothing.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentBatchPatch'
+      responses:
+        '200':
+          description: The assignments
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentBatch'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+  /assignments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getAssignment
+      summary: One assignment; a field user may get only their own
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The assignment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+    patch:
+      operationId: moveAssignment
+      summary: Moves an assignment, resets its acknowledgement and notifies the employee
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentPatch'
+      responses:
+        '200':
+          description: The assignment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+    delete:
+      operationId: cancelAssignment
+      summary: Cancels an assignment and notifies the employee
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: version
+          in: query
+          description: When given, an assignment that has been moved since is not cancelled
+          schema:
+            $ref: '#/components/schemas/Version'
+      responses:
+        '204':
+          description: Cancelled
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+  /assignments/{id}/reassign:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: reassignAssignment
+      summary: Cancels an assignment and creates one for another employee, with both
+        notices
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reassignment'
+      responses:
+        '201':
+          description: The new assignment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
+  /assignments/{id}/acknowledge:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: acknowledgeAssignment
+      summary: Records that the caller has seen their assignment
+      description: Changes nothing if the assignment has been moved or cancelled since
+        that version. An acknowledgement does not increase the version.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - version
+              properties:
+                version:
+                  $ref: '#/components/schemas/Version'
+      responses:
+        '204':
+          description: Received
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - assignments
   /auth/login:
     get:
       operationId: startLogin
@@ -161,6 +408,53 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - auth
+  /calendar:
+    get:
+      operationId: getCalendar
+      summary: The employees, active assignments and time off of a date range
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The calendar
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Calendar'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calendar
+  /availability:
+    post:
+      operationId: getAvailability
+      summary: Says of each active employee what assigning them the windows would cause
+      description: Changes nothing. The free come first, then field employees, then
+        the least loaded.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvailabilityQuery'
+      responses:
+        '200':
+          description: Every active employee
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - calendar
   /company:
     get:
       operationId: getCompany
@@ -765,6 +1059,118 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - requirements
+  /time-off:
+    get:
+      operationId: listTimeOff
+      summary: Time off by last date
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: from
+          in: query
+          description: Leaves out time off that ends earlier
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: employeeId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOffList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timeOff
+    post:
+      operationId: createTimeOff
+      summary: Records days off, and leaves the assignments on them as they are
+      description: 409 time_off_overlap when the employee already has one of the days off.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeOff'
+      responses:
+        '201':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timeOff
+  /time-off/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getTimeOff
+      summary: One time off record
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timeOff
+    patch:
+      operationId: updateTimeOff
+      summary: Changes time off
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeOffPatch'
+      responses:
+        '200':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timeOff
+    delete:
+      operationId: deleteTimeOff
+      summary: Deletes time off
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timeOff
 components:
   securitySchemes:
     bearerToken:
@@ -934,6 +1340,368 @@ components:
         current:
           description: With code stale_version, the record as it is now
           type: object
+    Assignment:
+      type: object
+      required:
+        - id
+        - workOrderId
+        - employeeId
+        - start
+        - end
+        - status
+        - version
+        - employeeName
+        - employeePhone
+        - workOrderTitle
+        - workOrderStatus
+        - address
+        - projectId
+        - projectName
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        status:
+          type: string
+          enum:
+            - assigned
+            - acknowledged
+            - cancelled
+        delivery:
+          description: 'The state of the latest notice: pending for 45 s, then undelivered
+            or emailed until a device confirms it. Absent if none was sent.'
+          type: string
+          enum:
+            - pending
+            - delivered
+            - undelivered
+            - emailed
+        version:
+          $ref: '#/components/schemas/Version'
+        employeeName:
+          type: string
+        employeePhone:
+          type: string
+        workOrderTitle:
+          type: string
+        workOrderStatus:
+          type: string
+          enum:
+            - open
+            - scheduled
+            - in_progress
+            - done
+        address:
+          type: string
+        projectId:
+          $ref: '#/components/schemas/Id'
+        projectName:
+          type: string
+    AssignmentList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    AssignmentBatch:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+    NewAssignment:
+      type: object
+      description: The window ends no later than the local midnight after its start.
+      required:
+        - id
+        - workOrderId
+        - employeeId
+        - start
+        - end
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        confirmOverlap:
+          type: boolean
+    NewAssignmentBatch:
+      type: object
+      required:
+        - workOrderId
+        - assignments
+      properties:
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        assignments:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/NewBatchAssignment'
+        confirmOverlap:
+          type: boolean
+    NewBatchAssignment:
+      type: object
+      required:
+        - id
+        - employeeId
+        - start
+        - end
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+    AssignmentPatch:
+      type: object
+      description: Another employee takes a reassignment, not a patch.
+      additionalProperties: false
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        confirmOverlap:
+          type: boolean
+    AssignmentBatchPatch:
+      type: object
+      required:
+        - assignments
+      properties:
+        assignments:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/AssignmentMove'
+        confirmOverlap:
+          type: boolean
+    AssignmentMove:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+    Reassignment:
+      type: object
+      description: id is the new assignment's. The window defaults to the old one's.
+      required:
+        - id
+        - version
+        - employeeId
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        confirmOverlap:
+          type: boolean
+    Calendar:
+      type: object
+      required:
+        - employees
+        - assignments
+        - timeOff
+      properties:
+        employees:
+          description: The active, and the inactive who have an assignment in the range;
+            field employees first
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarEmployee'
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        timeOff:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeOff'
+    CalendarEmployee:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+        - role
+        - active
+        - days
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        phone:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        active:
+          type: boolean
+        runningTimer:
+          $ref: '#/components/schemas/CalendarTimer'
+        days:
+          description: The days of the range that have a load
+          type: array
+          items:
+            $ref: '#/components/schemas/DayLoad'
+    CalendarTimer:
+      type: object
+      description: workOrderId is absent for a timer on an activity.
+      properties:
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+    DayLoad:
+      type: object
+      description: A day's load is its worked time plus the assigned time still to
+        come, and at least its assigned time. overtimeSeconds is the part of the
+        load that would be paid as overtime.
+      required:
+        - date
+        - loadSeconds
+        - overtimeSeconds
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        loadSeconds:
+          $ref: '#/components/schemas/Seconds'
+        overtimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+    ScheduleWindow:
+      type: object
+      required:
+        - start
+        - end
+      properties:
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+    AvailabilityQuery:
+      type: object
+      required:
+        - windows
+      properties:
+        windows:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: '#/components/schemas/ScheduleWindow'
+        replacedAssignmentId:
+          description: The assignment being moved or reassigned, which is left out
+          type: string
+          format: uuid
+    AvailabilityList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Availability'
+    Availability:
+      type: object
+      required:
+        - employeeId
+        - name
+        - role
+        - status
+        - weekSeconds
+        - addedOvertimeSeconds
+        - conflicts
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          type: string
+          enum:
+            - free
+            - busy
+            - off
+        weekSeconds:
+          description: The load of the earliest window's workweek, without the windows
+          type: integer
+          format: int64
+        addedOvertimeSeconds:
+          description: The overtime that the windows would add
+          type: integer
+          format: int64
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleConflict'
+    ScheduleConflict:
+      type: object
+      description: An assignment in the way, with its workOrderTitle and window, or a
+        day off, with its timeOffType and the bounds of that day.
+      required:
+        - employeeId
+        - employeeName
+        - start
+        - end
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        employeeName:
+          type: string
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        workOrderTitle:
+          type: string
+        timeOffType:
+          $ref: '#/components/schemas/TimeOffType'
     DailyThreshold:
       description: Hours a day above which time is overtime; null switches the rule off
       type: number
@@ -1535,3 +2303,83 @@ components:
           $ref: '#/components/schemas/Quantity'
         notes:
           $ref: '#/components/schemas/LongText'
+    TimeOffType:
+      type: string
+      enum:
+        - vacation
+        - sick
+        - other
+    TimeOff:
+      type: object
+      required:
+        - id
+        - employeeId
+        - startDate
+        - endDate
+        - type
+        - note
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/Date'
+        type:
+          $ref: '#/components/schemas/TimeOffType'
+        note:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    TimeOffList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeOff'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewTimeOff:
+      type: object
+      description: The dates are inclusive, and cover at most 366 days.
+      required:
+        - id
+        - employeeId
+        - startDate
+        - endDate
+        - type
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/Date'
+        type:
+          $ref: '#/components/schemas/TimeOffType'
+        note:
+          $ref: '#/components/schemas/ShortText'
+    TimeOffPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/Date'
+        type:
+          $ref: '#/components/schemas/TimeOffType'
+        note:
+          $ref: '#/components/schemas/ShortText'

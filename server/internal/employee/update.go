@@ -13,6 +13,7 @@ import (
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/schedule"
 )
 
 // Update changes an employee.
@@ -119,6 +120,11 @@ func applyChanges(tx *gorm.DB, caller access.Caller, employee model.Employee, ch
 	}
 	if isDeactivation || changes.Has("auth_subject") {
 		if err := auth.EndSessions(tx, employee); err != nil {
+			return err
+		}
+	}
+	if isDeactivation {
+		if err := schedule.CancelFutureForEmployee(tx, caller, employee.ID); err != nil {
 			return err
 		}
 	}

@@ -14,6 +14,7 @@ import (
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/schedule"
 )
 
 // handlers implements openapi.StrictServerInterface, one file per resource.
@@ -26,6 +27,7 @@ type handlers struct {
 	employees     *employee.Service
 	jobs          *job.Service
 	notifications *notification.Service
+	schedule      *schedule.Service
 }
 
 func newHandlers(db *gorm.DB, config config.Config) *handlers {
@@ -38,6 +40,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		employees:     employee.NewService(db, config.IsEmailConfigured()),
 		jobs:          job.NewService(db),
 		notifications: notification.NewService(db),
+		schedule:      schedule.NewService(db),
 	}
 }
 

@@ -1,0 +1,35 @@
+package schedule
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/model"
+)
+
+// Acknowledge records that the caller has seen that version of their assignment. It leaves the
+// version alone, so that it never makes a scheduler's edit stale.
+func (s *Service) Acknowledge(ctx context.Context, caller access.Caller, id uuid.UUID, version int) error {
+	db := s.db.WithContext(ctx)
+	assignment, err := database.Find[model.Assignment](db, caller.CompanyID, id)
+	if err != nil {
+		return err
+	}
+	if assignment.EmployeeID != caller.EmployeeID {
+		return apperror.Forbidden("assignment %s is not the caller's", id)
+	}
+	update := db.Model(&assignment).Where("version = ? AND status = ?", version, model.AssignmentAssigned).
+		Update("status", model.AssignmentAcknowledged)
+	if update.Error != nil || update.RowsAffected == 0 {
+		return update.Error
+	}
+	return live.Publish(db, live.Event{
+		CompanyID: caller.CompanyID, Topics: []live.Topic{live.Assignments},
+		Audience: live.Office, EmployeeIDs: []uuid.UUID{caller.EmployeeID},
+	})
+}

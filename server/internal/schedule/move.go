@@ -1,0 +1,130 @@
+package schedule
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// Move changes one assignment's window.
+func (s *Service) Move(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.AssignmentPatch) (openapi.Assignment, error) {
+	batch, err := s.MoveBatch(ctx, caller, openapi.AssignmentBatchPatch{
+		Assignments:    []openapi.AssignmentMove{{ID: id, Version: patch.Version, Start: patch.Start, End: patch.End}},
+		ConfirmOverlap: patch.ConfirmOverlap,
+	})
+	return lo.FirstOrEmpty(batch.Items), err
+}
+
+// MoveBatch changes the windows of all of the assignments or none.
+func (s *Service) MoveBatch(ctx context.Context, caller access.Caller, patch openapi.AssignmentBatchPatch) (openapi.AssignmentBatch, error) {
+	ids := lo.UniqMap(patch.Assignments, func(move openapi.AssignmentMove, _ int) uuid.UUID { return move.ID })
+	if len(ids) < len(patch.Assignments) {
+		return openapi.AssignmentBatch{}, apperror.Invalid("assignments", "invalid", "assignments names an id more than once")
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.AssignmentBatch, error) {
+		if err := moveAssignments(tx, caller, ids, patch); err != nil {
+			return openapi.AssignmentBatch{}, err
+		}
+		return getBatch(tx, caller, ids)
+	})
+}
+
+func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch openapi.AssignmentBatchPatch) error {
+	stored, employees, err := lockAssignments(tx, caller, ids)
+	if err != nil {
+		return err
+	}
+	now := database.Now(tx)
+	var moved, toAnnounce []model.Assignment
+	for _, move := range patch.Assignments {
+		before := stored[move.ID]
+		start, end := lo.FromPtrOr(move.Start, before.StartAt), lo.FromPtrOr(move.End, before.EndAt)
+		if database.TruncateInstant(start).Equal(before.StartAt) && database.TruncateInstant(end).Equal(before.EndAt) {
+			continue // A replay.
+		}
+		if err := requireCurrent(tx, caller, before, move.Version); err != nil {
+			return err
+		}
+		booked, err := newWindow(caller, start, end)
+		if err != nil {
+			return err
+		}
+		after := before
+		after.StartAt, after.EndAt, after.Status, after.Version = booked.start, booked.end, model.AssignmentAssigned, before.Version+1
+		moved = append(moved, after)
+		if before.EndAt.After(now) || after.EndAt.After(now) {
+			toAnnounce = append(toAnnounce, after)
+		}
+	}
+	if len(moved) == 0 {
+		return nil
+	}
+
+	if err := requireAssignable(tx, caller, employees, listWorkOrderIDs(moved)); err != nil {
+		return err
+	}
+	if err := updateAssignments(tx, moved, "start_at", "end_at", "status", "version"); err != nil {
+		return err
+	}
+	if !lo.FromPtr(patch.ConfirmOverlap) {
+		if err := requireNoConflicts(tx, caller, employees, moved); err != nil {
+			return err
+		}
+	}
+	if err := notify(tx, caller, noticeMoved, toAnnounce); err != nil {
+		return err
+	}
+	return publishChange(tx, caller, moved)
+}
+
+// lockAssignments locks the assignments after their employees, any otherEmployeeIDs
+// and their work orders, and returns the assignments and the employees by id.
+func lockAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, otherEmployeeIDs ...uuid.UUID) (map[uuid.UUID]model.Assignment, map[uuid.UUID]model.Employee, error) {
+	// An assignment's employee and work order never change, so they can be read before the locks.
+	var assignments []model.Assignment
+	if err := tx.Scopes(database.InCompany(caller.CompanyID)).Where("id IN ?", ids).Find(&assignments).Error; err != nil {
+		return nil, nil, err
+	}
+	if missingIDs := lo.Without(ids, listIDs(assignments)...); len(missingIDs) > 0 {
+		return nil, nil, apperror.NotFound("Assignment %s does not exist", missingIDs[0])
+	}
+	employees, err := access.LockEmployees(tx, caller.CompanyID, append(listEmployeeIDs(assignments), otherEmployeeIDs...)...)
+	if err != nil {
+		return nil, nil, err
+	}
+	if err := lockWorkOrders(tx, caller, listWorkOrderIDs(assignments)); err != nil {
+		return nil, nil, err
+	}
+	err = database.ForUpdate(tx).Where("id IN ?", ids).Order("id").Find(&assignments).Error
+	return lo.KeyBy(assignments, func(row model.Assignment) uuid.UUID { return row.ID }), employees, err
+}
+
+// requireCurrent refuses a write made to an earlier version, or to a cancelled assignment.
+func requireCurrent(tx *gorm.DB, caller access.Caller, assignment model.Assignment, version int) error {
+	if assignment.Version != version {
+		return apperror.StaleOr(getAssignment(tx, caller, assignment.ID))
+	}
+	if assignment.Status == model.AssignmentCancelled {
+		return apperror.Conflict("assignment_cancelled", "assignment %s is cancelled", assignment.ID)
+	}
+	return nil
+}
+
+// updateAssignments writes the columns of locked rows. An upsert is
+// GORM's one statement that gives each row values of its own.
+func updateAssignments(tx *gorm.DB, assignments []model.Assignment, columns ...string) error {
+	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(columns)}
+	return tx.Clauses(upsert).CreateInBatches(&assignments, maxRowsPerStatement).Error
+}
+
+// PostgreSQL accepts 65,535 parameters in a statement.
+const maxRowsPerStatement = 5000

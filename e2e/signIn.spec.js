@@ -4,6 +4,9 @@ const {
   createEmail,
   failRequests,
   getButton,
+  getVisibleText,
+  goOffline,
+  goOnline,
   openTab,
   restoreRequests,
 } = require('./support');
@@ -29,7 +32,7 @@ async function signOut(page) {
 
 async function expectSignedInAs(page, name) {
   await openTab(page, 'Me');
-  await expect(page.getByText(name, {exact: true})).toBeVisible();
+  await expect(getVisibleText(page, name, {exact: true})).toBeVisible();
 }
 
 test('the first sign-in links the employee by email', async ({
@@ -59,6 +62,21 @@ test('a restart keeps the session', async ({company, openApp}) => {
   await page.reload();
 
   await expectSignedInAs(page, installer.name);
+});
+
+test('a restart with no connection shows the banner until it returns', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(await company.addEmployee());
+  const banner = getVisibleText(page, 'Offline – changes will sync.');
+  await goOffline(page);
+
+  await page.reload();
+  await expect(banner).toBeVisible();
+  await goOnline(page);
+
+  await expect(banner).toBeHidden();
 });
 
 test('a failed sign-in can be retried', async ({company, openApp}) => {

@@ -3,6 +3,10 @@ const moment = require('moment-timezone');
 const getButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 
+/** Like `getByText`, without the screens that navigation keeps hidden. */
+const getVisibleText = (scope, text, options) =>
+  scope.getByText(text, options).filter({visible: true});
+
 /** The banner that stands in for a system notification. */
 const getSystemBanner = page => page.locator('.system-banner');
 
@@ -67,6 +71,7 @@ function openTab(page, name) {
 
 module.exports = {
   getButton,
+  getVisibleText,
   getSystemBanner,
   openTab,
   pickDate,

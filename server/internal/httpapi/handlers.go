@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"crewsquare/internal/alert"
 	"crewsquare/internal/auth"
 	"crewsquare/internal/company"
 	"crewsquare/internal/config"
@@ -20,6 +21,7 @@ import (
 // handlers implements openapi.StrictServerInterface, one file per resource.
 type handlers struct {
 	db            *gorm.DB
+	alerts        *alert.Service
 	auth          *auth.Service
 	companies     *company.Service
 	contacts      *contact.Service
@@ -33,6 +35,7 @@ type handlers struct {
 func newHandlers(db *gorm.DB, config config.Config) *handlers {
 	return &handlers{
 		db:            db,
+		alerts:        alert.NewService(db),
 		auth:          auth.NewService(db, config),
 		companies:     company.NewService(db, config.IsEmailConfigured()),
 		contacts:      contact.NewService(db),

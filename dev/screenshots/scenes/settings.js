@@ -6,6 +6,8 @@ const linkToMarco = async ({api}) => {
 };
 
 module.exports = [
+  {name: 'alerts', link: 'alerts', isMain: true},
+  {name: 'alerts-empty', link: 'alerts', login: 'emptyAdmin'},
   {name: 'settings', link: 'settings', isMain: true},
   {name: 'company', link: 'settings/company', isMain: true},
   {name: 'pay-rules', link: 'settings/pay-rules', isMain: true},

@@ -1,4 +1,6 @@
-import {ADMIN_ROLES} from '~domain/roles';
+import {ADMIN_ROLES, OFFICE_ROLES} from '~domain/roles';
+import useAlerts from '~hooks/useAlerts';
+import AlertsScreen, {describeAlertCount} from '~screens/alerts/AlertsScreen';
 import CompanyFormScreen from '~screens/settings/CompanyFormScreen';
 import EmployeeDetailScreen from '~screens/settings/EmployeeDetailScreen';
 import EmployeeFormScreen from '~screens/settings/EmployeeFormScreen';
@@ -6,7 +8,18 @@ import EmployeesScreen from '~screens/settings/EmployeesScreen';
 import PayRulesFormScreen from '~screens/settings/PayRulesFormScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 
+const useAlertCount = () => useAlerts().totalCount;
+const useAlertsSubtitle = () => describeAlertCount(useAlertCount());
+
 export default [
+  {
+    name: 'Alerts',
+    component: AlertsScreen,
+    roles: OFFICE_ROLES,
+    path: 'alerts',
+    useSubtitle: useAlertsSubtitle,
+    useBadgeCount: useAlertCount,
+  },
   {
     name: 'Settings',
     component: SettingsScreen,

@@ -1,0 +1,60 @@
+import {act, screen} from '@testing-library/react-native';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {pressButton} from '../../../dev/jest/renderScreen';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
+
+const LATE_START = {
+  id: 'not_started:1',
+  type: 'not_started',
+  recordId: '1',
+  subject: 'Felix Grant',
+  context: 'Hang doors',
+  at: '2027-01-11T15:00:00Z',
+  phone: '503-555-0103',
+};
+
+const openAlerts = async alerts => {
+  const phone = createTestPhone();
+  phone.server.db.alerts = alerts;
+  await renderApp(phone, {signInAs: 'office', link: 'alerts'});
+  return phone;
+};
+
+describe('Needs attention', () => {
+  it('describes a late start in the company’s time zone', async () => {
+    await openAlerts([LATE_START]);
+
+    expect(
+      await screen.findByText('Hang doors · due at 7:00 AM'),
+    ).toBeOnTheScreen();
+  });
+
+  it('calls the employee from the row', async () => {
+    const {device} = await openAlerts([LATE_START]);
+
+    await pressButton('Call Felix Grant');
+
+    expect(device.systemBrowser.openUrl).toHaveBeenCalledWith('tel:5035550103');
+  });
+
+  it('drops a row once its cause is fixed', async () => {
+    const {device, server} = await openAlerts([LATE_START]);
+    await screen.findByText('Felix Grant');
+
+    server.db.alerts = [];
+    act(() => device.pushGateway.emitChange(['timeEntries']));
+    await advanceTime(5_000);
+
+    expect(screen.getByText('Nothing needs you right now')).toBeOnTheScreen();
+  });
+
+  it('shows an alert that arises from time passing', async () => {
+    const {server} = await openAlerts([]);
+    await screen.findByText('All clear');
+
+    server.db.alerts = [LATE_START];
+    await advanceTime(61_000);
+
+    expect(screen.getByText('1 thing to look at')).toBeOnTheScreen();
+  });
+});

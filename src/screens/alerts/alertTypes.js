@@ -1,0 +1,107 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Receipt from 'lucide-react-native/icons/receipt';
+import {getLocalDate} from '~domain/localDate';
+import {formatCount, formatDuration} from '~utils/numberFormat';
+import {joinDetails} from '~utils/textFormat';
+
+const getCalendarRoute = ({at, employeeId}, timeZone) => [
+  'Calendar',
+  {date: getLocalDate(at, timeZone), employeeId},
+];
+const getEmployeePeriodRoute = ({employeeId, from, to}) => [
+  'EmployeePeriod',
+  {employeeId, from, to},
+];
+const getWorkOrderRoute = ({recordId}) => [
+  'WorkOrderDetail',
+  {workOrderId: recordId},
+];
+const getQuoteRoute = ({recordId}) => ['QuoteDetail', {quoteId: recordId}];
+
+const formatEntryCount = ({entryCount}) =>
+  formatCount(entryCount, 'entry', 'entries');
+
+/** How each type of alert reads, and the route where it is fixed. `format` is useFormat's result. */
+export const ALERT_TYPES = {
+  not_started: {
+    heading: 'Not started',
+    icon: ClockAlert,
+    tone: 'danger',
+    describe: ({context, at}, format) =>
+      joinDetails(context, `due at ${format.formatTime(at)}`),
+    getRoute: getCalendarRoute,
+  },
+  unacknowledged: {
+    heading: 'Not acknowledged for tomorrow',
+    icon: BellRing,
+    tone: 'warning',
+    describe: ({context, at}, format) =>
+      joinDetails(context, format.formatTime(at)),
+    getRoute: getCalendarRoute,
+  },
+  late_time: {
+    heading: 'Time that arrived after payroll',
+    icon: Receipt,
+    tone: 'danger',
+    describe: (alert, format) =>
+      joinDetails(
+        formatEntryCount(alert),
+        format.formatDateRange(alert.from, alert.to),
+      ),
+    getRoute: getEmployeePeriodRoute,
+  },
+  reopened_period: {
+    heading: 'Reopened pay periods',
+    icon: LockOpen,
+    tone: 'warning',
+    getTitle: ({from, to}, format) => format.formatDateRange(from, to),
+    describe: () => 'Close it again to pay the difference',
+    getRoute: ({from, to}) => ['Reports', {from, to}],
+  },
+  flagged_time: {
+    heading: 'Time to review',
+    icon: Flag,
+    tone: 'warning',
+    describe: (alert, format) =>
+      `${formatEntryCount(alert)} flagged since ${format.formatDate(alert.at)}`,
+    getRoute: getEmployeePeriodRoute,
+  },
+  unscheduled: {
+    heading: 'Due soon, with no crew',
+    icon: CalendarPlus,
+    tone: 'info',
+    describe: ({context, at}, format) =>
+      joinDetails(context, format.formatRelativeDay(at)),
+    getRoute: getWorkOrderRoute,
+  },
+  over_estimate: {
+    heading: 'Over the estimate',
+    icon: Gauge,
+    tone: 'warning',
+    describe: ({context, excessSeconds}) =>
+      joinDetails(context, `${formatDuration(excessSeconds)} over`),
+    getRoute: getWorkOrderRoute,
+  },
+  quote_accepted: {
+    heading: 'Accepted, with no project',
+    icon: FileCheck,
+    tone: 'success',
+    describe: ({context}) => `Quote ${context}`,
+    getRoute: getQuoteRoute,
+  },
+  quote_unanswered: {
+    heading: 'No answer for a week',
+    icon: FileClock,
+    tone: 'info',
+    describe: ({context, at}, format) =>
+      joinDetails(`Quote ${context}`, `sent ${format.formatDate(at)}`),
+    getRoute: getQuoteRoute,
+  },
+};

@@ -88,7 +88,13 @@ export const createFakeServer = () => {
       const request = parseRequest({...config, url: axios.getUri(config)});
       try {
         const data = await handleRequest(request);
-        return {status: 200, headers: server.responseHeaders, data, config};
+        // axios gives an empty body as an empty string.
+        return {
+          status: 200,
+          headers: server.responseHeaders,
+          data: data ?? '',
+          config,
+        };
       } catch (error) {
         if (error instanceof ProblemError) {
           const response = {status: error.status, data: error.problem};

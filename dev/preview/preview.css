@@ -87,3 +87,14 @@ body,
     transform: translateY(-120%);
   }
 }
+
+/* react-native-web ignores thumbColor while a Switch is on, and draws a thin track. */
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 26px !important;
+  border-radius: 13px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+  scale: 0.9;
+}

@@ -95,7 +95,12 @@ const SplitView = ({screen, navigation, route}) => {
           />
         </SelectedDetailContext>
       </View>
-      {isSplit && <View style={styles.fill}>{renderDetail()}</View>}
+      {isSplit && (
+        <>
+          <View style={[styles.divider, {borderTopWidth: insets.top}]} />
+          <View style={styles.fill}>{renderDetail()}</View>
+        </>
+      )}
     </View>
   );
 };
@@ -103,11 +108,11 @@ const SplitView = ({screen, navigation, route}) => {
 const useStyles = createStyles(({colors}) => ({
   panes: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
-  listPane: {
-    width: '46%',
-    maxWidth: 400,
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
+  listPane: {width: '46%', maxWidth: 400},
+  divider: {
+    width: 1,
+    borderTopColor: colors.header,
+    backgroundColor: colors.border,
   },
   statusBar: {backgroundColor: colors.header},
 }));

@@ -10,25 +10,33 @@ import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 
-// In sidebar order. On a phone, a role with More finds `moreSection` tabs there.
+// In sidebar order.
 const TABS = [
   {name: 'Calendar', icon: CalendarDays},
   {name: 'Projects', icon: FolderKanban},
   {name: 'Contacts', icon: Users},
   {name: 'Reports', icon: ChartColumn},
+  {name: 'Quotes', icon: FileText},
   {
     name: 'Alerts',
     label: 'Needs attention',
     icon: Inbox,
-    moreSection: 'office',
   },
-  {name: 'Quotes', icon: FileText, moreSection: 'office'},
-  {name: 'Jobs', icon: Briefcase, moreSection: 'own'},
-  {name: 'Time', icon: Timer, moreSection: 'own'},
-  {name: 'Me', icon: User, moreSection: 'own'},
-  {name: 'Settings', icon: Settings, moreSection: 'office'},
+  {name: 'Jobs', icon: Briefcase},
+  {name: 'Time', icon: Timer},
+  {name: 'Me', icon: User},
+  {name: 'Settings', icon: Settings},
   {name: 'More', icon: Menu},
 ];
+
+/** On a phone, a role that has More finds these tabs there. */
+export const MORE_SECTIONS = [
+  {title: 'My work', tabNames: ['Jobs', 'Time', 'Me']},
+  {title: 'Office', tabNames: ['Alerts', 'Quotes', 'Settings']},
+];
+
+const isInMore = tab =>
+  MORE_SECTIONS.some(({tabNames}) => tabNames.includes(tab.name));
 
 export const canOpenScreen = (screen, role) =>
   screen.roles?.includes(role) ?? true;
@@ -55,5 +63,5 @@ export const selectVisibleTabs = (tabs, isTablet) => {
     return tabs.filter(tab => tab.name !== 'More');
   }
   const hasMore = tabs.some(tab => tab.name === 'More');
-  return hasMore ? tabs.filter(tab => !tab.moreSection) : tabs;
+  return hasMore ? tabs.filter(tab => !isInMore(tab)) : tabs;
 };

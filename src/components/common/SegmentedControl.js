@@ -6,6 +6,8 @@ import Touchable from './Touchable';
 /** One choice of two to four `options` ({value, label}). */
 const SegmentedControl = ({label, options, value, onChange, style}) => {
   const styles = useStyles();
+  // Nearly equal widths, with room for one label that is longer than the rest.
+  const minWidth = `${88 / options.length}%`;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -17,7 +19,7 @@ const SegmentedControl = ({label, options, value, onChange, style}) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}>
+            style={[styles.touchTarget, {minWidth}]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"

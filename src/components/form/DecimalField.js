@@ -7,12 +7,17 @@ import Text from '../common/Text';
 import FormInput from './FormInput';
 import useField from './useField';
 
-// With three decimals allowed, "1,200" would pass as 1.2, which no one writes that way.
-const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d\d0$/;
+// "1,125" can be a quantity with three decimals, but no one writes 1.2 as "1,200".
+const hasThousandsSeparator = (text, decimalPlaces) =>
+  /^[1-9]\d{0,2},\d{3}$/.test(text) &&
+  (decimalPlaces < 3 || text.endsWith('0'));
 
 /** Checks the digits as typed, since "1.200" is not the price 1.20. */
 const findFormatError = (text, decimalPlaces) => {
-  if (parseDecimal(text) === null || THOUSANDS_PATTERN.test(text)) {
+  if (
+    parseDecimal(text) === null ||
+    hasThousandsSeparator(text, decimalPlaces)
+  ) {
     return 'Enter a number, without thousands separators.';
   }
   const [, decimals = ''] = text.split(/[.,]/);

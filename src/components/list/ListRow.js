@@ -33,6 +33,7 @@ const ListRow = ({
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
+      {isSelected && <View style={styles.indicator} />}
       {leadingControl && (
         <View style={styles.leadingControl}>{leadingControl}</View>
       )}
@@ -50,7 +51,7 @@ const ListRow = ({
               {subtitle}
             </Text>
           )}
-          {children}
+          {children ? <View style={styles.extra}>{children}</View> : null}
         </View>
         {Boolean(value) && <Text variant="subheading">{value}</Text>}
         {trailing}
@@ -65,7 +66,13 @@ const ListRow = ({
 
 const useStyles = createStyles(({colors, sizes, spacing}) => ({
   row: {flexDirection: 'row', alignItems: 'center'},
-  selected: {backgroundColor: colors.muted},
+  selected: {backgroundColor: colors.background},
+  indicator: {
+    position: 'absolute',
+    width: 3,
+    height: '100%',
+    backgroundColor: colors.indicator,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -76,6 +83,7 @@ const useStyles = createStyles(({colors, sizes, spacing}) => ({
     paddingVertical: 11,
   },
   texts: {flex: 1},
+  extra: {marginTop: spacing.xs},
   leadingControl: {marginLeft: sizes.cardPadding},
   trailingControl: {
     flexDirection: 'row',

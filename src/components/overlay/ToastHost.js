@@ -35,16 +35,21 @@ const ToastMessage = ({type, text1, text2, isVisible, onPress, hide}) => {
     <Touchable
       role="alert"
       aria-hidden={!isVisible}
-      disabled={!isVisible}
       onPress={() => {
         hide();
         onPress();
       }}
-      style={styles.toast}>
+      style={[styles.toast, !isVisible && styles.hidden]}>
       <IconCircle {...APPEARANCES[type]} size={32} />
       <View style={styles.texts}>
-        <Text variant="label">{text1}</Text>
-        {Boolean(text2) && <Text variant="caption">{text2}</Text>}
+        <Text variant="label" color="onHeader">
+          {text1}
+        </Text>
+        {Boolean(text2) && (
+          <Text variant="caption" color="onHeaderSecondary">
+            {text2}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -72,11 +77,10 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     padding: 10,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raisedSurface,
+    backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  hidden: {pointerEvents: 'none'},
   texts: {flexShrink: 1},
 }));
 

@@ -8,11 +8,7 @@ import {
 } from '~components';
 import useCompany from '~hooks/useCompany';
 import useTabs from '~hooks/useTabs';
-
-const SECTIONS = [
-  {key: 'own', title: 'My work'},
-  {key: 'office', title: 'Office'},
-];
+import {MORE_SECTIONS} from '~routes/tabs';
 
 const useNoSubtitle = () => undefined;
 
@@ -35,11 +31,13 @@ const MoreScreen = ({navigation}) => {
   const company = useCompany();
   const {tabs} = useTabs();
 
-  const renderSection = ({key, title}) => {
-    const sectionTabs = tabs.filter(tab => tab.moreSection === key);
+  const renderSection = ({title, tabNames}) => {
+    const sectionTabs = tabNames.flatMap(name =>
+      tabs.filter(tab => tab.name === name),
+    );
     return (
       sectionTabs.length > 0 && (
-        <Stack key={key}>
+        <Stack key={title}>
           <SectionHeader title={title} />
           <Group>
             {sectionTabs.map(tab => (
@@ -57,7 +55,7 @@ const MoreScreen = ({navigation}) => {
 
   return (
     <Screen title="More" subtitle={company.name} actions={<NotificationBell />}>
-      {SECTIONS.map(renderSection)}
+      {MORE_SECTIONS.map(renderSection)}
     </Screen>
   );
 };

@@ -1,6 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import groupBy from 'lodash-es/groupBy';
 import Bell from 'lucide-react-native/icons/bell';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import FileText from 'lucide-react-native/icons/file-text';
+import Timer from 'lucide-react-native/icons/timer';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {
   Badge,
@@ -16,6 +19,7 @@ import useOpenLink from '~hooks/useOpenLink';
 import usePermissions from '~hooks/usePermissions';
 
 const ADAPTER_NAMES = ['notifier'];
+const ICONS_BY_LINK_ROOT = {jobs: Briefcase, time: Timer, documents: FileText};
 
 /** Marks the notices read once they are on screen, and returns the ids that were unread until then. */
 const useNewNotificationIds = ({notifications, unreadCount, markAllRead}) => {
@@ -52,12 +56,12 @@ const NotificationsScreen = () => {
 
   const renderNotification = ({id, text, link, createdAt}) => (
     <ListRow
-      icon={Bell}
+      icon={ICONS_BY_LINK_ROOT[link?.split('/')[0]] ?? Bell}
       title={text}
       titleLines={0}
       subtitle={formatTime(createdAt)}
       trailing={newIds.includes(id) && <Badge tone="warning" label="New" />}
-      hasChevron={Boolean(link)}
+      hasChevron={Boolean(link) && !newIds.includes(id)}
       onPress={link ? () => openLink(link) : undefined}
     />
   );

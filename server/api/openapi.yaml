@@ -234,6 +234,14 @@ paths:
           description: When given, an assignment that has been moved since is not cancelled
           schema:
             $ref: '#/components/schemas/Version'
+        - name: previousStart
+          in: query
+          schema:
+            $ref: '#/components/schemas/PreviousInstant'
+        - name: previousEnd
+          in: query
+          schema:
+            $ref: '#/components/schemas/PreviousInstant'
       responses:
         '204':
           description: Cancelled
@@ -1579,6 +1587,12 @@ components:
           $ref: '#/components/schemas/Instant'
         end:
           $ref: '#/components/schemas/Instant'
+    PreviousInstant:
+      description: A bound of the window that the caller saw; the write is stale if
+        the assignment has another. A write queued behind an earlier one only
+        predicts its version, which someone else's edit may have taken.
+      type: string
+      format: date-time
     AssignmentPatch:
       type: object
       description: Another employee takes a reassignment, not a patch.
@@ -1588,6 +1602,10 @@ components:
       properties:
         version:
           $ref: '#/components/schemas/Version'
+        previousStart:
+          $ref: '#/components/schemas/PreviousInstant'
+        previousEnd:
+          $ref: '#/components/schemas/PreviousInstant'
         start:
           $ref: '#/components/schemas/Instant'
         end:
@@ -1617,6 +1635,10 @@ components:
           $ref: '#/components/schemas/Id'
         version:
           $ref: '#/components/schemas/Version'
+        previousStart:
+          $ref: '#/components/schemas/PreviousInstant'
+        previousEnd:
+          $ref: '#/components/schemas/PreviousInstant'
         start:
           $ref: '#/components/schemas/Instant'
         end:
@@ -1633,6 +1655,10 @@ components:
           $ref: '#/components/schemas/Id'
         version:
           $ref: '#/components/schemas/Version'
+        previousStart:
+          $ref: '#/components/schemas/PreviousInstant'
+        previousEnd:
+          $ref: '#/components/schemas/PreviousInstant'
         employeeId:
           $ref: '#/components/schemas/Id'
         start:

@@ -108,6 +108,8 @@ paths:
           in: query
           description: When given, an assignment that has been moved since is not cancelled
           schema: {$ref: '#/components/schemas/Version'}
+        - {name: previousStart, in: query, schema: {$ref: '#/components/schemas/PreviousInstant'}}
+        - {name: previousEnd, in: query, schema: {$ref: '#/components/schemas/PreviousInstant'}}
       responses:
         '204': {description: Cancelled}
   /assignments/{id}/reassign:
@@ -230,6 +232,13 @@ components:
         employeeId: {$ref: '#/components/schemas/Id'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}
+    PreviousInstant:
+      description: >-
+        A bound of the window that the caller saw; the write is stale if the
+        assignment has another. A write queued behind an earlier one only
+        predicts its version, which someone else's edit may have taken.
+      type: string
+      format: date-time
     AssignmentPatch:
       type: object
       description: Another employee takes a reassignment, not a patch.
@@ -237,6 +246,8 @@ components:
       required: [version]
       properties:
         version: {$ref: '#/components/schemas/Version'}
+        previousStart: {$ref: '#/components/schemas/PreviousInstant'}
+        previousEnd: {$ref: '#/components/schemas/PreviousInstant'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}
         confirmOverlap: {type: boolean}
@@ -256,6 +267,8 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         version: {$ref: '#/components/schemas/Version'}
+        previousStart: {$ref: '#/components/schemas/PreviousInstant'}
+        previousEnd: {$ref: '#/components/schemas/PreviousInstant'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}
     Reassignment:
@@ -265,6 +278,8 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         version: {$ref: '#/components/schemas/Version'}
+        previousStart: {$ref: '#/components/schemas/PreviousInstant'}
+        previousEnd: {$ref: '#/components/schemas/PreviousInstant'}
         employeeId: {$ref: '#/components/schemas/Id'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}

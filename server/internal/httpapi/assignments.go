@@ -38,7 +38,7 @@ func (h *handlers) MoveAssignment(ctx context.Context, request openapi.MoveAssig
 }
 
 func (h *handlers) CancelAssignment(ctx context.Context, request openapi.CancelAssignmentRequestObject) (openapi.CancelAssignmentResponseObject, error) {
-	return openapi.CancelAssignment204Response{}, h.schedule.Cancel(ctx, access.GetCaller(ctx), request.ID, request.Params.Version)
+	return openapi.CancelAssignment204Response{}, h.schedule.Cancel(ctx, access.GetCaller(ctx), request.ID, request.Params)
 }
 
 func (h *handlers) ReassignAssignment(ctx context.Context, request openapi.ReassignAssignmentRequestObject) (openapi.ReassignAssignmentResponseObject, error) {

@@ -16,13 +16,14 @@ import (
 )
 
 // Cancel cancels an assignment. With a version, it refuses one that has been moved since.
-func (s *Service) Cancel(ctx context.Context, caller access.Caller, id uuid.UUID, version *int) error {
+func (s *Service) Cancel(ctx context.Context, caller access.Caller, id uuid.UUID, params openapi.CancelAssignmentParams) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		stored, _, err := lockAssignments(tx, caller, []uuid.UUID{id})
 		if err != nil || stored[id].Status == model.AssignmentCancelled {
 			return err
 		}
-		if err := requireCurrent(tx, caller, stored[id], lo.FromPtrOr(version, stored[id].Version)); err != nil {
+		expected := precondition{lo.FromPtrOr(params.Version, stored[id].Version), params.PreviousStart, params.PreviousEnd}
+		if err := requireCurrent(tx, caller, stored[id], expected); err != nil {
 			return err
 		}
 		return cancelAssignments(tx, caller, tx.Where("id = ?", id))
@@ -49,7 +50,7 @@ func replaceAssignment(tx *gorm.DB, caller access.Caller, id uuid.UUID, body ope
 		return err
 	}
 	replaced := stored[id]
-	if err := requireCurrent(tx, caller, replaced, body.Version); err != nil {
+	if err := requireCurrent(tx, caller, replaced, precondition{body.Version, body.PreviousStart, body.PreviousEnd}); err != nil {
 		return err
 	}
 	if body.EmployeeID == replaced.EmployeeID {

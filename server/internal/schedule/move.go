@@ -2,6 +2,7 @@ package schedule
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -18,7 +19,10 @@ import (
 // Move changes one assignment's window.
 func (s *Service) Move(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.AssignmentPatch) (openapi.Assignment, error) {
 	batch, err := s.MoveBatch(ctx, caller, openapi.AssignmentBatchPatch{
-		Assignments:    []openapi.AssignmentMove{{ID: id, Version: patch.Version, Start: patch.Start, End: patch.End}},
+		Assignments: []openapi.AssignmentMove{{
+			ID: id, Start: patch.Start, End: patch.End,
+			Version: patch.Version, PreviousStart: patch.PreviousStart, PreviousEnd: patch.PreviousEnd,
+		}},
 		ConfirmOverlap: patch.ConfirmOverlap,
 	})
 	return lo.FirstOrEmpty(batch.Items), err
@@ -47,14 +51,13 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 	var moved, toAnnounce []model.Assignment
 	for _, move := range patch.Assignments {
 		before := stored[move.ID]
-		start, end := lo.FromPtrOr(move.Start, before.StartAt), lo.FromPtrOr(move.End, before.EndAt)
-		if database.TruncateInstant(start).Equal(before.StartAt) && database.TruncateInstant(end).Equal(before.EndAt) {
+		if hasWindow(before, move.Start, move.End) {
 			continue // A replay.
 		}
-		if err := requireCurrent(tx, caller, before, move.Version); err != nil {
+		if err := requireCurrent(tx, caller, before, precondition{move.Version, move.PreviousStart, move.PreviousEnd}); err != nil {
 			return err
 		}
-		booked, err := newWindow(caller, start, end)
+		booked, err := newWindow(caller, lo.FromPtrOr(move.Start, before.StartAt), lo.FromPtrOr(move.End, before.EndAt))
 		if err != nil {
 			return err
 		}
@@ -108,9 +111,15 @@ func lockAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, otherEm
 	return lo.KeyBy(assignments, func(row model.Assignment) uuid.UUID { return row.ID }), employees, err
 }
 
-// requireCurrent refuses a write made to an earlier version, or to a cancelled assignment.
-func requireCurrent(tx *gorm.DB, caller access.Caller, assignment model.Assignment, version int) error {
-	if assignment.Version != version {
+// precondition is the state of an assignment that a write was made to. Its bounds are optional.
+type precondition struct {
+	version    int
+	start, end *time.Time
+}
+
+// requireCurrent refuses a write made to another state, or to a cancelled assignment.
+func requireCurrent(tx *gorm.DB, caller access.Caller, assignment model.Assignment, expected precondition) error {
+	if assignment.Version != expected.version || !hasWindow(assignment, expected.start, expected.end) {
 		return apperror.StaleOr(getAssignment(tx, caller, assignment.ID))
 	}
 	if assignment.Status == model.AssignmentCancelled {

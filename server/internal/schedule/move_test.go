@@ -62,6 +62,17 @@ func TestStaleMoveReturnsTheServersVersion(t *testing.T) {
 	assert.Equal(t, "2026-06-17T13:00:00Z", problem["current"].(testserver.JSON)["start"])
 }
 
+func TestQueuedMoveWhosePredictedVersionSomeoneElseTookIsStale(t *testing.T) {
+	f := newFixture(t)
+	path := buildPath(f.insertAssignment(f.Field, "16T09:00", "16T12:00").ID)
+	f.Admin.Patch(path, buildMove(1, "17T09:00", "17T12:00")).RequireStatus(http.StatusOK)
+	previous := testserver.JSON{"previousStart": formatInstant("18T09:00"), "previousEnd": formatInstant("18T12:00")}
+
+	response := f.Office.Patch(path, lo.Assign(buildMove(2, "19T09:00", "19T12:00"), previous))
+
+	response.RequireProblem(http.StatusConflict, "stale_version")
+}
+
 func TestReplayOfAMoveChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	path, move := buildPath(f.insertAssignment(f.Field, "16T09:00", "16T12:00").ID), buildMove(1, "17T09:00", "17T12:00")

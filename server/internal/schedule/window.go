@@ -34,6 +34,12 @@ func getWindow(assignment model.Assignment) window {
 	return window{start: assignment.StartAt, end: assignment.EndAt}
 }
 
+// hasWindow reports whether the assignment has each of the bounds that is not nil.
+func hasWindow(assignment model.Assignment, start, end *time.Time) bool {
+	return database.TruncateInstant(lo.FromPtrOr(start, assignment.StartAt)).Equal(assignment.StartAt) &&
+		database.TruncateInstant(lo.FromPtrOr(end, assignment.EndAt)).Equal(assignment.EndAt)
+}
+
 func (w window) overlaps(other window) bool {
 	return w.start.Before(other.end) && other.start.Before(w.end)
 }

@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"crewsquare/internal/localdate"
 )
 
 // ProjectStatus is a project's stage in its life cycle.
@@ -26,4 +28,15 @@ type Project struct {
 	Name       string
 	Status     ProjectStatus
 	ArchivedAt *time.Time
+}
+
+// PlanPhase is a stage of a project's plan, from StartDate to EndDate, inclusive.
+type PlanPhase struct {
+	Record
+	ProjectID uuid.UUID
+	Name      string
+	StartDate localdate.Date
+	EndDate   localdate.Date
+	SortOrder int
+	Done      bool
 }

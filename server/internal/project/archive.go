@@ -1,0 +1,74 @@
+package project
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/schedule"
+)
+
+// Delete removes a project, or archives one that any record refers to and cancels its future assignments.
+func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
+		deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
+		project, err := database.Find[model.Project](tx, caller.CompanyID, id)
+		if err != nil {
+			return deleted, database.IgnoreDeleted[model.Project](tx, caller.CompanyID, id, err)
+		}
+		if err := archiveProjects(tx, caller, []uuid.UUID{id}); err != nil {
+			return deleted, err
+		}
+		wasDeleted, err := database.DeleteUnlessReferenced(tx, &project)
+		if !wasDeleted {
+			return openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}, err
+		}
+		return deleted, nil
+	})
+}
+
+// Restore takes a project out of the archive.
+func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Project, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Project, error) {
+		project, err := database.Lock[model.Project](tx, caller.CompanyID, id)
+		if err == nil && project.ArchivedAt != nil {
+			err = applyChanges(tx, caller, project, database.Changes{"archived_at": nil}, openapi.ProjectPatch{})
+		}
+		if err != nil {
+			return openapi.Project{}, err
+		}
+		return getProject(tx, caller, id)
+	})
+}
+
+// ArchiveForContact archives a contact's projects and cancels their future assignments.
+func ArchiveForContact(tx *gorm.DB, caller access.Caller, contactID uuid.UUID) error {
+	return archiveProjects(tx, caller, selectIDsOfContact(tx, contactID))
+}
+
+// CountFutureAssignments returns the number of assignments that ArchiveForContact would cancel.
+func CountFutureAssignments(tx *gorm.DB, contactID uuid.UUID) (int, error) {
+	return schedule.CountFutureForWorkOrders(tx, selectWorkOrderIDs(tx, selectIDsOfContact(tx, contactID)))
+}
+
+func selectIDsOfContact(tx *gorm.DB, contactID uuid.UUID) *gorm.DB {
+	return tx.Model(&model.Project{}).Select("id").Where("contact_id = ?", contactID)
+}
+
+func archiveProjects(tx *gorm.DB, caller access.Caller, projectIDs any) error {
+	// This locks employees, so it precedes the write to the projects.
+	if err := schedule.CancelFutureForWorkOrders(tx, caller, selectWorkOrderIDs(tx, projectIDs)); err != nil {
+		return err
+	}
+	err := tx.Model(&model.Project{}).Where("id IN (?) AND archived_at IS NULL", projectIDs).
+		Updates(map[string]any{"archived_at": database.Now(tx), "version": gorm.Expr("version + 1")}).Error
+	if err != nil {
+		return err
+	}
+	return publishChange(tx, caller, projectIDs)
+}

@@ -1,0 +1,84 @@
+package workorder
+
+import (
+	"context"
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/checklist"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// Create adds an open work order.
+func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewWorkOrder) (openapi.WorkOrder, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
+		isReplay, err := database.ClaimID[model.WorkOrder](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = insertWorkOrder(tx, caller, body)
+		}
+		if err != nil {
+			return openapi.WorkOrder{}, err
+		}
+		return getWorkOrder(tx, caller, body.ID)
+	})
+}
+
+func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrder) error {
+	project, err := database.Lock[model.Project](tx, caller.CompanyID, body.ProjectID)
+	if err != nil {
+		return err
+	}
+	if project.ArchivedAt != nil {
+		return apperror.Conflict("project_archived", "project %s is archived", project.ID)
+	}
+	site, err := FindDefaultSite(tx, project)
+	if err != nil {
+		return err
+	}
+	if body.Address != nil && *body.Address != site.Address {
+		site = openapi.Site{Address: *body.Address}
+	}
+	if site.Lat, site.Lng, err = mergeCoordinates(site.Lat, site.Lng, body.Lat, body.Lng); err != nil {
+		return err
+	}
+
+	workOrder := model.WorkOrder{
+		Record:         model.NewRecord(body.ID, caller.CompanyID),
+		ProjectID:      project.ID,
+		Title:          body.Title,
+		Instructions:   lo.FromPtr(body.Instructions),
+		Address:        site.Address,
+		Lat:            site.Lat,
+		Lng:            site.Lng,
+		PlannedStart:   database.TruncateInstant(body.PlannedStart),
+		PlannedEnd:     database.TruncateInstant(body.PlannedEnd),
+		EstimatedHours: roundHours(body.EstimatedHours),
+		Status:         model.WorkOrderOpen,
+	}
+	if err := validateWindow(workOrder.PlannedStart, workOrder.PlannedEnd); err != nil {
+		return err
+	}
+	if err := tx.Create(&workOrder).Error; err != nil {
+		return err
+	}
+	if err := checklist.ReplaceSteps(tx, workOrder, lo.FromPtr(body.Checklist)); err != nil {
+		return err
+	}
+	return publishChange(tx, caller, workOrder.ID)
+}
+
+func validateWindow(plannedStart, plannedEnd time.Time) error {
+	if !plannedEnd.After(plannedStart) {
+		return apperror.Invalid("plannedEnd", "not_after_start", "plannedEnd (%s) is not after plannedStart (%s)", plannedEnd, plannedStart)
+	}
+	return nil
+}
+
+func roundHours(hours float64) decimal.Decimal { return decimal.NewFromFloat(hours).Round(2) }

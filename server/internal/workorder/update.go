@@ -1,0 +1,152 @@
+package workorder
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/checklist"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/schedule"
+	"crewsquare/internal/workorderstatus"
+)
+
+// Update changes, finishes or reopens a work order.
+func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.WorkOrderPatch) (openapi.WorkOrder, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
+		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
+		if err != nil {
+			return openapi.WorkOrder{}, err
+		}
+		changes, err := listChanges(tx, workOrder, patch)
+		if err != nil {
+			return openapi.WorkOrder{}, err
+		}
+		if changes.IsStale(workOrder, patch.Version) {
+			return openapi.WorkOrder{}, apperror.StaleOr(getWorkOrder(tx, caller, id))
+		}
+		if len(changes) > 0 {
+			if err := applyChanges(tx, caller, workOrder, changes, patch.Checklist); err != nil {
+				return openapi.WorkOrder{}, err
+			}
+		}
+		return getWorkOrder(tx, caller, id)
+	})
+}
+
+// Delete removes a work order, or archives one that any record refers to and cancels its future assignments.
+func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
+		result := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
+		workOrder, err := database.Find[model.WorkOrder](tx, caller.CompanyID, id)
+		if err != nil {
+			return result, database.IgnoreDeleted[model.WorkOrder](tx, caller.CompanyID, id, err)
+		}
+		// This locks employees, so it precedes the write to the work order.
+		if err := schedule.CancelFutureForWorkOrders(tx, caller, []uuid.UUID{id}); err != nil {
+			return result, err
+		}
+		wasDeleted, err := database.DeleteUnlessReferenced(tx, &workOrder)
+		if err == nil && !wasDeleted {
+			result.Outcome = openapi.DeleteResultOutcomeArchived
+			if workOrder.ArchivedAt == nil {
+				err = database.Changes{"archived_at": database.Now(tx)}.Save(tx, &workOrder)
+			}
+		}
+		if err != nil {
+			return result, err
+		}
+		return result, publishChange(tx, caller, id)
+	})
+}
+
+// Restore takes a work order out of the archive.
+func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.WorkOrder, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
+		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
+		if err == nil && workOrder.ArchivedAt != nil {
+			err = applyChanges(tx, caller, workOrder, database.Changes{"archived_at": nil}, nil)
+		}
+		if err != nil {
+			return openapi.WorkOrder{}, err
+		}
+		return getWorkOrder(tx, caller, id)
+	})
+}
+
+func listChanges(tx *gorm.DB, workOrder model.WorkOrder, patch openapi.WorkOrderPatch) (database.Changes, error) {
+	plannedStart := database.TruncateInstant(lo.FromPtrOr(patch.PlannedStart, workOrder.PlannedStart))
+	plannedEnd := database.TruncateInstant(lo.FromPtrOr(patch.PlannedEnd, workOrder.PlannedEnd))
+	if err := validateWindow(plannedStart, plannedEnd); err != nil {
+		return nil, err
+	}
+	lat, lng, err := mergeCoordinates(workOrder.Lat, workOrder.Lng, patch.Lat, patch.Lng)
+	if err != nil {
+		return nil, err
+	}
+
+	changes := database.Changes{}
+	database.SetChange(changes, "title", workOrder.Title, patch.Title)
+	database.SetChange(changes, "instructions", workOrder.Instructions, patch.Instructions)
+	database.SetChange(changes, "address", workOrder.Address, patch.Address)
+	database.SetChange(changes, "planned_start", workOrder.PlannedStart, &plannedStart)
+	database.SetChange(changes, "planned_end", workOrder.PlannedEnd, &plannedEnd)
+	database.SetNullableChange(changes, "lat", workOrder.Lat, lat)
+	database.SetNullableChange(changes, "lng", workOrder.Lng, lng)
+	if changes.Has("lat", "lng") {
+		changes["location_changed_at"] = database.Now(tx)
+	}
+	if patch.EstimatedHours != nil {
+		database.SetChange(changes, "estimated_hours", workOrder.EstimatedHours, new(roundHours(*patch.EstimatedHours)))
+	}
+	if patch.Status != nil {
+		shouldBeDone := *patch.Status == openapi.WorkOrderStatusDone
+		if shouldBeDone != (workOrder.Status == model.WorkOrderDone) {
+			changes["status"] = lo.Ternary(shouldBeDone, model.WorkOrderDone, model.WorkOrderOpen)
+		}
+	}
+	if patch.Checklist != nil {
+		isUnchanged, err := checklist.HasSteps(tx, workOrder.ID, *patch.Checklist)
+		if err != nil {
+			return nil, err
+		}
+		if !isUnchanged {
+			// Steps have their own table, but changing them is an edit of the work order.
+			changes["version"] = workOrder.Version + 1
+		}
+	}
+	return changes, nil
+}
+
+func applyChanges(tx *gorm.DB, caller access.Caller, workOrder model.WorkOrder, changes database.Changes, steps *openapi.ChecklistSteps) error {
+	if err := changes.Save(tx, &workOrder); err != nil {
+		return err
+	}
+	if steps != nil {
+		if err := checklist.ReplaceSteps(tx, workOrder, *steps); err != nil {
+			return err
+		}
+	}
+	if changes.Has("title", "address", "instructions") {
+		if err := schedule.NotifyUpcomingCrew(tx, caller, workOrder); err != nil {
+			return err
+		}
+	}
+	if changes["status"] == model.WorkOrderOpen {
+		// Deriving the status can also make the project active.
+		if _, err := workorderstatus.Refresh(tx, workOrder.ID); err != nil {
+			return err
+		}
+		if err := live.PublishToOffice(tx, caller.CompanyID, live.Projects); err != nil {
+			return err
+		}
+	}
+	return publishChange(tx, caller, workOrder.ID)
+}

@@ -11,6 +11,7 @@ const FEATURES = [
   'projects',
   'calendar',
   'time',
+  'projectProgress',
   'documents',
   'payroll',
 ];

@@ -308,6 +308,134 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - assignments
+  /attachments:
+    get:
+      operationId: listAttachments
+      summary: Attachments, oldest first
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: workOrderId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of attachments
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttachmentList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - attachments
+    post:
+      operationId: createAttachment
+      summary: Attaches a file of up to 25 MiB to a work order
+      x-roles:
+        - admin
+        - office
+      x-max-body-bytes: 26279936
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - id
+                - workOrderId
+                - file
+              properties:
+                id:
+                  $ref: '#/components/schemas/Id'
+                workOrderId:
+                  $ref: '#/components/schemas/Id'
+                fileName:
+                  description: Replaces the file part's name, which React Native percent-encodes
+                  type: string
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The attachment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - attachments
+  /attachments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getAttachment
+      summary: One attachment
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The attachment
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - attachments
+    delete:
+      operationId: deleteAttachment
+      summary: Deletes an attachment and its content
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - attachments
+  /files/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: downloadFile
+      summary: The content of an attachment or a photo
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The content, with the type detected at upload
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - attachments
   /auth/login:
     get:
       operationId: startLogin
@@ -486,6 +614,32 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - calendar
+  /checklist-ticks:
+    post:
+      operationId: createChecklistTick
+      summary: Marks a checklist item as done or not done
+      description: For anyone ever assigned. The tick with the latest occurredAt
+        decides, whatever the order of arrival. A tick of a removed item is
+        dropped.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewChecklistTick'
+      responses:
+        '201':
+          description: Recorded
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - checklists
   /company:
     get:
       operationId: getCompany
@@ -983,6 +1137,242 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - notifications
+  /plan-phases:
+    post:
+      operationId: createPlanPhase
+      summary: Adds a phase at the end of a project's plan, which holds up to 200
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPlanPhase'
+      responses:
+        '201':
+          description: The phase
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanPhase'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - plan-phases
+  /plan-phases/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      operationId: updatePlanPhase
+      summary: Changes a phase
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanPhasePatch'
+      responses:
+        '200':
+          description: The phase
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanPhase'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - plan-phases
+    delete:
+      operationId: deletePlanPhase
+      summary: Deletes a phase
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - plan-phases
+  /projects/{id}/phase-order:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: setPhaseOrder
+      summary: Reorders a project's plan
+      description: Phases that phaseIds leaves out follow the others; ids that are not
+        in the plan are ignored.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - phaseIds
+              properties:
+                phaseIds:
+                  type: array
+                  maxItems: 200
+                  items:
+                    $ref: '#/components/schemas/Id'
+      responses:
+        '204':
+          description: Reordered
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - plan-phases
+  /projects:
+    get:
+      operationId: listProjects
+      summary: Projects, newest first
+      description: search covers the project's and the contact's names.
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ProjectStatus'
+        - name: contactId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Archived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of projects
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
+    post:
+      operationId: createProject
+      summary: Adds a planned project, empty or as a copy of another
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProject'
+      responses:
+        '201':
+          description: The project
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
+  /projects/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getProject
+      summary: One project with its plan and summary
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The project
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
+    patch:
+      operationId: updateProject
+      summary: Changes a project
+      description: Cancelling a project cancels its future assignments.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectPatch'
+      responses:
+        '200':
+          description: The project
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
+    delete:
+      operationId: deleteProject
+      summary: Deletes a project, or archives one that records depend on
+      description: Archiving cancels its future assignments.
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: Which of the two happened
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeleteResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
+  /projects/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: restoreProject
+      summary: Takes a project out of the archive
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: The project
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - projects
   /requirements:
     get:
       operationId: listRequirements
@@ -1202,6 +1592,190 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - timeOff
+  /work-orders:
+    get:
+      operationId: listWorkOrders
+      summary: Work orders by planned start
+      description: search covers the title, the address and the project's name. The
+        work orders of an archived project are listed only by its projectId.
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: projectId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: status
+          in: query
+          explode: false
+          schema:
+            type: array
+            maxItems: 4
+            items:
+              $ref: '#/components/schemas/WorkOrderStatus'
+        - name: projectStatus
+          in: query
+          explode: false
+          schema:
+            type: array
+            maxItems: 5
+            items:
+              $ref: '#/components/schemas/ProjectStatus'
+        - name: latestFirst
+          in: query
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Archived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of work orders
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+    post:
+      operationId: createWorkOrder
+      summary: Adds a work order to a project
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWorkOrder'
+      responses:
+        '201':
+          description: The work order
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+  /work-orders/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getWorkOrder
+      summary: One work order with its checklist and attachments
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The work order
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+    patch:
+      operationId: updateWorkOrder
+      summary: Changes, finishes or reopens a work order
+      description: A new title, address or instructions notify its upcoming crew.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderPatch'
+      responses:
+        '200':
+          description: The work order
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+    delete:
+      operationId: deleteWorkOrder
+      summary: Deletes a work order, or archives one that records depend on
+      description: Archiving cancels its future assignments.
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: Which of the two happened
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeleteResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+  /work-orders/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: restoreWorkOrder
+      summary: Takes a work order out of the archive
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The work order
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
+  /work-orders/{id}/site-location:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: saveSiteLocation
+      summary: Saves coordinates taken on site
+      description: For anyone ever assigned. They go to each work order of the project
+        at this address that has none, unless its coordinates were removed after
+        occurredAt.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteLocation'
+      responses:
+        '204':
+          description: Accepted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - work-orders
 components:
   securitySchemes:
     bearerToken:
@@ -1667,6 +2241,45 @@ components:
           $ref: '#/components/schemas/Instant'
         confirmOverlap:
           type: boolean
+    Attachment:
+      type: object
+      required:
+        - id
+        - workOrderId
+        - fileUrl
+        - fileName
+        - mimeType
+        - sizeBytes
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        fileUrl:
+          type: string
+          description: A path of this API
+        fileName:
+          type: string
+        mimeType:
+          type: string
+        sizeBytes:
+          type: integer
+          format: int64
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    AttachmentList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     Calendar:
       type: object
       required:
@@ -1828,6 +2441,68 @@ components:
           type: string
         timeOffType:
           $ref: '#/components/schemas/TimeOffType'
+    ChecklistItem:
+      type: object
+      required:
+        - id
+        - text
+        - done
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        text:
+          type: string
+        done:
+          type: boolean
+        doneAt:
+          $ref: '#/components/schemas/Instant'
+        doneBy:
+          $ref: '#/components/schemas/ChecklistAuthor'
+    ChecklistAuthor:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+    ChecklistSteps:
+      description: The whole checklist, in order. An item that keeps its id keeps its tick.
+      type: array
+      maxItems: 200
+      items:
+        $ref: '#/components/schemas/ChecklistStep'
+    ChecklistStep:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        text:
+          $ref: '#/components/schemas/Name'
+    NewChecklistTick:
+      type: object
+      required:
+        - id
+        - workOrderId
+        - itemId
+        - done
+        - occurredAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        itemId:
+          $ref: '#/components/schemas/Id'
+        done:
+          type: boolean
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
     DailyThreshold:
       description: Hours a day above which time is overtime; null switches the rule off
       type: number
@@ -2360,6 +3035,233 @@ components:
         unreadCount:
           type: integer
           format: int64
+    PlanPhase:
+      type: object
+      required:
+        - id
+        - projectId
+        - name
+        - start
+        - end
+        - sortOrder
+        - done
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        start:
+          $ref: '#/components/schemas/Date'
+        end:
+          $ref: '#/components/schemas/Date'
+        sortOrder:
+          type: integer
+        done:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    NewPlanPhase:
+      type: object
+      required:
+        - id
+        - projectId
+        - name
+        - start
+        - end
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        start:
+          $ref: '#/components/schemas/Date'
+        end:
+          $ref: '#/components/schemas/Date'
+        done:
+          type: boolean
+    PlanPhasePatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        name:
+          $ref: '#/components/schemas/Name'
+        start:
+          $ref: '#/components/schemas/Date'
+        end:
+          $ref: '#/components/schemas/Date'
+        done:
+          type: boolean
+    ProjectStatus:
+      type: string
+      enum:
+        - planned
+        - active
+        - on_hold
+        - completed
+        - cancelled
+    Project:
+      type: object
+      required:
+        - id
+        - contactId
+        - contactName
+        - name
+        - status
+        - workOrderCount
+        - doneWorkOrderCount
+        - createdAt
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        contactName:
+          type: string
+        quoteId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        status:
+          $ref: '#/components/schemas/ProjectStatus'
+        workOrderCount:
+          type: integer
+          description: Without the archived ones
+        doneWorkOrderCount:
+          type: integer
+        phases:
+          description: The plan, in order. Absent in lists.
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanPhase'
+        summary:
+          $ref: '#/components/schemas/ProjectSummary'
+        defaultSite:
+          $ref: '#/components/schemas/Site'
+        futureAssignmentCount:
+          description: What cancelling or archiving would cancel. Absent in lists and for
+            field users.
+          type: integer
+        archivedAt:
+          $ref: '#/components/schemas/Instant'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    ProjectSummary:
+      type: object
+      description: Absent in lists and for field users. Time on archived work orders
+        counts; their estimates do not.
+      required:
+        - estimatedSeconds
+        - assignedSeconds
+        - workedSeconds
+        - archivedWorkOrderCount
+      properties:
+        estimatedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        workedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        archivedWorkOrderCount:
+          type: integer
+        quoteNumber:
+          type: string
+        quoteSubtotal:
+          type: string
+        labourCost:
+          description: Worked time at each day's rate, without overtime premiums. For
+            admins only.
+          type: string
+    Site:
+      type: object
+      description: "Where the project's next work order is by default: at its latest
+        work order, or else at the contact's address. Absent in lists and for
+        field users."
+      required:
+        - address
+      properties:
+        address:
+          type: string
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+    ProjectList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        countsByStatus:
+          description: On the first page, the projects that match every filter but status
+          type: object
+          additionalProperties:
+            type: integer
+    NewProject:
+      type: object
+      required:
+        - id
+        - contactId
+        - name
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        quoteId:
+          description: An accepted quote of the contact. If it already has a project, that
+            project is the answer.
+          allOf:
+            - $ref: '#/components/schemas/Id'
+        copyFrom:
+          $ref: '#/components/schemas/ProjectCopy'
+    ProjectCopy:
+      type: object
+      description: Copies a project's phases, work orders and checklists, with the
+        earliest of them moved to startDate.
+      required:
+        - projectId
+        - startDate
+      properties:
+        projectId:
+          $ref: '#/components/schemas/Id'
+        startDate:
+          $ref: '#/components/schemas/Date'
+    ProjectPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        name:
+          $ref: '#/components/schemas/Name'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        status:
+          $ref: '#/components/schemas/ProjectStatus'
+        cancelFutureAssignments:
+          description: With a change of status, such as to on_hold, also cancels the
+            future assignments
+          type: boolean
     Quantity:
       description: Above 0 and below 10^9, with up to 3 decimals
       type: string
@@ -2509,3 +3411,223 @@ components:
           $ref: '#/components/schemas/TimeOffType'
         note:
           $ref: '#/components/schemas/ShortText'
+    WorkOrderStatus:
+      type: string
+      enum:
+        - open
+        - scheduled
+        - in_progress
+        - done
+    Latitude:
+      type: number
+      format: double
+      minimum: -90
+      maximum: 90
+    Longitude:
+      type: number
+      format: double
+      minimum: -180
+      maximum: 180
+    NullableLatitude:
+      type: number
+      format: double
+      minimum: -90
+      maximum: 90
+      nullable: true
+    NullableLongitude:
+      type: number
+      format: double
+      minimum: -180
+      maximum: 180
+      nullable: true
+    EstimatedHours:
+      description: Stored with 2 decimals
+      type: number
+      format: double
+      minimum: 0
+      maximum: 99999
+    WorkOrder:
+      type: object
+      required:
+        - id
+        - projectId
+        - projectName
+        - projectStatus
+        - title
+        - instructions
+        - address
+        - plannedStart
+        - plannedEnd
+        - estimatedHours
+        - status
+        - crew
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        projectName:
+          type: string
+        projectStatus:
+          $ref: '#/components/schemas/ProjectStatus'
+        projectArchivedAt:
+          $ref: '#/components/schemas/Instant'
+        title:
+          type: string
+        instructions:
+          type: string
+        address:
+          type: string
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        plannedStart:
+          $ref: '#/components/schemas/Instant'
+        plannedEnd:
+          $ref: '#/components/schemas/Instant'
+        estimatedHours:
+          $ref: '#/components/schemas/EstimatedHours'
+        status:
+          $ref: '#/components/schemas/WorkOrderStatus'
+        crew:
+          description: Everyone with an active assignment to it or time on it, by name
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrderCrewMember'
+        assignedSeconds:
+          type: integer
+          format: int64
+          description: Absent for field users
+        workedSeconds:
+          type: integer
+          format: int64
+          description: Absent for field users
+        checklist:
+          description: Absent in lists
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+        attachments:
+          description: Absent in lists
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        futureAssignmentCount:
+          description: What archiving would cancel. Absent in lists and for field users.
+          type: integer
+        archivedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    WorkOrderCrewMember:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        phone:
+          type: string
+        assignedSeconds:
+          type: integer
+          format: int64
+          description: Absent for field users
+        workedSeconds:
+          type: integer
+          format: int64
+          description: Absent for field users
+    WorkOrderList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewWorkOrder:
+      type: object
+      description: An absent address is that of the project's defaultSite. At that
+        address, absent coordinates are the defaultSite's too; null means none.
+      required:
+        - id
+        - projectId
+        - title
+        - plannedStart
+        - plannedEnd
+        - estimatedHours
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        title:
+          $ref: '#/components/schemas/Name'
+        instructions:
+          $ref: '#/components/schemas/LongText'
+        address:
+          $ref: '#/components/schemas/LongText'
+        lat:
+          $ref: '#/components/schemas/NullableLatitude'
+        lng:
+          $ref: '#/components/schemas/NullableLongitude'
+        plannedStart:
+          $ref: '#/components/schemas/Instant'
+        plannedEnd:
+          $ref: '#/components/schemas/Instant'
+        estimatedHours:
+          $ref: '#/components/schemas/EstimatedHours'
+        checklist:
+          $ref: '#/components/schemas/ChecklistSteps'
+    WorkOrderPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        title:
+          $ref: '#/components/schemas/Name'
+        instructions:
+          $ref: '#/components/schemas/LongText'
+        address:
+          $ref: '#/components/schemas/LongText'
+        lat:
+          $ref: '#/components/schemas/NullableLatitude'
+        lng:
+          $ref: '#/components/schemas/NullableLongitude'
+        plannedStart:
+          $ref: '#/components/schemas/Instant'
+        plannedEnd:
+          $ref: '#/components/schemas/Instant'
+        estimatedHours:
+          $ref: '#/components/schemas/EstimatedHours'
+        status:
+          description: done finishes it. Any other value reopens it, and the status then
+            follows the work.
+          allOf:
+            - $ref: '#/components/schemas/WorkOrderStatus'
+        checklist:
+          $ref: '#/components/schemas/ChecklistSteps'
+    SiteLocation:
+      type: object
+      required:
+        - lat
+        - lng
+        - occurredAt
+      properties:
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        occurredAt:
+          $ref: '#/components/schemas/Instant'

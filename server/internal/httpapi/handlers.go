@@ -6,7 +6,9 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/alert"
+	"crewsquare/internal/attachment"
 	"crewsquare/internal/auth"
+	"crewsquare/internal/checklist"
 	"crewsquare/internal/company"
 	"crewsquare/internal/config"
 	"crewsquare/internal/contact"
@@ -15,35 +17,49 @@ import (
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/project"
 	"crewsquare/internal/schedule"
+	"crewsquare/internal/storage"
+	"crewsquare/internal/workorder"
 )
 
 // handlers implements openapi.StrictServerInterface, one file per resource.
 type handlers struct {
 	db            *gorm.DB
 	alerts        *alert.Service
+	attachments   *attachment.Service
 	auth          *auth.Service
+	checklists    *checklist.Service
 	companies     *company.Service
 	contacts      *contact.Service
 	emails        *mail.Service
 	employees     *employee.Service
+	files         *storage.Store
 	jobs          *job.Service
 	notifications *notification.Service
+	projects      *project.Service
 	schedule      *schedule.Service
+	workOrders    *workorder.Service
 }
 
 func newHandlers(db *gorm.DB, config config.Config) *handlers {
+	files := storage.NewStore(db, config.StorageDirectory)
 	return &handlers{
 		db:            db,
 		alerts:        alert.NewService(db),
+		attachments:   attachment.NewService(db, files),
 		auth:          auth.NewService(db, config),
+		checklists:    checklist.NewService(db),
 		companies:     company.NewService(db, config.IsEmailConfigured()),
 		contacts:      contact.NewService(db),
 		emails:        mail.NewService(db),
 		employees:     employee.NewService(db, config.IsEmailConfigured()),
+		files:         files,
 		jobs:          job.NewService(db),
 		notifications: notification.NewService(db),
+		projects:      project.NewService(db),
 		schedule:      schedule.NewService(db),
+		workOrders:    workorder.NewService(db),
 	}
 }
 

@@ -10,7 +10,6 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
-	"crewsquare/internal/schedule"
 )
 
 // Delete removes a project, or archives one that any record refers to and cancels its future assignments.
@@ -46,14 +45,19 @@ func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUI
 	})
 }
 
-// ArchiveForContact archives a contact's projects and cancels their future assignments.
+// ArchiveForContact archives a contact's projects and cancels their future assignments. Archive the contact first.
 func ArchiveForContact(tx *gorm.DB, caller access.Caller, contactID uuid.UUID) error {
 	return archiveProjects(tx, caller, selectIDsOfContact(tx, contactID))
 }
 
-// CountFutureAssignments returns the number of assignments that ArchiveForContact would cancel.
-func CountFutureAssignments(tx *gorm.DB, contactID uuid.UUID) (int, error) {
-	return schedule.CountFutureForWorkOrders(tx, selectWorkOrderIDs(tx, selectIDsOfContact(tx, contactID)))
+// RestoreForContact restores the projects that were archived together with an archived contact.
+func RestoreForContact(tx *gorm.DB, caller access.Caller, contact model.Contact) error {
+	err := tx.Model(&model.Project{}).Where("contact_id = ? AND archived_at >= ?", contact.ID, contact.ArchivedAt).
+		Updates(map[string]any{"archived_at": nil, "version": gorm.Expr("version + 1")}).Error
+	if err != nil {
+		return err
+	}
+	return publishChange(tx, caller, selectIDsOfContact(tx, contact.ID))
 }
 
 func selectIDsOfContact(tx *gorm.DB, contactID uuid.UUID) *gorm.DB {
@@ -61,8 +65,7 @@ func selectIDsOfContact(tx *gorm.DB, contactID uuid.UUID) *gorm.DB {
 }
 
 func archiveProjects(tx *gorm.DB, caller access.Caller, projectIDs any) error {
-	// This locks employees, so it precedes the write to the projects.
-	if err := schedule.CancelFutureForWorkOrders(tx, caller, selectWorkOrderIDs(tx, projectIDs)); err != nil {
+	if err := cancelFutureAssignments(tx, caller, projectIDs); err != nil {
 		return err
 	}
 	err := tx.Model(&model.Project{}).Where("id IN (?) AND archived_at IS NULL", projectIDs).

@@ -49,7 +49,7 @@ func applyChanges(tx *gorm.DB, caller access.Caller, project model.Project, chan
 	}
 	ids := []uuid.UUID{project.ID}
 	if changes["status"] == model.ProjectCancelled || changes.Has("status") && lo.FromPtr(patch.CancelFutureAssignments) {
-		if err := schedule.CancelFutureForWorkOrders(tx, caller, selectWorkOrderIDs(tx, ids)); err != nil {
+		if err := cancelFutureAssignments(tx, caller, ids); err != nil {
 			return err
 		}
 	}
@@ -57,4 +57,13 @@ func applyChanges(tx *gorm.DB, caller access.Caller, project model.Project, chan
 		return err
 	}
 	return publishChange(tx, caller, ids)
+}
+
+// cancelFutureAssignments locks the work orders first, so that nobody assigns one meanwhile.
+func cancelFutureAssignments(tx *gorm.DB, caller access.Caller, projectIDs any) error {
+	var workOrderIDs []uuid.UUID
+	if err := database.ForUpdate(selectWorkOrderIDs(tx, projectIDs)).Order("id").Find(&workOrderIDs).Error; err != nil {
+		return err
+	}
+	return schedule.CancelFutureForWorkOrders(tx, caller, workOrderIDs)
 }

@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/config"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
+	"crewsquare/internal/storage"
 )
 
 // Scan is a periodic task. It finds its own work in PostgreSQL and is idempotent,
@@ -24,6 +25,9 @@ type Scan struct {
 func ListScans(config config.Config) ([]Scan, error) {
 	scans := []Scan{
 		{"sessions:delete-expired", time.Hour, auth.DeleteExpired},
+		{"files:remove-unreferenced", time.Minute, func(ctx context.Context, db *gorm.DB) error {
+			return storage.NewStore(db, config.StorageDirectory).RemoveUnreferenced(ctx)
+		}},
 	}
 	if !config.IsEmailConfigured() {
 		return scans, nil

@@ -45,11 +45,10 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
 		result := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
-		workOrder, err := database.Find[model.WorkOrder](tx, caller.CompanyID, id)
+		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
 		if err != nil {
 			return result, database.IgnoreDeleted[model.WorkOrder](tx, caller.CompanyID, id, err)
 		}
-		// This locks employees, so it precedes the write to the work order.
 		if err := schedule.CancelFutureForWorkOrders(tx, caller, []uuid.UUID{id}); err != nil {
 			return result, err
 		}

@@ -29,25 +29,25 @@ const RouteScreen = ({navigation, route}) => {
   const canGoBack = useNavigationState(
     state => state.routes[0].key !== route.key,
   );
-  const hasTabBar = keepsTabBar(screen);
+  const showsAccessories = keepsTabBar(screen);
   const placement = {
     canGoBack,
-    hasTabBar,
+    hasTabBar: showsAccessories && !isTablet,
     isTabScreen: isTabScreen(route.name),
   };
   const Content = screen.detailRoute ? SplitView : GuardedScreen;
 
   return (
-    <View
-      style={[
-        styles.screen,
-        // No tab bar covers the inset beside a sidebar.
-        isTablet && hasTabBar && {paddingBottom: insets.bottom},
-      ]}>
+    <View style={styles.screen}>
       <ScreenContext value={placement}>
         <Content screen={screen} navigation={navigation} route={route} />
       </ScreenContext>
-      {hasTabBar && <TabBarAccessories routeName={route.name} />}
+      {showsAccessories && (
+        // Beside a sidebar the screen pads the bottom inset, and the accessories move up over that padding.
+        <View style={isTablet && {bottom: insets.bottom}}>
+          <TabBarAccessories routeName={route.name} />
+        </View>
+      )}
     </View>
   );
 };

@@ -26,7 +26,7 @@ const Sidebar = ({state, navigation, insets}) => {
         <Row gap="md" style={isRail ? styles.railBrand : styles.brand}>
           <Logo size={40} />
           {!isRail && (
-            <Text variant="heading" color="onHeader" allowFontScaling={false}>
+            <Text variant="heading" color="onHeader" maxFontSizeMultiplier={1}>
               Crewsquare
             </Text>
           )}

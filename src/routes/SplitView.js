@@ -69,7 +69,7 @@ const SplitView = ({screen, navigation, route}) => {
         screen={detailScreen}
         navigation={paneNavigations.detail}
         route={{key: route.key, name: detailScreen.name, params: detailParams}}
-        placement={{hasTabBar: placement.hasTabBar, isPane: true}}
+        placement={{isPane: true}}
       />
     ) : (
       <>
@@ -108,7 +108,7 @@ const SplitView = ({screen, navigation, route}) => {
 const useStyles = createStyles(({colors}) => ({
   panes: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
-  listPane: {width: '46%', maxWidth: 400},
+  listPane: {width: '48%', maxWidth: 400},
   divider: {
     width: 1,
     borderTopColor: colors.header,

@@ -21,4 +21,7 @@ export const sizes = {
 
 export const breakpoints = {tablet: 768, fullSidebar: 1024};
 
+// The layouts hold up to 200% text; iOS goes on to over 300%.
+export const MAX_FONT_SCALE = 2;
+
 export const ANIMATION_DURATION_MS = 200;

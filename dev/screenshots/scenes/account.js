@@ -23,14 +23,23 @@ async function storeUnsentActions({page, api}) {
   const error = {status: 404, code: 'not_found'};
   const row = JSON.stringify({
     actions: JSON.stringify([buildAction('Finish: Fit base and wall units')]),
-    failedActions: JSON.stringify([buildAction('Update: Install shower screen', {error})]),
+    failedActions: JSON.stringify([
+      buildAction('Update: Install shower screen', {error}),
+    ]),
     _persist: JSON.stringify({version: 1, rehydrated: true}),
   });
   await stallRequests(page, '/unanswered');
-  await page.addInitScript(value => localStorage.setItem('crewsquare:pendingActions', value), row);
+  await page.addInitScript(
+    value => localStorage.setItem('crewsquare:pendingActions', value),
+    row,
+  );
 }
 
-const unsentScene = {login: 'marco', link: 'me', beforeOpen: storeUnsentActions};
+const unsentScene = {
+  login: 'marco',
+  link: 'me',
+  beforeOpen: storeUnsentActions,
+};
 const noticesScene = {login: 'marco', link: 'notifications'};
 
 module.exports = [
@@ -41,7 +50,11 @@ module.exports = [
     options: {permissions: {notifications: 'denied'}},
     steps: ({page}) => goOffline(page),
   },
-  {name: 'sign-out-question', ...unsentScene, steps: ({page}) => getButton(page, 'Sign out').click()},
+  {
+    name: 'sign-out-question',
+    ...unsentScene,
+    steps: ({page}) => getButton(page, 'Sign out').click(),
+  },
   {
     name: 'more',
     login: 'admin',

@@ -27,7 +27,7 @@ const Avatar = ({
       <Text
         variant="badge"
         color={tone}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{fontSize, lineHeight: fontSize * 1.5}}>
         {text}
       </Text>

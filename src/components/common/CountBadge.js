@@ -13,7 +13,7 @@ const CountBadge = ({count, style}) => {
   }
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="badge" color="onAccent" allowFontScaling={false}>
+      <Text variant="badge" color="onAccent" maxFontSizeMultiplier={1}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
-import {createStyles, useTheme} from '~theme';
+import {createStyles, MAX_FONT_SCALE, useTheme} from '~theme';
 
 export const useInputFrameStyles = createStyles(
   ({colors, radii, sizes, spacing}) => ({
@@ -39,6 +39,7 @@ const Input = ({leading, trailing, isInvalid, onBlur, style, ...props}) => {
       ]}>
       {leading}
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}

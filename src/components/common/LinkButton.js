@@ -10,7 +10,11 @@ const LinkButton = ({label, icon, color = 'info', style, ...props}) => {
   return (
     <Touchable aria-label={label} style={[styles.link, style]} {...props}>
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="label" color={color}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -18,7 +22,9 @@ const LinkButton = ({label, icon, color = 'info', style, ...props}) => {
 };
 
 const useStyles = createStyles(({sizes, spacing}) => ({
+  label: {flexShrink: 1},
   link: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

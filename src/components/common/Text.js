@@ -1,5 +1,5 @@
 import {Text as NativeText} from 'react-native';
-import {useTheme} from '~theme';
+import {MAX_FONT_SCALE, useTheme} from '~theme';
 
 const SECONDARY_VARIANTS = ['caption', 'small'];
 
@@ -12,6 +12,7 @@ const Text = ({variant = 'body', weight, color, align, style, ...props}) => {
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color: colors[color ?? defaultColor]},

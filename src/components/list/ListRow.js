@@ -14,6 +14,7 @@ import Touchable from '../common/Touchable';
 const ListRow = ({
   title,
   titleColor,
+  titleWeight,
   titleLines = 2,
   subtitle,
   subtitleLines = 1,
@@ -43,6 +44,7 @@ const ListRow = ({
           <Text
             variant="subheading"
             color={titleColor}
+            weight={titleWeight}
             numberOfLines={titleLines}>
             {title}
           </Text>

@@ -44,6 +44,7 @@ const Screen = ({
   const isReady = !query || data !== undefined;
   const footerContent = isReady && resolveContent(footer, data);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bodyInset = footerContent ? 0 : bottomInset;
 
   return (
     <KeyboardAvoidingView
@@ -61,14 +62,17 @@ const Screen = ({
         {/* Of two panes, only the list shows the banner. */}
         {(!isPane || isTabScreen) && <OfflineBanner />}
         <View
-          style={[styles.body, !footerContent && {paddingBottom: bottomInset}]}>
+          style={[styles.body, !isScrollable && {paddingBottom: bodyInset}]}>
           {isReady && !isScrollable ? (
             resolveContent(children, data)
           ) : (
             <KeyboardScrollView
               scrollEnabled={scrollEnabled}
               refreshControl={refreshControl}
-              contentContainerStyle={styles.content}>
+              contentContainerStyle={[
+                styles.content,
+                {paddingBottom: spacing.lg + bodyInset},
+              ]}>
               {isReady ? (
                 resolveContent(children, data)
               ) : (

@@ -55,7 +55,7 @@ const MeScreen = () => {
   const company = useCompany();
   const {appVersion} = useConfig();
   const {appearance, setAppearance} = useAppearance();
-  const [signOut, isSigningOut] = useSignOut();
+  const [signOut] = useSignOut();
 
   return (
     <Screen title="Me" subtitle={company.name} actions={<NotificationBell />}>
@@ -74,7 +74,6 @@ const MeScreen = () => {
         variant="secondary"
         icon={LogOut}
         label="Sign out"
-        isLoading={isSigningOut}
         onPress={signOut}
       />
       <Text variant="small" align="center">

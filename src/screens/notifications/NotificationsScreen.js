@@ -59,6 +59,7 @@ const NotificationsScreen = () => {
       icon={ICONS_BY_LINK_ROOT[link?.split('/')[0]] ?? Bell}
       title={text}
       titleLines={0}
+      titleWeight={newIds.includes(id) ? 'semibold' : 'regular'}
       subtitle={formatTime(createdAt)}
       trailing={newIds.includes(id) && <Badge tone="warning" label="New" />}
       hasChevron={Boolean(link) && !newIds.includes(id)}
@@ -81,7 +82,7 @@ const NotificationsScreen = () => {
           <EmptyState
             icon={Bell}
             title="No notices yet"
-            message="You’ll hear here when a job is assigned to you, moved or cancelled."
+            message="You get one when a job is assigned to you, moved or cancelled."
           />
         }
       />

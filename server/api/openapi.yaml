@@ -1480,6 +1480,312 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - requirements
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      summary: Entries by start
+      description: With from and to, those that touch the range. A field user gets
+        only their own.
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: employeeId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: workOrderId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: from
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: to
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: deleted
+          in: query
+          description: Lists the deleted entries instead of the others
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of entries
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+    post:
+      operationId: createTimeEntry
+      summary: Adds a manual entry
+      description: Refuses an end that is before_start, in_future or entry_too_long
+        (422), entry_overlap and period_closed (409). With isOffline, a future
+        time, an overlap and a closed period are stored and flagged instead.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeEntry'
+      responses:
+        '201':
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+  /time-entries/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getTimeEntry
+      summary: One entry
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+    patch:
+      operationId: updateTimeEntry
+      summary: Corrects an own entry or, for an admin, anyone's
+      description: Stops the entry's timer. Has the refusals of a new entry, and
+        entry_approved and entry_deleted (409). With isOffline, the device wins
+        over any version and an approval.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryPatch'
+      responses:
+        '200':
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+    delete:
+      operationId: deleteTimeEntry
+      summary: Deletes an own entry or, for an admin, anyone's
+      description: Stops the entry's timer. The entry stays in the history and is
+        never paid.
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: editReason
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/RequiredLongText'
+        - name: isOffline
+          in: query
+          schema:
+            type: boolean
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+  /time-entries/{id}/history:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getTimeEntryHistory
+      summary: An entry, even a deleted one, with its changes
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The history
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryHistory'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-entries
+  /time-entries/approve:
+    post:
+      operationId: approveTimeEntries
+      summary: Approves the listed entries, all or none
+      description: Refuses stale_version, entry_running and period_closed (409).
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - entries
+              properties:
+                entries:
+                  type: array
+                  minItems: 1
+                  maxItems: 5000
+                  items:
+                    $ref: '#/components/schemas/TimeEntryReference'
+      responses:
+        '200':
+          description: How many were not approved before
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeApprovalResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-review
+  /time-entries/approve-unflagged:
+    post:
+      operationId: approveUnflaggedTimeEntries
+      summary: Approves every submitted entry with no flag that touches a range
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeApprovalRange'
+      responses:
+        '200':
+          description: How many were approved
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeApprovalResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-review
+  /time-entries/{id}/approve:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: approveTimeEntry
+      summary: Approves one entry
+      x-roles:
+        - admin
+      parameters:
+        - name: version
+          in: query
+          description: The version that the admin reviewed; any other is refused
+          schema:
+            $ref: '#/components/schemas/Version'
+      responses:
+        '200':
+          description: The entry
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-review
+  /time-entries/{id}/breaks:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: insertTimeEntryBreak
+      summary: Splits an entry around an unpaid break
+      description: The break lies strictly inside the entry, or start or end is
+        outside_entry (422).
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeEntryBreak'
+      responses:
+        '201':
+          description: The new entry, which follows the break
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-review
+  /time-entries/{id}/stop:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: stopForgottenTimer
+      summary: Ends the entry's running timer at an earlier time
+      description: end can be on the day before the running entry, which is then
+        removed. 409 timer_not_running if the timer has ended at another time.
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForgottenTimerStop'
+      responses:
+        '200':
+          description: The timer
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timer'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-review
   /time-off:
     get:
       operationId: listTimeOff
@@ -1592,6 +1898,110 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - timeOff
+  /time-entries/start:
+    post:
+      operationId: startTimer
+      summary: Starts or resumes time on a work order or an activity
+      description: Ends the caller's previous timer. The timer's first entry has the
+        timer's id.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimerStart'
+      responses:
+        '200':
+          description: The timer
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timer'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timers
+  /time-entries/pause:
+    post:
+      operationId: pauseTimer
+      summary: Ends a timer, which then shows as paused
+      description: A stop that arrives before its start is kept until the start arrives.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimerPause'
+      responses:
+        '200':
+          description: The timer
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timer'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timers
+  /time-entries/finish:
+    post:
+      operationId: finishTimer
+      summary: Ends a running or paused timer, and can mark its work order done
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimerFinish'
+      responses:
+        '200':
+          description: The timer
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timer'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timers
+  /timesheet:
+    get:
+      operationId: getTimesheet
+      summary: The caller's timers, entries and assigned time
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: week
+          in: query
+          description: Any date of the one workweek to return. If absent, the range runs
+            from two workweeks before the current one to the end of the next.
+          schema:
+            $ref: '#/components/schemas/Date'
+      responses:
+        '200':
+          description: The timesheet
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timesheet'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - timers
   /work-orders:
     get:
       operationId: listWorkOrders
@@ -3331,6 +3741,292 @@ components:
           $ref: '#/components/schemas/Quantity'
         notes:
           $ref: '#/components/schemas/LongText'
+    Activity:
+      type: string
+      enum:
+        - travel
+        - supplier_run
+        - workshop
+        - office
+        - other
+    TimeEntryStatus:
+      type: string
+      enum:
+        - running
+        - submitted
+        - approved
+    TimeEntryFlag:
+      type: string
+      description: An entry needs review while it has a flag and is not approved.
+      enum:
+        - auto_stopped
+        - long_duration
+        - overlap
+        - unassigned
+        - clock_skew
+        - employee_edited
+        - changed_after_review
+        - period_closed
+    TimeEntry:
+      type: object
+      description: Is on a work order or an activity, and has no end while it runs.
+      required:
+        - id
+        - employeeId
+        - employeeName
+        - start
+        - source
+        - status
+        - flags
+        - note
+        - editReason
+        - isLocked
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        employeeName:
+          type: string
+        timerId:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        workOrderTitle:
+          type: string
+        projectName:
+          type: string
+        activity:
+          $ref: '#/components/schemas/Activity'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        source:
+          type: string
+          enum:
+            - timer
+            - manual
+            - admin_edit
+        status:
+          $ref: '#/components/schemas/TimeEntryStatus'
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryFlag'
+        note:
+          type: string
+        editedBy:
+          $ref: '#/components/schemas/Id'
+        editedByName:
+          type: string
+        editReason:
+          type: string
+        isLocked:
+          type: boolean
+          description: Whether it touches a closed pay period
+        deletedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    TimeEntryList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewTimeEntry:
+      type: object
+      description: Has exactly one of workOrderId and activity. An admin adds time for
+        someone else with employeeId and editReason.
+      required:
+        - id
+        - start
+        - end
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        activity:
+          $ref: '#/components/schemas/Activity'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        note:
+          $ref: '#/components/schemas/LongText'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        editReason:
+          $ref: '#/components/schemas/LongText'
+        isOffline:
+          type: boolean
+    TimeEntryPatch:
+      type: object
+      description: workOrderId or activity moves the entry. editReason is required,
+        except that a note explains an employee's own correction. occurredAt,
+        the device's time of the correction, tells it from a replay of an
+        earlier one with the same values.
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        activity:
+          $ref: '#/components/schemas/Activity'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        note:
+          $ref: '#/components/schemas/LongText'
+        editReason:
+          $ref: '#/components/schemas/LongText'
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
+        isOffline:
+          type: boolean
+    TimeEntryHistory:
+      type: object
+      required:
+        - entry
+        - changes
+      properties:
+        entry:
+          $ref: '#/components/schemas/TimeEntry'
+        changes:
+          description: Oldest first. A timer's own start and first stop are not changes.
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryChange'
+    TimeEntryChange:
+      type: object
+      description: A created entry has no before, and a deleted one no after.
+      required:
+        - id
+        - type
+        - changedBy
+        - changedByName
+        - changedAt
+        - reason
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        type:
+          description: synced is a timer action that arrived after the entry had ended
+          type: string
+          enum:
+            - created
+            - edited
+            - deleted
+            - approved
+            - break_inserted
+            - stopped
+            - synced
+        changedBy:
+          $ref: '#/components/schemas/Id'
+        changedByName:
+          type: string
+        changedAt:
+          $ref: '#/components/schemas/Instant'
+        reason:
+          type: string
+        before:
+          $ref: '#/components/schemas/TimeEntrySnapshot'
+        after:
+          $ref: '#/components/schemas/TimeEntrySnapshot'
+    TimeEntrySnapshot:
+      type: object
+      required:
+        - start
+        - status
+        - note
+      properties:
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        workOrderTitle:
+          type: string
+        activity:
+          $ref: '#/components/schemas/Activity'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        status:
+          $ref: '#/components/schemas/TimeEntryStatus'
+        note:
+          type: string
+    TimeEntryReference:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+    TimeApprovalRange:
+      type: object
+      description: Covers the whole company unless it has employeeId.
+      required:
+        - from
+        - to
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+    TimeApprovalResult:
+      type: object
+      required:
+        - approvedCount
+      properties:
+        approvedCount:
+          type: integer
+          format: int64
+    NewTimeEntryBreak:
+      type: object
+      description: id is that of the new entry, and version that of the entry to split.
+      required:
+        - id
+        - version
+        - start
+        - end
+        - editReason
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        editReason:
+          $ref: '#/components/schemas/RequiredLongText'
+    ForgottenTimerStop:
+      type: object
+      required:
+        - end
+        - editReason
+      properties:
+        end:
+          $ref: '#/components/schemas/Instant'
+        editReason:
+          $ref: '#/components/schemas/RequiredLongText'
     TimeOffType:
       type: string
       enum:
@@ -3411,6 +4107,125 @@ components:
           $ref: '#/components/schemas/TimeOffType'
         note:
           $ref: '#/components/schemas/ShortText'
+    TimerStart:
+      type: object
+      description: Has exactly one of workOrderId and activity. sentAt is the device's
+        time at this attempt.
+      required:
+        - id
+        - occurredAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        activity:
+          $ref: '#/components/schemas/Activity'
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+    TimerPause:
+      type: object
+      required:
+        - id
+        - occurredAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+    TimerFinish:
+      type: object
+      required:
+        - id
+        - occurredAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+        markDone:
+          type: boolean
+    Timer:
+      type: object
+      description: One Start or Resume. startedAt is absent until its start has
+        arrived, and endedAt while it runs. splitAt is the local midnight after
+        startedAt, stoppedAt its earliest Pause or Finish, and haltedAt when an
+        edit or a deactivation stopped it.
+      required:
+        - id
+        - isFinished
+        - flags
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        workOrderTitle:
+          type: string
+          description: Only in a timesheet
+        activity:
+          $ref: '#/components/schemas/Activity'
+        startedAt:
+          $ref: '#/components/schemas/Instant'
+        splitAt:
+          $ref: '#/components/schemas/Instant'
+        stoppedAt:
+          $ref: '#/components/schemas/Instant'
+        haltedAt:
+          $ref: '#/components/schemas/Instant'
+        endedAt:
+          $ref: '#/components/schemas/Instant'
+        isFinished:
+          type: boolean
+          description: Whether a Finish has arrived
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryFlag'
+    Timesheet:
+      type: object
+      required:
+        - from
+        - to
+        - timers
+        - entries
+        - assignedDays
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        timers:
+          description: Those of the range and the latest one, oldest first. Empty for a
+            single week.
+          type: array
+          items:
+            $ref: '#/components/schemas/Timer'
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+        assignedDays:
+          description: The days that have an active assignment
+          type: array
+          items:
+            $ref: '#/components/schemas/TimesheetDay'
+    TimesheetDay:
+      type: object
+      required:
+        - date
+        - assignedSeconds
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
     WorkOrderStatus:
       type: string
       enum:

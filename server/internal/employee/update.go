@@ -14,6 +14,7 @@ import (
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/schedule"
+	"crewsquare/internal/timesheet"
 )
 
 // Update changes an employee.
@@ -124,6 +125,9 @@ func applyChanges(tx *gorm.DB, caller access.Caller, employee model.Employee, ch
 		}
 	}
 	if isDeactivation {
+		if err := timesheet.StopRunningTimer(tx, caller, employee.ID, "Account deactivated"); err != nil {
+			return err
+		}
 		if err := schedule.CancelFutureForEmployee(tx, caller, employee.ID); err != nil {
 			return err
 		}

@@ -20,6 +20,7 @@ import (
 	"crewsquare/internal/project"
 	"crewsquare/internal/schedule"
 	"crewsquare/internal/storage"
+	"crewsquare/internal/timesheet"
 	"crewsquare/internal/workorder"
 )
 
@@ -40,6 +41,7 @@ type handlers struct {
 	projects      *project.Service
 	schedule      *schedule.Service
 	workOrders    *workorder.Service
+	timesheets    *timesheet.Service
 }
 
 func newHandlers(db *gorm.DB, config config.Config) *handlers {
@@ -60,6 +62,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		projects:      project.NewService(db),
 		schedule:      schedule.NewService(db),
 		workOrders:    workorder.NewService(db),
+		timesheets:    timesheet.NewService(db),
 	}
 }
 

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/storage"
+	"crewsquare/internal/timesheet"
 )
 
 // Scan is a periodic task. It finds its own work in PostgreSQL and is idempotent,
@@ -25,6 +26,7 @@ type Scan struct {
 func ListScans(config config.Config) ([]Scan, error) {
 	scans := []Scan{
 		{"sessions:delete-expired", time.Hour, auth.DeleteExpired},
+		{"timers:advance", 15 * time.Second, timesheet.AdvanceTimers},
 		{"files:remove-unreferenced", time.Minute, func(ctx context.Context, db *gorm.DB) error {
 			return storage.NewStore(db, config.StorageDirectory).RemoveUnreferenced(ctx)
 		}},

@@ -1,4 +1,6 @@
-const {CONTACTS, REQUIREMENTS} = require('./salesData');
+const {randomUUID} = require('node:crypto');
+const {runQuery} = require('../stack/database');
+const {CONTACTS, QUOTES, REQUIREMENTS} = require('./salesData');
 
 async function seedContacts(api) {
   const contacts = {};
@@ -20,9 +22,46 @@ async function seedRequirements(api, contacts) {
   }
 }
 
-module.exports = async function seedSales({employees}) {
+const buildLine = ([description, quantity, unitPrice, taxRate]) => ({
+  id: randomUUID(),
+  description,
+  quantity,
+  unitPrice,
+  taxRate,
+});
+
+// The API dates a quote by the server's clock, so only SQL can give it an age.
+function backdateQuote(stack, quote, ageDays) {
+  return runQuery(
+    stack.database,
+    `UPDATE quotes SET created_at = created_at - $2::interval,
+       sent_at = sent_at - $2::interval, answered_at = answered_at - $2::interval / 2
+     WHERE id = $1`,
+    [quote.id, `${ageDays} days`],
+  );
+}
+
+async function seedQuotes(stack, api, contacts) {
+  const quotes = {};
+  for (const [key, {actions, ageDays, notes, lines}] of Object.entries(
+    QUOTES,
+  )) {
+    quotes[key] = await api.create('/quotes', {
+      contactId: contacts[key].id,
+      notes,
+      lines: lines.map(buildLine),
+    });
+    for (const action of actions) {
+      quotes[key] = await api.post(`/quotes/${quotes[key].id}/${action}`);
+    }
+    await backdateQuote(stack, quotes[key], ageDays);
+  }
+  return quotes;
+}
+
+module.exports = async function seedSales({stack, employees}) {
   const {api} = employees.office;
   const contacts = await seedContacts(api);
   await seedRequirements(api, contacts);
-  return {contacts};
+  return {contacts, quotes: await seedQuotes(stack, api, contacts)};
 };

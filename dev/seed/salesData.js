@@ -42,4 +42,78 @@ const REQUIREMENTS = {
   brennan: [['Fitted wardrobe', '2', 'Sloped ceiling on the left']],
 };
 
-module.exports = {CONTACTS, REQUIREMENTS};
+// A line is description, quantity, unit price and tax rate. `actions` follow the
+// creation, and `ageDays` dates the quote that many days back.
+const ACCEPTED = ['mark-sent', 'accept'];
+const QUOTES = {
+  elmCourt: {
+    actions: ACCEPTED,
+    ageDays: 41,
+    lines: [
+      ['Fire door, supplied and hung', '12', '640.00', '0.1'],
+      ['Door closer and signage', '12', '85.00', '0.1'],
+      ['Removal and disposal', '1', '480.00', '0'],
+    ],
+  },
+  dana: {
+    actions: ACCEPTED,
+    ageDays: 30,
+    notes: 'Appliances are supplied by the client.',
+    lines: [
+      ['Shaker kitchen unit, painted', '14', '420.00', '0.1'],
+      ['Quartz worktop, per metre', '5.2', '480.00', '0.1'],
+      ['Installation, per hour', '48', '58.00', '0'],
+      ['Removal and disposal', '1', '480.00', '0'],
+    ],
+  },
+  sullivan: {
+    actions: ['mark-sent', 'decline'],
+    ageDays: 24,
+    lines: [['Cedar decking, per square metre', '28', '135.00', '0.1']],
+  },
+  harborDental: {
+    actions: ACCEPTED,
+    ageDays: 19,
+    lines: [
+      ['Reception desk in white oak', '1', '4200.00', '0.1'],
+      ['Glass partition, per metre', '6', '390.00', '0.1'],
+      ['Installation, per hour', '24', '58.00', '0'],
+    ],
+  },
+  patel: {
+    actions: ['mark-sent'],
+    ageDays: 10,
+    lines: [
+      ['Library shelving in walnut, per metre', '9', '410.00', '0.1'],
+      ['Installation, per hour', '16', '58.00', '0'],
+    ],
+  },
+  okafor: {
+    actions: ACCEPTED,
+    ageDays: 6,
+    lines: [
+      ['Fitted wardrobe', '2', '1850.00', '0.1'],
+      ['Installation, per hour', '12', '58.00', '0'],
+    ],
+  },
+  juniper: {
+    actions: ['mark-sent'],
+    ageDays: 2,
+    notes: 'We work after closing time, so you stay open throughout.',
+    lines: [
+      ['Service counter with pastry display', '1', '3600.00', '0.1'],
+      ['Oak shelving, per metre', '4.5', '120.00', '0.1'],
+      ['Installation, per hour', '14', '58.00', '0'],
+    ],
+  },
+  ridgeway: {
+    actions: [],
+    ageDays: 0,
+    lines: [
+      ['Frameless glass panel', '2', '150.00', '0.1'],
+      ['Site survey', '1', '80.00', '0'],
+    ],
+  },
+};
+
+module.exports = {CONTACTS, QUOTES, REQUIREMENTS};

@@ -78,6 +78,7 @@ async function hasCompanies(database) {
 }
 
 module.exports = {
+  runQuery,
   BASE_DATABASE,
   getDatabaseUrl,
   checkPostgres,

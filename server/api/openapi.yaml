@@ -681,6 +681,71 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - company
+  /contacts/import:
+    post:
+      operationId: importContacts
+      summary: Adds the new contacts of a CSV file, of up to 10 MiB and 20,000 rows
+      description: A file that cannot be read is 422 on the field `file`, with the
+        code csv_not_text, csv_no_header, csv_unclosed_quote (and lineNumber),
+        too_large or too_many.
+      x-roles:
+        - admin
+        - office
+      x-max-body-bytes: 10502144
+      parameters:
+        - name: dryRun
+          in: query
+          description: Reports what would happen and stores nothing
+          schema:
+            type: boolean
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '200':
+          description: The outcome of each row
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contact-files
+  /contacts/export:
+    get:
+      operationId: exportContacts
+      summary: The contacts that are not archived, as CSV in UTF-8 with a byte order
+        mark
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The file
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contact-files
   /contacts:
     get:
       operationId: listContacts
@@ -803,6 +868,64 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ContactPatch'
+      responses:
+        '200':
+          description: The contact
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+    delete:
+      operationId: deleteContact
+      summary: Deletes a contact with its requirements, drafts and projects, or
+        archives it
+      description: It is archived, with its projects, if a quote was sent or other
+        records depend on it. Their future assignments are cancelled.
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: Which of the two happened
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeleteResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+  /contacts/{id}/dependents:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getContactDependents
+      summary: What deleting the contact would affect
+      x-roles:
+        - admin
+      responses:
+        '200':
+          description: The counts
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactDependents'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - contacts
+  /contacts/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: restoreContact
+      summary: Restores an archived contact, with the projects that were archived with
+        it
+      x-roles:
+        - admin
       responses:
         '200':
           description: The contact
@@ -1373,6 +1496,346 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - projects
+  /quotes/{id}/mark-sent:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: markQuoteSent
+      summary: Makes a draft sent, and read-only
+      description: 409 quote_empty without lines.
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: acceptQuote
+      summary: Records that the client accepted a sent quote
+      description: 409 quote_not_sent.
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/decline:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: declineQuote
+      summary: Records that the client declined a sent quote
+      description: 409 quote_not_sent.
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/revise:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: reviseQuote
+      summary: Declines a sent quote and copies it into a new draft
+      description: 409 quote_not_sent.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteCopy'
+      responses:
+        '201':
+          description: The new draft
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/duplicate:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: duplicateQuote
+      summary: Copies any quote into a new draft
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteCopy'
+      responses:
+        '201':
+          description: The new draft
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/pdf:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getQuotePdf
+      summary: The quote as a PDF
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The file
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/emails:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: emailQuote
+      summary: Queues an email with the PDF, and marks a draft as sent
+      description: 409 email_not_configured or quote_empty.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEmail'
+      responses:
+        '201':
+          description: The pending email
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Email'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes/{id}/convert:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: convertQuote
+      summary: Creates the planned project of an accepted quote, or returns the one
+        that it has
+      description: 409 quote_not_accepted.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteConversion'
+      responses:
+        '201':
+          description: The project
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quote-actions
+  /quotes:
+    get:
+      operationId: listQuotes
+      summary: Quotes, newest first
+      description: An archived contact's quotes are listed only with its contactId.
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/QuoteStatus'
+        - name: contactId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of quotes
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuoteList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
+    post:
+      operationId: createQuote
+      summary: Adds a draft with the next number
+      description: terms defaults to the company's quoteTerms. 409 contact_archived.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewQuote'
+      responses:
+        '201':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
+  /quotes/suggestions:
+    get:
+      operationId: listQuoteSuggestions
+      summary: Items of earlier quotes, each with its last price, most recent first
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: Up to 5 items
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuoteSuggestionList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
+  /quotes/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getQuote
+      summary: One quote
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
+    patch:
+      operationId: updateQuote
+      summary: Changes a draft
+      description: lines replaces all the lines. 409 quote_not_draft.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuotePatch'
+      responses:
+        '200':
+          description: The quote
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
+    delete:
+      operationId: deleteQuote
+      summary: Deletes a draft
+      description: 409 quote_not_draft.
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - quotes
   /requirements:
     get:
       operationId: listRequirements
@@ -3014,6 +3477,73 @@ components:
           $ref: '#/components/schemas/DailyThreshold'
         overtimeWeeklyHours:
           $ref: '#/components/schemas/WeeklyThreshold'
+    ContactImport:
+      type: object
+      required:
+        - addedCount
+        - duplicateCount
+        - refusedCount
+        - ignoredColumns
+        - rows
+      properties:
+        addedCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        refusedCount:
+          type: integer
+        ignoredColumns:
+          description: The headers of the columns whose values are not imported
+          type: array
+          items:
+            type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactImportRow'
+    ContactImportRow:
+      type: object
+      required:
+        - rowNumber
+        - outcome
+        - name
+        - companyName
+        - phone
+        - email
+        - address
+        - type
+      properties:
+        rowNumber:
+          type: integer
+          description: The row's number in a spreadsheet
+        outcome:
+          type: string
+          enum:
+            - added
+            - duplicate
+            - refused
+        refusal:
+          $ref: '#/components/schemas/ImportRefusal'
+        name:
+          type: string
+        companyName:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+        address:
+          type: string
+        type:
+          $ref: '#/components/schemas/ContactType'
+    ImportRefusal:
+      type: string
+      enum:
+        - name_missing
+        - email_invalid
+        - phone_rounded
+        - too_long
+        - extra_cells
     ContactType:
       type: string
       enum:
@@ -3108,6 +3638,26 @@ components:
           $ref: '#/components/schemas/LongText'
         type:
           $ref: '#/components/schemas/ContactType'
+    ContactDependents:
+      type: object
+      required:
+        - requirementCount
+        - draftQuoteCount
+        - sentQuoteCount
+        - projectCount
+        - futureAssignmentCount
+      properties:
+        requirementCount:
+          type: integer
+        draftQuoteCount:
+          type: integer
+        sentQuoteCount:
+          type: integer
+          description: Sent, accepted and declined quotes
+        projectCount:
+          type: integer
+        futureAssignmentCount:
+          type: integer
     Email:
       type: object
       required:
@@ -3672,6 +4222,239 @@ components:
           description: With a change of status, such as to on_hold, also cancels the
             future assignments
           type: boolean
+    QuoteCopy:
+      type: object
+      description: id is the new draft's; contactId defaults to the original's.
+      required:
+        - id
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+    QuoteConversion:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+    QuoteStatus:
+      type: string
+      enum:
+        - draft
+        - sent
+        - accepted
+        - declined
+    QuoteSummary:
+      type: object
+      required:
+        - id
+        - contactId
+        - contactName
+        - number
+        - status
+        - description
+        - subtotal
+        - taxTotal
+        - total
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        contactName:
+          type: string
+        number:
+          type: string
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+        description:
+          type: string
+          description: The start of the first line's description
+        subtotal:
+          $ref: '#/components/schemas/Money'
+        taxTotal:
+          $ref: '#/components/schemas/Money'
+        total:
+          $ref: '#/components/schemas/Money'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    QuoteList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteSummary'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    Quote:
+      type: object
+      description: revisionId is the quote that replaced this one; answeredAt is when
+        it was accepted or declined.
+      required:
+        - id
+        - contactId
+        - contact
+        - number
+        - status
+        - lines
+        - subtotal
+        - taxTotal
+        - total
+        - notes
+        - terms
+        - createdAt
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        contact:
+          $ref: '#/components/schemas/Contact'
+        number:
+          type: string
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLine'
+        subtotal:
+          $ref: '#/components/schemas/Money'
+        taxTotal:
+          $ref: '#/components/schemas/Money'
+        total:
+          $ref: '#/components/schemas/Money'
+        notes:
+          type: string
+        terms:
+          type: string
+        projectId:
+          $ref: '#/components/schemas/Id'
+        revisionId:
+          $ref: '#/components/schemas/Id'
+        sentAt:
+          $ref: '#/components/schemas/Instant'
+        answeredAt:
+          $ref: '#/components/schemas/Instant'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+    QuoteLine:
+      type: object
+      required:
+        - id
+        - description
+        - quantity
+        - unitPrice
+        - taxRate
+        - lineTotal
+        - sortOrder
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        description:
+          type: string
+        quantity:
+          $ref: '#/components/schemas/Quantity'
+        unitPrice:
+          $ref: '#/components/schemas/Money'
+        taxRate:
+          $ref: '#/components/schemas/TaxRate'
+        lineTotal:
+          $ref: '#/components/schemas/Money'
+        sortOrder:
+          type: integer
+    QuoteLineInput:
+      type: object
+      required:
+        - id
+        - description
+        - quantity
+        - unitPrice
+        - taxRate
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        description:
+          $ref: '#/components/schemas/RequiredLongText'
+        quantity:
+          $ref: '#/components/schemas/Quantity'
+        unitPrice:
+          $ref: '#/components/schemas/Money'
+        taxRate:
+          $ref: '#/components/schemas/TaxRate'
+    QuoteLinesInput:
+      type: array
+      maxItems: 500
+      items:
+        $ref: '#/components/schemas/QuoteLineInput'
+    NewQuote:
+      type: object
+      required:
+        - id
+        - contactId
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        lines:
+          $ref: '#/components/schemas/QuoteLinesInput'
+        notes:
+          $ref: '#/components/schemas/LongText'
+        terms:
+          $ref: '#/components/schemas/LongText'
+    QuotePatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        lines:
+          $ref: '#/components/schemas/QuoteLinesInput'
+        notes:
+          $ref: '#/components/schemas/LongText'
+        terms:
+          $ref: '#/components/schemas/LongText'
+    QuoteSuggestion:
+      type: object
+      required:
+        - description
+        - unitPrice
+        - taxRate
+      properties:
+        description:
+          type: string
+        unitPrice:
+          $ref: '#/components/schemas/Money'
+        taxRate:
+          $ref: '#/components/schemas/TaxRate'
+    QuoteSuggestionList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteSuggestion'
     Quantity:
       description: Above 0 and below 10^9, with up to 3 decimals
       type: string

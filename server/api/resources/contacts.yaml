@@ -75,6 +75,45 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Contact'}
+    delete:
+      operationId: deleteContact
+      summary: Deletes a contact with its requirements, drafts and projects, or archives it
+      description: >-
+        It is archived, with its projects, if a quote was sent or other records
+        depend on it. Their future assignments are cancelled.
+      x-roles: [admin]
+      responses:
+        '200':
+          description: Which of the two happened
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DeleteResult'}
+  /contacts/{id}/dependents:
+    parameters:
+      - {$ref: '#/components/parameters/PathId'}
+    get:
+      operationId: getContactDependents
+      summary: What deleting the contact would affect
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The counts
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ContactDependents'}
+  /contacts/{id}/restore:
+    parameters:
+      - {$ref: '#/components/parameters/PathId'}
+    post:
+      operationId: restoreContact
+      summary: Restores an archived contact, with the projects that were archived with it
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The contact
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Contact'}
 components:
   schemas:
     ContactType: {type: string, enum: [client, supplier, other]}
@@ -123,3 +162,12 @@ components:
         email: {$ref: '#/components/schemas/OptionalEmailAddress'}
         address: {$ref: '#/components/schemas/LongText'}
         type: {$ref: '#/components/schemas/ContactType'}
+    ContactDependents:
+      type: object
+      required: [requirementCount, draftQuoteCount, sentQuoteCount, projectCount, futureAssignmentCount]
+      properties:
+        requirementCount: {type: integer}
+        draftQuoteCount: {type: integer}
+        sentQuoteCount: {type: integer, description: 'Sent, accepted and declined quotes'}
+        projectCount: {type: integer}
+        futureAssignmentCount: {type: integer}

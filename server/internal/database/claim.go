@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -44,6 +45,16 @@ func ClaimID[Row any](tx *gorm.DB, companyID, employeeID, id uuid.UUID) (isRepla
 		err = apperror.ErrAlreadyDeleted
 	}
 	return true, err
+}
+
+// ClaimNewIDs records ids that the server made for new Rows, so that IgnoreDeleted knows them too.
+func ClaimNewIDs[Row any](tx *gorm.DB, companyID, employeeID uuid.UUID, ids []uuid.UUID) error {
+	tableName, err := getTableName[Row](tx)
+	if err != nil {
+		return err
+	}
+	return tx.Exec("INSERT INTO claimed_ids (id, company_id, employee_id, table_name) SELECT unnest(?::uuid[]), ?, ?, ?",
+		pq.Array(ids), companyID, employeeID, tableName).Error
 }
 
 // IgnoreDeleted returns findError, the failure to find a row to delete, unless the row

@@ -31,3 +31,18 @@ func (h *handlers) UpdateContact(ctx context.Context, request openapi.UpdateCont
 	contact, err := h.contacts.Update(ctx, access.GetCaller(ctx), request.ID, *request.Body)
 	return openapi.UpdateContact200JSONResponse(contact), err
 }
+
+func (h *handlers) GetContactDependents(ctx context.Context, request openapi.GetContactDependentsRequestObject) (openapi.GetContactDependentsResponseObject, error) {
+	dependents, err := h.contacts.GetDependents(ctx, access.GetCaller(ctx), request.ID)
+	return openapi.GetContactDependents200JSONResponse(dependents), err
+}
+
+func (h *handlers) DeleteContact(ctx context.Context, request openapi.DeleteContactRequestObject) (openapi.DeleteContactResponseObject, error) {
+	result, err := h.contacts.Delete(ctx, access.GetCaller(ctx), request.ID)
+	return openapi.DeleteContact200JSONResponse(result), err
+}
+
+func (h *handlers) RestoreContact(ctx context.Context, request openapi.RestoreContactRequestObject) (openapi.RestoreContactResponseObject, error) {
+	contact, err := h.contacts.Restore(ctx, access.GetCaller(ctx), request.ID)
+	return openapi.RestoreContact200JSONResponse(contact), err
+}

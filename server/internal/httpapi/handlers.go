@@ -18,6 +18,7 @@ import (
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/project"
+	"crewsquare/internal/quote"
 	"crewsquare/internal/schedule"
 	"crewsquare/internal/storage"
 	"crewsquare/internal/timesheet"
@@ -38,6 +39,7 @@ type handlers struct {
 	files         *storage.Store
 	jobs          *job.Service
 	notifications *notification.Service
+	quotes        *quote.Service
 	projects      *project.Service
 	schedule      *schedule.Service
 	workOrders    *workorder.Service
@@ -59,6 +61,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		files:         files,
 		jobs:          job.NewService(db),
 		notifications: notification.NewService(db),
+		quotes:        quote.NewService(db, config.IsEmailConfigured()),
 		projects:      project.NewService(db),
 		schedule:      schedule.NewService(db),
 		workOrders:    workorder.NewService(db),

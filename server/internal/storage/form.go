@@ -54,7 +54,7 @@ func (s *Store) ReceiveForm(ctx context.Context, reader *multipart.Reader, maxFi
 		case err == io.EOF: //nolint:errorlint
 			return save(form)
 		case err != nil:
-			err = toFormError(err)
+			err = ToFormError(err)
 		case part.FormName() != fileField:
 			err = form.readField(part)
 		case len(form.Contents) == maxFileCount:
@@ -84,7 +84,7 @@ func (s *Store) receiveFile(ctx context.Context, form *Form, part *multipart.Par
 func (f *Form) readField(part *multipart.Part) error {
 	value, err := io.ReadAll(io.LimitReader(part, maxFieldBytes+1))
 	if err != nil {
-		return toFormError(err)
+		return ToFormError(err)
 	}
 	if len(value) > maxFieldBytes {
 		return apperror.OverLimit(part.FormName(), "too_long", maxFieldBytes)
@@ -116,8 +116,8 @@ func CleanFileName(name string) string {
 	return lo.CoalesceOrEmpty(strings.Trim(string(characters), ". "), "file")
 }
 
-// toFormError keeps the errors of an oversized or interrupted body; any other is a malformed form.
-func toFormError(err error) error {
+// ToFormError keeps the errors of an oversized or interrupted body; any other is a malformed form.
+func ToFormError(err error) error {
 	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
 	_, isNetworkError := errors.AsType[net.Error](err)
 	if isTooLarge || isNetworkError {

@@ -35,7 +35,7 @@ func (s *Store) writeContent(content *model.Content, source io.Reader) error {
 	case isWriteError:
 		return reportUnavailable(err)
 	case err != nil:
-		return toFormError(err)
+		return ToFormError(err)
 	case content.SizeBytes > MaxFileBytes:
 		return apperror.OverLimit(fileField, "file_too_large", MaxFileBytes)
 	case content.SizeBytes == 0:

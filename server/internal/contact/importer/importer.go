@@ -1,0 +1,139 @@
+// Package importer reads contacts from the CSV exports of other products and from spreadsheets.
+package importer
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/samber/lo"
+
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// The limits of a file.
+const (
+	MaxFileBytes = 10 << 20
+	MaxRowCount  = 20_000
+
+	// The API's Name, ShortText and LongText.
+	maxShortTextLength = 200
+	maxLongTextLength  = 20_000
+)
+
+// A report ends with the time that it was run: "Monday, Jun 15, 2026 09:30:00 AM GMT-7".
+var timestampPattern = regexp.MustCompile(`\d{4}.*\d:\d\d`)
+
+// Row is one contact of a file. Refusal is empty unless it cannot be imported.
+type Row struct {
+	Number  int
+	Contact model.Contact
+	Refusal openapi.ImportRefusal
+}
+
+// File is a parsed file.
+type File struct {
+	Rows []Row
+	// IgnoredHeaders names the columns that have values but no place in a contact.
+	IgnoredHeaders []string
+}
+
+// Parse reads content. It fails only where no row can be trusted, with an error that names the cause.
+func Parse(content []byte) (File, error) {
+	if len(content) > MaxFileBytes {
+		return File{}, apperror.OverLimit("file", "too_large", MaxFileBytes)
+	}
+	text, err := decodeText(content)
+	if err != nil {
+		return File{}, err
+	}
+	separator, headerIndex, err := findHeader(text)
+	if err != nil {
+		return File{}, err
+	}
+	if err := checkQuotes(text, separator); err != nil {
+		return File{}, err
+	}
+
+	// Reading past the header, the limit and a timestamp shows whether there are too many rows.
+	records := readRecords(text, separator, headerIndex+MaxRowCount+3)[headerIndex:]
+	header, records := parseHeader(records[0]), dropTimestamp(records[1:])
+	if len(records) > MaxRowCount {
+		return File{}, apperror.OverLimit("file", "too_many", MaxRowCount)
+	}
+	// Joined exports repeat their header.
+	records = slices.DeleteFunc(records, func(record record) bool { return slices.Equal(record.cells, header.cells) })
+	return File{
+		Rows:           lo.Map(records, func(record record, _ int) Row { return header.parseRow(record) }),
+		IgnoredHeaders: header.listIgnoredHeaders(records),
+	}, nil
+}
+
+func dropTimestamp(records []record) []record {
+	if last, ok := lo.Last(records); ok && len(last.cells) == 1 && timestampPattern.MatchString(last.cells[0]) {
+		return records[:len(records)-1]
+	}
+	return records
+}
+
+func (h header) listIgnoredHeaders(records []record) []string {
+	hasValue := make([]bool, len(h.cells))
+	for _, record := range records {
+		for index, cell := range record.cells[:min(len(record.cells), len(h.cells))] {
+			hasValue[index] = hasValue[index] || cell != ""
+		}
+	}
+	return lo.Uniq(lo.Filter(h.cells, func(cell string, index int) bool {
+		return cell != "" && hasValue[index] && !isKnownHeader(cell)
+	}))
+}
+
+// getValues returns the cells of columns that are not empty.
+func (r record) getValues(columns []int) (values []string) {
+	for _, index := range columns {
+		if index < len(r.cells) && r.cells[index] != "" {
+			values = append(values, r.cells[index])
+		}
+	}
+	return values
+}
+
+func (h header) parseRow(record record) Row {
+	getCell := func(name attribute) string { return lo.FirstOrEmpty(record.getValues(h.columns[name])) }
+	personName := strings.Join([]string{getCell("firstName"), getCell("middleName"), getCell("lastName")}, " ")
+	companyName := collapseSpaces(takeFirstValue(getCell("company")))
+	name := lo.CoalesceOrEmpty(collapseSpaces(getCell("name")), collapseSpaces(personName), companyName)
+	addresses := lo.Map(h.addressColumns, func(columns []int, _ int) string { return joinAddress(record.getValues(columns)) })
+	contact := model.Contact{
+		Name:        name,
+		CompanyName: lo.Ternary(companyName == name, "", companyName),
+		Phone:       parsePhone(getCell("phone")),
+		Email:       emailPattern.FindString(getCell("email")),
+		Address:     lo.CoalesceOrEmpty(addresses...),
+		Type:        parseType(getCell("type")),
+	}
+
+	row := Row{Number: record.number, Contact: contact}
+	switch {
+	case len(record.cells) > h.columnCount:
+		row.Refusal = openapi.ImportRefusalExtraCells
+	case name == "":
+		row.Refusal = openapi.ImportRefusalNameMissing
+	case contact.Email == "" && getCell("email") != "":
+		row.Refusal, row.Contact.Email = openapi.ImportRefusalEmailInvalid, getCell("email")
+	case scientificNumberPattern.MatchString(getCell("phone")):
+		row.Refusal, row.Contact.Phone = openapi.ImportRefusalPhoneRounded, getCell("phone")
+	case isTooLong(contact):
+		row.Refusal = openapi.ImportRefusalTooLong
+	}
+	return row
+}
+
+func isTooLong(contact model.Contact) bool {
+	shortTexts := []string{contact.Name, contact.CompanyName, contact.Phone, contact.Email}
+	return utf8.RuneCountInString(contact.Address) > maxLongTextLength ||
+		lo.SomeBy(shortTexts, func(text string) bool { return utf8.RuneCountInString(text) > maxShortTextLength })
+}

@@ -1,0 +1,97 @@
+package contact_test
+
+import (
+	"net/http"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+
+	"crewsquare/internal/contact/importer"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/testserver"
+)
+
+func importFile(user *testserver.User, query, content string) openapi.ContactImport {
+	return testserver.Decode[openapi.ContactImport](user.Upload("/contacts/import"+query, nil, "contacts.csv", []byte(content)))
+}
+
+func readExport(name string) string { return string(lo.Must(os.ReadFile("importer/testdata/" + name))) }
+
+func TestDryRunReportsEachRowAndStoresNothing(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	actual := importFile(company.Office, "?dryRun=true", "Name,Email\nAnn,ann@example.com\nANN,Ann@example.com\n,ben@example.com")
+
+	outcomes := lo.Map(actual.Rows, func(row openapi.ContactImportRow, _ int) string { return string(row.Outcome) })
+	assert.Equal(t, []string{"added", "duplicate", "refused"}, outcomes)
+	assert.Empty(t, listNames(company.Office, "/contacts"))
+}
+
+func TestOtherExportsOfTheSamePeopleAddNothing(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	for _, name := range []string{"google.csv", "google.csv", "outlook-windows-1252.csv", "spreadsheet-semicolon.csv"} {
+		importFile(company.Office, "", readExport(name))
+	}
+
+	assert.Equal(t, []string{"Tomás O'Neil", "Zoë Müller"}, listNames(company.Office, "/contacts"))
+}
+
+func TestConcurrentImportsAddEachContactOnce(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	counts := testserver.RunConcurrently(2, func(int) int { return importFile(company.Office, "", "Name\nAnn\nBen").AddedCount })
+
+	assert.ElementsMatch(t, []int{2, 0}, counts)
+}
+
+func TestImportDuplicateRule(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	company.CreateContact(func(contact *model.Contact) {
+		contact.Name, contact.Phone, contact.Email = "Zoë Müller", "+44 20 7946 0011", "home@example.com"
+	})
+
+	for row, expectedCount := range map[string]int{
+		"zoe muller,,HOME@example.com":              1,
+		"Zoë Müller,020 7946 0011,work@example.com": 1,
+		"Zoë Müller,,":                              1,
+		"Zoë Müller,0161 496 0022,":                 0,
+		"Max Müller,020 7946 0011,home@example.com": 0,
+	} {
+		assert.Equal(t, expectedCount, importFile(company.Office, "?dryRun=true", "Name,Phone,Email\n"+row).DuplicateCount, row)
+	}
+}
+
+func TestImportRefusesAFileOverTheSizeLimit(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	content := strings.Repeat("a", importer.MaxFileBytes+1)
+
+	actual := company.Office.Upload("/contacts/import", nil, "contacts.csv", []byte(content)).RequireFieldError("file", "too_large")
+
+	assert.EqualValues(t, importer.MaxFileBytes, *actual.Limit)
+}
+
+func TestExportKeepsAFormulaAsText(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	createNamedContact(company, "=1+1")
+
+	actual := company.Office.Get("/contacts/export").RequireStatus(http.StatusOK).Body
+
+	assert.Equal(t, "\uFEFFName,Company,Phone,Email,Address,Type\r\n'=1+1,,,,,client\r\n", string(actual))
+}
+
+func TestExportImportsUnchangedIntoAnotherCompany(t *testing.T) {
+	server := testserver.New(t)
+	source, target := server.CreateCompany(), server.CreateCompany()
+	importFile(source.Office, "", readExport("google.csv"))
+	expected := string(source.Office.Get("/contacts/export").Body)
+
+	actual := importFile(target.Office, "", expected)
+
+	assert.Equal(t, "+44 20 7946 0011", actual.Rows[1].Phone)
+	assert.Equal(t, expected, string(target.Office.Get("/contacts/export").Body))
+}

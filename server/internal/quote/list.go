@@ -1,0 +1,89 @@
+package quote
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/pagination"
+)
+
+const (
+	maxSuggestionCount = 5
+	// Suggestions come from this many of the latest matching lines, whatever the company's history.
+	suggestionSourceLineCount = 200
+)
+
+type summaryRow struct {
+	model.Quote
+	ContactName string
+	Description string
+	ProjectID   *uuid.UUID
+}
+
+var newestFirst = pagination.Order[summaryRow, int64]{
+	Column: "quotes.sequence", IDColumn: "quotes.id", IsDescending: true,
+	GetKey: func(row summaryRow) (int64, uuid.UUID) { return row.Sequence, row.ID },
+}
+
+// List returns a page of quotes.
+func (s *Service) List(ctx context.Context, caller access.Caller, params openapi.ListQuotesParams) (openapi.QuoteList, error) {
+	query := s.db.WithContext(ctx).Table("quotes").
+		Select(`quotes.*, contacts.name AS contact_name,
+			(SELECT id FROM projects WHERE quote_id = quotes.id) AS project_id,
+			coalesce((SELECT left(description, 100) FROM quote_lines WHERE quote_id = quotes.id AND sort_order = 0), '') AS description`).
+		Joins("JOIN contacts ON contacts.id = quotes.contact_id").
+		Scopes(
+			database.InCompany(caller.CompanyID),
+			database.MatchWords("(lower(quotes.number) || ' ' || contacts.folded_name)", lo.FromPtr(params.Search)),
+		)
+	if params.Status != nil {
+		query = query.Where("quotes.status = ?", *params.Status)
+	}
+	if params.ContactID != nil {
+		query = query.Where("quotes.contact_id = ?", *params.ContactID)
+	} else {
+		query = query.Where("contacts.archived_at IS NULL")
+	}
+	page, err := newestFirst.FindPage(query, params.Cursor, params.Limit)
+	return openapi.QuoteList{Items: pagination.MapRows(page.Rows, toSummary), NextCursor: page.NextCursor}, err
+}
+
+func toSummary(row summaryRow) openapi.QuoteSummary {
+	return openapi.QuoteSummary{
+		ID:          row.ID,
+		ContactID:   row.ContactID,
+		ContactName: row.ContactName,
+		Number:      row.Number,
+		Status:      openapi.QuoteStatus(row.Status),
+		Description: row.Description,
+		Subtotal:    row.Subtotal.StringFixed(moneyDecimalPlaces),
+		TaxTotal:    row.TaxTotal.StringFixed(moneyDecimalPlaces),
+		Total:       row.Total.StringFixed(moneyDecimalPlaces),
+		ProjectID:   row.ProjectID,
+		SentAt:      row.SentAt,
+		CreatedAt:   database.TruncateInstant(row.CreatedAt),
+	}
+}
+
+// ListSuggestions returns the items of earlier quotes that match search, each as it was last priced.
+func (s *Service) ListSuggestions(ctx context.Context, caller access.Caller, search string) (openapi.QuoteSuggestionList, error) {
+	db := s.db.WithContext(ctx)
+	recentLines := db.Model(&model.QuoteLine{}).Select("*").
+		Scopes(database.InCompany(caller.CompanyID), database.MatchWords("folded_description", search)).
+		Where("unit_price > 0").Order("sequence DESC").Limit(suggestionSourceLineCount)
+	var lines []model.QuoteLine
+	err := db.Raw(`SELECT * FROM (
+			SELECT DISTINCT ON (folded_description) * FROM (?) recent ORDER BY folded_description, sequence DESC
+		) latest ORDER BY sequence DESC LIMIT ?`, recentLines, maxSuggestionCount).Scan(&lines).Error
+	return openapi.QuoteSuggestionList{Items: pagination.MapRows(lines, func(line model.QuoteLine) openapi.QuoteSuggestion {
+		return openapi.QuoteSuggestion{
+			Description: line.Description, UnitPrice: line.UnitPrice.StringFixed(moneyDecimalPlaces), TaxRate: line.TaxRate.String(),
+		}
+	})}, err
+}

@@ -1,0 +1,89 @@
+// Package quote prices work for a contact, sends it, and converts an accepted quote to a project.
+package quote
+
+import (
+	"context"
+	"database/sql"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/contact"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/pagination"
+)
+
+// Service serves quotes.
+type Service struct {
+	db                *gorm.DB
+	isEmailConfigured bool
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, isEmailConfigured bool) *Service {
+	return &Service{db: db, isEmailConfigured: isEmailConfigured}
+}
+
+// Get returns one quote.
+func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (quote openapi.Quote, err error) {
+	// One snapshot, so that the totals are those of the lines even during an edit.
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		quote, err = getQuote(tx, caller, id)
+		return err
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return quote, err
+}
+
+func getQuote(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Quote, error) {
+	quote, err := database.Find[model.Quote](tx, caller.CompanyID, id)
+	if err != nil {
+		return openapi.Quote{}, err
+	}
+	client, err := database.Find[model.Contact](tx, caller.CompanyID, quote.ContactID)
+	if err != nil {
+		return openapi.Quote{}, err
+	}
+	lines, err := findLines(tx, id)
+	if err != nil {
+		return openapi.Quote{}, err
+	}
+	var projectIDs []uuid.UUID
+	err = tx.Model(&model.Project{}).Where("quote_id = ?", id).Pluck("id", &projectIDs).Error
+	return openapi.Quote{
+		ID:         quote.ID,
+		ContactID:  quote.ContactID,
+		Contact:    contact.ToResponse(client),
+		Number:     quote.Number,
+		Status:     openapi.QuoteStatus(quote.Status),
+		Lines:      pagination.MapRows(lines, toLineResponse),
+		Subtotal:   quote.Subtotal.StringFixed(moneyDecimalPlaces),
+		TaxTotal:   quote.TaxTotal.StringFixed(moneyDecimalPlaces),
+		Total:      quote.Total.StringFixed(moneyDecimalPlaces),
+		Notes:      quote.Notes,
+		Terms:      quote.Terms,
+		ProjectID:  lo.EmptyableToPtr(lo.FirstOrEmpty(projectIDs)),
+		RevisionID: quote.RevisionID,
+		SentAt:     quote.SentAt,
+		AnsweredAt: quote.AnsweredAt,
+		CreatedAt:  database.TruncateInstant(quote.CreatedAt),
+		Version:    quote.Version,
+	}, err
+}
+
+// changeQuote runs change on the locked quote in a transaction, and returns the quote as it is then.
+func (s *Service) changeQuote(ctx context.Context, caller access.Caller, id uuid.UUID, change func(*gorm.DB, model.Quote) error) (openapi.Quote, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Quote, error) {
+		quote, err := database.Lock[model.Quote](tx, caller.CompanyID, id)
+		if err == nil {
+			err = change(tx, quote)
+		}
+		if err != nil {
+			return openapi.Quote{}, err
+		}
+		return getQuote(tx, caller, id)
+	})
+}

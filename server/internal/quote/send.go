@@ -1,0 +1,83 @@
+package quote
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/mail"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/pdf"
+)
+
+// GetPDF renders a quote.
+func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID) (pdf.File, error) {
+	quote, err := s.Get(ctx, caller, id)
+	if err != nil {
+		return pdf.File{}, err
+	}
+	return renderPDF(caller, quote, database.Now(s.db))
+}
+
+// SendEmail queues an email with the quote's PDF, and marks a draft as sent.
+func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Email, error) {
+		isReplay, err := database.ClaimID[model.Email](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = s.enqueueEmail(tx, caller, id, body)
+		}
+		if err != nil {
+			return openapi.Email{}, err
+		}
+		return mail.Get(tx, caller.CompanyID, body.ID)
+	})
+}
+
+func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, body openapi.NewEmail) error {
+	row, err := database.Lock[model.Quote](tx, caller.CompanyID, id)
+	if err != nil {
+		return err
+	}
+	if !s.isEmailConfigured {
+		return mail.NewNotConfiguredError()
+	}
+	if err := markSent(tx, row); err != nil {
+		return err
+	}
+	quote, err := getQuote(tx, caller, id)
+	if err != nil {
+		return err
+	}
+	file, err := renderPDF(caller, quote, database.Now(tx))
+	if err != nil {
+		return err
+	}
+	_, err = mail.Enqueue(tx, caller.Company, model.Email{
+		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
+		Subject:        fmt.Sprintf("Quote %s from %s", quote.Number, caller.Company.Name),
+		Body:           formatEmailBody(caller, quote, lo.FromPtr(body.Message)),
+		AttachmentName: file.Name, Attachment: file.Content,
+	})
+	if err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Emails)
+}
+
+func formatEmailBody(caller access.Caller, quote openapi.Quote, message string) string {
+	paragraphs := []string{
+		fmt.Sprintf("Hello %s,", quote.Contact.Name),
+		strings.TrimSpace(message),
+		fmt.Sprintf("Your quote %s for %s is attached.", quote.Number, formatMoney(quote.Total, caller.Company.Currency)),
+		pdf.JoinLines("Kind regards,", caller.Name, caller.Company.Name, caller.Company.Phone),
+	}
+	return strings.Join(lo.Compact(paragraphs), "\n\n") + "\n"
+}

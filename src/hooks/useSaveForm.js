@@ -46,6 +46,7 @@ const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
   const form = useForm({defaultValues: toFormValues(record)});
   const {dirtyFields, errors, isDirty, isSubmitted} = form.formState;
   const [newId] = useState(() => uuid.v4());
+  const recordId = record?.id ?? newId;
   const [failureMessage, setFailureMessage] = useState(null);
   // The version that the user's edits started from, not the latest one loaded.
   const versionRef = useRef(record?.version);
@@ -94,7 +95,7 @@ const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
     setFailureMessage(null);
     let outcome;
     await form.handleSubmit(async values => {
-      const target = {id: record?.id ?? newId, version: versionRef.current};
+      const target = {id: recordId, version: versionRef.current};
       const result = await onSave(trimStrings(values), target);
       outcome = result === false ? undefined : {result};
     })();
@@ -108,6 +109,7 @@ const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
   const hasInvalidFields = isSubmitted && !isEmpty(errors);
   return {
     ...form,
+    recordId,
     isDirty,
     isSaving,
     /** Resolves to {result} once saved, and otherwise to undefined. */

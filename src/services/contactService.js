@@ -1,0 +1,83 @@
+import {api, definePagedQuery} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Contact']} Contact */
+
+export const SAVE_CONTACT = 'contact/save';
+
+// The largest page, so that most companies' whole list can be searched offline.
+const PAGE_SIZE = 200;
+const ARCHIVE_TOPICS = ['contacts', 'quotes', 'projects', 'assignments'];
+
+export const CONTACT_EXPORT = {
+  url: '/contacts/export',
+  name: 'contacts.csv',
+  type: 'text/csv',
+};
+
+export const contactApi = api.injectEndpoints({
+  endpoints: builder => ({
+    listContacts: builder.infiniteQuery(
+      definePagedQuery({
+        query: params => ({
+          url: '/contacts',
+          params: {...params, limit: PAGE_SIZE},
+        }),
+        // A field user's list follows their jobs.
+        providesTags: ['contacts', 'jobs'],
+      }),
+    ),
+    getContact: builder.query({
+      query: id => `/contacts/${encodeURIComponent(id)}`,
+      providesTags: ['contacts'],
+    }),
+    listDuplicateContacts: builder.query({
+      query: params => ({url: '/contacts/duplicates', params}),
+      providesTags: ['contacts'],
+    }),
+    // A mutation, since a confirmation must not show stored counts.
+    countContactDependents: builder.mutation({
+      query: id => `/contacts/${id}/dependents`,
+    }),
+    deleteContact: builder.mutation({
+      query: id => ({method: 'DELETE', url: `/contacts/${id}`}),
+      invalidatesTags: ARCHIVE_TOPICS,
+    }),
+    restoreContact: builder.mutation({
+      query: id => ({method: 'POST', url: `/contacts/${id}/restore`}),
+      invalidatesTags: ARCHIVE_TOPICS,
+    }),
+    importContacts: builder.mutation({
+      query: ({file, dryRun}) => ({
+        method: 'POST',
+        url: '/contacts/import',
+        params: {dryRun},
+        file,
+      }),
+      invalidatesTags: (_result, _error, {dryRun}) =>
+        dryRun ? [] : ['contacts'],
+    }),
+  }),
+});
+
+/** Returns the action that creates the contact or, given its `version`, changes it. */
+export const buildSaveContactAction = (values, {id, version}) => ({
+  type: SAVE_CONTACT,
+  label: `Contact: ${values.name}`,
+  requests: [
+    version
+      ? {method: 'PATCH', url: `/contacts/${id}`, data: {...values, version}}
+      : {method: 'POST', url: '/contacts', data: {...values, id}},
+  ],
+  topics: ['contacts'],
+  payload: {...values, id, version: (version ?? 0) + 1},
+});
+
+export const {
+  useListContactsInfiniteQuery,
+  useGetContactQuery,
+  useListDuplicateContactsQuery,
+  useCountContactDependentsMutation,
+  useDeleteContactMutation,
+  useRestoreContactMutation,
+  useImportContactsMutation,
+} = contactApi;

@@ -1,0 +1,17 @@
+import {api} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Email']} Email */
+
+const RECENT_EMAIL_COUNT = 3;
+
+export const {useListRecentEmailsQuery} = api.injectEndpoints({
+  endpoints: builder => ({
+    listRecentEmails: builder.query({
+      query: referenceId => ({
+        url: '/emails',
+        params: {referenceId, limit: RECENT_EMAIL_COUNT},
+      }),
+      providesTags: ['emails'],
+    }),
+  }),
+});

@@ -1,0 +1,113 @@
+import pick from 'lodash-es/pick';
+import {api, definePagedQuery} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Quote']} Quote */
+
+const READ_TOPICS = ['quotes', 'contacts', 'projects'];
+
+const toLineInput = line =>
+  pick(line, 'id', 'description', 'quantity', 'unitPrice', 'taxRate');
+
+/** Shows the quote that a write returns, or that a stale write was refused with, without waiting for the refetch. */
+const storeQuote = async (_arg, {dispatch, queryFulfilled}) => {
+  const quote = await queryFulfilled.then(
+    ({data}) => data,
+    ({error}) => error?.current,
+  );
+  if (quote) {
+    dispatch(
+      api.util.upsertQueryEntries([
+        {endpointName: 'getQuote', arg: quote.id, value: quote},
+      ]),
+    );
+  }
+};
+
+const defineQuoteWrite = query => ({
+  query,
+  onQueryStarted: storeQuote,
+  invalidatesTags: ['quotes'],
+});
+
+export const {
+  useListQuotesInfiniteQuery,
+  useListContactQuotesQuery,
+  useListQuoteSuggestionsQuery,
+  useGetQuoteQuery,
+  useCreateQuoteMutation,
+  useUpdateQuoteMutation,
+  useRunQuoteActionMutation,
+  useDeleteQuoteMutation,
+  useConvertQuoteMutation,
+  useEmailQuoteMutation,
+} = api.injectEndpoints({
+  endpoints: builder => ({
+    listQuotes: builder.infiniteQuery(
+      definePagedQuery({
+        query: params => ({url: '/quotes', params}),
+        providesTags: READ_TOPICS,
+      }),
+    ),
+    listContactQuotes: builder.query({
+      query: contactId => ({
+        url: '/quotes',
+        params: {contactId},
+        allPages: true,
+      }),
+      providesTags: READ_TOPICS,
+    }),
+    listQuoteSuggestions: builder.query({
+      query: search => ({url: '/quotes/suggestions', params: {search}}),
+      providesTags: ['quotes'],
+    }),
+    getQuote: builder.query({
+      query: id => `/quotes/${encodeURIComponent(id)}`,
+      providesTags: READ_TOPICS,
+    }),
+    createQuote: builder.mutation(
+      defineQuoteWrite(data => ({method: 'POST', url: '/quotes', data})),
+    ),
+    updateQuote: builder.mutation(
+      defineQuoteWrite(({id, lines, ...data}) => ({
+        method: 'PATCH',
+        url: `/quotes/${id}`,
+        data: {...data, lines: lines?.map(toLineInput)},
+      })),
+    ),
+    // `action` is mark-sent, accept, decline, revise or duplicate.
+    runQuoteAction: builder.mutation(
+      defineQuoteWrite(({quoteId, action, data}) => ({
+        method: 'POST',
+        url: `/quotes/${quoteId}/${action}`,
+        data,
+      })),
+    ),
+    deleteQuote: builder.mutation({
+      query: id => ({method: 'DELETE', url: `/quotes/${id}`}),
+      invalidatesTags: ['quotes'],
+    }),
+    convertQuote: builder.mutation({
+      query: ({quoteId, ...data}) => ({
+        method: 'POST',
+        url: `/quotes/${quoteId}/convert`,
+        data,
+      }),
+      invalidatesTags: ['quotes', 'projects'],
+    }),
+    emailQuote: builder.mutation({
+      query: ({quoteId, ...data}) => ({
+        method: 'POST',
+        url: `/quotes/${quoteId}/emails`,
+        data,
+      }),
+      invalidatesTags: ['quotes', 'emails'],
+    }),
+  }),
+});
+
+/** @param {Quote} quote */
+export const buildQuoteDownload = ({id, number}) => ({
+  url: `/quotes/${id}/pdf`,
+  name: `Quote ${number}.pdf`,
+  type: 'application/pdf',
+});

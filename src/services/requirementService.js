@@ -1,0 +1,58 @@
+import truncate from 'lodash-es/truncate';
+import {api} from './api';
+
+/** @typedef {import('./apiTypes').components['schemas']['Requirement']} Requirement */
+
+export const SAVE_REQUIREMENT = 'requirement/save';
+export const DELETE_REQUIREMENT = 'requirement/delete';
+
+const MAX_LABEL_LENGTH = 80;
+
+export const {useListRequirementsQuery} = api.injectEndpoints({
+  endpoints: builder => ({
+    listRequirements: builder.query({
+      query: contactId => ({
+        url: '/requirements',
+        params: {contactId},
+        allPages: true,
+      }),
+      providesTags: ['requirements'],
+    }),
+  }),
+});
+
+const formatLabel = (prefix, description) =>
+  truncate(`${prefix}: ${description}`, {length: MAX_LABEL_LENGTH});
+
+/** Returns the action that creates the requirement or, given its `version`, changes it. */
+export const buildSaveRequirementAction = (
+  values,
+  {id, version, contactId},
+) => ({
+  type: SAVE_REQUIREMENT,
+  label: formatLabel('Requirement', values.description),
+  requests: [
+    version
+      ? {
+          method: 'PATCH',
+          url: `/requirements/${id}`,
+          data: {...values, version},
+        }
+      : {
+          method: 'POST',
+          url: '/requirements',
+          data: {...values, id, contactId},
+        },
+  ],
+  topics: ['requirements'],
+  payload: {...values, id, contactId, version: (version ?? 0) + 1},
+});
+
+/** @param {Requirement} requirement */
+export const buildDeleteRequirementAction = ({id, contactId, description}) => ({
+  type: DELETE_REQUIREMENT,
+  label: formatLabel('Remove requirement', description),
+  requests: [{method: 'DELETE', url: `/requirements/${id}`}],
+  topics: ['requirements'],
+  payload: {id, contactId, isDeleted: true},
+});

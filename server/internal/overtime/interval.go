@@ -2,6 +2,7 @@ package overtime
 
 import (
 	"cmp"
+	"iter"
 	"slices"
 	"time"
 
@@ -18,19 +19,38 @@ func NewInterval(start, end time.Time) Interval {
 	return Interval{Start: start.Unix(), End: end.Unix()}
 }
 
-// Merge returns the union of intervals, sorted and disjoint, so that no second counts twice.
-// It reuses the argument's memory.
+// GetSeconds returns the interval's length.
+func (i Interval) GetSeconds() int64 { return i.End - i.Start }
+
+// Clip returns the part of the interval within limits, which is empty if there is none.
+func (i Interval) Clip(limits Interval) Interval {
+	start := max(i.Start, limits.Start)
+	return Interval{Start: start, End: max(start, min(i.End, limits.End))}
+}
+
+// Union counts each second of a sequence of intervals once, without storing them.
+type Union struct {
+	end         int64
+	hasInterval bool
+}
+
+// Add returns the part of interval that no earlier one covered. Add intervals in order of Start.
+func (u *Union) Add(interval Interval) Interval {
+	if u.hasInterval {
+		interval = interval.Clip(Interval{Start: u.end, End: interval.End})
+	}
+	u.end, u.hasInterval = interval.End, true
+	return interval
+}
+
+// Merge returns disjoint intervals that cover the same time as intervals, whose memory it reuses.
 func Merge(intervals []Interval) []Interval {
 	slices.SortFunc(intervals, func(a, b Interval) int { return cmp.Compare(a.Start, b.Start) })
-	merged := intervals[:0]
-	for _, interval := range intervals {
-		if lastIndex := len(merged) - 1; lastIndex >= 0 && interval.Start <= merged[lastIndex].End {
-			merged[lastIndex].End = max(merged[lastIndex].End, interval.End)
-		} else {
-			merged = append(merged, interval)
-		}
+	var union Union
+	for index, interval := range intervals {
+		intervals[index] = union.Add(interval)
 	}
-	return merged
+	return intervals
 }
 
 // DayBounds holds the start of each of several consecutive days, and then the end of the last.
@@ -45,11 +65,23 @@ func NewDayBounds(dates localdate.Range, location *time.Location) DayBounds {
 	return append(bounds, dates.To.EndIn(location).Unix())
 }
 
-// FindDay returns the index of the day that contains instant: -1 before the first day,
-// and the number of days after the last.
-func (b DayBounds) FindDay(instant int64) int {
-	nextIndex, _ := slices.BinarySearch(b, instant+1)
-	return nextIndex - 1
+// GetDay returns the interval of one day.
+func (b DayBounds) GetDay(dayIndex int) Interval {
+	return Interval{Start: b[dayIndex], End: b[dayIndex+1]}
+}
+
+// CutByDay yields the index of each day that interval touches, with the part on that day.
+// An empty interval touches the day that it starts on.
+func (b DayBounds) CutByDay(interval Interval) iter.Seq2[int, Interval] {
+	return func(yield func(int, Interval) bool) {
+		nextIndex, _ := slices.BinarySearch(b, interval.Start+1)
+		end := max(interval.End, interval.Start+1)
+		for dayIndex := max(nextIndex-1, 0); dayIndex < len(b)-1 && b[dayIndex] < end; dayIndex++ {
+			if !yield(dayIndex, interval.Clip(b.GetDay(dayIndex))) {
+				return
+			}
+		}
+	}
 }
 
 // SumByDay returns the time that intervals cover on each day. Overlaps count
@@ -57,8 +89,8 @@ func (b DayBounds) FindDay(instant int64) int {
 func (b DayBounds) SumByDay(intervals []Interval) []int64 {
 	secondsByDay := make([]int64, len(b)-1)
 	for _, interval := range intervals {
-		for dayIndex := max(b.FindDay(interval.Start), 0); dayIndex < len(secondsByDay) && b[dayIndex] < interval.End; dayIndex++ {
-			secondsByDay[dayIndex] += min(interval.End, b[dayIndex+1]) - max(interval.Start, b[dayIndex])
+		for dayIndex, part := range b.CutByDay(interval) {
+			secondsByDay[dayIndex] += part.GetSeconds()
 		}
 	}
 	return secondsByDay

@@ -58,10 +58,19 @@ func (t Thresholds) SplitDay(workedSeconds, earlierRegularSeconds int64) Split {
 // SplitWeek splits the days of one workweek, given in order.
 func (t Thresholds) SplitWeek(workedSecondsByDay []int64) []Split {
 	splits := make([]Split, len(workedSecondsByDay))
-	var regularSeconds int64
-	for dayIndex, workedSeconds := range workedSecondsByDay {
-		splits[dayIndex] = t.SplitDay(workedSeconds, regularSeconds)
-		regularSeconds += splits[dayIndex].RegularSeconds
+	for dayIndex := range splits {
+		splits[dayIndex] = t.SplitLastDay(workedSecondsByDay[:dayIndex+1])
 	}
 	return splits
+}
+
+// SplitLastDay splits one day, given the days of its workweek from the first up to it.
+func (t Thresholds) SplitLastDay(workedSecondsByDay []int64) Split {
+	var split Split
+	var regularSeconds int64
+	for _, workedSeconds := range workedSecondsByDay {
+		split = t.SplitDay(workedSeconds, regularSeconds)
+		regularSeconds += split.RegularSeconds
+	}
+	return split
 }

@@ -51,10 +51,12 @@ func TestThresholdsKeepFractionalHours(t *testing.T) {
 	assert.Equal(t, overtime.Thresholds{DailySeconds: 27360, WeeklySeconds: 137700}, actual)
 }
 
-func TestMergeJoinsOverlappingAndNestedIntervals(t *testing.T) {
-	actual := overtime.Merge([]overtime.Interval{{Start: 50, End: 60}, {Start: 0, End: 30}, {Start: 5, End: 10}, {Start: 25, End: 40}})
+func TestMergeCountsOverlappingAndNestedIntervalsOnce(t *testing.T) {
+	intervals := []overtime.Interval{{Start: 50, End: 60}, {Start: 0, End: 30}, {Start: 5, End: 10}, {Start: 25, End: 40}}
 
-	assert.Equal(t, []overtime.Interval{{Start: 0, End: 40}, {Start: 50, End: 60}}, actual)
+	actual := overtime.DayBounds{0, 100}.SumByDay(overtime.Merge(intervals))
+
+	assert.Equal(t, []int64{50}, actual)
 }
 
 func TestSumByDayCutsIntervalsAtTheBounds(t *testing.T) {

@@ -87,9 +87,13 @@ func listProjectRows(tx *gorm.DB, totals workTotals) ([]openapi.ProjectReportRow
 	workOrderIDs := slices.AppendSeq(slices.Collect(maps.Keys(totals.assignedByWorkOrder)), maps.Keys(totals.workedByWorkOrder))
 	// An array is one parameter; a list could exceed the limit on their number.
 	workOrders := tx.Table("work_orders").Where("work_orders.id = ANY(?)", pq.Array(workOrderIDs)).Session(&gorm.Session{})
-	lifetimeTotals, err := labour.SumByWorkOrder(tx, workOrders.Select("id"))
+	shares, err := labour.LoadShares(tx, workOrders.Select("id"))
 	if err != nil {
 		return nil, err
+	}
+	totalWorkedByWorkOrder := map[uuid.UUID]int64{}
+	for _, share := range shares {
+		totalWorkedByWorkOrder[share.WorkOrderID] += share.WorkedSeconds
 	}
 
 	rowsByProject := map[uuid.UUID]openapi.ProjectReportRow{}
@@ -103,7 +107,7 @@ func listProjectRows(tx *gorm.DB, totals workTotals) ([]openapi.ProjectReportRow
 		row.EstimatedSeconds += overtime.ToSeconds(estimatedHours)
 		row.AssignedSeconds += totals.assignedByWorkOrder[workOrderID]
 		row.WorkedSeconds += totals.workedByWorkOrder[workOrderID]
-		row.TotalWorkedSeconds += lifetimeTotals[workOrderID].WorkedSeconds
+		row.TotalWorkedSeconds += totalWorkedByWorkOrder[workOrderID]
 		rowsByProject[projectID] = row
 		return nil
 	})

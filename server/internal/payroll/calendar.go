@@ -2,6 +2,7 @@ package payroll
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -124,3 +125,7 @@ func (c payCalendar) getWorkweekInterval() overtime.Interval {
 
 // getCurrency returns the currency of the range's last day.
 func (c payCalendar) getCurrency() string { return c.days[len(c.days)-1].currency }
+
+func (c payCalendar) hasOpenDay() bool {
+	return slices.ContainsFunc(c.days, func(day payDay) bool { return !day.isClosed })
+}

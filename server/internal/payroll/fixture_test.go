@@ -40,7 +40,9 @@ func newFixture(t *testing.T) *fixture {
 }
 
 // formatJuneTime returns a local time of day in June 2026 as RFC 3339.
-func formatJuneTime(day int, clock string) string { return fmt.Sprintf("2026-06-%02dT%s:00-04:00", day, clock) }
+func formatJuneTime(day int, clock string) string {
+	return fmt.Sprintf("2026-06-%02dT%s:00-04:00", day, clock)
+}
 
 func markApproved(entry *model.TimeEntry) { entry.Status = model.EntryApproved }
 
@@ -139,4 +141,6 @@ func listNames(rows []openapi.ReportRow) []string {
 	return lo.Map(rows, func(row openapi.ReportRow, _ int) string { return row.Name })
 }
 
-func formatDates(dates openapi.PeriodDates) string { return dates.From.String() + " to " + dates.To.String() }
+func formatDates(dates openapi.PeriodDates) string {
+	return dates.From.String() + " to " + dates.To.String()
+}

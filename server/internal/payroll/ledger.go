@@ -52,7 +52,7 @@ func (l *ledger) loadAccounts(tx *gorm.DB) error {
 	if err != nil {
 		return err
 	}
-	hasOpenDay := slices.ContainsFunc(l.calendar.days, func(day payDay) bool { return !day.isClosed })
+	hasOpenDay := l.calendar.hasOpenDay()
 
 	var row model.Employee
 	query := l.queryTable(tx, "employees", "id").Select("id, name, email, active").Order("name, id")
@@ -98,6 +98,9 @@ func (l *ledger) loadStoredLines(tx *gorm.DB) error {
 }
 
 func (l *ledger) loadAssignments(tx *gorm.DB) error {
+	if !l.calendar.hasOpenDay() {
+		return nil
+	}
 	var employeeID uuid.UUID
 	var start, end time.Time
 	bounds := l.calendar.getBounds()

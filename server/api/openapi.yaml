@@ -1260,6 +1260,120 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - notifications
+  /pay-periods/containing:
+    get:
+      operationId: getPayPeriod
+      summary: The pay period that contains a date
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/PeriodDate'
+      responses:
+        '200':
+          description: The pay period
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayPeriod'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - pay-periods
+  /pay-periods/close-check:
+    get:
+      operationId: getCloseCheck
+      summary: What closing the pay period that contains a date would pay, and what to
+        look at first
+      x-roles:
+        - admin
+      parameters:
+        - $ref: '#/components/parameters/PeriodDate'
+      responses:
+        '200':
+          description: The check
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CloseCheck'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - pay-periods
+  /pay-period-closings:
+    post:
+      operationId: closePayPeriod
+      summary: Closes an open or reopened pay period
+      description: 'Conflicts: `not_a_pay_period`, `period_not_started`,
+        `period_already_closed`, `timers_running`, `entries_unapproved`,
+        `pay_changed`.'
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClosing'
+      responses:
+        '201':
+          description: The pay period
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayPeriod'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - pay-periods
+  /pay-period-closings/{id}/reopen:
+    post:
+      operationId: reopenPayPeriod
+      summary: Reopens the pay period that this closing closed, and keeps the closing
+      x-roles:
+        - admin
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - reason
+              properties:
+                reason:
+                  $ref: '#/components/schemas/RequiredLongText'
+      responses:
+        '200':
+          description: The pay period
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayPeriod'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - pay-periods
+  /pay-period-closings/{id}/export:
+    get:
+      operationId: exportClosing
+      summary: What a closing pays as CSV; after the first, only the difference from
+        the closing before
+      x-roles:
+        - admin
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          $ref: '#/components/responses/PayrollFile'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - pay-periods
   /plan-phases:
     post:
       operationId: createPlanPhase
@@ -1836,6 +1950,126 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - quotes
+  /reports:
+    get:
+      operationId: getReport
+      summary: Each employee's hours in a range, with pay for admins
+      description: The dates of a closed pay period show what was paid for them.
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The report
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
+  /reports/overtime:
+    get:
+      operationId: getOvertimeReport
+      summary: Who worked overtime in a range, on which day and under which rule
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The employees with overtime
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeReport'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
+  /reports/projects:
+    get:
+      operationId: getProjectReport
+      summary: Estimated, assigned and worked time of each project with time in a range
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The projects and activities
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectReport'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
+  /reports/employees/{id}:
+    get:
+      operationId: getEmployeeReport
+      summary: One employee's range, day by day
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The employee's totals and days
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeReport'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
+  /reports/export:
+    get:
+      operationId: exportReport
+      summary: The report as CSV, with pay for admins
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          $ref: '#/components/responses/PayrollFile'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
+  /reports/entries/export:
+    get:
+      operationId: exportReportEntries
+      summary: The time entries of a range as CSV, with rates for admins
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          $ref: '#/components/responses/PayrollFile'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - reports
   /requirements:
     get:
       operationId: listRequirements
@@ -2703,6 +2937,13 @@ components:
       description: The last date, inclusive; a range has at most 366 days
       schema:
         $ref: '#/components/schemas/Date'
+    PeriodDate:
+      name: date
+      in: query
+      required: true
+      description: Any date of the pay period
+      schema:
+        $ref: '#/components/schemas/Date'
   responses:
     Problem:
       description: The request was refused or failed
@@ -2710,6 +2951,18 @@ components:
         application/problem+json:
           schema:
             $ref: '#/components/schemas/Problem'
+    PayrollFile:
+      description: UTF-8 CSV with a byte order mark. Content-Length is always set.
+      headers:
+        Content-Disposition:
+          required: true
+          schema:
+            type: string
+      content:
+        text/csv:
+          schema:
+            type: string
+            format: binary
   schemas:
     Id:
       type: string
@@ -3995,6 +4248,183 @@ components:
         unreadCount:
           type: integer
           format: int64
+    PeriodDates:
+      type: object
+      required:
+        - from
+        - to
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+    PayPeriod:
+      type: object
+      required:
+        - from
+        - to
+        - status
+        - currency
+        - previous
+        - next
+        - closings
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        status:
+          type: string
+          enum:
+            - open
+            - closed
+            - reopened
+        currency:
+          type: string
+        previous:
+          $ref: '#/components/schemas/PeriodDates'
+        next:
+          $ref: '#/components/schemas/PeriodDates'
+        closings:
+          description: Oldest first; empty for office users
+          type: array
+          items:
+            $ref: '#/components/schemas/Closing'
+    Closing:
+      type: object
+      required:
+        - id
+        - number
+        - closedAt
+        - closedByName
+        - payable
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        number:
+          type: integer
+          description: 1 for the period's first closing
+        closedAt:
+          $ref: '#/components/schemas/Instant'
+        closedByName:
+          type: string
+        payable:
+          $ref: '#/components/schemas/Payable'
+        reopenedAt:
+          $ref: '#/components/schemas/Instant'
+        reopenedByName:
+          type: string
+        reopenReason:
+          type: string
+    Payable:
+      description: The period's total pay less that of the closing before
+      allOf:
+        - $ref: '#/components/schemas/PayAmount'
+    NewClosing:
+      type: object
+      required:
+        - id
+        - from
+        - to
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        expectedPayable:
+          description: The check's payable; the request is refused if it has changed since
+          type: string
+          maxLength: 30
+    CloseCheck:
+      type: object
+      required:
+        - from
+        - to
+        - currency
+        - totals
+        - payable
+        - payments
+        - unready
+        - withoutRate
+        - missingDays
+        - timeOff
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        currency:
+          type: string
+        totals:
+          $ref: '#/components/schemas/ReportTotals'
+        payable:
+          $ref: '#/components/schemas/Payable'
+        payments:
+          description: What each employee would be paid beyond the closing before
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        unready:
+          description: Employees whose unapproved or running entries prevent closing
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        withoutRate:
+          description: Employees with time at a rate of zero
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        missingDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingDay'
+        timeOff:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTimeOff'
+        affectedPeriod:
+          description: The next pay period, if it is closed, shares a workweek with this
+            one and no longer gives what was paid
+          allOf:
+            - $ref: '#/components/schemas/PeriodDates'
+    Payment:
+      type: object
+      required:
+        - employeeId
+        - name
+        - regularSeconds
+        - overtimeSeconds
+        - totalPay
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        regularSeconds:
+          $ref: '#/components/schemas/Seconds'
+        overtimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+        totalPay:
+          $ref: '#/components/schemas/PayAmount'
+    MissingDay:
+      description: A day with an assignment and no time
+      type: object
+      required:
+        - employeeId
+        - name
+        - date
+        - assignedSeconds
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        date:
+          $ref: '#/components/schemas/Date'
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
     PlanPhase:
       type: object
       required:
@@ -4455,6 +4885,265 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/QuoteSuggestion'
+    PayAmount:
+      description: An amount with 2 decimals, negative in a difference. Only admins get it.
+      type: string
+      pattern: ^-?\d+\.\d{2}$
+    ReportTotals:
+      type: object
+      required:
+        - assignedSeconds
+        - workedSeconds
+        - regularSeconds
+        - overtimeSeconds
+        - unapprovedSeconds
+        - runningSeconds
+        - lateSeconds
+        - unapprovedEntryCount
+        - flaggedEntryCount
+        - runningEntryCount
+        - hasLateChanges
+      properties:
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        workedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        regularSeconds:
+          $ref: '#/components/schemas/Seconds'
+        overtimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+        unapprovedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        runningSeconds:
+          $ref: '#/components/schemas/Seconds'
+        lateSeconds:
+          $ref: '#/components/schemas/LateSeconds'
+        unapprovedEntryCount:
+          type: integer
+        flaggedEntryCount:
+          type: integer
+          description: The unapproved entries that have a flag
+        runningEntryCount:
+          type: integer
+        hasLateChanges:
+          type: boolean
+          description: The entries of a closed day no longer give what was paid
+        regularPay:
+          $ref: '#/components/schemas/PayAmount'
+        overtimePay:
+          $ref: '#/components/schemas/PayAmount'
+        totalPay:
+          $ref: '#/components/schemas/PayAmount'
+    LateSeconds:
+      description: Time on closed days that has not been paid; negative if paid time
+        was removed
+      type: integer
+      format: int64
+    ReportRow:
+      allOf:
+        - $ref: '#/components/schemas/ReportTotals'
+        - type: object
+          required:
+            - employeeId
+            - name
+            - active
+          properties:
+            employeeId:
+              $ref: '#/components/schemas/Id'
+            name:
+              type: string
+            active:
+              type: boolean
+    Report:
+      type: object
+      required:
+        - from
+        - to
+        - currency
+        - totals
+        - employees
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        currency:
+          type: string
+        totals:
+          $ref: '#/components/schemas/ReportTotals'
+        employees:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+    ReportDay:
+      type: object
+      required:
+        - date
+        - assignedSeconds
+        - workedSeconds
+        - regularSeconds
+        - dailyOvertimeSeconds
+        - weeklyOvertimeSeconds
+        - lateSeconds
+        - weeklyThresholdSeconds
+        - isClosed
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        workedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        regularSeconds:
+          $ref: '#/components/schemas/Seconds'
+        dailyOvertimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+        weeklyOvertimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+        lateSeconds:
+          $ref: '#/components/schemas/LateSeconds'
+        dailyThresholdSeconds:
+          $ref: '#/components/schemas/Seconds'
+        weeklyThresholdSeconds:
+          $ref: '#/components/schemas/Seconds'
+        isClosed:
+          type: boolean
+    OvertimeReport:
+      type: object
+      required:
+        - employees
+      properties:
+        employees:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeOvertime'
+    EmployeeOvertime:
+      type: object
+      required:
+        - employeeId
+        - name
+        - overtimeSeconds
+        - days
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        overtimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportDay'
+    EmployeeReport:
+      type: object
+      required:
+        - currency
+        - summary
+        - days
+        - timeOff
+      properties:
+        currency:
+          type: string
+        summary:
+          $ref: '#/components/schemas/ReportRow'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportDay'
+        timeOff:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTimeOff'
+        rates:
+          description: The time paid at each rate, for admins
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRate'
+    ReportRate:
+      type: object
+      required:
+        - from
+        - hourlyRate
+        - regularSeconds
+        - overtimeSeconds
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        hourlyRate:
+          $ref: '#/components/schemas/PayAmount'
+        regularSeconds:
+          $ref: '#/components/schemas/Seconds'
+        overtimeSeconds:
+          $ref: '#/components/schemas/Seconds'
+    ReportTimeOff:
+      description: Time off, cut to the range
+      type: object
+      required:
+        - employeeId
+        - name
+        - from
+        - to
+        - type
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        type:
+          type: string
+    ProjectReport:
+      type: object
+      required:
+        - projects
+        - activities
+      properties:
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectReportRow'
+        activities:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityReportRow'
+    ProjectReportRow:
+      description: The estimate and totalWorkedSeconds cover the work orders with time
+        in the range, over all dates
+      type: object
+      required:
+        - projectId
+        - name
+        - estimatedSeconds
+        - assignedSeconds
+        - workedSeconds
+        - totalWorkedSeconds
+      properties:
+        projectId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        estimatedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        assignedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        workedSeconds:
+          $ref: '#/components/schemas/Seconds'
+        totalWorkedSeconds:
+          $ref: '#/components/schemas/Seconds'
+    ActivityReportRow:
+      type: object
+      required:
+        - activity
+        - workedSeconds
+      properties:
+        activity:
+          type: string
+        workedSeconds:
+          $ref: '#/components/schemas/Seconds'
     Quantity:
       description: Above 0 and below 10^9, with up to 3 decimals
       type: string

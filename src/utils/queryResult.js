@@ -14,3 +14,6 @@ export const getQueryData = query => {
   }
   return 'currentData' in query ? query.currentData : query.data;
 };
+
+/** Returns `query` without the data of an earlier argument, for figures that must match their heading. */
+export const withCurrentData = query => ({...query, data: query.currentData});

@@ -17,6 +17,7 @@ import (
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/payroll"
 	"crewsquare/internal/project"
 	"crewsquare/internal/quote"
 	"crewsquare/internal/schedule"
@@ -39,6 +40,7 @@ type handlers struct {
 	files         *storage.Store
 	jobs          *job.Service
 	notifications *notification.Service
+	payroll       *payroll.Service
 	quotes        *quote.Service
 	projects      *project.Service
 	schedule      *schedule.Service
@@ -61,6 +63,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		files:         files,
 		jobs:          job.NewService(db),
 		notifications: notification.NewService(db),
+		payroll:       payroll.NewService(db),
 		quotes:        quote.NewService(db, config.IsEmailConfigured()),
 		projects:      project.NewService(db),
 		schedule:      schedule.NewService(db),

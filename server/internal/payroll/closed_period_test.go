@@ -1,6 +1,7 @@
 package payroll_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -190,4 +191,16 @@ func TestChangeOfTimeZoneNeitherLosesNorRepeatsTimeAtAClosedBound(t *testing.T) 
 			assert.Equal(t, 3*hour, f.getRow("2026-06-15", "2026-06-21").WorkedSeconds)
 		})
 	}
+}
+
+func TestClosedPeriodsEntriesAreEditableOnlyAfterReopening(t *testing.T) {
+	f := newFixture(t)
+	entry := f.addEntry(8, "08:00", "12:00", markApproved)
+	closing := f.closePeriod()
+	path, patch := "/time-entries/"+entry.ID.String(), JSON{"version": 1, "end": formatJuneTime(8, "13:00"), "editReason": "Left later"}
+
+	f.Admin.Patch(path, patch).RequireProblem(http.StatusConflict, "period_closed")
+	f.reopenPeriod(closing)
+
+	f.Admin.Patch(path, patch).RequireStatus(http.StatusOK)
 }

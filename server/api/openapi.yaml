@@ -937,6 +937,345 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - contacts
+  /document-templates:
+    get:
+      operationId: listDocumentTemplates
+      summary: Templates by title
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of templates
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentTemplateList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+    post:
+      operationId: createDocumentTemplate
+      summary: Adds a template
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDocumentTemplate'
+      responses:
+        '201':
+          description: The template
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentTemplate'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+  /document-templates/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDocumentTemplate
+      summary: One template
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The template
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentTemplate'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+    patch:
+      operationId: updateDocumentTemplate
+      summary: Changes a template
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentTextPatch'
+      responses:
+        '200':
+          description: The template
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentTemplate'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+    delete:
+      operationId: deleteDocumentTemplate
+      summary: Deletes a template
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+  /document-templates/{id}/filled:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: fillDocumentTemplate
+      summary: A template's text for one project
+      description: Replaces {client}, {address}, {project} and {company}, in any
+        letter case. A placeholder with no value stays in the text.
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: projectId
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The text
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentText'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documentTemplates
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: Documents, newest first. Field users get no drafts and no archived ones
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: projectId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Archived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of documents
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+    post:
+      operationId: createDocument
+      summary: Adds a draft to a project; 409 project_archived
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDocument'
+      responses:
+        '201':
+          description: The document
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+  /documents/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDocument
+      summary: One document
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The document
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+    patch:
+      operationId: updateDocument
+      summary: Changes the text; 409 document_signed or document_archived
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentTextPatch'
+      responses:
+        '200':
+          description: The document
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+    delete:
+      operationId: deleteDocument
+      summary: Deletes a draft, or archives a document sent for signature; 409
+        document_signed
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: What happened
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeleteResult'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+  /documents/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: restoreDocument
+      summary: Takes a document out of the archive
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The document
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+  /documents/{id}/request-signature:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: requestSignature
+      summary: Makes a draft available for signing
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The document
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+  /documents/{id}/pdf:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDocumentPdf
+      summary: A signed document with its signature; 409 document_not_signed
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The PDF
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
+  /documents/{id}/emails:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: emailDocument
+      summary: Queues an email with a signed document's PDF; 409 email_not_configured
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEmail'
+      responses:
+        '201':
+          description: The queued email
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Email'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - documents
   /emails:
     get:
       operationId: listEmails
@@ -2177,6 +2516,89 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - requirements
+  /documents/{id}/signatures:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: createSignature
+      summary: Signs a version of a document; 409 document_not_sent for a draft
+      description: If the document has been edited, deleted or signed since, the
+        signature is filed on a signed copy of that version, whose id is the
+        signature's, and the office is notified.
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSignature'
+      responses:
+        '201':
+          description: The signature
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Signature'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - signatures
+  /signatures:
+    get:
+      operationId: listSignatures
+      summary: Signatures, latest first
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: documentId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: projectId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of signatures
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignatureList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - signatures
+  /signatures/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getSignature
+      summary: One signature
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The signature
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Signature'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - signatures
   /time-entries:
     get:
       operationId: listTimeEntries
@@ -2699,6 +3121,163 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - timers
+  /updates:
+    get:
+      operationId: listUpdates
+      summary: Updates, newest first
+      x-roles:
+        - admin
+        - office
+        - field
+      parameters:
+        - name: projectId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: workOrderId
+          in: query
+          description: Keeps the work order's updates and those about its whole project
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of updates
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpdateList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
+    post:
+      operationId: createUpdate
+      summary: Posts an update. Its photos are uploaded afterwards
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewUpdate'
+      responses:
+        '201':
+          description: The update
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Update'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
+  /updates/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getUpdate
+      summary: One update
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '200':
+          description: The update
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Update'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
+    patch:
+      operationId: editUpdate
+      summary: Changes the text of one of the caller's updates
+      x-roles:
+        - admin
+        - office
+        - field
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdatePatch'
+      responses:
+        '200':
+          description: The update
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Update'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
+    delete:
+      operationId: deleteUpdate
+      summary: Deletes an update and its photos. Field users delete only their own
+      x-roles:
+        - admin
+        - office
+        - field
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
+  /updates/{id}/photos:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: createUpdatePhoto
+      summary: Adds a photo of up to 25 MiB to one of the caller's updates, which
+        holds up to 10
+      x-roles:
+        - admin
+        - office
+        - field
+      x-max-body-bytes: 26279936
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - id
+                - file
+              properties:
+                id:
+                  $ref: '#/components/schemas/Id'
+                file:
+                  type: string
+                  format: binary
+                  description: JPEG, PNG, WebP, GIF or HEIC
+      responses:
+        '201':
+          description: The photo
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpdatePhoto'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - updates
   /work-orders:
     get:
       operationId: listWorkOrders
@@ -3911,6 +4490,151 @@ components:
           type: integer
         futureAssignmentCount:
           type: integer
+    DocumentTemplate:
+      type: object
+      required:
+        - id
+        - title
+        - body
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title:
+          type: string
+        body:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    DocumentTemplateList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentTemplate'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewDocumentTemplate:
+      type: object
+      required:
+        - id
+        - title
+        - body
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title:
+          $ref: '#/components/schemas/Name'
+        body:
+          $ref: '#/components/schemas/RequiredLongText'
+    DocumentText:
+      type: object
+      required:
+        - title
+        - body
+      properties:
+        title:
+          type: string
+        body:
+          type: string
+    Document:
+      description: Only an edit of `title` or `body` increases `version`.
+      type: object
+      required:
+        - id
+        - projectId
+        - projectName
+        - clientName
+        - clientEmail
+        - title
+        - body
+        - status
+        - version
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        projectName:
+          type: string
+        clientName:
+          type: string
+        clientEmail:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        status:
+          type: string
+          enum:
+            - draft
+            - awaiting_signature
+            - signed
+        signature:
+          $ref: '#/components/schemas/Signature'
+        originalId:
+          $ref: '#/components/schemas/Id'
+        copyReason:
+          description: On a signed copy, what had happened to document `originalId` when
+            the signature arrived
+          type: string
+          enum:
+            - edited
+            - deleted
+            - already_signed
+        requestedAt:
+          $ref: '#/components/schemas/Instant'
+        archivedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    DocumentList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewDocument:
+      type: object
+      required:
+        - id
+        - projectId
+        - title
+        - body
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        title:
+          $ref: '#/components/schemas/Name'
+        body:
+          $ref: '#/components/schemas/RequiredLongText'
+    DocumentTextPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        title:
+          $ref: '#/components/schemas/Name'
+        body:
+          $ref: '#/components/schemas/RequiredLongText'
     Email:
       type: object
       required:
@@ -5213,6 +5937,70 @@ components:
           $ref: '#/components/schemas/Quantity'
         notes:
           $ref: '#/components/schemas/LongText'
+    Signature:
+      type: object
+      required:
+        - id
+        - documentId
+        - documentVersion
+        - signerName
+        - signedAt
+        - capturedBy
+        - capturedByName
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        documentId:
+          $ref: '#/components/schemas/Id'
+        documentVersion:
+          $ref: '#/components/schemas/Version'
+        signerName:
+          type: string
+        strokesSvg:
+          type: string
+          description: Left out in lists of documents and in jobs
+        signedAt:
+          $ref: '#/components/schemas/Instant'
+        capturedBy:
+          $ref: '#/components/schemas/Id'
+        capturedByName:
+          type: string
+    SignatureList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Signature'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewSignature:
+      type: object
+      required:
+        - id
+        - documentVersion
+        - signerName
+        - strokesSvg
+        - signedAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        documentVersion:
+          $ref: '#/components/schemas/Version'
+        signerName:
+          $ref: '#/components/schemas/Name'
+        strokesSvg:
+          description: An `svg` root with only `path` children, which use the commands M,
+            L, H, V, C, Q and Z and draw at least one stroke. Attributes are
+            limited to size, color and line style.
+          type: string
+          minLength: 1
+          maxLength: 200000
+        signedAt:
+          $ref: '#/components/schemas/Instant'
     Activity:
       type: string
       enum:
@@ -5698,6 +6486,101 @@ components:
           $ref: '#/components/schemas/Date'
         assignedSeconds:
           $ref: '#/components/schemas/Seconds'
+    Update:
+      type: object
+      required:
+        - id
+        - projectId
+        - authorId
+        - authorName
+        - text
+        - photoUrls
+        - photoCount
+        - version
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        workOrderTitle:
+          type: string
+        authorId:
+          $ref: '#/components/schemas/Id'
+        authorName:
+          type: string
+        text:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+          description: Paths of this API
+        photoCount:
+          type: integer
+          description: Includes the photos that have not been uploaded yet
+        version:
+          $ref: '#/components/schemas/Version'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    UpdateList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Update'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewUpdate:
+      description: Needs text or a photo. `createdAt` is the device's time; a future
+        one becomes the server's.
+      type: object
+      required:
+        - id
+        - projectId
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        projectId:
+          $ref: '#/components/schemas/Id'
+        workOrderId:
+          $ref: '#/components/schemas/Id'
+        text:
+          $ref: '#/components/schemas/LongText'
+        photoCount:
+          type: integer
+          minimum: 0
+          maximum: 10
+          description: The number of photos that will follow
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    UpdatePatch:
+      type: object
+      required:
+        - version
+        - text
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+        text:
+          $ref: '#/components/schemas/LongText'
+    UpdatePhoto:
+      type: object
+      required:
+        - id
+        - url
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        url:
+          type: string
+          description: A path of this API
     WorkOrderStatus:
       type: string
       enum:

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/company"
 	"crewsquare/internal/config"
 	"crewsquare/internal/contact"
+	"crewsquare/internal/document"
 	"crewsquare/internal/employee"
 	"crewsquare/internal/job"
 	"crewsquare/internal/mail"
@@ -19,6 +20,7 @@ import (
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/payroll"
 	"crewsquare/internal/project"
+	"crewsquare/internal/projectupdate"
 	"crewsquare/internal/quote"
 	"crewsquare/internal/schedule"
 	"crewsquare/internal/storage"
@@ -35,6 +37,7 @@ type handlers struct {
 	checklists    *checklist.Service
 	companies     *company.Service
 	contacts      *contact.Service
+	documents     *document.Service
 	emails        *mail.Service
 	employees     *employee.Service
 	files         *storage.Store
@@ -44,6 +47,7 @@ type handlers struct {
 	quotes        *quote.Service
 	projects      *project.Service
 	schedule      *schedule.Service
+	updates       *projectupdate.Service
 	workOrders    *workorder.Service
 	timesheets    *timesheet.Service
 }
@@ -58,6 +62,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		checklists:    checklist.NewService(db),
 		companies:     company.NewService(db, config.IsEmailConfigured()),
 		contacts:      contact.NewService(db),
+		documents:     document.NewService(db, config.IsEmailConfigured()),
 		emails:        mail.NewService(db),
 		employees:     employee.NewService(db, config.IsEmailConfigured()),
 		files:         files,
@@ -67,6 +72,7 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		quotes:        quote.NewService(db, config.IsEmailConfigured()),
 		projects:      project.NewService(db),
 		schedule:      schedule.NewService(db),
+		updates:       projectupdate.NewService(db, files),
 		workOrders:    workorder.NewService(db),
 		timesheets:    timesheet.NewService(db),
 	}

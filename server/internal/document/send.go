@@ -1,0 +1,72 @@
+package document
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/database"
+	"crewsquare/internal/live"
+	"crewsquare/internal/mail"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/pdf"
+)
+
+// GetPDF renders a signed document.
+func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID) (pdf.File, error) {
+	document, err := s.Get(ctx, caller, id)
+	if err != nil {
+		return pdf.File{}, err
+	}
+	return renderPDF(caller, document)
+}
+
+// SendEmail queues an email with a signed document's PDF.
+func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Email, error) {
+		isReplay, err := database.ClaimID[model.Email](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = s.enqueueEmail(tx, caller, id, body)
+		}
+		if err != nil {
+			return openapi.Email{}, err
+		}
+		return mail.Get(tx, caller.CompanyID, body.ID)
+	})
+}
+
+func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, body openapi.NewEmail) error {
+	document, err := getDocument(tx, caller, id)
+	if err != nil {
+		return err
+	}
+	if !s.isEmailConfigured {
+		return mail.NewNotConfiguredError()
+	}
+	file, err := renderPDF(caller, document)
+	if err != nil {
+		return err
+	}
+	paragraphs := []string{
+		fmt.Sprintf("Hello %s,", document.ClientName),
+		strings.TrimSpace(lo.FromPtr(body.Message)),
+		fmt.Sprintf("A signed copy of “%s” for %s is attached.", document.Title, document.ProjectName),
+		pdf.JoinLines("Kind regards,", caller.Name, caller.Company.Name, caller.Company.Phone),
+	}
+	_, err = mail.Enqueue(tx, caller.Company, model.Email{
+		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
+		Subject:        "Signed: " + document.Title,
+		Body:           strings.Join(lo.Compact(paragraphs), "\n\n") + "\n",
+		AttachmentName: file.Name, Attachment: file.Content,
+	})
+	if err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Emails)
+}

@@ -1,0 +1,168 @@
+package document_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"crewsquare/internal/live"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/testserver"
+)
+
+func TestReplayedCreateAddsOneDraft(t *testing.T) {
+	f := newFixture(t)
+	body := testserver.JSON{"id": uuid.New(), "projectId": f.project.ID, "title": "Sign-off", "body": originalBody}
+
+	f.Office.Post("/documents", body).RequireStatus(http.StatusCreated)
+	f.Office.Post("/documents", body).RequireStatus(http.StatusCreated)
+
+	actual := listDocuments(f.Office, "?projectId="+f.project.ID.String())
+	require.Len(t, actual, 1)
+	assert.Equal(t, openapi.DocumentStatusDraft, actual[0].Status)
+}
+
+func TestArchivedProjectTakesNoNewDocument(t *testing.T) {
+	f := newFixture(t)
+	deleteRecord(f.Admin, "/projects/"+f.project.ID.String())
+
+	body := testserver.JSON{"id": uuid.New(), "projectId": f.project.ID, "title": "Sign-off", "body": originalBody}
+	f.Office.Post("/documents", body).RequireProblem(http.StatusConflict, "project_archived")
+}
+
+func TestStaleEditIsRefused(t *testing.T) {
+	f := newFixture(t)
+	document := f.createDraft()
+	f.editBody(document, "First edit").RequireStatus(http.StatusOK)
+
+	f.editBody(document, "Second edit").RequireProblem(http.StatusConflict, "stale_version")
+}
+
+func TestEverySentVersionIsKept(t *testing.T) {
+	f := newFixture(t)
+	document := f.createSent()
+
+	edited := testserver.Decode[openapi.Document](f.editBody(document, "Edited"))
+
+	var actual []string
+	require.NoError(t, f.Server.DB.Model(&model.DocumentVersion{}).Order("version").Pluck("body", &actual).Error)
+	assert.Equal(t, []string{originalBody, "Edited"}, actual)
+	assert.Equal(t, openapi.DocumentStatusAwaitingSignature, edited.Status)
+}
+
+func TestLateSignatureRequestLeavesASignedDocumentSigned(t *testing.T) {
+	f := newFixture(t)
+
+	actual := testserver.Decode[openapi.Document](f.Office.Post(getPath(f.createSigned())+"/request-signature", nil))
+
+	assert.Equal(t, openapi.DocumentStatusSigned, actual.Status)
+}
+
+func TestDraftIsDeletedAndItsDeletionCanBeReplayed(t *testing.T) {
+	f := newFixture(t)
+	path := getPath(f.createDraft())
+
+	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, deleteRecord(f.Office, path))
+	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, deleteRecord(f.Office, path))
+	assert.Zero(t, f.Server.CountRows("documents"))
+}
+
+func TestSentDocumentIsArchivedInsteadOfDeleted(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteRecord(f.Office, getPath(f.createSent())))
+
+	assert.Empty(t, listDocuments(f.Office, ""))
+	assert.Len(t, listDocuments(f.Office, "?archived=true"), 1)
+}
+
+func TestArchivedDocumentCanBeEditedOnlyOnceRestored(t *testing.T) {
+	f := newFixture(t)
+	document := f.createSent()
+	deleteRecord(f.Office, getPath(document))
+	f.editBody(document, "Edited").RequireProblem(http.StatusConflict, "document_archived")
+
+	f.Office.Post(getPath(document)+"/restore", nil).RequireStatus(http.StatusOK)
+
+	f.editBody(document, "Edited").RequireStatus(http.StatusOK)
+}
+
+func TestSignatureRequestReachesTheCrewLive(t *testing.T) {
+	f := newFixture(t)
+	socket := f.Field.Connect()
+
+	f.createSent()
+
+	assert.Contains(t, socket.WaitForTopic(live.Documents).Topics, live.Jobs)
+}
+
+func TestAPIRefusesToChangeASignedDocument(t *testing.T) {
+	f := newFixture(t)
+	document := f.createSigned()
+
+	f.editBody(document, "Edited").RequireProblem(http.StatusConflict, "document_signed")
+	f.Admin.Delete(getPath(document)).RequireProblem(http.StatusConflict, "document_signed")
+}
+
+func TestDatabaseRefusesToChangeSignedRecords(t *testing.T) {
+	f := newFixture(t)
+	expected := f.createSigned()
+
+	for _, statement := range []string{
+		"UPDATE documents SET body = 'Edited'", "UPDATE documents SET status = 'draft'", "DELETE FROM documents", "TRUNCATE documents CASCADE",
+		"UPDATE signatures SET signer_name = 'Other'", "DELETE FROM signatures", "TRUNCATE signatures",
+		"UPDATE document_versions SET body = 'Edited'", "DELETE FROM document_versions", "TRUNCATE document_versions",
+		"TRUNCATE companies CASCADE",
+	} {
+		assert.ErrorContains(t, f.Server.DB.Exec(statement).Error, "immutable", statement)
+	}
+	assert.Equal(t, expected, f.getDocument(expected.ID))
+}
+
+func TestDeletingAProjectArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
+	f := newFixture(t)
+	var actual []openapi.DeleteResultOutcome
+
+	for stepCount := range 3 {
+		f.project = f.CreateProject()
+		f.advanceDraft(stepCount)
+		actual = append(actual, deleteRecord(f.Admin, "/projects/"+f.project.ID.String()))
+	}
+
+	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
+}
+
+func TestDeletingAContactArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
+	f := newFixture(t)
+	var actual []openapi.DeleteResultOutcome
+
+	for stepCount := range 3 {
+		f.project = f.CreateProject()
+		f.advanceDraft(stepCount)
+		actual = append(actual, deleteRecord(f.Admin, "/contacts/"+f.project.ContactID.String()))
+	}
+
+	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
+}
+
+// advanceDraft creates a document that is a draft after 0 steps, sent after 1 and signed after 2.
+func (f fixture) advanceDraft(stepCount int) {
+	document := f.createDraft()
+	if stepCount >= 1 {
+		f.Office.Post(getPath(document)+"/request-signature", nil).RequireStatus(http.StatusOK)
+	}
+	if stepCount >= 2 {
+		signDocument(f.Office, document).RequireStatus(http.StatusCreated)
+	}
+}
+
+func TestDeletingTheEmployeeWhoCollectedASignatureArchivesThem(t *testing.T) {
+	f := newFixture(t)
+	signDocument(f.Office, f.createSent()).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteRecord(f.Admin, "/employees/"+f.Office.ID.String()))
+}

@@ -1,0 +1,75 @@
+package projectupdate
+
+import (
+	"cmp"
+	"context"
+	"mime/multipart"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+	"crewsquare/internal/storage"
+)
+
+const maxPhotoCount = 10
+
+var photoTypes = []string{"image/jpeg", "image/png", "image/webp", "image/gif", "image/heic", "image/heif"}
+
+// AddPhoto stores the form's file as the next photo of one of the caller's updates.
+// Each photo is a request of its own, so that a lost connection repeats only one.
+func (s *Service) AddPhoto(ctx context.Context, caller access.Caller, updateID uuid.UUID, reader *multipart.Reader) (photo openapi.UpdatePhoto, err error) {
+	err = s.store.ReceiveForm(ctx, reader, 1, func(form storage.Form) error {
+		id, err := form.GetID("id")
+		if err != nil {
+			return err
+		}
+		photo = openapi.UpdatePhoto{ID: id, URL: getPhotoURL(id)}
+		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			isReplay, err := database.ClaimID[model.File](tx, caller.CompanyID, caller.EmployeeID, id)
+			if err != nil || isReplay {
+				return err
+			}
+			return insertPhoto(tx, caller, updateID, id, form.Contents)
+		})
+	})
+	return photo, err
+}
+
+func insertPhoto(tx *gorm.DB, caller access.Caller, updateID, id uuid.UUID, contents []model.Content) error {
+	update, err := lockOwnUpdate(tx, caller, updateID)
+	if err != nil {
+		// The remaining photos of an update that was deleted during its upload are dropped with it.
+		return cmp.Or(database.IgnoreDeleted[model.Update](tx, caller.CompanyID, updateID, err), apperror.ErrAlreadyDeleted)
+	}
+	var storedCount int64
+	if err := tx.Model(&model.UpdatePhoto{}).Where("update_id = ?", updateID).Count(&storedCount).Error; err != nil {
+		return err
+	}
+	switch {
+	case len(contents) == 0:
+		return apperror.Invalid("file", "required", "file is required")
+	case !slices.Contains(photoTypes, contents[0].MimeType):
+		return apperror.Invalid("file", "not_a_photo", "file has type %s, expected one of %v", contents[0].MimeType, photoTypes)
+	case storedCount >= maxPhotoCount:
+		return apperror.OverLimit("file", "too_many", maxPhotoCount)
+	}
+
+	err = storage.CreateFile(tx, &model.File{
+		ID: id, CompanyID: caller.CompanyID, ProjectID: update.ProjectID, WorkOrderID: update.WorkOrderID,
+		Kind: model.FilePhoto, Content: contents[0],
+	})
+	if err != nil {
+		return err
+	}
+	err = tx.Create(&model.UpdatePhoto{FileID: id, CompanyID: caller.CompanyID, UpdateID: updateID, SortOrder: int(storedCount)}).Error
+	if err != nil {
+		return err
+	}
+	return publishChange(tx, update)
+}

@@ -1,0 +1,137 @@
+package projectupdate
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"crewsquare/internal/access"
+	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
+	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
+)
+
+// Create posts an update. An archived project or a cancelled job takes one too, since it may have been written offline.
+func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewUpdate) (openapi.Update, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Update, error) {
+		isReplay, err := database.ClaimID[model.Update](tx, caller.CompanyID, caller.EmployeeID, body.ID)
+		if err == nil && !isReplay {
+			err = insertUpdate(tx, caller, body)
+		}
+		if err != nil {
+			return openapi.Update{}, err
+		}
+		return findUpdate(tx, caller, body.ID)
+	})
+}
+
+func insertUpdate(tx *gorm.DB, caller access.Caller, body openapi.NewUpdate) error {
+	update := model.Update{
+		Record: model.NewRecord(body.ID, caller.CompanyID), ProjectID: body.ProjectID, WorkOrderID: body.WorkOrderID,
+		AuthorID: caller.EmployeeID, Text: lo.FromPtr(body.Text), PhotoCount: lo.FromPtr(body.PhotoCount),
+	}
+	// With a future time, an update would stay at the top of the feed.
+	if body.CreatedAt != nil && body.CreatedAt.Before(database.Now(tx)) {
+		update.CreatedAt = database.TruncateInstant(*body.CreatedAt)
+	}
+	if err := requireContent(update.Text, update.PhotoCount); err != nil {
+		return err
+	}
+	if err := requirePostable(tx, caller, update); err != nil {
+		return err
+	}
+	if err := tx.Create(&update).Error; err != nil {
+		return err
+	}
+	return publishChange(tx, update)
+}
+
+func requireContent(text string, photoCount int) error {
+	if strings.TrimSpace(text) == "" && photoCount == 0 {
+		return apperror.Invalid("text", "required", "text is required in an update with no photo")
+	}
+	return nil
+}
+
+func requirePostable(tx *gorm.DB, caller access.Caller, update model.Update) error {
+	if _, err := database.Find[model.Project](tx, caller.CompanyID, update.ProjectID); err != nil {
+		return err
+	}
+	if update.WorkOrderID == nil {
+		return access.Projects.RequireEverAssigned(tx, caller, update.ProjectID)
+	}
+	workOrder, err := database.Find[model.WorkOrder](tx, caller.CompanyID, *update.WorkOrderID)
+	if err != nil {
+		return err
+	}
+	if err := access.WorkOrders.RequireEverAssigned(tx, caller, workOrder.ID); err != nil {
+		return err
+	}
+	if workOrder.ProjectID != update.ProjectID {
+		return apperror.Invalid("workOrderId", "invalid", "work order %s is not in project %s", workOrder.ID, update.ProjectID)
+	}
+	return nil
+}
+
+// Edit changes the text of one of the caller's updates.
+func (s *Service) Edit(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.UpdatePatch) (openapi.Update, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Update, error) {
+		update, err := lockOwnUpdate(tx, caller, id)
+		if err != nil {
+			return openapi.Update{}, err
+		}
+		changes := database.Changes{}
+		database.SetChange(changes, "text", update.Text, &patch.Text)
+		if changes.IsStale(update, patch.Version) {
+			return openapi.Update{}, apperror.StaleOr(findUpdate(tx, caller, id))
+		}
+		if err := requireContent(patch.Text, update.PhotoCount); err != nil {
+			return openapi.Update{}, err
+		}
+		if err := changes.Save(tx, &update); err != nil {
+			return openapi.Update{}, err
+		}
+		if err := publishChange(tx, update); err != nil {
+			return openapi.Update{}, err
+		}
+		return findUpdate(tx, caller, id)
+	})
+}
+
+// Delete removes an update with its photos. A scan then removes their content.
+func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) error {
+	lockUpdate := lockOwnUpdate
+	if !caller.IsField() {
+		lockUpdate = lockAnyUpdate
+	}
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		update, err := lockUpdate(tx, caller, id)
+		if err != nil {
+			return database.IgnoreDeleted[model.Update](tx, caller.CompanyID, id, err)
+		}
+		fileIDs := tx.Model(&model.UpdatePhoto{}).Select("file_id").Where("update_id = ?", id)
+		if err := tx.Where("id IN (?)", fileIDs).Delete(&model.File{}).Error; err != nil {
+			return err
+		}
+		if err := tx.Delete(&update).Error; err != nil {
+			return err
+		}
+		return publishChange(tx, update)
+	})
+}
+
+func lockAnyUpdate(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Update, error) {
+	return database.Lock[model.Update](tx, caller.CompanyID, id)
+}
+
+func lockOwnUpdate(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Update, error) {
+	update, err := lockAnyUpdate(tx, caller, id)
+	if err == nil && update.AuthorID != caller.EmployeeID {
+		err = apperror.Forbidden("update %s has another author", id)
+	}
+	return update, err
+}

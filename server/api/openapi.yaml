@@ -4824,6 +4824,10 @@ components:
         - project
         - client
         - crew
+        - attachments
+        - checklist
+        - documents
+        - updates
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -4849,6 +4853,24 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/JobCrewMember'
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+        documents:
+          description: The project's documents that await or have a signature
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+        updates:
+          description: The latest updates, newest first
+          type: array
+          items:
+            $ref: '#/components/schemas/Update'
     JobWorkOrder:
       type: object
       required:

@@ -38,7 +38,7 @@ components:
     Job:
       description: An assignment as its employee sees it. `id` and `version` are the assignment's.
       type: object
-      required: [id, version, start, end, status, workOrder, project, client, crew]
+      required: [id, version, start, end, status, workOrder, project, client, crew, attachments, checklist, documents, updates]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         version: {$ref: '#/components/schemas/Version'}
@@ -52,6 +52,20 @@ components:
           description: Everyone assigned to the work order on that day, the caller included
           type: array
           items: {$ref: '#/components/schemas/JobCrewMember'}
+        attachments:
+          type: array
+          items: {$ref: '#/components/schemas/Attachment'}
+        checklist:
+          type: array
+          items: {$ref: '#/components/schemas/ChecklistItem'}
+        documents:
+          description: The project's documents that await or have a signature
+          type: array
+          items: {$ref: '#/components/schemas/Document'}
+        updates:
+          description: The latest updates, newest first
+          type: array
+          items: {$ref: '#/components/schemas/Update'}
     JobWorkOrder:
       type: object
       required: [id, title, instructions, address, status]

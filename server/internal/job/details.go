@@ -8,9 +8,13 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
+	"crewsquare/internal/attachment"
+	"crewsquare/internal/checklist"
+	"crewsquare/internal/document"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
+	"crewsquare/internal/projectupdate"
 )
 
 // workOrderRow is a work order with its project and client.
@@ -34,6 +38,23 @@ func buildJobs(db *gorm.DB, caller access.Caller, assignments []model.Assignment
 	if err != nil {
 		return nil, fmt.Errorf("find the jobs' crews: %w", err)
 	}
+	attachments, err := attachment.LoadByWorkOrder(db, workOrderIDs)
+	if err != nil {
+		return nil, err
+	}
+	checklists, err := checklist.LoadByWorkOrder(db, workOrderIDs)
+	if err != nil {
+		return nil, err
+	}
+	updates, err := projectupdate.LoadRecentByWorkOrder(db, workOrderIDs)
+	if err != nil {
+		return nil, err
+	}
+	projectIDs := lo.UniqMap(workOrderIDs, func(id uuid.UUID, _ int) uuid.UUID { return workOrders[id].ProjectID })
+	documents, err := document.LoadSentByProject(db, projectIDs)
+	if err != nil {
+		return nil, err
+	}
 
 	return pagination.MapRows(assignments, func(assignment model.Assignment) openapi.Job {
 		workOrder := workOrders[assignment.WorkOrderID]
@@ -45,9 +66,13 @@ func buildJobs(db *gorm.DB, caller access.Caller, assignments []model.Assignment
 				Address: workOrder.Address, Lat: workOrder.Lat, Lng: workOrder.Lng,
 				Status: openapi.JobWorkOrderStatus(workOrder.Status),
 			},
-			Project: openapi.JobProject{ID: workOrder.ProjectID, Name: workOrder.ProjectName},
-			Client:  workOrder.Client,
-			Crew:    lo.Uniq(crews[crewKey{workOrder.ID, caller.GetDate(assignment.StartAt)}]),
+			Project:     openapi.JobProject{ID: workOrder.ProjectID, Name: workOrder.ProjectName},
+			Client:      workOrder.Client,
+			Crew:        lo.Uniq(crews[crewKey{workOrder.ID, caller.GetDate(assignment.StartAt)}]),
+			Attachments: attachments[workOrder.ID],
+			Checklist:   checklists[workOrder.ID],
+			Documents:   documents[workOrder.ProjectID],
+			Updates:     updates[workOrder.ID],
 		}
 	}), nil
 }

@@ -1,0 +1,83 @@
+import max from 'lodash-es/max';
+import min from 'lodash-es/min';
+
+import {addSeconds, countSecondsBetween} from './localDate';
+
+const MAX_ENTRY_SECONDS = 24 * 3600;
+const DEFAULT_ENTRY_SECONDS = 3600;
+const MAX_SUGGESTED_GAP_SECONDS = 8 * 3600;
+
+const truncateToMinute = instant =>
+  addSeconds(instant, -new Date(instant).getUTCSeconds());
+
+/** `min` skips the missing end of a running entry, which therefore has no bound. */
+const areOverlapping = (left, right) =>
+  max([left.start, right.start]) < min([left.end, right.end]);
+
+/**
+ * Returns the `{code}` with which the server would refuse `times`, or null; an
+ * overlap also has the other `entry`. `original` is the entry being corrected.
+ */
+export const findTimesError = (times, {entries, original, now}) => {
+  if (times.start === original?.start && times.end === original.end) {
+    return null;
+  }
+  const seconds = countSecondsBetween(times.start, times.end);
+  if (seconds <= 0) {
+    return {code: 'before_start'};
+  }
+  if (seconds > MAX_ENTRY_SECONDS) {
+    return {code: 'entry_too_long'};
+  }
+  if (times.end > max([now, original?.end])) {
+    return {code: 'in_future'};
+  }
+  const entry = entries.find(
+    other =>
+      other.id !== original?.id &&
+      areOverlapping(times, other) &&
+      !(original && areOverlapping(original, other)),
+  );
+  return entry ? {code: 'entry_overlap', entry} : null;
+};
+
+/** Pickers have no seconds, so 10:00 after an entry that ends at 10:00:37 means that end. */
+export const alignStart = (start, entries) =>
+  max([
+    start,
+    ...entries
+      .map(entry => entry.end)
+      .filter(end => end && truncateToMinute(end) === start),
+  ]);
+
+/** Suggests the latest gap: up to now or the running timer, from the entry before it. */
+export const suggestTimes = (entries, now) => {
+  const runningEntry = entries.find(entry => !entry.end);
+  const end = runningEntry?.start ?? truncateToMinute(now);
+  const previousEnd = max(entries.map(entry => entry.end));
+  const isRecent =
+    previousEnd < end &&
+    countSecondsBetween(previousEnd, end) <= MAX_SUGGESTED_GAP_SECONDS;
+  return {
+    start: isRecent ? previousEnd : addSeconds(end, -DEFAULT_ENTRY_SECONDS),
+    end,
+  };
+};
+
+export const needsReview = entry =>
+  entry.flags.length > 0 && entry.status !== 'approved';
+
+/** Returns why the employee cannot correct their own entry, as an error code, or null. */
+export const findLockCode = (entry, activeTimer) => {
+  if (entry.deletedAt) {
+    return 'entry_deleted';
+  }
+  // Correcting the day before midnight would stop the timer too.
+  if (activeTimer?.state === 'running' && activeTimer.id === entry.timerId) {
+    return 'entry_running';
+  }
+  if (entry.isLocked) {
+    return 'period_closed';
+  }
+  return entry.status === 'approved' ? 'entry_approved' : null;
+};

@@ -1,0 +1,66 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Play from 'lucide-react-native/icons/play';
+
+import {Badge, Button, Card, IconButton, Row, Stack, Text} from '~components';
+import Clock from '~components/time/Clock';
+import TimerButtons from '~components/time/TimerButtons';
+import useTimer from '~hooks/useTimer';
+import useTimeTargetPicker from '~hooks/useTimeTargetPicker';
+import {getTargetTitle, STATUS_BADGES} from '~utils/timeLabels';
+
+const TimerCard = () => {
+  const controls = useTimer();
+  const pickTarget = useTimeTargetPicker();
+  const {timer, startTarget} = controls;
+
+  const pickAndStart = async () => {
+    const target = await pickTarget({
+      title: 'Start a timer for…',
+      value: timer,
+    });
+    if (target) {
+      await startTarget(target);
+    }
+  };
+
+  if (!timer) {
+    return (
+      <Card gap="md">
+        <Stack gap="none">
+          <Text variant="subheading">No timer running</Text>
+          <Text variant="caption">Track a job, travel or other work.</Text>
+        </Stack>
+        <Button
+          variant="accent"
+          icon={Play}
+          label="Start a timer"
+          onPress={pickAndStart}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Row>
+        <Stack fill>
+          <Text variant="subheading" numberOfLines={2}>
+            {getTargetTitle(timer)}
+          </Text>
+        </Stack>
+        <Badge {...STATUS_BADGES[timer.state]} />
+      </Row>
+      <Row spread>
+        <Clock timer={timer} variant="timer" />
+        <IconButton
+          variant="tonal"
+          icon={ArrowLeftRight}
+          label="Switch to another job or activity"
+          onPress={pickAndStart}
+        />
+      </Row>
+      <TimerButtons {...controls} />
+    </Card>
+  );
+};
+
+export default TimerCard;

@@ -24,8 +24,12 @@ const (
 	maxLongTextLength  = 20_000
 )
 
-// A report ends with the time that it was run: "Monday, Jun 15, 2026 09:30:00 AM GMT-7".
-var timestampPattern = regexp.MustCompile(`\d{4}.*\d:\d\d`)
+var (
+	// A report ends with the time that it was run: "Monday, Jun 15, 2026 09:30:00 AM GMT-7".
+	timestampPattern = regexp.MustCompile(`\d{4}.*\d:\d\d`)
+	// A row such as "-----" divides a list; it names no one.
+	alphanumericPattern = regexp.MustCompile(`[\pL\pN]`)
+)
 
 // Row is one contact of a file. Refusal is empty unless it cannot be imported.
 type Row struct {
@@ -60,7 +64,11 @@ func Parse(content []byte) (File, error) {
 
 	// Reading past the header, the limit and a timestamp shows whether there are too many rows.
 	records := readRecords(text, separator, headerIndex+MaxRowCount+3)[headerIndex:]
-	header, records := parseHeader(records[0]), dropTimestamp(records[1:])
+	header := parseHeader(records[0])
+	records = records[1:]
+	if last, ok := lo.Last(records); ok && header.isTimestamp(last) {
+		records = records[:len(records)-1]
+	}
 	if len(records) > MaxRowCount {
 		return File{}, apperror.OverLimit("file", "too_many", MaxRowCount)
 	}
@@ -72,11 +80,10 @@ func Parse(content []byte) (File, error) {
 	}, nil
 }
 
-func dropTimestamp(records []record) []record {
-	if last, ok := lo.Last(records); ok && len(last.cells) == 1 && timestampPattern.MatchString(last.cells[0]) {
-		return records[:len(records)-1]
-	}
-	return records
+// isTimestamp reports whether record has a date and time in place of a name, or nothing else.
+func (h header) isTimestamp(record record) bool {
+	cells := lo.Compact(record.cells)
+	return timestampPattern.MatchString(h.parseRow(record).Contact.Name) || len(cells) == 1 && timestampPattern.MatchString(cells[0])
 }
 
 func (h header) listIgnoredHeaders(records []record) []string {
@@ -120,7 +127,7 @@ func (h header) parseRow(record record) Row {
 	switch {
 	case len(record.cells) > h.columnCount:
 		row.Refusal = openapi.ImportRefusalExtraCells
-	case name == "":
+	case !alphanumericPattern.MatchString(name):
 		row.Refusal = openapi.ImportRefusalNameMissing
 	case contact.Email == "" && getCell("email") != "":
 		row.Refusal, row.Contact.Email = openapi.ImportRefusalEmailInvalid, getCell("email")

@@ -78,6 +78,7 @@ func TestSpellingsOfOneFile(t *testing.T) {
 		"spaces":              "Name, Phone, Email\n Zoë\u00A0 Müller , \"0161 496 0022\", zoe@mueller.example ",
 		"text formula":        "Name,Phone,Email\nZoë Müller,=\"0161 496 0022\",Zoë <zoe@mueller.example>",
 		"placeholder":         "Name,Phone,Mobile,Email\nZoë Müller,N/A,0161 496 0022,zoe@mueller.example",
+		"timestamp column":    "Phone,Email,Name\n0161 496 0022,zoe@mueller.example,Zoë Müller\n,,\"Jun 15, 2026 09:30 AM\"",
 		"unnamed column":      "Name,Phone,Email,\nZoë Müller,0161 496 0022,zoe@mueller.example,call back",
 	} {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, expected, parsePeople(t, content)) })
@@ -122,6 +123,7 @@ func TestIgnoredHeadersAreThoseWithValues(t *testing.T) {
 func TestRefusedRows(t *testing.T) {
 	for row, expected := range map[string]openapi.ImportRefusal{
 		",555 0100,":             openapi.ImportRefusalNameMissing,
+		"-----,,":                openapi.ImportRefusalNameMissing,
 		"Ann,,ann at example":    openapi.ImportRefusalEmailInvalid,
 		"Ann,4.42079E+11,":       openapi.ImportRefusalPhoneRounded,
 		"Lee, Ann,555,a@b.co":    openapi.ImportRefusalExtraCells,

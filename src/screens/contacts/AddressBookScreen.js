@@ -1,0 +1,110 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import xor from 'lodash-es/xor';
+import {useState} from 'react';
+import uuid from 'react-native-uuid';
+import {
+  Avatar,
+  Button,
+  CheckboxRow,
+  EmptyState,
+  PagedList,
+  PermissionBanner,
+  Screen,
+  SearchField,
+} from '~components';
+import {
+  describeContact,
+  formatContactsCsv,
+  matchesContact,
+} from '~domain/contacts';
+import useAction from '~hooks/useAction';
+import useAddressBook from '~hooks/useAddressBook';
+import {useDevice} from '~providers/DeviceProvider';
+import {DOWNLOAD_DIRECTORY} from '~redux/thunks/files';
+import {formatNumber} from '~utils/numberFormat';
+
+const AddressBookScreen = ({navigation}) => {
+  const {fileStore} = useDevice();
+  const addressBook = useAddressBook();
+  const [search, setSearch] = useState('');
+  const [selectedIds, setSelectedIds] = useState([]);
+
+  // One contact goes to the form, which works offline. Several go through the importer, which skips duplicates.
+  const [reviewSelection] = useAction(async () => {
+    const contacts = addressBook.data.filter(({id}) =>
+      selectedIds.includes(id),
+    );
+    if (contacts.length === 1) {
+      navigation.replace('ContactForm', {initialValues: contacts[0]});
+      return;
+    }
+    const path = `${DOWNLOAD_DIRECTORY}/${uuid.v4()}.csv`;
+    await fileStore.writeText(path, formatContactsCsv(contacts));
+    navigation.replace('ContactImport', {
+      file: {path, name: 'Address book', type: 'text/csv'},
+    });
+  });
+
+  if (addressBook.isDenied) {
+    return (
+      <Screen title="Address book">
+        <PermissionBanner message="Crewsquare isn’t allowed to read your contacts. Allow it in Settings to pick from them. Only those that you pick are uploaded." />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Address book"
+      subtitle="Choose who to add"
+      headerContent={
+        <SearchField
+          label="Search the address book"
+          value={search}
+          onChange={setSearch}
+        />
+      }
+      footer={
+        <Button
+          label={
+            selectedIds.length > 0
+              ? `Continue with ${formatNumber(selectedIds.length)}`
+              : 'Continue'
+          }
+          disabled={selectedIds.length === 0}
+          onPress={reviewSelection}
+        />
+      }
+      isScrollable={false}>
+      <PagedList
+        query={{
+          ...addressBook,
+          items: addressBook.data?.filter(contact =>
+            matchesContact(contact, search),
+          ),
+        }}
+        search={search}
+        renderItem={contact => (
+          <CheckboxRow
+            leading={<Avatar name={contact.name} />}
+            title={contact.name}
+            subtitle={describeContact(contact)}
+            isChecked={selectedIds.includes(contact.id)}
+            onChange={() => setSelectedIds(ids => xor(ids, [contact.id]))}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={BookUser}
+            title="Your address book is empty"
+            action={{
+              label: 'Add a contact by hand',
+              onPress: () => navigation.replace('ContactForm'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default AddressBookScreen;

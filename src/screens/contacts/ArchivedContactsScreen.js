@@ -1,0 +1,40 @@
+import Archive from 'lucide-react-native/icons/archive';
+import {useState} from 'react';
+import {EmptyState, Screen, SearchField} from '~components';
+import useContacts from '~hooks/useContacts';
+import useDebouncedValue from '~hooks/useDebouncedValue';
+import ContactList from './components/ContactList';
+
+const ArchivedContactsScreen = () => {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useContacts({search, archived: true});
+
+  return (
+    <Screen
+      title="Archived contacts"
+      headerContent={
+        <SearchField
+          label="Search the archive"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
+      isScrollable={false}>
+      <ContactList
+        query={query}
+        search={search}
+        empty={
+          <EmptyState
+            icon={Archive}
+            tone="neutral"
+            title="Nothing archived"
+            message="A deleted contact comes here when their quotes, jobs or signatures must be kept."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ArchivedContactsScreen;

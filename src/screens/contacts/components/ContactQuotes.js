@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import useStartQuote from '~hooks/useStartQuote';
+import QuoteRow from '~screens/quotes/components/QuoteRow';
+import {useListContactQuotesQuery} from '~services/quoteService';
+import ContactSection from './ContactSection';
+
+const ContactQuotes = ({contact}) => {
+  const navigation = useNavigation();
+  const query = useListContactQuotesQuery(contact.id);
+  const [startQuote] = useStartQuote();
+
+  return (
+    <ContactSection
+      title="Quotes"
+      query={query}
+      items={query.currentData?.items ?? []}
+      renderItem={quote => (
+        <QuoteRow
+          key={quote.id}
+          quote={quote}
+          title={quote.description || 'No items yet'}
+          onPress={() =>
+            navigation.navigate('QuoteDetail', {quoteId: quote.id})
+          }
+        />
+      )}
+      addRow={
+        !contact.archivedAt && {
+          label: 'New quote',
+          onPress: () => startQuote(contact.id),
+        }
+      }
+    />
+  );
+};
+
+export default ContactQuotes;

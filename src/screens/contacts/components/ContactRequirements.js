@@ -1,0 +1,51 @@
+import {Badge, ListRow} from '~components';
+import useOverlay from '~hooks/useOverlay';
+import useRequirements from '~hooks/useRequirements';
+import useStartQuote from '~hooks/useStartQuote';
+import {formatNumber} from '~utils/numberFormat';
+import ContactSection from './ContactSection';
+import RequirementSheet from './RequirementSheet';
+
+const ContactRequirements = ({contact}) => {
+  const openOverlay = useOverlay();
+  const query = useRequirements(contact.id);
+  const [startQuote] = useStartQuote();
+  const openSheet = requirement =>
+    openOverlay(RequirementSheet, {contactId: contact.id, requirement});
+  const canQuote = query.items.length > 0 && !contact.archivedAt;
+
+  return (
+    <ContactSection
+      title="Requirements"
+      action={
+        canQuote && {
+          label: 'Start a quote',
+          onPress: () => startQuote(contact.id, query.items),
+        }
+      }
+      query={query}
+      items={query.items}
+      renderItem={requirement => (
+        <ListRow
+          key={requirement.id}
+          title={requirement.description}
+          subtitle={requirement.notes}
+          subtitleLines={2}
+          value={`× ${formatNumber(requirement.quantity)}`}
+          trailing={
+            requirement.isPending && <Badge label="Not synced" tone="warning" />
+          }
+          onPress={() => openSheet(requirement)}
+        />
+      )}
+      addRow={
+        !contact.archivedAt && {
+          label: 'Add requirement',
+          onPress: () => openSheet(),
+        }
+      }
+    />
+  );
+};
+
+export default ContactRequirements;

@@ -1,0 +1,35 @@
+import {AddRow, Group, SectionHeader, Skeleton, Text} from '~components';
+import {isConnectionError} from '~services/apiError';
+
+const describeMissingData = error =>
+  isConnectionError(error)
+    ? 'Any earlier ones appear when you’re online.'
+    : 'These couldn’t be loaded. Pull down to try again.';
+
+/** A titled list on the contact's screen. Its add row stays, whatever the state of `query`. */
+const ContactSection = ({title, action, query, items, renderItem, addRow}) => {
+  const isLoaded = query.currentData !== undefined;
+  const isLoading = !isLoaded && !query.error;
+
+  return (
+    <>
+      <SectionHeader title={title} action={action} />
+      {!isLoaded && query.error && (
+        <Text variant="caption">{describeMissingData(query.error)}</Text>
+      )}
+      {isLoaded && items.length === 0 && !addRow && (
+        <Text variant="caption">None</Text>
+      )}
+      {isLoading && items.length === 0 && !addRow ? (
+        <Skeleton variant="rows" count={1} />
+      ) : (
+        <Group>
+          {items.map(renderItem)}
+          {addRow && <AddRow {...addRow} />}
+        </Group>
+      )}
+    </>
+  );
+};
+
+export default ContactSection;

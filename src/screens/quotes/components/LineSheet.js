@@ -1,0 +1,85 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  Button,
+  DecimalField,
+  FormSheet,
+  MoneyField,
+  Row,
+  StatTile,
+  TextField,
+} from '~components';
+import {MAX_TEXT_LENGTH} from '~domain/limits';
+import {MAX_UNIT_PRICE} from '~domain/quotes';
+import useAction from '~hooks/useAction';
+import useConfirm from '~hooks/useConfirm';
+import useFormat from '~hooks/useFormat';
+import useQuoteLineForm from '~hooks/useQuoteLineForm';
+import LineSuggestions from './LineSuggestions';
+import QuantityField from './QuantityField';
+
+const LineSheet = ({quoteId, lineId, close}) => {
+  const {formatMoney} = useFormat();
+  const askConfirmation = useConfirm();
+  const {form, lineTotal, quoteTotal, removeLine} = useQuoteLineForm({
+    quoteId,
+    lineId,
+  });
+
+  const [confirmRemoval] = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: 'Remove this item?',
+      message: form.getValues('description'),
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await removeLine();
+      close();
+    }
+  });
+
+  return (
+    <FormSheet title={lineId ? 'Edit item' : 'New item'} form={form}>
+      <TextField
+        name="description"
+        label="Description"
+        maxLength={MAX_TEXT_LENGTH}
+        required="Say what this item is."
+      />
+      <LineSuggestions form={form} />
+      <Row gap="md" align="flex-start">
+        <QuantityField fill />
+        <DecimalField
+          fill
+          name="taxPercent"
+          label="Tax"
+          suffix="%"
+          placeholder="0"
+          decimalPlaces={3}
+          max={100}
+        />
+      </Row>
+      <MoneyField
+        name="unitPrice"
+        label="Unit price"
+        max={MAX_UNIT_PRICE}
+        required="Enter a price, or 0."
+      />
+      <Row wrap gap="md">
+        <StatTile label="Item before tax" value={formatMoney(lineTotal)} />
+        <StatTile label="Quote total" value={formatMoney(quoteTotal)} />
+      </Row>
+      {lineId && (
+        <Button
+          variant="danger"
+          isCompact
+          icon={Trash}
+          label="Remove item"
+          onPress={confirmRemoval}
+        />
+      )}
+    </FormSheet>
+  );
+};
+
+export default LineSheet;

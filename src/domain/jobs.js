@@ -20,6 +20,22 @@ export const applySiteLocations = (job, siteLocations) => {
     : job;
 };
 
+const setWorkOrderStatus = (job, status) =>
+  job.workOrder.status === status
+    ? job
+    : {...job, workOrder: {...job.workOrder, status}};
+
+/** Gives the work order the status that the phone's timers imply. */
+export const applyProgress = (job, {timers, doneWorkOrderIds}) => {
+  const {id} = job.workOrder;
+  if (isDone(job) || doneWorkOrderIds.includes(id)) {
+    return setWorkOrderStatus(job, 'done');
+  }
+  return timers.some(timer => timer.workOrderId === id)
+    ? setWorkOrderStatus(job, 'in_progress')
+    : job;
+};
+
 export const hasEnded = (job, now) => Date.parse(job.end) <= now;
 
 export const isDone = job => job.workOrder.status === 'done';

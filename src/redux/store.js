@@ -7,6 +7,7 @@ import {showToast} from '~utils/toast';
 import {createLane} from './createLane';
 import {createPersistence} from './persistence';
 import {responseCacheMiddleware} from './responseCacheMiddleware';
+import {arrivalsSlice} from './slices/arrivalsSlice';
 import {
   networkSlice,
   reachabilityChanged,
@@ -22,6 +23,7 @@ import {syncedSlices} from './syncedSlices';
 import {expireSession} from './thunks/session';
 
 const SLICES = [
+  arrivalsSlice,
   networkSlice,
   notificationsSlice,
   pendingActionsSlice,

@@ -1,6 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
+import flow from 'lodash-es/flow';
 
-import {applyAcknowledgements, applySiteLocations} from '~domain/jobs';
+import {
+  applyAcknowledgements,
+  applyProgress,
+  applySiteLocations,
+} from '~domain/jobs';
 import {
   ACKNOWLEDGE_JOB,
   jobApi,
@@ -9,6 +14,7 @@ import {
 
 import {createSyncedSlice} from '../createSyncedSlice';
 import {createActionsSelector} from './pendingActionsSlice';
+import {selectDoneWorkOrderIds, selectTimers} from './timesheetSlice';
 
 export const jobsSlice = createSyncedSlice({
   name: 'jobs',
@@ -23,11 +29,14 @@ export const selectJobOverlay = createSelector(
   [
     createActionsSelector(ACKNOWLEDGE_JOB),
     createActionsSelector(SAVE_SITE_LOCATION),
+    selectTimers,
+    selectDoneWorkOrderIds,
   ],
-  (acknowledgements, siteLocations) => job =>
-    applySiteLocations(
-      applyAcknowledgements(job, getPayloads(acknowledgements)),
-      getPayloads(siteLocations),
+  (acknowledgements, siteLocations, timers, doneWorkOrderIds) =>
+    flow(
+      job => applyAcknowledgements(job, getPayloads(acknowledgements)),
+      job => applySiteLocations(job, getPayloads(siteLocations)),
+      job => applyProgress(job, {timers, doneWorkOrderIds}),
     ),
 );
 
@@ -36,3 +45,9 @@ export const selectJobs = createSelector(
   [jobsSlice.selectData, selectJobOverlay],
   (data, applyOverlay) => data?.items.map(applyOverlay) ?? [],
 );
+
+const selectJobsQuery = jobApi.endpoints.listJobs.select();
+
+/** Returns when this process last loaded the jobs, or undefined. */
+export const selectJobsLoadedAt = state =>
+  selectJobsQuery(state).fulfilledTimeStamp;

@@ -9,6 +9,7 @@ import {
 import {createLocalError} from '~services/apiError';
 import {computeCodeChallenge, createRandomSecret} from '~services/pkce';
 
+import {arrivalsSlice} from '../slices/arrivalsSlice';
 import {notificationsSlice} from '../slices/notificationsSlice';
 import {responseCacheSlice} from '../slices/responseCacheSlice';
 import {
@@ -34,7 +35,12 @@ const rejectWithCode = code => () => Promise.reject(createLocalError(code));
 const eraseAccountData =
   () =>
   async (dispatch, _getState, {device, persistence}) => {
-    const slices = [notificationsSlice, responseCacheSlice, ...syncedSlices];
+    const slices = [
+      arrivalsSlice,
+      notificationsSlice,
+      responseCacheSlice,
+      ...syncedSlices,
+    ];
     dispatch(accountDataErased());
     await Promise.all(
       [

@@ -1,6 +1,7 @@
 import useJobs from '~hooks/useJobs';
 import EarlierJobsScreen from '~screens/jobs/EarlierJobsScreen';
 import JobDetailScreen from '~screens/jobs/JobDetailScreen';
+import JobEffects from '~screens/jobs/JobEffects';
 import JobsScreen from '~screens/jobs/JobsScreen';
 import {formatCount} from '~utils/numberFormat';
 
@@ -18,6 +19,7 @@ export default [
     path: 'jobs',
     detailRoute: 'JobDetail',
     useSubtitle: useJobsSubtitle,
+    Effects: JobEffects,
   },
   {
     name: 'EarlierJobs',

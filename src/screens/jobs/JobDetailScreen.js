@@ -7,6 +7,7 @@ import {getQueryData} from '~utils/queryResult';
 
 import AcknowledgeBanner from './components/AcknowledgeBanner';
 import JobCrew from './components/JobCrew';
+import JobFooter from './components/JobFooter';
 import SiteCard from './components/SiteCard';
 
 const renderBody = job => (
@@ -24,6 +25,8 @@ const renderBody = job => (
     <JobCrew crew={job.crew} />
   </>
 );
+
+const renderFooter = job => <JobFooter job={job} />;
 
 const JobDetailScreen = ({route}) => {
   const query = useJob(route.params.assignmentId);
@@ -47,6 +50,7 @@ const JobDetailScreen = ({route}) => {
       title={job?.workOrder.title ?? 'Job'}
       subtitle={job && formatDateTimeRange(job.start, job.end)}
       query={query}
+      footer={renderFooter}
       skeleton="cards">
       {renderBody}
     </Screen>

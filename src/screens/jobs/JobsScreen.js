@@ -11,9 +11,12 @@ import {
 import {sumAssignedSeconds} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
 import useJobs from '~hooks/useJobs';
+import useSelectedDetail from '~hooks/useSelectedDetail';
+import useSitePrompt from '~hooks/useSitePrompt';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
+import SitePromptCard from './components/SitePromptCard';
 import useJobListProps from './useJobListProps';
 
 const summarizeJobs = jobs =>
@@ -27,6 +30,10 @@ const JobsScreen = ({navigation}) => {
   const {query, today, todayJobs, upcomingDays} = useJobs();
   const {formatDay} = useFormat();
   const {buildSection, renderJob} = useJobListProps();
+  const prompt = useSitePrompt(todayJobs);
+  const selected = useSelectedDetail();
+  // Job Detail, when open beside the list, shows its own prompt.
+  const hasPrompt = prompt.job && prompt.job.id !== selected?.assignmentId;
 
   return (
     <Screen
@@ -50,6 +57,11 @@ const JobsScreen = ({navigation}) => {
         sections={upcomingDays.map(buildSection)}
         renderItem={renderJob}
         isGrouped={false}
+        header={
+          hasPrompt && (
+            <SitePromptCard job={prompt.job} onDismiss={prompt.dismissPrompt} />
+          )
+        }
         onRefresh={query.refetch}
         empty={
           <EmptyState

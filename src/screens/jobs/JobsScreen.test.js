@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {createProblem} from '../../../dev/jest/fakeRoutes';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton} from '../../../dev/jest/renderScreen';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
 import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const TOMORROW = {start: '2027-01-12T15:30:00Z', end: '2027-01-12T23:30:00Z'};
@@ -64,6 +64,41 @@ it.each([
   await openJobs();
 
   expect(screen.getByText(expectedLabel)).toBeVisible();
+});
+
+describe('with a timer started offline', () => {
+  beforeEach(async () => {
+    addJob('Fit units', {start: '2027-01-11T15:00:00Z'});
+    await openJobs();
+    await phone.setOffline(true);
+    await pressButton(/Fit units/);
+    await pressButton('Start');
+  });
+
+  it('marks the job as running', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', {name: /Alder/})).toHaveTextContent(
+      /Running/,
+    );
+  });
+
+  it('marks the job as in progress after Finish', async () => {
+    await pressButton('Finish');
+    await pressButton('Finish for now');
+    await pressButton('Back');
+
+    expect(screen.getByText('In progress')).toBeVisible();
+  });
+
+  it('marks the job as done when Finish says so', async () => {
+    await pressButton('Finish');
+    await pressByRole('checkbox', /The job is done/);
+    await pressButton('Finish and mark done');
+    await pressButton('Back');
+
+    expect(screen.getByText('Done')).toBeVisible();
+  });
 });
 
 it('shows a job that a notification announces', async () => {

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {getLocalDate} from '~domain/localDate';
+import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import useToday from '~hooks/useToday';
@@ -10,6 +12,7 @@ import JobCard from './components/JobCard';
 const useJobListProps = () => {
   const navigation = useNavigation();
   const selected = useSelectedDetail();
+  const {timeZone} = useCompany();
   const today = useToday();
   const {formatDay, formatRelativeDay} = useFormat();
 
@@ -23,6 +26,7 @@ const useJobListProps = () => {
   const renderJob = job => (
     <JobCard
       job={job}
+      isToday={getLocalDate(job.start, timeZone) === today}
       isSelected={job.id === selected?.assignmentId}
       onPress={() => navigation.navigate('JobDetail', {assignmentId: job.id})}
     />

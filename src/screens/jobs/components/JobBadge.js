@@ -1,8 +1,13 @@
 import {Badge} from '~components';
 import {hasEnded, isDone, needsAcknowledgement, wasChanged} from '~domain/jobs';
+import useActiveTimer from '~hooks/useActiveTimer';
 import useNow from '~hooks/useNow';
+import {STATUS_BADGES} from '~utils/timeLabels';
 
-const getBadge = (job, now) => {
+const getBadge = (job, timerState, now) => {
+  if (timerState) {
+    return STATUS_BADGES[timerState];
+  }
   if (isDone(job)) {
     return {label: 'Done', tone: 'neutral'};
   }
@@ -18,6 +23,12 @@ const getBadge = (job, now) => {
     : {label: 'Scheduled', tone: 'info'};
 };
 
-const JobBadge = ({job}) => <Badge {...getBadge(job, useNow())} />;
+/** A work order can span days, so only today's job shows the state of its timer. */
+const JobBadge = ({job, isToday}) => {
+  const timer = useActiveTimer();
+  const isTimed = isToday && timer?.workOrderId === job.workOrder.id;
+
+  return <Badge {...getBadge(job, isTimed && timer.state, useNow())} />;
+};
 
 export default JobBadge;

@@ -6,7 +6,7 @@ import useFormat from '~hooks/useFormat';
 
 import JobBadge from './JobBadge';
 
-const JobCard = ({job, isSelected, onPress}) => {
+const JobCard = ({job, isToday, isSelected, onPress}) => {
   const {formatTimeRange} = useFormat();
   const {workOrder, project, crew} = job;
 
@@ -14,7 +14,7 @@ const JobCard = ({job, isSelected, onPress}) => {
     <Card gap="xs" isSelected={isSelected} onPress={onPress}>
       <Row spread wrap>
         <Text variant="label">{formatTimeRange(job.start, job.end)}</Text>
-        <JobBadge job={job} />
+        <JobBadge job={job} isToday={isToday} />
       </Row>
       <Text variant="heading" numberOfLines={2}>
         {workOrder.title}

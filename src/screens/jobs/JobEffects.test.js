@@ -1,0 +1,102 @@
+import {act} from '@testing-library/react-native';
+
+import {buildJob} from '../../../dev/fakeServer/jobs';
+import {setAppState} from '../../../dev/jest/appState';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {pressButton} from '../../../dev/jest/renderScreen';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
+
+const ATTACHMENT = {
+  id: 'plan',
+  fileUrl: '/files/plan',
+  fileName: 'Elevations.pdf',
+  mimeType: 'application/pdf',
+  sizeBytes: 7,
+};
+
+let phone;
+let device;
+let job;
+
+beforeEach(() => {
+  phone = createTestPhone();
+  device = phone.device;
+  job = buildJob({attachments: [ATTACHMENT]});
+  phone.server.db.jobs.push(job);
+  phone.server.setRoute('GET /files/:id', () => 'content');
+});
+
+const refreshJobs = async () => {
+  act(() => device.pushGateway.emitChange(['jobs']));
+  await advanceTime(1000);
+};
+
+describe('attachments', () => {
+  const listStoredContents = () => [...device.fileStore.files.values()];
+
+  it('are downloaded once, with no job open', async () => {
+    await renderApp(phone, {signInAs: 'field'});
+    await refreshJobs();
+
+    expect(listStoredContents()).toEqual(['content']);
+    expect(phone.server.getRequests('GET /files/:id')).toHaveLength(1);
+  });
+
+  it('are retried with the next refresh after a failure', async () => {
+    phone.server.timeOutNext('GET /files/:id');
+    await renderApp(phone, {signInAs: 'field'});
+    expect(listStoredContents()).toEqual([]);
+
+    await refreshJobs();
+
+    expect(listStoredContents()).toEqual(['content']);
+  });
+
+  it('are deleted when their job leaves the list', async () => {
+    await renderApp(phone, {signInAs: 'field'});
+
+    job.status = 'cancelled';
+    await refreshJobs();
+
+    expect(listStoredContents()).toEqual([]);
+  });
+});
+
+describe('reminders', () => {
+  const getReminderTimes = () =>
+    device.notifier.replaceReminders.mock.lastCall[0].map(({at}) =>
+      new Date(at).toISOString(),
+    );
+
+  it('follow a job that is moved', async () => {
+    await renderApp(phone, {signInAs: 'field'});
+
+    job.start = '2027-01-11T18:00:00Z';
+    await refreshJobs();
+
+    expect(getReminderTimes()).toEqual(['2027-01-11T17:30:00.000Z']);
+  });
+
+  it("include the job's end only while its timer runs", async () => {
+    await renderApp(phone, {signInAs: 'field', link: 'jobs/job'});
+    await phone.setOffline(true);
+
+    await pressButton('Start');
+    expect(getReminderTimes()).toEqual(['2027-01-11T20:00:00.000Z']);
+    await pressButton('Pause');
+
+    expect(getReminderTimes()).not.toContain('2027-01-11T20:00:00.000Z');
+  });
+
+  it('are scheduled again once notifications are allowed in Settings', async () => {
+    device.notifier.getPermission.mockResolvedValue('denied');
+    await renderApp(phone, {signInAs: 'field'});
+    device.notifier.replaceReminders.mockClear();
+
+    device.notifier.getPermission.mockResolvedValue('granted');
+    act(() => setAppState('active'));
+    await advanceTime(100);
+
+    expect(getReminderTimes()).toEqual(['2027-01-11T16:30:00.000Z']);
+  });
+});

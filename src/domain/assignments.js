@@ -1,0 +1,124 @@
+import sortBy from 'lodash-es/sortBy';
+import {hasOverlap} from './assignmentWindows';
+import {hasEnded} from './jobs';
+import {getEndOfDay, getLocalDate, getStartOfDay} from './localDate';
+
+/**
+ * Lays queued actions over the server's assignments. Each payload lists
+ * assignments as the action leaves them; a server version as new as that wins.
+ */
+export const applyAssignmentActions = (assignments, actions) => {
+  if (actions.length === 0) {
+    return assignments;
+  }
+  const assignmentsById = new Map(assignments.map(item => [item.id, item]));
+  for (const {payload, isAccepted} of actions) {
+    for (const changed of payload.assignments) {
+      if (changed.version > (assignmentsById.get(changed.id)?.version ?? 0)) {
+        assignmentsById.set(changed.id, {...changed, isUnsent: !isAccepted});
+      }
+    }
+  }
+  return sortBy([...assignmentsById.values()], 'start');
+};
+
+export const isCancelled = assignment => assignment.status === 'cancelled';
+
+export const findTimeOff = (timeOff, date) =>
+  timeOff.find(({startDate, endDate}) => startDate <= date && date <= endDate);
+
+export const isUndelivered = ({delivery}) =>
+  delivery === 'undelivered' || delivery === 'emailed';
+
+/** Returns the one state that a calendar block shows, the most urgent first. */
+export const getAssignmentState = (
+  assignment,
+  {now, isOnTheClock, hasConflict, isDayOff},
+) => {
+  if (isOnTheClock) {
+    return 'onTheClock';
+  }
+  if (assignment.workOrderStatus === 'done') {
+    return 'done';
+  }
+  if (hasEnded(assignment, now)) {
+    return 'ended';
+  }
+  if (isDayOff) {
+    return 'dayOff';
+  }
+  if (hasConflict) {
+    return 'overlap';
+  }
+  return getNoticeState(assignment);
+};
+
+/** Returns how far the assignment has got towards its employee. */
+export const getNoticeState = assignment => {
+  if (assignment.isUnsent) {
+    return 'unsent';
+  }
+  if (isUndelivered(assignment)) {
+    return 'undelivered';
+  }
+  if (assignment.status === 'acknowledged') {
+    return 'acknowledged';
+  }
+  return assignment.delivery ?? 'assigned';
+};
+
+/**
+ * Returns what is left of a work order when `opened` cannot go ahead:
+ * the assignments that have not started, and the unfinished ones of its day.
+ */
+export const listRemainingAssignments = (assignments, opened, now, timeZone) =>
+  assignments.filter(
+    assignment =>
+      Date.parse(assignment.start) > now ||
+      (!hasEnded(assignment, now) &&
+        getLocalDate(assignment.start, timeZone) ===
+          getLocalDate(opened.start, timeZone)),
+  );
+
+const STATUS_ORDER = ['free', 'busy', 'off'];
+
+/**
+ * Returns the items of POST /availability from a cached calendar, for use
+ * offline. They have no hours, and the server still checks the queued change.
+ */
+export const estimateAvailability = (
+  calendar,
+  {windows, replacedAssignmentId},
+  timeZone,
+) => {
+  const dates = windows.map(({start}) => getLocalDate(start, timeZone));
+  const estimateEmployee = ({id: employeeId, name, role}) => {
+    const isOwn = record => record.employeeId === employeeId;
+    const overlaps = calendar.assignments.filter(
+      assignment =>
+        isOwn(assignment) &&
+        assignment.id !== replacedAssignmentId &&
+        windows.some(window => hasOverlap(window, assignment)),
+    );
+    const daysOff = [...new Set(dates)].flatMap(date => {
+      const timeOff = findTimeOff(calendar.timeOff.filter(isOwn), date);
+      return timeOff
+        ? {
+            employeeId,
+            employeeName: name,
+            start: getStartOfDay(date, timeZone),
+            end: getEndOfDay(date, timeZone),
+            timeOffType: timeOff.type,
+          }
+        : [];
+    });
+    const workStatus = overlaps.length > 0 ? 'busy' : 'free';
+    const status = daysOff.length > 0 ? 'off' : workStatus;
+    const conflicts = [...overlaps, ...daysOff];
+    return {employeeId, name, role, status, conflicts};
+  };
+  return sortBy(
+    calendar.employees.filter(({active}) => active).map(estimateEmployee),
+    ({status}) => STATUS_ORDER.indexOf(status),
+  );
+};

@@ -1,0 +1,74 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+import {IconButton} from '~components';
+import {addDays} from '~domain/localDate';
+import useIsTablet from '~hooks/useIsTablet';
+import {createStyles} from '~theme';
+import DayButton from './DayButton';
+
+const SWIPE_DISTANCE = 40;
+const ARROW_HIT_SLOP = {left: 8, right: 8};
+
+/** The days of the week in the header. A swipe or an arrow changes the week. */
+const WeekStrip = ({dates, date, today, onSelect, onChangeWeek}) => {
+  const styles = useStyles();
+  const isOnHeader = !useIsTablet();
+  const stepWeek = weekCount => onChangeWeek(addDays(date, 7 * weekCount));
+
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({velocityX, translationX, canceled}) => {
+      if (!canceled) {
+        scheduleOnRN(stepWeek, (translationX || velocityX) < 0 ? 1 : -1);
+      }
+    },
+  });
+
+  // A tablet has its arrows beside the title.
+  const renderArrow = (icon, label, weekCount) =>
+    isOnHeader && (
+      <IconButton
+        icon={icon}
+        label={label}
+        color="onHeaderSecondary"
+        hitSlop={ARROW_HIT_SLOP}
+        onPress={() => stepWeek(weekCount)}
+        style={styles.arrow}
+      />
+    );
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View
+        collapsable={false}
+        style={[styles.strip, isOnHeader && styles.edgeToEdge]}>
+        {renderArrow(ChevronLeft, 'Previous week', -1)}
+        {dates.map(day => (
+          <DayButton
+            key={day}
+            role="radio"
+            date={day}
+            isSelected={day === date}
+            isToday={day === today}
+            isOnHeader={isOnHeader}
+            onPress={() => onSelect(day)}
+            style={styles.day}
+          />
+        ))}
+        {renderArrow(ChevronRight, 'Next week', 1)}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const useStyles = createStyles(({spacing}) => ({
+  strip: {flexDirection: 'row', alignItems: 'center'},
+  edgeToEdge: {marginHorizontal: -spacing.xl, marginVertical: -spacing.xs},
+  arrow: {width: 28},
+  day: {flex: 1},
+}));
+
+export default WeekStrip;

@@ -1,0 +1,50 @@
+import {View} from 'react-native';
+import {Touchable} from '~components';
+import {createStyles} from '~theme';
+import {formatDuration} from '~utils/numberFormat';
+import {formatHours, TIME_OFF_LABELS} from '~utils/scheduleFormat';
+import {getFirstName} from '~utils/textFormat';
+import EmployeeAvatar, {describeEmployee} from '../components/EmployeeAvatar';
+import GridText from '../components/GridText';
+
+const describeLoad = ({timeOff, loadSeconds}) => {
+  if (timeOff) {
+    return TIME_OFF_LABELS[timeOff.type];
+  }
+  return loadSeconds > 0 ? formatDuration(loadSeconds) : 'Free';
+};
+
+const ColumnHeader = ({column: {employee, day}, width, height, onPress}) => {
+  const styles = useStyles();
+  const load = describeLoad(day);
+  const hasOvertime = day.overtimeSeconds > 0;
+
+  return (
+    <Touchable
+      aria-label={describeEmployee(employee, load, hasOvertime && 'overtime')}
+      onPress={() => onPress(employee, day.date)}
+      style={[styles.header, {width, height}]}>
+      <EmployeeAvatar employee={employee} size={30} />
+      <View style={styles.texts}>
+        <GridText variant="label">{getFirstName(employee.name)}</GridText>
+        <GridText
+          color={hasOvertime ? 'warning' : undefined}
+          weight={hasOvertime ? 'semibold' : undefined}>
+          {hasOvertime ? `${formatHours(day.loadSeconds)}h OT` : load}
+        </GridText>
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = createStyles(({spacing}) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    paddingLeft: spacing.xs,
+  },
+  texts: {flex: 1},
+}));
+
+export default ColumnHeader;

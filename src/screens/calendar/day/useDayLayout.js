@@ -1,0 +1,45 @@
+import maxBy from 'lodash-es/maxBy';
+import {useMemo} from 'react';
+import {buildDayAxis, buildSpans, layOutBlocks} from '~domain/calendarLayout';
+import useCompany from '~hooks/useCompany';
+import useGridScale from '../useGridScale';
+import {
+  GUTTER_WIDTH,
+  HEADER_HEIGHT,
+  HOUR_HEIGHT,
+  MIN_BLOCK_HOURS,
+  MIN_COLUMN_WIDTH,
+  MIN_LANE_WIDTH,
+} from './dayMetrics';
+
+/** Returns the day's axis, one column for each row with its span, and the scaled sizes. */
+const useDayLayout = (rows, date, boardWidth) => {
+  const {timeZone} = useCompany();
+  const scale = useGridScale();
+
+  return useMemo(() => {
+    const axis = buildDayAxis(date, timeZone);
+    const gutterWidth = GUTTER_WIDTH * scale;
+    const columns = rows.map(({id, employee, days}) => {
+      const day = days.find(candidate => candidate.date === date);
+      const blocks = layOutBlocks(day.blocks, axis, MIN_BLOCK_HOURS);
+      return {id, employee, day, blocks};
+    });
+    const getWidth = ({blocks}) =>
+      Math.max(
+        (boardWidth - gutterWidth) / columns.length,
+        MIN_COLUMN_WIDTH * scale,
+        MIN_LANE_WIDTH * scale * (maxBy(blocks, 'laneCount')?.laneCount ?? 0),
+      );
+    return {
+      axis,
+      columns,
+      spans: buildSpans(columns.map(getWidth)),
+      gutterWidth,
+      headerHeight: HEADER_HEIGHT * scale,
+      hourHeight: HOUR_HEIGHT * scale,
+    };
+  }, [rows, date, boardWidth, timeZone, scale]);
+};
+
+export default useDayLayout;

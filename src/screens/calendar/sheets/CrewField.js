@@ -1,0 +1,107 @@
+import sortBy from 'lodash-es/sortBy';
+import xor from 'lodash-es/xor';
+import {useState} from 'react';
+import {
+  AddRow,
+  Avatar,
+  Badge,
+  CheckboxRow,
+  Field,
+  Group,
+  QueryState,
+  SearchField,
+  Text,
+  useField,
+} from '~components';
+import {formatDuration} from '~utils/numberFormat';
+import {matchesSearch} from '~utils/textFormat';
+
+const PAGE_SIZE = 10;
+const BADGES = {
+  free: {label: 'Free', tone: 'success'},
+  busy: {label: 'Busy', tone: 'warning'},
+  off: {label: 'Time off', tone: 'neutral'},
+};
+
+const describeWeek = ({weekSeconds}) =>
+  weekSeconds !== undefined &&
+  `${weekSeconds > 0 ? formatDuration(weekSeconds) : 'No hours'} that week`;
+
+/** Picks `employeeIds` from `availability`. Whoever was picked at first stays on top. */
+const CrewField = ({label, availability, isSingle}) => {
+  const {field, error} = useField({
+    name: 'employeeIds',
+    validate: ids =>
+      availability.data?.some(({employeeId}) => ids.includes(employeeId)) ||
+      'Choose who does the job.',
+  });
+  const [firstIds] = useState(field.value);
+  const [search, setSearch] = useState('');
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const isPicked = ({employeeId}) => field.value.includes(employeeId);
+
+  const renderEmployee = item => (
+    <CheckboxRow
+      key={item.employeeId}
+      role={isSingle ? 'radio' : 'checkbox'}
+      leading={<Avatar name={item.name} size={36} />}
+      title={item.name}
+      titleLines={1}
+      subtitle={describeWeek(item)}
+      trailing={<Badge {...BADGES[item.status]} />}
+      isChecked={isPicked(item)}
+      onChange={() =>
+        field.onChange(
+          isSingle ? [item.employeeId] : xor(field.value, [item.employeeId]),
+        )
+      }
+    />
+  );
+
+  const renderList = items => {
+    const matches = sortBy(
+      items.filter(({name}) => matchesSearch(name, search)),
+      ({employeeId}) => !firstIds.includes(employeeId),
+    );
+    const shown = matches.filter(
+      (item, index) => index < shownCount || isPicked(item),
+    );
+    return (
+      <>
+        {items.length > PAGE_SIZE && (
+          <SearchField
+            label="Search people"
+            value={search}
+            onChange={setSearch}
+          />
+        )}
+        {matches.length === 0 && <Text variant="caption">Nobody matches.</Text>}
+        <Group>
+          {shown.map(renderEmployee)}
+          {shown.length < matches.length && (
+            <AddRow
+              label="Show more people"
+              onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+            />
+          )}
+        </Group>
+      </>
+    );
+  };
+
+  return (
+    <Field label={label}>
+      {/* Below the list, the error would be out of view. */}
+      {error && (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+      <QueryState query={availability} skeleton="rows" isCompact>
+        {renderList}
+      </QueryState>
+    </Field>
+  );
+};
+
+export default CrewField;

@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {Banner} from '~components';
+import {isCancelled} from '~domain/assignments';
+import {getSchedule} from '~domain/assignmentWindows';
+import {showChangeToast} from '~hooks/useAssignmentActions';
+import useCompany from '~hooks/useCompany';
+import useFormat from '~hooks/useFormat';
+import useScheduleForm from '~hooks/useScheduleForm';
+import {createLocalError} from '~services/apiError';
+import {buildMoveAction} from '~services/scheduleService';
+import {describeStaleAssignment} from '~utils/scheduleFormat';
+import {getFirstName, joinDetails} from '~utils/textFormat';
+import {showToast} from '~utils/toast';
+import CrewField from './CrewField';
+import ScheduleSheet from './ScheduleSheet';
+import WindowFields from './WindowFields';
+
+/** Changes an assignment's window, its employee or both. `isReassigning` starts with nobody picked. */
+const MoveSheet = ({assignment: opened, isReassigning, close}) => {
+  const {timeZone} = useCompany();
+  const format = useFormat();
+  // The version that the user has been shown: a live change does not replace it unseen.
+  const [assignment, setAssignment] = useState(opened);
+  const staleMessage =
+    assignment !== opened && describeStaleAssignment(assignment, format);
+
+  const showServerVersion = current => {
+    if (isCancelled(current)) {
+      showToast(describeStaleAssignment(current, format), {type: 'error'});
+      close();
+    } else {
+      setAssignment(current);
+    }
+  };
+
+  const buildAction = ({employees: [employee], windows, confirmOverlap}) => {
+    if (windows.length > 1) {
+      throw createLocalError('crosses_midnight');
+    }
+    const [window] = windows;
+    return buildMoveAction({assignment, employee, window, confirmOverlap});
+  };
+
+  const schedule = useScheduleForm({
+    defaultValues: {
+      employeeIds: isReassigning ? [] : [opened.employeeId],
+      ...getSchedule(opened, timeZone),
+    },
+    replacedAssignmentId: opened.id,
+    onStale: showServerVersion,
+    buildAction,
+  });
+  const isSameEmployee = schedule.values.employeeIds[0] === opened.employeeId;
+
+  const reportMove = result =>
+    showChangeToast(
+      isSameEmployee
+        ? 'Assignment moved'
+        : `Reassigned to ${getFirstName(result.employees[0].name)}`,
+      result,
+    );
+
+  return (
+    <ScheduleSheet
+      title={isReassigning ? 'Reassign' : 'Move or reassign'}
+      subtitle={joinDetails(opened.workOrderTitle, opened.projectName)}
+      verb={isSameEmployee ? 'Move' : 'Reassign'}
+      notice={staleMessage && <Banner tone="danger" message={staleMessage} />}
+      schedule={schedule}
+      onSaved={reportMove}
+      close={close}>
+      <WindowFields schedule={schedule} />
+      <CrewField isSingle label="Person" availability={schedule.availability} />
+    </ScheduleSheet>
+  );
+};
+
+export default MoveSheet;

@@ -1,0 +1,98 @@
+import groupBy from 'lodash-es/groupBy';
+import {isCancelled} from '~domain/assignments';
+import {formatCount, formatDuration} from './numberFormat';
+import {formatList, getFirstName, joinDetails} from './textFormat';
+
+// Each `format` parameter is the result of useFormat.
+
+const MAX_NAMED_COUNT = 4;
+
+export const TIME_OFF_LABELS = {
+  vacation: 'Vacation',
+  sick: 'Sick',
+  other: 'Time off',
+};
+
+export const formatFirstNames = people =>
+  formatList(people.map(({name}) => getFirstName(name)));
+
+/** Formats an instant as "8 AM" or "7:30 AM". */
+export const formatShortTime = (instant, format) =>
+  format.formatTime(instant).replace(':00', '');
+
+/** Formats a window as "8–12" or "1–4:30". Outside daytime hours it keeps AM and PM: "10p–12a". */
+export const formatShortWindow = ({start, end}, format) => {
+  const [from, to] = [start, end].map(time => formatShortTime(time, format));
+  const isDaytime =
+    /^(([6-9]|1[01])\b.* AM|(12|[1-5])\b.* PM)$/.test(from) && to !== '12 AM';
+  const shorten = time =>
+    time.replace(/ ([AP])M/, (_, half) =>
+      isDaytime ? '' : half.toLowerCase(),
+    );
+  return `${shorten(from)}–${shorten(to)}`;
+};
+
+const describeOwnConflicts = (conflicts, format, hasDates) => {
+  const name = getFirstName(conflicts[0].employeeName);
+  const jobs = conflicts
+    .filter(conflict => !conflict.timeOffType)
+    .map(({workOrderTitle, start, end}) => {
+      const day = hasDates ? `${format.formatDay(start)}, ` : '';
+      return `${workOrderTitle}, ${day}${format.formatTimeRange(start, end)}`;
+    });
+  const daysOff = conflicts
+    .filter(conflict => conflict.timeOffType)
+    .map(({start}) => format.formatDate(start));
+  return [
+    jobs.length > 0 && `${name} is already on ${jobs.join(', and ')}.`,
+    daysOff.length > 0 && `${name} is off on ${formatList(daysOff)}.`,
+  ];
+};
+
+/** Names the jobs and days off that are in the way. `hasDates` adds each job's day. */
+export const describeConflicts = (conflicts, format, {hasDates} = {}) => {
+  const named = conflicts.slice(0, MAX_NAMED_COUNT);
+  const otherCount = conflicts.length - named.length;
+  return [
+    ...Object.values(groupBy(named, 'employeeId')).flatMap(own =>
+      describeOwnConflicts(own, format, hasDates),
+    ),
+    otherCount > 0 && `And ${formatCount(otherCount, 'more conflict')}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
+/** Says what the server holds after someone else's edit; `current` is from a stale_version error. */
+export const describeStaleAssignment = (current, format) => {
+  const subject = `${getFirstName(current.employeeName)}’s assignment`;
+  const window = format.formatDateTimeRange(current.start, current.end);
+  return isCancelled(current)
+    ? `Someone else cancelled or reassigned ${subject}.`
+    : `Someone else changed ${subject}. It is now ${window}.`;
+};
+
+/** Formats seconds as hours with at most one decimal and no unit: "7.5". */
+export const formatHours = seconds => String(Math.round(seconds / 360) / 10);
+
+/** Describes a work order below its title: "Harbor Dental · Jan 15 · 6h". */
+export const describeWorkOrder = (workOrder, format) =>
+  joinDetails(
+    workOrder.projectName,
+    format.formatDate(workOrder.plannedStart),
+    workOrder.estimatedHours > 0 &&
+      formatDuration(workOrder.estimatedHours * 3600),
+  );
+
+/** `overtimes` are items of POST /availability. */
+export const describeOvertime = overtimes => {
+  const amounts = overtimes
+    .slice(0, MAX_NAMED_COUNT)
+    .map(
+      ({name, addedOvertimeSeconds}) =>
+        `${formatDuration(addedOvertimeSeconds)} for ${getFirstName(name)}`,
+    );
+  const otherCount = overtimes.length - amounts.length;
+  const others = otherCount > 0 ? [`some for ${otherCount} more`] : [];
+  return `This adds overtime: ${formatList([...amounts, ...others])}.`;
+};

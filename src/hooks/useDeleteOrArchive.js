@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatCount} from '~utils/numberFormat';
+import {showToast} from '~utils/toast';
+import useAction from './useAction';
+import useConfirm from './useConfirm';
+
+export const describeCancelledJobs = count =>
+  `This cancels ${formatCount(count, 'upcoming job')} and tells the crew.`;
+
+/**
+ * Returns `deleteRecord({id, name, futureAssignmentCount})`, which asks first and
+ * says what the server did. `message` explains when it archives instead.
+ */
+const useDeleteOrArchive = (requestDeletion, message) => {
+  const navigation = useNavigation();
+  const askConfirmation = useConfirm();
+
+  const [deleteRecord] = useAction(async ({id, name, futureAssignmentCount}) => {
+    const isConfirmed = await askConfirmation({
+      title: `Delete ${name}?`,
+      message: futureAssignmentCount > 0 ? `${message} ${describeCancelledJobs(futureAssignmentCount)}` : message,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    const {outcome} = await requestDeletion(id).unwrap();
+    if (outcome === 'archived') {
+      showToast(`${name} was archived, because its records are kept`);
+    } else {
+      showToast(`${name} deleted`);
+      navigation.goBack();
+    }
+  });
+  return deleteRecord;
+};
+
+export default useDeleteOrArchive;

@@ -1,0 +1,39 @@
+import {Card, Row, Stack, Text} from '~components';
+import {getProjectBadge} from '~domain/projects';
+import useFormat from '~hooks/useFormat';
+import {formatCount, formatDuration} from '~utils/numberFormat';
+import HoursProgress from './HoursProgress';
+
+const ProjectSummary = ({project}) => {
+  const {formatMoney} = useFormat();
+  const {summary, doneWorkOrderCount, workOrderCount} = project;
+  const {labourCost, quoteSubtotal} = summary;
+  const quoteShare = Number(quoteSubtotal) > 0 ? ` (${Math.round((100 * labourCost) / quoteSubtotal)}%)` : '';
+
+  return (
+    <Card>
+      <HoursProgress {...summary} badge={getProjectBadge(project)} />
+      <Stack gap="none">
+        <Row spread wrap>
+          <Text variant="caption">
+            {workOrderCount > 0
+              ? `${doneWorkOrderCount} of ${formatCount(workOrderCount, 'work order')} done`
+              : 'No work orders yet'}
+          </Text>
+          {quoteSubtotal && <Text variant="caption">Quoted {formatMoney(quoteSubtotal)}</Text>}
+        </Row>
+        <Row spread wrap>
+          <Text variant="caption">{formatDuration(summary.assignedSeconds)} assigned</Text>
+          {labourCost && (
+            <Text variant="caption">
+              Labour {formatMoney(labourCost)}
+              {quoteShare}
+            </Text>
+          )}
+        </Row>
+      </Stack>
+    </Card>
+  );
+};
+
+export default ProjectSummary;

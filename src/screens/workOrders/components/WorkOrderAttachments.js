@@ -1,0 +1,65 @@
+import {ActivityIndicator} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AddRow, Group, ListRow, ProgressBar, SectionHeader} from '~components';
+import useAttachmentPicker from '~hooks/useAttachmentPicker';
+import {usePendingUploads, useQueueUploads} from '~hooks/useAttachmentUploads';
+import useFormat from '~hooks/useFormat';
+import useIsOffline from '~hooks/useIsOffline';
+import useOpenAttachment from '~hooks/useOpenAttachment';
+import {selectUploadProgress} from '~redux/slices/pendingActionsSlice';
+import getFileIcon from './getFileIcon';
+import PickRefusal from './PickRefusal';
+
+const AttachmentRow = ({attachment}) => {
+  const {formatDate} = useFormat();
+  const [openAttachment, isOpening] = useOpenAttachment(attachment);
+
+  return (
+    <ListRow
+      icon={getFileIcon(attachment.mimeType)}
+      title={attachment.fileName}
+      subtitle={`Added ${formatDate(attachment.createdAt)}`}
+      trailing={isOpening && <ActivityIndicator />}
+      hasChevron={!isOpening}
+      onPress={openAttachment}
+    />
+  );
+};
+
+const UploadRow = ({action: {id, payload}}) => {
+  const progress = useSelector(state => selectUploadProgress(state, id));
+
+  return (
+    <ListRow
+      icon={getFileIcon(payload.mimeType)}
+      iconTone="neutral"
+      title={payload.fileName}
+      subtitle={useIsOffline() ? 'Uploads when you’re online' : 'Uploading…'}>
+      <ProgressBar value={progress} label={`Upload of ${payload.fileName}`} />
+    </ListRow>
+  );
+};
+
+const WorkOrderAttachments = ({workOrder}) => {
+  const uploads = usePendingUploads(workOrder);
+  const queueUploads = useQueueUploads();
+  const {openSourceMenu, refusal} = useAttachmentPicker(files => queueUploads(workOrder.id, files));
+
+  return (
+    <>
+      <SectionHeader title="Attachments" />
+      <Group>
+        {workOrder.attachments.map(attachment => (
+          <AttachmentRow key={attachment.id} attachment={attachment} />
+        ))}
+        {uploads.map(action => (
+          <UploadRow key={action.id} action={action} />
+        ))}
+        <AddRow label="Add attachment" onPress={openSourceMenu} />
+      </Group>
+      <PickRefusal refusal={refusal} />
+    </>
+  );
+};
+
+export default WorkOrderAttachments;

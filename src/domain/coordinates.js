@@ -13,19 +13,30 @@ const DEGREES = String.raw`(\d+(?:\.\d+)?)°?\s*(?:(\d+(?:\.\d+)?)['′’]\s*)?
 const PAIR_PATTERNS = [
   new RegExp(String.raw`^\(?(${DECIMAL})(?:\s*[,;]\s+|\s+)(${DECIMAL})\)?$`),
   /^\(?([-+]?\d+\.\d+)[,;]([-+]?\d+\.\d+)\)?$/,
-  new RegExp(String.raw`^(${COMMA_DECIMAL})(?:\s*[,;]\s+|\s+|;)(${COMMA_DECIMAL})$`),
+  new RegExp(
+    String.raw`^(${COMMA_DECIMAL})(?:\s*[,;]\s+|\s+|;)(${COMMA_DECIMAL})$`,
+  ),
   new RegExp(`!3d(${DECIMAL})!4d(${DECIMAL})`),
-  new RegExp(`(?:^geo:|/@|[?&](?:q|query|ll|coordinate)=)(${DECIMAL})(?:,|%2C)(${DECIMAL})`, 'i'),
+  new RegExp(
+    `(?:^geo:|/@|[?&](?:q|query|ll|coordinate)=)(${DECIMAL})(?:,|%2C)(${DECIMAL})`,
+    'i',
+  ),
 ];
-const HEMISPHERE_PATTERN = new RegExp(String.raw`^${DEGREES}([NS])[\s,]*${DEGREES}([EW])$`, 'i');
+const HEMISPHERE_PATTERN = new RegExp(
+  String.raw`^${DEGREES}([NS])[\s,]*${DEGREES}([EW])$`,
+  'i',
+);
 
 const toSignedDegrees = ([degrees, minutes = 0, seconds = 0, hemisphere]) =>
-  (/[SW]/i.test(hemisphere) ? -1 : 1) * (Number(degrees) + minutes / 60 + seconds / 3600);
+  (/[SW]/i.test(hemisphere) ? -1 : 1) *
+  (Number(degrees) + minutes / 60 + seconds / 3600);
 
 const findPair = text => {
   const hemisphereMatch = text.match(HEMISPHERE_PATTERN);
   if (hemisphereMatch) {
-    return [hemisphereMatch.slice(1, 5), hemisphereMatch.slice(5)].map(toSignedDegrees);
+    return [hemisphereMatch.slice(1, 5), hemisphereMatch.slice(5)].map(
+      toSignedDegrees,
+    );
   }
   return PAIR_PATTERNS.map(pattern => text.match(pattern))
     .find(Boolean)

@@ -32,12 +32,14 @@ export const canSchedule = workOrder =>
   workOrder.projectStatus !== 'cancelled' &&
   workOrder.status !== 'done';
 
-export const getEstimatedSeconds = workOrder => Math.round(workOrder.estimatedHours * 3600);
+export const getEstimatedSeconds = workOrder =>
+  Math.round(workOrder.estimatedHours * 3600);
 
 /** Returns where `phase` starts and ends within the whole plan, from 0 to 1. */
 export const getTimelineSpan = (phase, phases) => {
   const firstDate = min(phases.map(({start}) => start));
-  const dayCount = countDaysBetween(firstDate, max(phases.map(({end}) => end))) + 1;
+  const dayCount =
+    countDaysBetween(firstDate, max(phases.map(({end}) => end))) + 1;
   return {
     start: countDaysBetween(firstDate, phase.start) / dayCount,
     end: (countDaysBetween(firstDate, phase.end) + 1) / dayCount,
@@ -52,4 +54,7 @@ export const getNextPhaseDate = (phases, today) =>
 
 /** Returns tomorrow, or the start of the unfinished part of the plan if that is later. */
 export const getNextWorkDate = (phases, today) =>
-  max([addDays(today, 1), min(phases.filter(({done}) => !done).map(({start}) => start))]);
+  max([
+    addDays(today, 1),
+    min(phases.filter(({done}) => !done).map(({start}) => start)),
+  ]);

@@ -26,11 +26,17 @@ const useAttachmentPicker = onPick => {
     setRefusal(null);
     const {status, files} = await pickFiles();
     if (status === 'denied') {
-      setRefusal({isPermission: true, message: `Allow access to your ${sourceName} to attach from there.`});
+      setRefusal({
+        isPermission: true,
+        message: `Allow access to your ${sourceName} to attach from there.`,
+      });
       return;
     }
     // Photos have no size: they are resized to well below the limit.
-    const [oversizedFiles, acceptedFiles] = partition(files, ({size}) => size > MAX_FILE_BYTES);
+    const [oversizedFiles, acceptedFiles] = partition(
+      files,
+      ({size}) => size > MAX_FILE_BYTES,
+    );
     if (oversizedFiles.length > 0) {
       const names = formatList(oversizedFiles.map(({name}) => name));
       setRefusal({message: `Files over 25 MB can’t be attached: ${names}.`});
@@ -45,9 +51,29 @@ const useAttachmentPicker = onPick => {
     openActionMenu({
       title: 'Add attachment',
       actions: [
-        {label: 'Choose files', icon: Paperclip, onPress: () => pickFrom(() => documentPicker.pickFiles({allowMultiple: true}), 'files')},
-        {label: 'Choose photos', icon: Images, onPress: () => pickFrom(() => photoPicker.pickPhotos({limit: MAX_PHOTO_COUNT}), 'photos')},
-        {label: 'Take a photo', icon: Camera, onPress: () => pickFrom(photoPicker.takePhoto, 'camera')},
+        {
+          label: 'Choose files',
+          icon: Paperclip,
+          onPress: () =>
+            pickFrom(
+              () => documentPicker.pickFiles({allowMultiple: true}),
+              'files',
+            ),
+        },
+        {
+          label: 'Choose photos',
+          icon: Images,
+          onPress: () =>
+            pickFrom(
+              () => photoPicker.pickPhotos({limit: MAX_PHOTO_COUNT}),
+              'photos',
+            ),
+        },
+        {
+          label: 'Take a photo',
+          icon: Camera,
+          onPress: () => pickFrom(photoPicker.takePhoto, 'camera'),
+        },
       ],
     });
 

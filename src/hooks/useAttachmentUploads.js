@@ -9,7 +9,11 @@ const selectUploadActions = createActionsSelector(UPLOAD_ATTACHMENT);
 export const useQueueUploads = () => {
   const dispatch = useDispatch();
   return (workOrderId, files) =>
-    Promise.all(files.map(file => dispatch(enqueueAction(buildUploadAction(workOrderId, file)))));
+    Promise.all(
+      files.map(file =>
+        dispatch(enqueueAction(buildUploadAction(workOrderId, file))),
+      ),
+    );
 };
 
 /** Returns the queued uploads that `workOrder` does not list as attachments yet. */

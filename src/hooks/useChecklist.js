@@ -15,7 +15,12 @@ const useChecklist = (workOrderId, storedItems) => {
   const me = useMe();
   const actions = useSelector(selectTickActions);
   const items = useMemo(
-    () => applyTicks(storedItems, actions.map(({payload}) => payload), me),
+    () =>
+      applyTicks(
+        storedItems,
+        actions.map(({payload}) => payload),
+        me,
+      ),
     [storedItems, actions, me],
   );
 
@@ -23,7 +28,9 @@ const useChecklist = (workOrderId, storedItems) => {
     items,
     openCount: items.filter(item => !item.done).length,
     setItemDone: (item, done) =>
-      dispatch(enqueueAction(buildTickAction(workOrderId, item, done))).catch(showErrorToast),
+      dispatch(enqueueAction(buildTickAction(workOrderId, item, done))).catch(
+        showErrorToast,
+      ),
   };
 };
 

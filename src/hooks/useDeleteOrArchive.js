@@ -15,24 +15,29 @@ const useDeleteOrArchive = (requestDeletion, message) => {
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
 
-  const [deleteRecord] = useAction(async ({id, name, futureAssignmentCount}) => {
-    const isConfirmed = await askConfirmation({
-      title: `Delete ${name}?`,
-      message: futureAssignmentCount > 0 ? `${message} ${describeCancelledJobs(futureAssignmentCount)}` : message,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    const {outcome} = await requestDeletion(id).unwrap();
-    if (outcome === 'archived') {
-      showToast(`${name} was archived, because its records are kept`);
-    } else {
-      showToast(`${name} deleted`);
-      navigation.goBack();
-    }
-  });
+  const [deleteRecord] = useAction(
+    async ({id, name, futureAssignmentCount}) => {
+      const isConfirmed = await askConfirmation({
+        title: `Delete ${name}?`,
+        message:
+          futureAssignmentCount > 0
+            ? `${message} ${describeCancelledJobs(futureAssignmentCount)}`
+            : message,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      const {outcome} = await requestDeletion(id).unwrap();
+      if (outcome === 'archived') {
+        showToast(`${name} was archived, because its records are kept`);
+      } else {
+        showToast(`${name} deleted`);
+        navigation.goBack();
+      }
+    },
+  );
   return deleteRecord;
 };
 

@@ -10,7 +10,9 @@ const useOpenAttachment = attachment => {
   const {fileSharer} = useDevice();
 
   return useAction(async () =>
-    fileSharer.openFile(await dispatch(fetchCachedFile(toCachedFile(attachment)))),
+    fileSharer.openFile(
+      await dispatch(fetchCachedFile(toCachedFile(attachment))),
+    ),
   );
 };
 

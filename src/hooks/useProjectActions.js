@@ -1,5 +1,9 @@
 import {PROJECT_STATUSES} from '~domain/projects';
-import {useDeleteProjectMutation, useRestoreProjectMutation, useUpdateProjectMutation} from '~services/projectService';
+import {
+  useDeleteProjectMutation,
+  useRestoreProjectMutation,
+  useUpdateProjectMutation,
+} from '~services/projectService';
 import {formatCount} from '~utils/numberFormat';
 import {showToast} from '~utils/toast';
 import useAction from './useAction';
@@ -7,7 +11,9 @@ import useConfirm from './useConfirm';
 import useDeleteOrArchive, {describeCancelledJobs} from './useDeleteOrArchive';
 import usePicker from './usePicker';
 
-const STATUS_OPTIONS = Object.entries(PROJECT_STATUSES).map(([value, {label}]) => ({value, label}));
+const STATUS_OPTIONS = Object.entries(PROJECT_STATUSES).map(
+  ([value, {label}]) => ({value, label}),
+);
 
 /** Returns the functions that change a project's status, delete it and restore it. */
 const useProjectActions = () => {
@@ -37,21 +43,34 @@ const useProjectActions = () => {
       title: 'What about the booked work?',
       options: [
         {value: true, label: `Cancel ${jobs}`, subtitle: 'The crew is told'},
-        {value: false, label: `Keep ${jobs}`, subtitle: 'The calendar stays as it is'},
+        {
+          value: false,
+          label: `Keep ${jobs}`,
+          subtitle: 'The calendar stays as it is',
+        },
       ],
     });
     return option && {cancelFutureAssignments: option.value};
   };
 
   const [changeStatus] = useAction(async project => {
-    const option = await openPicker({title: 'Project status', options: STATUS_OPTIONS, value: project.status});
+    const option = await openPicker({
+      title: 'Project status',
+      options: STATUS_OPTIONS,
+      value: project.status,
+    });
     if (!option || option.value === project.status) {
       return;
     }
     const jobChoice = await askAboutJobs(project, option.value);
     if (jobChoice) {
       const {id, version} = project;
-      await updateProject({id, version, status: option.value, ...jobChoice}).unwrap();
+      await updateProject({
+        id,
+        version,
+        status: option.value,
+        ...jobChoice,
+      }).unwrap();
       showToast(`${project.name} is now ${option.label.toLowerCase()}`);
     }
   });

@@ -1,4 +1,7 @@
-import {useCreateProjectMutation, useUpdateProjectMutation} from '~services/projectService';
+import {
+  useCreateProjectMutation,
+  useUpdateProjectMutation,
+} from '~services/projectService';
 import useSaveForm from './useSaveForm';
 import useToday from './useToday';
 

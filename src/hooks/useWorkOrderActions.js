@@ -1,4 +1,8 @@
-import {useDeleteWorkOrderMutation, useRestoreWorkOrderMutation, useUpdateWorkOrderMutation} from '~services/workOrderService';
+import {
+  useDeleteWorkOrderMutation,
+  useRestoreWorkOrderMutation,
+  useUpdateWorkOrderMutation,
+} from '~services/workOrderService';
 import {showToast} from '~utils/toast';
 import useAction from './useAction';
 import useDeleteOrArchive from './useDeleteOrArchive';
@@ -9,10 +13,16 @@ const useWorkOrderActions = () => {
   const [requestDeletion] = useDeleteWorkOrderMutation();
   const [requestRestore] = useRestoreWorkOrderMutation();
 
-  const [setDone, isSettingDone] = useAction(async ({id, title, version}, isDone) => {
-    await updateWorkOrder({id, version, status: isDone ? 'done' : 'open'}).unwrap();
-    showToast(isDone ? `${title} marked done` : `${title} reopened`);
-  });
+  const [setDone, isSettingDone] = useAction(
+    async ({id, title, version}, isDone) => {
+      await updateWorkOrder({
+        id,
+        version,
+        status: isDone ? 'done' : 'open',
+      }).unwrap();
+      showToast(isDone ? `${title} marked done` : `${title} reopened`);
+    },
+  );
 
   const deleteRecord = useDeleteOrArchive(
     requestDeletion,
@@ -27,7 +37,8 @@ const useWorkOrderActions = () => {
   return {
     setDone,
     isSettingDone,
-    deleteWorkOrder: workOrder => deleteRecord({...workOrder, name: workOrder.title}),
+    deleteWorkOrder: workOrder =>
+      deleteRecord({...workOrder, name: workOrder.title}),
     restoreWorkOrder,
   };
 };

@@ -4,7 +4,11 @@ import {formatCoordinates, parseCoordinates} from '~domain/coordinates';
 import {combineDateAndTime} from '~domain/localDate';
 import {getNextWorkDate} from '~domain/projects';
 import {useDevice} from '~providers/DeviceProvider';
-import {useCreateWorkOrderMutation, useDeleteAttachmentMutation, useUpdateWorkOrderMutation} from '~services/workOrderService';
+import {
+  useCreateWorkOrderMutation,
+  useDeleteAttachmentMutation,
+  useUpdateWorkOrderMutation,
+} from '~services/workOrderService';
 import {useQueueUploads} from './useAttachmentUploads';
 import useCompany from './useCompany';
 import useSaveForm from './useSaveForm';
@@ -37,11 +41,18 @@ const toFormValues = workOrder => ({
   removedAttachmentIds: [],
 });
 
-const toRequestBody = ({coordinates, addedFiles, removedAttachmentIds, ...values}) => ({
+const toRequestBody = ({
+  coordinates,
+  addedFiles,
+  removedAttachmentIds,
+  ...values
+}) => ({
   ...values,
   ...(parseCoordinates(coordinates) ?? {lat: null, lng: null}),
   estimatedHours: Number(values.estimatedHours),
-  checklist: values.checklist.map(({id, text}) => ({id, text: text.trim()})).filter(({text}) => text),
+  checklist: values.checklist
+    .map(({id, text}) => ({id, text: text.trim()}))
+    .filter(({text}) => text),
 });
 
 /** The form that edits `workOrder`, or adds one to `project`. */
@@ -57,10 +68,15 @@ const useWorkOrderForm = ({project, workOrder}) => {
 
   const form = useSaveForm({
     record: workOrder,
-    toFormValues: record => toFormValues(record ?? buildDraft(project, today, timeZone)),
+    toFormValues: record =>
+      toFormValues(record ?? buildDraft(project, today, timeZone)),
     onSave: async (values, {id, version}) => {
       const body = {id, ...toRequestBody(values)};
-      await Promise.all(values.removedAttachmentIds.map(attachmentId => deleteAttachment(attachmentId).unwrap()));
+      await Promise.all(
+        values.removedAttachmentIds.map(attachmentId =>
+          deleteAttachment(attachmentId).unwrap(),
+        ),
+      );
       const saved = await (workOrder
         ? updateWorkOrder({...body, version})
         : createWorkOrder({...body, projectId: project.id})
@@ -76,7 +92,9 @@ const useWorkOrderForm = ({project, workOrder}) => {
   useEffect(
     () => () => {
       if (!areFilesQueuedRef.current) {
-        getValues('addedFiles').forEach(({path}) => fileStore.remove(path).catch(noop));
+        getValues('addedFiles').forEach(({path}) =>
+          fileStore.remove(path).catch(noop),
+        );
       }
     },
     [fileStore, getValues],

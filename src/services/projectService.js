@@ -4,7 +4,12 @@ import {api, definePagedQuery} from './api';
 /** @typedef {import('./apiTypes').components['schemas']['Project']} Project */
 
 const LIST_TOPICS = ['projects', 'workOrders', 'contacts'];
-const DETAIL_TOPICS = [...LIST_TOPICS, 'assignments', 'timeEntries', 'employees'];
+const DETAIL_TOPICS = [
+  ...LIST_TOPICS,
+  'assignments',
+  'timeEntries',
+  'employees',
+];
 // Changing a project can cancel its assignments, and its work orders and quote name it.
 const WRITE_TOPICS = ['projects', 'workOrders', 'assignments', 'quotes'];
 
@@ -64,18 +69,33 @@ export const {
       invalidatesTags: ['projects'],
     }),
     updatePhase: builder.mutation({
-      query: ({id, ...data}) => ({method: 'PATCH', url: `/plan-phases/${id}`, data}),
+      query: ({id, ...data}) => ({
+        method: 'PATCH',
+        url: `/plan-phases/${id}`,
+        data,
+      }),
       invalidatesTags: ['projects'],
     }),
     setPhaseDone: builder.mutation({
-      query: ({id, version, done}) => ({method: 'PATCH', url: `/plan-phases/${id}`, data: {version, done}}),
+      query: ({id, version, done}) => ({
+        method: 'PATCH',
+        url: `/plan-phases/${id}`,
+        data: {version, done},
+      }),
       onQueryStarted: editCachedPlan((project, {id, version, done}) =>
-        Object.assign(project.phases.find(phase => phase.id === id), {done, version: version + 1}),
+        Object.assign(
+          project.phases.find(phase => phase.id === id),
+          {done, version: version + 1},
+        ),
       ),
       invalidatesTags: ['projects'],
     }),
     setPhaseOrder: builder.mutation({
-      query: ({projectId, phaseIds}) => ({method: 'PUT', url: `${getUrl(projectId)}/phase-order`, data: {phaseIds}}),
+      query: ({projectId, phaseIds}) => ({
+        method: 'PUT',
+        url: `${getUrl(projectId)}/phase-order`,
+        data: {phaseIds},
+      }),
       onQueryStarted: editCachedPlan((project, {phaseIds}) => {
         project.phases = sortBy(project.phases, ({id}) => phaseIds.indexOf(id));
       }),

@@ -8,7 +8,13 @@ import {api, definePagedQuery} from './api';
 export const TICK_STEP = 'checklist/tick';
 export const UPLOAD_ATTACHMENT = 'attachment/upload';
 
-const READ_TOPICS = ['workOrders', 'projects', 'assignments', 'timeEntries', 'employees'];
+const READ_TOPICS = [
+  'workOrders',
+  'projects',
+  'assignments',
+  'timeEntries',
+  'employees',
+];
 const WRITE_TOPICS = ['workOrders', 'assignments'];
 
 const getUrl = id => `/work-orders/${encodeURIComponent(id)}`;
@@ -54,7 +60,13 @@ export const {
 });
 
 export const buildTickAction = (workOrderId, item, done) => {
-  const tick = {id: uuid.v4(), workOrderId, itemId: item.id, done, occurredAt: toInstant(Date.now())};
+  const tick = {
+    id: uuid.v4(),
+    workOrderId,
+    itemId: item.id,
+    done,
+    occurredAt: toInstant(Date.now()),
+  };
   return {
     type: TICK_STEP,
     label: `${done ? 'Step done' : 'Step not done'}: ${item.text}`,
@@ -80,4 +92,9 @@ export const buildUploadAction = (workOrderId, {id, ...file}) => {
  * Returns the argument of `fetchCachedFile`.
  * @param {Attachment} attachment
  */
-export const toCachedFile = ({id, fileUrl, fileName, mimeType}) => ({id, url: fileUrl, name: fileName, type: mimeType});
+export const toCachedFile = ({id, fileUrl, fileName, mimeType}) => ({
+  id,
+  url: fileUrl,
+  name: fileName,
+  type: mimeType,
+});

@@ -6,9 +6,23 @@ import WorkOrderDetailScreen from '~screens/workOrders/WorkOrderDetailScreen';
 import WorkOrderFormScreen from '~screens/workOrders/WorkOrderFormScreen';
 
 export default [
-  {name: 'Projects', component: ProjectsScreen, path: 'projects', detailRoute: 'ProjectDetail'},
-  {name: 'ProjectDetail', component: ProjectDetailScreen, path: 'projects/:projectId', keepsTabBar: true},
+  {
+    name: 'Projects',
+    component: ProjectsScreen,
+    path: 'projects',
+    detailRoute: 'ProjectDetail',
+  },
+  {
+    name: 'ProjectDetail',
+    component: ProjectDetailScreen,
+    path: 'projects/:projectId',
+    keepsTabBar: true,
+  },
   {name: 'ProjectForm', component: ProjectFormScreen},
-  {name: 'WorkOrderDetail', component: WorkOrderDetailScreen, path: 'work-orders/:workOrderId'},
+  {
+    name: 'WorkOrderDetail',
+    component: WorkOrderDetailScreen,
+    path: 'work-orders/:workOrderId',
+  },
   {name: 'WorkOrderForm', component: WorkOrderFormScreen},
 ].map(screen => ({...screen, roles: OFFICE_ROLES}));

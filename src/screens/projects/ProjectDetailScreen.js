@@ -14,7 +14,12 @@ import ProjectWorkOrders from './components/ProjectWorkOrders';
 // A part receives `project` and the `header` to show above its content. One that `isList` scrolls by itself.
 const PARTS = [
   {value: 'plan', label: 'Plan', Content: ProjectPlan},
-  {value: 'workOrders', label: 'Work orders', Content: ProjectWorkOrders, isList: true},
+  {
+    value: 'workOrders',
+    label: 'Work orders',
+    Content: ProjectWorkOrders,
+    isList: true,
+  },
 ];
 
 const ArchivedBanner = ({project}) => {
@@ -25,8 +30,14 @@ const ArchivedBanner = ({project}) => {
     <Banner
       tone="warning"
       icon={Archive}
-      message={isAdmin ? 'This project is archived.' : 'This project is archived. An admin can restore it.'}
-      action={isAdmin && {label: 'Restore', onPress: () => restoreProject(project)}}
+      message={
+        isAdmin
+          ? 'This project is archived.'
+          : 'This project is archived. An admin can restore it.'
+      }
+      action={
+        isAdmin && {label: 'Restore', onPress: () => restoreProject(project)}
+      }
     />
   );
 };
@@ -36,21 +47,29 @@ const ProjectDetailScreen = ({route: {params}}) => {
   const query = withCurrentData(useGetProjectQuery(params.projectId));
   const [part, setPart] = useState(params.part);
   const project = getQueryData(query);
-  const {value, Content, isList} = PARTS.find(option => option.value === part) ?? PARTS[0];
+  const {value, Content, isList} =
+    PARTS.find(option => option.value === part) ?? PARTS[0];
 
   const renderHeader = () => (
     <>
       {project.archivedAt && <ArchivedBanner project={project} />}
       <ProjectSummary project={project} />
-      <SegmentedControl label="Part of the project" options={PARTS} value={value} onChange={setPart} />
+      <SegmentedControl
+        label="Part of the project"
+        options={PARTS}
+        value={value}
+        onChange={setPart}
+      />
     </>
   );
 
   return (
     <Screen
       title={project?.name ?? 'Project'}
-      subtitle={project && joinDetails(project.contactName, project.summary.quoteNumber)}
-      actions={() => <ProjectMenu project={project} />}
+      subtitle={
+        project && joinDetails(project.contactName, project.summary.quoteNumber)
+      }
+      actions={<ProjectMenu project={project} />}
       query={query}
       skeleton="cards"
       isScrollable={!isList}>

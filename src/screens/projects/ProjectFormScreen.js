@@ -7,17 +7,32 @@ import {useGetProjectQuery} from '~services/projectService';
 import {useListContactQuotesQuery} from '~services/quoteService';
 import {formatCount} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-import {PROJECT_PICKER} from './pickers';
+import {PROJECT_PICKER} from './projectPicker';
 
 /** Shown only when the client has an accepted quote with no project. */
 const QuoteField = ({contactId}) => {
   const {formatMoney} = useFormat();
-  const quotes = useListContactQuotesQuery(contactId || skipToken).currentData?.items ?? [];
+  const quotes =
+    useListContactQuotesQuery(contactId || skipToken).currentData?.items ?? [];
   const options = quotes
     .filter(quote => quote.status === 'accepted' && !quote.projectId)
-    .map(quote => ({value: quote.id, label: joinDetails(quote.number, formatMoney(quote.total)), subtitle: quote.description}));
+    .map(quote => ({
+      value: quote.id,
+      label: joinDetails(quote.number, formatMoney(quote.total)),
+      subtitle: quote.description,
+    }));
 
-  return options.length > 0 && <SelectField isClearable name="quoteId" label="Accepted quote" placeholder="No quote" options={options} />;
+  return (
+    options.length > 0 && (
+      <SelectField
+        isClearable
+        name="quoteId"
+        label="Accepted quote"
+        placeholder="No quote"
+        options={options}
+      />
+    )
+  );
 };
 
 const CopyFields = ({sourceId}) => {
@@ -34,11 +49,23 @@ const CopyFields = ({sourceId}) => {
         selectedLabel={source?.name}
         hint={
           source
-            ? `Copies ${formatCount(source.phases.length, 'phase')} and ${formatCount(source.workOrderCount, 'work order')}, with their checklists.`
+            ? `Copies ${formatCount(
+                source.phases.length,
+                'phase',
+              )} and ${formatCount(
+                source.workOrderCount,
+                'work order',
+              )}, with their checklists.`
             : 'Copies its phases, work orders and checklists.'
         }
       />
-      {Boolean(sourceId) && <DateField name="startDate" label="Start date" hint="Every copied date moves with it." />}
+      {Boolean(sourceId) && (
+        <DateField
+          name="startDate"
+          label="Start date"
+          hint="Every copied date moves with it."
+        />
+      )}
     </>
   );
 };

@@ -3,7 +3,14 @@ import Archive from 'lucide-react-native/icons/archive';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {EmptyState, FilterChips, HeaderButton, PagedList, Screen, SearchField} from '~components';
+import {
+  EmptyState,
+  FilterChips,
+  HeaderButton,
+  PagedList,
+  Screen,
+  SearchField,
+} from '~components';
 import {PROJECT_STATUSES} from '~domain/projects';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import usePagedQuery from '~hooks/usePagedQuery';
@@ -17,7 +24,11 @@ const ARCHIVED = 'archived';
 
 const listFilters = counts => [
   {value: ALL, label: 'All'},
-  ...Object.entries(PROJECT_STATUSES).map(([value, {label}]) => ({value, label, count: counts && (counts[value] ?? 0)})),
+  ...Object.entries(PROJECT_STATUSES).map(([value, {label}]) => ({
+    value,
+    label,
+    count: counts && (counts[value] ?? 0),
+  })),
   {value: ARCHIVED, label: 'Archived'},
 ];
 
@@ -32,7 +43,8 @@ const ProjectsScreen = ({navigation}) => {
     archived: filter === ARCHIVED || undefined,
   });
   // The chips keep the counts of the unarchived projects under every filter.
-  const counts = useListProjectsInfiniteQuery({search}).data?.pages[0].countsByStatus;
+  const counts = useListProjectsInfiniteQuery({search}).data?.pages[0]
+    .countsByStatus;
   const projectCount = sum(Object.values(counts ?? {}));
   const addProject = () => navigation.navigate('ProjectForm');
 
@@ -41,19 +53,25 @@ const ProjectsScreen = ({navigation}) => {
       return {
         icon: Archive,
         title: 'Nothing archived',
-        message: 'A deleted project that has jobs, hours or signatures is kept here.',
+        message:
+          'A deleted project that has jobs, hours or signatures is kept here.',
       };
     }
     return projectCount > 0
       ? {
           icon: FolderKanban,
           title: 'No projects with this status',
-          action: {label: 'Show all projects', variant: 'secondary', onPress: () => setFilter(ALL)},
+          action: {
+            label: 'Show all projects',
+            variant: 'secondary',
+            onPress: () => setFilter(ALL),
+          },
         }
       : {
           icon: FolderKanban,
           title: 'No projects yet',
-          message: 'A project holds the plan, work orders and documents for one client.',
+          message:
+            'A project holds the plan, work orders and documents for one client.',
           action: {label: 'Start a project', onPress: addProject},
         };
   };
@@ -62,19 +80,42 @@ const ProjectsScreen = ({navigation}) => {
     <Screen
       title="Projects"
       subtitle={counts && formatCount(projectCount, 'project')}
-      actions={<HeaderButton isMain icon={Plus} label="Add project" shortLabel="Add" onPress={addProject} />}
-      headerContent={<SearchField label="Project or client" value={searchText} onChange={setSearchText} />}
+      actions={
+        <HeaderButton
+          isMain
+          icon={Plus}
+          label="Add project"
+          shortLabel="Add"
+          onPress={addProject}
+        />
+      }
+      headerContent={
+        <SearchField
+          label="Project or client"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
       isScrollable={false}>
       <PagedList
         query={query}
         search={search}
-        header={<FilterChips label="Status" options={listFilters(counts)} value={filter} onChange={setFilter} />}
+        header={
+          <FilterChips
+            label="Status"
+            options={listFilters(counts)}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
         empty={<EmptyState {...getEmptyState()} />}
         renderItem={project => (
           <ProjectRow
             project={project}
             isSelected={project.id === selected?.projectId}
-            onPress={() => navigation.navigate('ProjectDetail', {projectId: project.id})}
+            onPress={() =>
+              navigation.navigate('ProjectDetail', {projectId: project.id})
+            }
           />
         )}
       />

@@ -5,8 +5,20 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import {Banner, Button, Card, HeaderMenu, IconText, Screen, Text} from '~components';
-import {canSchedule, getEstimatedSeconds, getWorkOrderBadge} from '~domain/projects';
+import {
+  Banner,
+  Button,
+  Card,
+  HeaderMenu,
+  IconText,
+  Screen,
+  Text,
+} from '~components';
+import {
+  canSchedule,
+  getEstimatedSeconds,
+  getWorkOrderBadge,
+} from '~domain/projects';
 import useAssignSheet from '~hooks/useAssignSheet';
 import useFormat from '~hooks/useFormat';
 import useWorkOrderActions from '~hooks/useWorkOrderActions';
@@ -24,7 +36,8 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
   const workOrder = getQueryData(query);
   const {formatDateTimeRange} = useFormat();
   const openAssignSheet = useAssignSheet();
-  const {setDone, isSettingDone, deleteWorkOrder, restoreWorkOrder} = useWorkOrderActions();
+  const {setDone, isSettingDone, deleteWorkOrder, restoreWorkOrder} =
+    useWorkOrderActions();
 
   const renderMenu = () =>
     !workOrder.archivedAt && (
@@ -34,22 +47,47 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
           {
             label: 'Edit work order',
             icon: Pencil,
-            onPress: () => navigation.navigate('WorkOrderForm', {projectId: workOrder.projectId, workOrderId}),
+            onPress: () =>
+              navigation.navigate('WorkOrderForm', {
+                projectId: workOrder.projectId,
+                workOrderId,
+              }),
           },
-          workOrder.status !== 'done' && {label: 'Mark done', icon: Check, onPress: () => setDone(workOrder, true)},
-          {label: 'Delete work order', icon: Trash, isDestructive: true, onPress: () => deleteWorkOrder(workOrder)},
+          workOrder.status !== 'done' && {
+            label: 'Mark done',
+            icon: Check,
+            onPress: () => setDone(workOrder, true),
+          },
+          {
+            label: 'Delete work order',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => deleteWorkOrder(workOrder),
+          },
         ]}
       />
     );
 
   const renderFooter = () => {
     if (canSchedule(workOrder)) {
-      return <Button icon={CalendarPlus} label="Schedule" onPress={() => openAssignSheet({workOrder})} />;
+      return (
+        <Button
+          icon={CalendarPlus}
+          label="Schedule"
+          onPress={() => openAssignSheet({workOrder})}
+        />
+      );
     }
     return (
       workOrder.status === 'done' &&
       !workOrder.archivedAt && (
-        <Button variant="secondary" icon={RotateCcw} label="Reopen" isLoading={isSettingDone} onPress={() => setDone(workOrder, false)} />
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label="Reopen"
+          isLoading={isSettingDone}
+          onPress={() => setDone(workOrder, false)}
+        />
       )
     );
   };
@@ -61,7 +99,10 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
           tone="warning"
           icon={Archive}
           message="This work order is archived."
-          action={{label: 'Restore', onPress: () => restoreWorkOrder(workOrder)}}
+          action={{
+            label: 'Restore',
+            onPress: () => restoreWorkOrder(workOrder),
+          }}
         />
       )}
       <Card>

@@ -1,5 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {DateTimeField, DecimalField, FormScreen, Screen, TextField} from '~components';
+import {
+  DateTimeField,
+  DecimalField,
+  FormScreen,
+  Screen,
+  TextField,
+} from '~components';
 import {addSeconds, countSecondsBetween} from '~domain/localDate';
 import useWorkOrderForm from '~hooks/useWorkOrderForm';
 import {useGetProjectQuery} from '~services/projectService';
@@ -12,14 +18,19 @@ import SiteFields from './components/SiteFields';
 const MAX_ESTIMATED_HOURS = 99999;
 
 const validateEnd = (plannedEnd, {plannedStart}) =>
-  countSecondsBetween(plannedStart, plannedEnd) <= 0 && getErrorMessage({code: 'not_after_start'});
+  countSecondsBetween(plannedStart, plannedEnd) <= 0 &&
+  getErrorMessage({code: 'not_after_start'});
 
 const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
   const form = useWorkOrderForm({project, workOrder});
   const [plannedStart, plannedEnd] = form.watch(['plannedStart', 'plannedEnd']);
 
   const keepDuration = newStart =>
-    form.setValue('plannedEnd', addSeconds(newStart, countSecondsBetween(plannedStart, plannedEnd)), {shouldDirty: true});
+    form.setValue(
+      'plannedEnd',
+      addSeconds(newStart, countSecondsBetween(plannedStart, plannedEnd)),
+      {shouldDirty: true},
+    );
 
   return (
     <FormScreen
@@ -30,9 +41,24 @@ const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
       onSaved={onSaved}>
       <TextField name="title" label="Title" required />
       <TextField name="instructions" label="Instructions" multiline />
-      <DateTimeField name="plannedStart" label="Planned start" onChange={keepDuration} />
-      <DateTimeField name="plannedEnd" label="Planned end" validate={validateEnd} />
-      <DecimalField name="estimatedHours" label="Estimated hours" hint="For the whole crew together." required max={MAX_ESTIMATED_HOURS} suffix="h" />
+      <DateTimeField
+        name="plannedStart"
+        label="Planned start"
+        onChange={keepDuration}
+      />
+      <DateTimeField
+        name="plannedEnd"
+        label="Planned end"
+        validate={validateEnd}
+      />
+      <DecimalField
+        name="estimatedHours"
+        label="Estimated hours"
+        hint="For the whole crew together."
+        required
+        max={MAX_ESTIMATED_HOURS}
+        suffix="h"
+      />
       <SiteFields isNew={!workOrder} />
       <ChecklistField />
       <AttachmentsField attachments={workOrder?.attachments} />
@@ -47,13 +73,19 @@ const WorkOrderFormScreen = ({navigation, route}) => {
   const projectQuery = useGetProjectQuery(workOrderId ? skipToken : projectId);
   const query = workOrderId ? workOrderQuery : projectQuery;
   const title = workOrderId ? 'Edit work order' : 'New work order';
-  const openCreated = ({id}) => navigation.replace('WorkOrderDetail', {workOrderId: id});
+  const openCreated = ({id}) =>
+    navigation.replace('WorkOrderDetail', {workOrderId: id});
 
   if (!query.data) {
     return <Screen title={title} query={query} />;
   }
   return (
-    <WorkOrderForm title={title} project={projectQuery.data} workOrder={workOrderQuery.data} onSaved={workOrderId ? undefined : openCreated} />
+    <WorkOrderForm
+      title={title}
+      project={projectQuery.data}
+      workOrder={workOrderQuery.data}
+      onSaved={workOrderId ? undefined : openCreated}
+    />
   );
 };
 

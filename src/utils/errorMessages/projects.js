@@ -1,5 +1,4 @@
 export default {
-  contact_archived: 'This contact is archived. Restore them first.',
   file_empty: 'This file is empty.',
   file_too_large: 'This file is over 25 MB.',
   not_after_start: 'The end must be after the start.',

@@ -13,11 +13,16 @@ const HoursProgress = ({workedSeconds, estimatedSeconds, badge}) => {
     <>
       <Row spread>
         <Text variant="subheading" style={styles.title}>
-          {hasEstimate ? `${worked} of ${formatDuration(estimatedSeconds)} estimated` : `${worked} worked`}
+          {hasEstimate
+            ? `${worked} of ${formatDuration(estimatedSeconds)} estimated`
+            : `${worked} worked`}
         </Text>
         <Badge {...badge} />
       </Row>
-      <ProgressBar value={hasEstimate ? workedSeconds / estimatedSeconds : 0} color={isOver ? 'accent' : 'info'} />
+      <ProgressBar
+        value={hasEstimate ? workedSeconds / estimatedSeconds : 0}
+        color={isOver ? 'accent' : 'info'}
+      />
       {isOver && (
         <Text variant="label" weight="medium" color="warning">
           {formatDuration(excessSeconds)} over the estimate

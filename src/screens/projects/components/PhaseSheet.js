@@ -5,10 +5,15 @@ import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useSaveForm from '~hooks/useSaveForm';
 import useToday from '~hooks/useToday';
-import {useCreatePhaseMutation, useDeletePhaseMutation, useUpdatePhaseMutation} from '~services/projectService';
+import {
+  useCreatePhaseMutation,
+  useDeletePhaseMutation,
+  useUpdatePhaseMutation,
+} from '~services/projectService';
 import {showToast} from '~utils/toast';
 
-const validateEnd = (end, {start}) => end < start && 'This is before the start.';
+const validateEnd = (end, {start}) =>
+  end < start && 'This is before the start.';
 
 /** Edits `phase`, or adds one to the end of `project`'s plan. */
 const PhaseSheet = ({project, phase, close}) => {
@@ -20,9 +25,16 @@ const PhaseSheet = ({project, phase, close}) => {
 
   const form = useSaveForm({
     record: phase,
-    toFormValues: ({name = '', start = nextDate, end = nextDate} = {}) => ({name, start, end}),
+    toFormValues: ({name = '', start = nextDate, end = nextDate} = {}) => ({
+      name,
+      start,
+      end,
+    }),
     onSave: (values, {id, version}) =>
-      (phase ? updatePhase({id, version, ...values}) : createPhase({id, projectId: project.id, ...values})).unwrap(),
+      (phase
+        ? updatePhase({id, version, ...values})
+        : createPhase({id, projectId: project.id, ...values})
+      ).unwrap(),
   });
 
   const keepEndAfter = start => {
@@ -46,13 +58,30 @@ const PhaseSheet = ({project, phase, close}) => {
   });
 
   return (
-    <FormSheet title={phase ? 'Edit phase' : 'New phase'} subtitle={project.name} form={form} successMessage="Phase saved">
+    <FormSheet
+      title={phase ? 'Edit phase' : 'New phase'}
+      subtitle={project.name}
+      form={form}
+      successMessage="Phase saved">
       <TextField name="name" label="Phase name" required autoFocus={!phase} />
       <Row gap="md">
         <DateField fill name="start" label="Start" onChange={keepEndAfter} />
-        <DateField fill name="end" label="End" minimumDate={form.watch('start')} validate={validateEnd} />
+        <DateField
+          fill
+          name="end"
+          label="End"
+          minimumDate={form.watch('start')}
+          validate={validateEnd}
+        />
       </Row>
-      {phase && <LinkButton icon={Trash} color="danger" label="Delete phase" onPress={deletePhase} />}
+      {phase && (
+        <LinkButton
+          icon={Trash}
+          color="danger"
+          label="Delete phase"
+          onPress={deletePhase}
+        />
+      )}
     </FormSheet>
   );
 };

@@ -19,12 +19,38 @@ const ProjectMenu = ({project}) => {
     <HeaderMenu
       title={project.name}
       actions={[
-        !archivedAt && {label: 'Change status', icon: CircleDot, onPress: () => changeStatus(project)},
-        !archivedAt && {label: 'Edit project', icon: Pencil, onPress: () => navigate('ProjectForm', {projectId: id})},
-        {label: 'Open client', icon: User, onPress: () => navigate('ContactDetail', {contactId})},
-        quoteId && {label: 'Open quote', icon: FileText, onPress: () => navigate('QuoteDetail', {quoteId})},
-        {label: 'Start a new project from this', icon: Copy, onPress: () => navigate('ProjectForm', {sourceId: id})},
-        isAdmin && !archivedAt && {label: 'Delete project', icon: Trash, isDestructive: true, onPress: () => deleteProject(project)},
+        !archivedAt && {
+          label: 'Change status',
+          icon: CircleDot,
+          onPress: () => changeStatus(project),
+        },
+        !archivedAt && {
+          label: 'Edit project',
+          icon: Pencil,
+          onPress: () => navigate('ProjectForm', {projectId: id}),
+        },
+        {
+          label: 'Open client',
+          icon: User,
+          onPress: () => navigate('ContactDetail', {contactId}),
+        },
+        quoteId && {
+          label: 'Open quote',
+          icon: FileText,
+          onPress: () => navigate('QuoteDetail', {quoteId}),
+        },
+        {
+          label: 'Start a new project from this',
+          icon: Copy,
+          onPress: () => navigate('ProjectForm', {sourceId: id}),
+        },
+        isAdmin &&
+          !archivedAt && {
+            label: 'Delete project',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => deleteProject(project),
+          },
       ]}
     />
   );

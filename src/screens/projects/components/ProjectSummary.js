@@ -8,7 +8,10 @@ const ProjectSummary = ({project}) => {
   const {formatMoney} = useFormat();
   const {summary, doneWorkOrderCount, workOrderCount} = project;
   const {labourCost, quoteSubtotal} = summary;
-  const quoteShare = Number(quoteSubtotal) > 0 ? ` (${Math.round((100 * labourCost) / quoteSubtotal)}%)` : '';
+  const quoteShare =
+    Number(quoteSubtotal) > 0
+      ? ` (${Math.round((100 * labourCost) / quoteSubtotal)}%)`
+      : '';
 
   return (
     <Card>
@@ -17,13 +20,20 @@ const ProjectSummary = ({project}) => {
         <Row spread wrap>
           <Text variant="caption">
             {workOrderCount > 0
-              ? `${doneWorkOrderCount} of ${formatCount(workOrderCount, 'work order')} done`
+              ? `${doneWorkOrderCount} of ${formatCount(
+                  workOrderCount,
+                  'work order',
+                )} done`
               : 'No work orders yet'}
           </Text>
-          {quoteSubtotal && <Text variant="caption">Quoted {formatMoney(quoteSubtotal)}</Text>}
+          {quoteSubtotal && (
+            <Text variant="caption">Quoted {formatMoney(quoteSubtotal)}</Text>
+          )}
         </Row>
         <Row spread wrap>
-          <Text variant="caption">{formatDuration(summary.assignedSeconds)} assigned</Text>
+          <Text variant="caption">
+            {formatDuration(summary.assignedSeconds)} assigned
+          </Text>
           {labourCost && (
             <Text variant="caption">
               Labour {formatMoney(labourCost)}

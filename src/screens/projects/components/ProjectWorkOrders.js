@@ -3,7 +3,15 @@ import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {AvatarStack, Badge, Button, EmptyState, ListRow, PagedList, Row} from '~components';
+import {
+  AvatarStack,
+  Badge,
+  Button,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Row,
+} from '~components';
 import {getEstimatedSeconds, getWorkOrderBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
 import usePagedQuery from '~hooks/usePagedQuery';
@@ -21,7 +29,9 @@ const WorkOrderRow = ({workOrder, onPress}) => {
       title={workOrder.title}
       subtitle={joinDetails(
         formatDateRange(plannedStart, plannedEnd),
-        workedSeconds > 0 ? `${formatDuration(workedSeconds)} of ${estimate}` : estimate,
+        workedSeconds > 0
+          ? `${formatDuration(workedSeconds)} of ${estimate}`
+          : estimate,
       )}
       subtitleLines={2}
       trailing={
@@ -40,7 +50,10 @@ const ProjectWorkOrders = ({project, header}) => {
   const [wantsArchived, setWantsArchived] = useState(false);
   const archivedCount = project.summary.archivedWorkOrderCount;
   const showsArchived = wantsArchived && archivedCount > 0;
-  const query = usePagedQuery(useListWorkOrdersInfiniteQuery, {projectId: project.id, archived: showsArchived});
+  const query = usePagedQuery(useListWorkOrdersInfiniteQuery, {
+    projectId: project.id,
+    archived: showsArchived,
+  });
   const addAction = !project.archivedAt && {
     label: 'Add work order',
     icon: Plus,
@@ -52,7 +65,12 @@ const ProjectWorkOrders = ({project, header}) => {
       query={query}
       header={header}
       renderItem={workOrder => (
-        <WorkOrderRow workOrder={workOrder} onPress={() => navigate('WorkOrderDetail', {workOrderId: workOrder.id})} />
+        <WorkOrderRow
+          workOrder={workOrder}
+          onPress={() =>
+            navigate('WorkOrderDetail', {workOrderId: workOrder.id})
+          }
+        />
       )}
       empty={
         <EmptyState
@@ -65,12 +83,18 @@ const ProjectWorkOrders = ({project, header}) => {
       }
       footer={
         <>
-          {addAction && !showsArchived && query.items.length > 0 && <Button variant="secondary" {...addAction} />}
+          {addAction && !showsArchived && query.items.length > 0 && (
+            <Button variant="secondary" {...addAction} />
+          )}
           {archivedCount > 0 && (
             <Button
               variant="plain"
               icon={showsArchived ? ClipboardList : Archive}
-              label={showsArchived ? 'Show current work orders' : `Show ${archivedCount} archived`}
+              label={
+                showsArchived
+                  ? 'Show current work orders'
+                  : `Show ${archivedCount} archived`
+              }
               onPress={() => setWantsArchived(!showsArchived)}
             />
           )}

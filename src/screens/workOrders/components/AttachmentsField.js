@@ -10,7 +10,9 @@ const FileRow = ({name, mimeType, onRemove}) => (
   <ListRow
     icon={getFileIcon(mimeType)}
     title={name}
-    trailingControl={<IconButton icon={X} label={`Remove ${name}`} onPress={onRemove} />}
+    trailingControl={
+      <IconButton icon={X} label={`Remove ${name}`} onPress={onRemove} />
+    }
   />
 );
 
@@ -19,7 +21,9 @@ const AttachmentsField = ({attachments = []}) => {
   const {fileStore} = useDevice();
   const {field: added} = useField({name: 'addedFiles'});
   const {field: removed} = useField({name: 'removedAttachmentIds'});
-  const {openSourceMenu, refusal} = useAttachmentPicker(files => added.onChange([...added.value, ...files]));
+  const {openSourceMenu, refusal} = useAttachmentPicker(files =>
+    added.onChange([...added.value, ...files]),
+  );
 
   const removeFile = file => {
     added.onChange(added.value.filter(({id}) => id !== file.id));
@@ -27,15 +31,27 @@ const AttachmentsField = ({attachments = []}) => {
   };
 
   return (
-    <Field label="Attachments" hint="Drawings, photos and other files, up to 25 MB each.">
+    <Field
+      label="Attachments"
+      hint="Drawings, photos and other files, up to 25 MB each.">
       <Group>
         {attachments
           .filter(({id}) => !removed.value.includes(id))
           .map(({id, fileName, mimeType}) => (
-            <FileRow key={id} name={fileName} mimeType={mimeType} onRemove={() => removed.onChange([...removed.value, id])} />
+            <FileRow
+              key={id}
+              name={fileName}
+              mimeType={mimeType}
+              onRemove={() => removed.onChange([...removed.value, id])}
+            />
           ))}
         {added.value.map(file => (
-          <FileRow key={file.id} name={file.name} mimeType={file.type} onRemove={() => removeFile(file)} />
+          <FileRow
+            key={file.id}
+            name={file.name}
+            mimeType={file.type}
+            onRemove={() => removeFile(file)}
+          />
         ))}
         <AddRow label="Add attachment" onPress={openSourceMenu} />
       </Group>

@@ -15,14 +15,31 @@ const MapPinSheet = ({initialPin, close}) => {
       title="Pin the site"
       subtitle="Tap the map where the crew will work"
       isScrollable={false}
-      footer={<Button label="Use this pin" disabled={!pin} onPress={() => close(pin)} />}>
-      <WorkSiteMap {...pin} radiusMeters={SITE_RADIUS_METERS} onPickLocation={setPin} style={styles.map} />
+      footer={
+        <Button
+          label="Use this pin"
+          disabled={!pin}
+          onPress={() => close(pin)}
+        />
+      }>
+      <WorkSiteMap
+        {...pin}
+        radiusMeters={SITE_RADIUS_METERS}
+        onPickLocation={setPin}
+        style={styles.map}
+      />
     </BottomSheet>
   );
 };
 
 const useStyles = createStyles(({radii, spacing}) => ({
-  map: {flex: 1, overflow: 'hidden', marginHorizontal: spacing.xl, marginBottom: spacing.md, borderRadius: radii.card},
+  map: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.md,
+    borderRadius: radii.card,
+  },
 }));
 
 export default MapPinSheet;

@@ -5,7 +5,11 @@ const PickRefusal = ({refusal}) => {
   if (!refusal) {
     return null;
   }
-  return refusal.isPermission ? <PermissionBanner message={refusal.message} /> : <Banner tone="danger" message={refusal.message} />;
+  return refusal.isPermission ? (
+    <PermissionBanner message={refusal.message} />
+  ) : (
+    <Banner tone="danger" message={refusal.message} />
+  );
 };
 
 export default PickRefusal;

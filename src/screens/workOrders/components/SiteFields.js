@@ -29,7 +29,9 @@ const SiteFields = ({isNew}) => {
   const {setValue} = useFormContext();
   const {dirtyFields} = useFormState();
   const pin = parseCoordinates(useWatch({name: 'coordinates'}));
-  const isPinOutdated = Boolean(pin && dirtyFields.address && !dirtyFields.coordinates);
+  const isPinOutdated = Boolean(
+    pin && dirtyFields.address && !dirtyFields.coordinates,
+  );
 
   // A pin that was carried over from the project's last site would send the crew there.
   useEffect(() => {
@@ -38,14 +40,28 @@ const SiteFields = ({isNew}) => {
     }
   }, [isNew, isPinOutdated, setValue]);
 
-  const setPin = position => position && setValue('coordinates', formatCoordinates(position), SET_OPTIONS);
-  const [pinMyLocation, isLocating] = useAction(async () => setPin(await findPosition()));
-  const pinOnMap = async () => setPin(await openOverlay(MapPinSheet, {initialPin: pin}));
-  const clearAction = {label: 'Clear', 'aria-label': 'Clear site location', onPress: () => setValue('coordinates', '', SET_OPTIONS)};
+  const setPin = position =>
+    position &&
+    setValue('coordinates', formatCoordinates(position), SET_OPTIONS);
+  const [pinMyLocation, isLocating] = useAction(async () =>
+    setPin(await findPosition()),
+  );
+  const pinOnMap = async () =>
+    setPin(await openOverlay(MapPinSheet, {initialPin: pin}));
+  const clearAction = {
+    label: 'Clear',
+    'aria-label': 'Clear site location',
+    onPress: () => setValue('coordinates', '', SET_OPTIONS),
+  };
 
   return (
     <>
-      <TextField name="address" label="Address" type="name" maxLength={MAX_TEXT_LENGTH} />
+      <TextField
+        name="address"
+        label="Address"
+        type="name"
+        maxLength={MAX_TEXT_LENGTH}
+      />
       <TextField
         name="coordinates"
         label="Site location"
@@ -56,13 +72,43 @@ const SiteFields = ({isNew}) => {
         validate={validateCoordinates}
         action={pin && clearAction}
       />
-      {isPinOutdated && !isNew && <Banner tone="warning" message="The address changed. Check that the site location still matches." />}
-      {pin && WorkSiteMap && <WorkSiteMap {...pin} radiusMeters={SITE_RADIUS_METERS} style={styles.map} />}
+      {isPinOutdated && !isNew && (
+        <Banner
+          tone="warning"
+          message="The address changed. Check that the site location still matches."
+        />
+      )}
+      {pin && WorkSiteMap && (
+        <WorkSiteMap
+          {...pin}
+          radiusMeters={SITE_RADIUS_METERS}
+          style={styles.map}
+        />
+      )}
       <Row wrap>
-        <Button isCompact variant="secondary" icon={LocateFixed} label="Use my location" isLoading={isLocating} onPress={pinMyLocation} style={styles.button} />
-        {WorkSiteMap && <Button isCompact variant="secondary" icon={MapPin} label="Pin on map" onPress={pinOnMap} style={styles.button} />}
+        <Button
+          isCompact
+          variant="secondary"
+          icon={LocateFixed}
+          label="Use my location"
+          isLoading={isLocating}
+          onPress={pinMyLocation}
+          style={styles.button}
+        />
+        {WorkSiteMap && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={MapPin}
+            label="Pin on map"
+            onPress={pinOnMap}
+            style={styles.button}
+          />
+        )}
       </Row>
-      {isDenied && <PermissionBanner message="Allow location access to use where you are now." />}
+      {isDenied && (
+        <PermissionBanner message="Allow location access to use where you are now." />
+      )}
     </>
   );
 };

@@ -43,7 +43,9 @@ const UploadRow = ({action: {id, payload}}) => {
 const WorkOrderAttachments = ({workOrder}) => {
   const uploads = usePendingUploads(workOrder);
   const queueUploads = useQueueUploads();
-  const {openSourceMenu, refusal} = useAttachmentPicker(files => queueUploads(workOrder.id, files));
+  const {openSourceMenu, refusal} = useAttachmentPicker(files =>
+    queueUploads(workOrder.id, files),
+  );
 
   return (
     <>

@@ -5,12 +5,21 @@ import {joinDetails} from '~utils/textFormat';
 const describeHours = ({workedSeconds, assignedSeconds}) =>
   joinDetails(
     workedSeconds > 0 && `${formatDuration(workedSeconds)} worked`,
-    assignedSeconds > 0 ? `${formatDuration(assignedSeconds)} assigned` : 'not assigned',
+    assignedSeconds > 0
+      ? `${formatDuration(assignedSeconds)} assigned`
+      : 'not assigned',
   );
 
 const WorkOrderCrew = ({workOrder: {crew, assignedSeconds}}) => (
   <>
-    <SectionHeader title="Crew" detail={assignedSeconds > 0 ? `${formatDuration(assignedSeconds)} assigned` : undefined} />
+    <SectionHeader
+      title="Crew"
+      detail={
+        assignedSeconds > 0
+          ? `${formatDuration(assignedSeconds)} assigned`
+          : undefined
+      }
+    />
     {crew.length === 0 ? (
       <Card>
         <Text color="textSecondary">Nobody is booked on this yet.</Text>
@@ -18,7 +27,13 @@ const WorkOrderCrew = ({workOrder: {crew, assignedSeconds}}) => (
     ) : (
       <Group>
         {crew.map(member => (
-          <ListRow key={member.id} leading={<Avatar name={member.name} />} title={member.name} subtitle={describeHours(member)} subtitleLines={2} />
+          <ListRow
+            key={member.id}
+            leading={<Avatar name={member.name} />}
+            title={member.name}
+            subtitle={describeHours(member)}
+            subtitleLines={2}
+          />
         ))}
       </Group>
     )}

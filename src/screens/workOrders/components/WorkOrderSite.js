@@ -19,7 +19,14 @@ const WorkOrderSite = ({workOrder}) => {
 
   return (
     <Group>
-      {isLocated && WorkSiteMap && <WorkSiteMap lat={lat} lng={lng} radiusMeters={SITE_RADIUS_METERS} style={styles.map} />}
+      {isLocated && WorkSiteMap && (
+        <WorkSiteMap
+          lat={lat}
+          lng={lng}
+          radiusMeters={SITE_RADIUS_METERS}
+          style={styles.map}
+        />
+      )}
       <ListRow
         icon={MapPin}
         iconTone="neutral"
@@ -29,7 +36,12 @@ const WorkOrderSite = ({workOrder}) => {
         subtitleLines={2}
         trailingControl={
           (Boolean(address) || isLocated) && (
-            <IconButton variant="tonal" icon={Navigation} label="Open in maps" onPress={() => openMap({address, lat, lng})} />
+            <IconButton
+              variant="tonal"
+              icon={Navigation}
+              label="Open in maps"
+              onPress={() => openMap({address, lat, lng})}
+            />
           )
         }
       />
@@ -37,9 +49,15 @@ const WorkOrderSite = ({workOrder}) => {
         icon={FolderKanban}
         iconTone="neutral"
         title={workOrder.projectName}
-        subtitle={workOrder.projectArchivedAt ? 'Archived' : PROJECT_STATUSES[workOrder.projectStatus].label}
+        subtitle={
+          workOrder.projectArchivedAt
+            ? 'Archived'
+            : PROJECT_STATUSES[workOrder.projectStatus].label
+        }
         hasChevron
-        onPress={() => navigate('ProjectDetail', {projectId, part: 'workOrders'})}
+        onPress={() =>
+          navigate('ProjectDetail', {projectId, part: 'workOrders'})
+        }
       />
     </Group>
   );

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 
-const getFileIcon = mimeType => (mimeType.startsWith('image/') ? ImageIcon : FileText);
+const getFileIcon = mimeType =>
+  mimeType.startsWith('image/') ? ImageIcon : FileText;
 
 export default getFileIcon;

@@ -5,6 +5,7 @@ import './WorkSiteMap.css';
 const METERS_PER_PIXEL = 4.6;
 const METERS_PER_DEGREE = 111320;
 const PIXELS_PER_DEGREE = METERS_PER_DEGREE / METERS_PER_PIXEL;
+const CENTER_WITHOUT_SITE = {lat: 45.5152, lng: -122.6784};
 
 const getLongitudeScale = lat =>
   PIXELS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
@@ -33,7 +34,9 @@ const StreetPattern = ({id}) => (
 );
 
 /** A drawn street grid, to scale, that stays centred on the site. */
-const WorkSiteMap = ({lat, lng, radiusMeters, style, onPickLocation}) => {
+const WorkSiteMap = ({radiusMeters, style, onPickLocation, ...site}) => {
+  const hasSite = site.lat !== undefined;
+  const {lat, lng} = hasSite ? site : CENTER_WITHOUT_SITE;
   const patternId = useId();
   // The streets stay fixed to the first position, so a new pin pans the map.
   const [origin] = useState({lat, lng});
@@ -58,14 +61,21 @@ const WorkSiteMap = ({lat, lng, radiusMeters, style, onPickLocation}) => {
             fill={`url(#${patternId})`}
             transform={`translate(${offsetX % 420} ${offsetY % 260})`}
           />
-          {radiusMeters > 0 && (
-            <circle r={radiusMeters / METERS_PER_PIXEL} className="map-area" />
+          {hasSite && (
+            <g>
+              {radiusMeters > 0 && (
+                <circle
+                  r={radiusMeters / METERS_PER_PIXEL}
+                  className="map-area"
+                />
+              )}
+              <path
+                d="M0 6C-7-2-12-7-12-14a12 12 0 0 1 24 0C12-7 7-2 0 6z"
+                fill="#ea6a12"
+              />
+              <circle cy="-14" r="4" fill="#fff" />
+            </g>
           )}
-          <path
-            d="M0 6C-7-2-12-7-12-14a12 12 0 0 1 24 0C12-7 7-2 0 6z"
-            fill="#ea6a12"
-          />
-          <circle cy="-14" r="4" fill="#fff" />
         </svg>
       </svg>
     </View>

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 
 import {Banner, BottomSheet, Button, CheckboxRow, Group} from '~components';
+import useChecklist from '~hooks/useChecklist';
 import {formatCount} from '~utils/numberFormat';
 import {getTargetTitle} from '~utils/timeLabels';
 
@@ -21,7 +22,8 @@ const describeOpenSteps = steps => {
 /** Closes with `{markDone}`. */
 const FinishSheet = ({timer, checklist = [], close}) => {
   const [markDone, setMarkDone] = useState(false);
-  const openSteps = checklist.filter(step => !step.done);
+  const {items} = useChecklist(timer.workOrderId, checklist);
+  const openSteps = items.filter(step => !step.done);
 
   return (
     <BottomSheet

@@ -1,0 +1,104 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildAttachment,
+  buildWorkOrder,
+} from '../../../dev/fakeServer/workOrders';
+import {addOutboxFile} from '../../../dev/jest/fakeDevice';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
+import {createTestPhone} from '../../../dev/jest/testPhone';
+
+const STEP = {id: 'step', text: 'Level the units', done: false};
+
+const openWorkOrder = async fields => {
+  const phone = createTestPhone();
+  phone.server.db.workOrders.push(buildWorkOrder(fields));
+  phone.server.db.attachments.push(buildAttachment());
+  await renderApp(phone, {signInAs: 'office', link: 'work-orders/work-order'});
+  await screen.findByText('Attachments');
+  return phone;
+};
+
+it('shows each crew member’s hours', async () => {
+  await openWorkOrder({
+    crew: [
+      {
+        id: 'field',
+        name: 'Felix Grant',
+        assignedSeconds: 14400,
+        workedSeconds: 5400,
+      },
+    ],
+  });
+
+  expect(screen.getByText('1h 30m worked · 4h assigned')).toBeOnTheScreen();
+});
+
+it('shows who ticked a step and when', async () => {
+  await openWorkOrder({
+    checklist: [
+      {
+        ...STEP,
+        done: true,
+        doneBy: {name: 'Felix Grant'},
+        doneAt: '2027-01-11T15:40:00Z',
+      },
+    ],
+  });
+
+  expect(screen.getByText('Felix Grant · Today, 7:40 AM')).toBeOnTheScreen();
+});
+
+it('shows the later of two offline ticks', async () => {
+  const phone = await openWorkOrder({checklist: [STEP]});
+  await phone.setOffline(true);
+
+  await pressByRole('checkbox', /Level the units/);
+  expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+  await pressByRole('checkbox', /Level the units/);
+
+  expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+});
+
+it('reopens a finished work order', async () => {
+  const {server} = await openWorkOrder({status: 'done'});
+
+  await pressButton('Reopen');
+
+  expect(server.db.workOrders[0].status).toBe('open');
+});
+
+it('says how many jobs deleting cancels', async () => {
+  await openWorkOrder({futureAssignmentCount: 1});
+
+  await pressButton('More actions');
+  await pressButton('Delete work order');
+
+  expect(screen.getByText(/cancels 1 upcoming job and/)).toBeOnTheScreen();
+});
+
+it('opens an attachment in the system’s viewer', async () => {
+  const {device} = await openWorkOrder();
+
+  await pressButton(/Elevations.pdf/);
+
+  expect(device.fileSharer.openFile).toHaveBeenCalledWith(
+    expect.objectContaining({name: 'Elevations.pdf', type: 'application/pdf'}),
+  );
+});
+
+it('keeps a photo attached offline until it can be uploaded', async () => {
+  const phone = await openWorkOrder();
+  phone.device.photoPicker.takePhoto.mockResolvedValue({
+    status: 'picked',
+    files: [addOutboxFile(phone.device, 'Wall.jpg')],
+  });
+  await phone.setOffline(true);
+  await pressButton('Add attachment');
+  await pressButton('Take a photo');
+  expect(screen.getByText('Uploads when you’re online')).toBeOnTheScreen();
+
+  await phone.setOffline(false);
+
+  expect(phone.server.db.attachments[1].fileName).toBe('Wall.jpg');
+});

@@ -15,9 +15,9 @@ func TestStartIn(t *testing.T) {
 	for name, test := range map[string]struct{ zone, date, expected string }{
 		"ordinary day":              {"America/New_York", "2026-06-01", "2026-06-01T00:00:00-04:00"},
 		"no midnight in Santiago":   {"America/Santiago", "2021-09-05", "2021-09-05T01:00:00-03:00"},
-		"no midnight in Havana":     {"America/Havana", "2027-03-14", "2027-03-14T01:00:00-04:00"},
+		"no midnight in Havana":     {"America/Havana", "2026-03-08", "2026-03-08T01:00:00-04:00"},
 		"no midnight east of UTC":   {"Asia/Beirut", "2026-03-29", "2026-03-29T01:00:00+03:00"},
-		"two midnights in Havana":   {"America/Havana", "2026-11-01", "2026-11-01T00:00:00-04:00"},
+		"two midnights in Havana":   {"America/Havana", "2025-11-02", "2025-11-02T00:00:00-04:00"},
 		"two midnights east of UTC": {"Asia/Amman", "2021-10-29", "2021-10-29T00:00:00+03:00"},
 	} {
 		location := lo.Must(localdate.LoadLocation(test.zone))

@@ -26,7 +26,7 @@ func init() {
 var clockChanges = map[string]localdate.Date{
 	"America/New_York":    localdate.New(2026, time.November, 1),  // 01:00 repeats
 	"America/Santiago":    localdate.New(2026, time.September, 6), // midnight is skipped
-	"America/Havana":      localdate.New(2026, time.November, 1),  // midnight repeats
+	"America/Havana":      localdate.New(2025, time.November, 2),  // midnight repeats
 	"Australia/Lord_Howe": localdate.New(2026, time.October, 4),   // by half an hour
 }
 

@@ -1,0 +1,8 @@
+import {readdirSync} from 'fs';
+import moment from 'moment-timezone';
+
+it('bundles the same time zone database as the server', () => {
+  expect(readdirSync('server/internal/localdate')).toContain(
+    `zoneinfo-${moment.tz.dataVersion}.zip`,
+  );
+});

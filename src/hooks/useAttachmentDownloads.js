@@ -8,6 +8,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {hasEnded} from '~domain/jobs';
 import {selectJobs, selectJobsLoadedAt} from '~redux/slices/jobsSlice';
 import {fetchCachedFile, removeCachedFile} from '~redux/thunks/files';
+import {toCachedFile} from '~services/workOrderService';
 
 // The next jobs' files come first, in case the signal does not last.
 const listFiles = jobs =>
@@ -16,12 +17,7 @@ const listFiles = jobs =>
       job => job.attachments,
     ),
     'id',
-  ).map(({id, fileUrl, fileName, mimeType}) => ({
-    id,
-    url: fileUrl,
-    name: fileName,
-    type: mimeType,
-  }));
+  ).map(toCachedFile);
 
 /** Keeps a copy of each stored job's attachments, and of no earlier job's. */
 const useAttachmentDownloads = () => {

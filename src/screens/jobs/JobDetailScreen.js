@@ -1,8 +1,11 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import {Card, EmptyState, Screen, Text} from '~components';
+import {Banner, Card, EmptyState, Screen, Text} from '~components';
+import {isDone} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
 import useJob from '~hooks/useJob';
+import AttachmentList from '~screens/workOrders/components/AttachmentList';
+import Checklist from '~screens/workOrders/components/Checklist';
 import {getQueryData} from '~utils/queryResult';
 
 import AcknowledgeBanner from './components/AcknowledgeBanner';
@@ -13,6 +16,9 @@ import SiteCard from './components/SiteCard';
 const renderBody = job => (
   <>
     <AcknowledgeBanner job={job} />
+    {isDone(job) && (
+      <Banner tone="success" message="This job is marked done." />
+    )}
     <SiteCard job={job} />
     <Card>
       <Text role="heading" variant="subheading">
@@ -21,7 +27,9 @@ const renderBody = job => (
       <Text selectable color="textSecondary">
         {job.workOrder.instructions || 'The office left no instructions.'}
       </Text>
+      <AttachmentList attachments={job.attachments} />
     </Card>
+    <Checklist workOrderId={job.workOrder.id} items={job.checklist} />
     <JobCrew crew={job.crew} />
   </>
 );

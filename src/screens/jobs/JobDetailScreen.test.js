@@ -157,6 +157,12 @@ describe('an acknowledgement made offline', () => {
   });
 });
 
+it('says that a done job is done', async () => {
+  await openJob({workOrder: {status: 'done'}});
+
+  expect(screen.getByText('This job is marked done.')).toBeTruthy();
+});
+
 it('says so when the open job is cancelled', async () => {
   const job = await openJob();
 

@@ -42,6 +42,17 @@ describe('attachments', () => {
     expect(phone.server.getRequests('GET /files/:id')).toHaveLength(1);
   });
 
+  it('open offline in a job that was never opened online', async () => {
+    await renderApp(phone, {signInAs: 'field'});
+    await phone.setOffline(true);
+
+    await pressButton(/Fit wall units/);
+    await pressButton('Elevations.pdf');
+
+    const [{path}] = device.fileSharer.openFile.mock.lastCall;
+    expect(device.fileStore.files.get(path)).toBe('content');
+  });
+
   it('are retried with the next refresh after a failure', async () => {
     phone.server.timeOutNext('GET /files/:id');
     await renderApp(phone, {signInAs: 'field'});

@@ -6,6 +6,7 @@ import {
   HeaderButton,
   List,
   NotificationBell,
+  QueryState,
   Screen,
 } from '~components';
 import {sumAssignedSeconds} from '~domain/jobs';
@@ -49,28 +50,31 @@ const JobsScreen = ({navigation}) => {
           <NotificationBell />
         </>
       }
-      query={query}
-      skeleton="cards"
-      isScrollable={false}>
-      <List
-        testID="job-list"
-        sections={upcomingDays.map(buildSection)}
-        renderItem={renderJob}
-        isGrouped={false}
-        header={
-          hasPrompt && (
-            <SitePromptCard job={prompt.job} onDismiss={prompt.dismissPrompt} />
-          )
-        }
-        onRefresh={query.refetch}
-        empty={
-          <EmptyState
-            icon={CalendarCheck}
-            title="No jobs assigned."
-            message="New jobs show up here as soon as the office schedules you."
-          />
-        }
-      />
+      isScrollable={!query.data}>
+      <QueryState query={query} skeleton="cards">
+        <List
+          testID="job-list"
+          sections={upcomingDays.map(buildSection)}
+          renderItem={renderJob}
+          isGrouped={false}
+          header={
+            hasPrompt && (
+              <SitePromptCard
+                job={prompt.job}
+                onDismiss={prompt.dismissPrompt}
+              />
+            )
+          }
+          onRefresh={query.refetch}
+          empty={
+            <EmptyState
+              icon={CalendarCheck}
+              title="No jobs assigned."
+              message="New jobs show up here as soon as the office schedules you."
+            />
+          }
+        />
+      </QueryState>
     </Screen>
   );
 };

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {Screen, SegmentedControl} from '~components';
+import useMe from '~hooks/useMe';
+import useReportDates from '~hooks/useReportDates';
+import DatesStepper from './components/DatesStepper';
+import ExportButton from './components/ExportButton';
+import OvertimeView from './components/OvertimeView';
+import PeopleView from './components/PeopleView';
+import ProjectsView from './components/ProjectsView';
+
+const VIEWS = [
+  {value: 'people', label: 'People', Component: PeopleView},
+  {value: 'overtime', label: 'Overtime', Component: OvertimeView},
+  {value: 'projects', label: 'Projects', Component: ProjectsView},
+];
+
+const ReportsScreen = ({navigation, route}) => {
+  const isAdmin = useMe().role === 'admin';
+  const reportDates = useReportDates(route.params);
+  const {dates, payPeriod} = reportDates;
+  const [view, setView] = useState(VIEWS[0].value);
+  const {Component} = VIEWS.find(({value}) => value === view);
+
+  return (
+    <Screen
+      title="Reports"
+      subtitle={isAdmin ? 'Hours and pay' : 'Hours and overtime'}
+      actions={<ExportButton dates={dates} payPeriod={payPeriod} />}
+      headerContent={<DatesStepper {...reportDates} />}
+      isScrollable={false}>
+      <Component
+        dates={dates}
+        payPeriod={payPeriod}
+        viewPicker={
+          <SegmentedControl
+            label="Report"
+            options={VIEWS}
+            value={view}
+            onChange={setView}
+          />
+        }
+        onOpenEmployee={employeeId =>
+          navigation.navigate('EmployeePeriod', {employeeId, ...dates})
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ReportsScreen;

@@ -1,0 +1,55 @@
+import Flag from 'lucide-react-native/icons/flag';
+import {Banner} from '~components';
+import useMe from '~hooks/useMe';
+import usePicker from '~hooks/usePicker';
+import {describeLateChange, formatEntryCount} from '../reportText';
+import PeriodStatusBanner from './PeriodStatusBanner';
+import PreviousPeriodBanner from './PreviousPeriodBanner';
+
+/** What in a report is late, flagged, unapproved or still to be closed. */
+const ReportBanners = ({report, payPeriod, onOpenEmployee}) => {
+  const isAdmin = useMe().role === 'admin';
+  const openPicker = usePicker();
+  const {totals} = report;
+
+  const openMatchingEmployee = async (title, isMatch) => {
+    const options = report.employees
+      .filter(isMatch)
+      .map(row => ({value: row.employeeId, label: row.name}));
+    const option =
+      options.length === 1 ? options[0] : await openPicker({title, options});
+    if (option) {
+      onOpenEmployee(option.value);
+    }
+  };
+
+  return (
+    <>
+      {totals.hasLateChanges && (
+        <Banner
+          tone="warning"
+          message={describeLateChange(totals)}
+          onPress={() =>
+            openMatchingEmployee('Late time', row => row.hasLateChanges)
+          }
+        />
+      )}
+      {totals.flaggedEntryCount > 0 && !totals.hasLateChanges && (
+        <Banner
+          tone="warning"
+          icon={Flag}
+          message={`${formatEntryCount(totals.flaggedEntryCount)} ${
+            totals.flaggedEntryCount === 1 ? 'needs' : 'need'
+          } ${isAdmin ? 'your' : 'an admin’s'} review`}
+          onPress={() =>
+            openMatchingEmployee('Flagged time', row => row.flaggedEntryCount)
+          }
+        />
+      )}
+      <PeriodStatusBanner totals={totals} payPeriod={payPeriod} />
+      {isAdmin && payPeriod && <PreviousPeriodBanner payPeriod={payPeriod} />}
+    </>
+  );
+};
+
+export default ReportBanners;

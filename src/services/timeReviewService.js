@@ -1,0 +1,49 @@
+import {api} from './api';
+
+// An admin's approvals and corrections need a connection; an employee's own are queued.
+const defineReview = (builder, query) =>
+  builder.mutation({query, invalidatesTags: ['timeEntries']});
+
+const buildPost = (url, data) => ({method: 'POST', url, data});
+
+const timeReviewApi = api.injectEndpoints({
+  endpoints: builder => ({
+    approveTimeEntries: defineReview(builder, entries =>
+      buildPost('/time-entries/approve', {
+        entries: entries.map(({id, version}) => ({id, version})),
+      }),
+    ),
+    approveUnflaggedTime: defineReview(builder, dates =>
+      buildPost('/time-entries/approve-unflagged', dates),
+    ),
+    addEmployeeTime: defineReview(builder, entry =>
+      buildPost('/time-entries', entry),
+    ),
+    correctTimeEntry: defineReview(builder, ({id, ...data}) => ({
+      method: 'PATCH',
+      url: `/time-entries/${id}`,
+      data,
+    })),
+    deleteEmployeeTime: defineReview(builder, ({id, editReason}) => ({
+      method: 'DELETE',
+      url: `/time-entries/${id}`,
+      params: {editReason},
+    })),
+    insertBreak: defineReview(builder, ({entryId, ...data}) =>
+      buildPost(`/time-entries/${entryId}/breaks`, data),
+    ),
+    stopForgottenTimer: defineReview(builder, ({entryId, ...data}) =>
+      buildPost(`/time-entries/${entryId}/stop`, data),
+    ),
+  }),
+});
+
+export const {
+  useAddEmployeeTimeMutation,
+  useApproveTimeEntriesMutation,
+  useApproveUnflaggedTimeMutation,
+  useCorrectTimeEntryMutation,
+  useDeleteEmployeeTimeMutation,
+  useInsertBreakMutation,
+  useStopForgottenTimerMutation,
+} = timeReviewApi;

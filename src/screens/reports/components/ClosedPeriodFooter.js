@@ -1,0 +1,31 @@
+import Share from 'lucide-react-native/icons/share';
+import {Button, Row} from '~components';
+import useOverlay from '~hooks/useOverlay';
+import useShareExport from '~hooks/useShareExport';
+import {buildClosingDownload} from '~services/reportService';
+import ReopenSheet from './ReopenSheet';
+
+const ClosedPeriodFooter = ({period}) => {
+  const openOverlay = useOverlay();
+  const [shareExport, isExporting] = useShareExport();
+  const closing = period.closings.at(-1);
+
+  return (
+    <Row align="stretch" gap="md">
+      <Button
+        variant="secondary"
+        label="Reopen"
+        onPress={() => openOverlay(ReopenSheet, {period, closing})}
+      />
+      <Button
+        fill
+        icon={Share}
+        label={closing.number > 1 ? 'Export difference' : 'Export payroll'}
+        isLoading={isExporting}
+        onPress={() => shareExport(buildClosingDownload(period, closing))}
+      />
+    </Row>
+  );
+};
+
+export default ClosedPeriodFooter;

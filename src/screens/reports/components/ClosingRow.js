@@ -1,0 +1,42 @@
+import Share from 'lucide-react-native/icons/share';
+import {IconButton, ListRow, Text} from '~components';
+import useFormat from '~hooks/useFormat';
+import useShareExport from '~hooks/useShareExport';
+import {buildClosingDownload} from '~services/reportService';
+import {formatMoney} from '~utils/numberFormat';
+
+/** One closing in a period's history, with the reopening that ended it. */
+const ClosingRow = ({period, closing}) => {
+  const {formatDateTime} = useFormat();
+  const [shareExport, isExporting] = useShareExport();
+  const name =
+    closing.number === 1 ? 'Payroll' : `Difference ${closing.number - 1}`;
+
+  return (
+    <ListRow
+      title={`${name} · ${formatMoney(closing.payable, period.currency)}`}
+      subtitle={`Closed by ${closing.closedByName} · ${formatDateTime(
+        closing.closedAt,
+      )}`}
+      subtitleLines={0}
+      trailingControl={
+        <IconButton
+          variant="tonal"
+          icon={Share}
+          label={`Export ${name} as CSV`}
+          disabled={isExporting}
+          onPress={() => shareExport(buildClosingDownload(period, closing))}
+        />
+      }>
+      {closing.reopenedAt && (
+        <Text variant="caption">
+          {`Reopened by ${closing.reopenedByName} · ${formatDateTime(
+            closing.reopenedAt,
+          )}\n“${closing.reopenReason}”`}
+        </Text>
+      )}
+    </ListRow>
+  );
+};
+
+export default ClosingRow;

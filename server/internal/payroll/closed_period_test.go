@@ -204,3 +204,17 @@ func TestClosedPeriodsEntriesAreEditableOnlyAfterReopening(t *testing.T) {
 
 	f.Admin.Patch(path, patch).RequireStatus(http.StatusOK)
 }
+
+func TestExampleInTheGuide(t *testing.T) {
+	f := newFixture(t)
+	f.patchEmployee(f.Field, JSON{"hourlyRate": "22.00", "rateEffectiveDate": "2026-06-12"})
+	f.addApprovedDays("07:00", "17:00", 8)
+	f.addApprovedDays("07:00", "15:00", 9, 10, 11)
+	f.addApprovedDays("07:00", "13:00", 12)
+	f.addApprovedDays("07:00", "11:20", 13)
+	firstClosing := f.closePeriod()
+	f.reopenPeriod(firstClosing)
+	f.addApprovedDays("16:00", "17:00", 9)
+
+	assert.Equal(t, []string{"953.00", "30.00"}, []string{firstClosing.Payable, f.closePeriod().Payable})
+}

@@ -1,5 +1,7 @@
 import {api} from './api';
 
+const MAX_PAGE_SIZE = 200;
+
 // An admin's approvals and corrections need a connection; an employee's own are queued.
 const defineReview = (builder, query) =>
   builder.mutation({query, invalidatesTags: ['timeEntries']});
@@ -8,6 +10,15 @@ const buildPost = (url, data) => ({method: 'POST', url, data});
 
 const timeReviewApi = api.injectEndpoints({
   endpoints: builder => ({
+    listEmployeeTime: builder.query({
+      query: params => ({
+        url: '/time-entries',
+        params: {...params, limit: MAX_PAGE_SIZE},
+        allPages: true,
+      }),
+      transformResponse: list => list.items,
+      providesTags: ['timeEntries', 'payPeriods', 'workOrders'],
+    }),
     approveTimeEntries: defineReview(builder, entries =>
       buildPost('/time-entries/approve', {
         entries: entries.map(({id, version}) => ({id, version})),
@@ -45,5 +56,6 @@ export const {
   useCorrectTimeEntryMutation,
   useDeleteEmployeeTimeMutation,
   useInsertBreakMutation,
+  useListEmployeeTimeQuery,
   useStopForgottenTimerMutation,
 } = timeReviewApi;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '~components';
 import {useGetProjectReportQuery} from '~services/reportService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
-import {ACTIVITY_LABELS} from '~utils/timeLabels';
+import {ACTIVITIES} from '~utils/timeLabels';
 import {formatHours} from '../reportText';
 import ChartLegend from './ChartLegend';
 import NoTimeState from './NoTimeState';
@@ -24,7 +24,8 @@ const ProjectsView = ({dates, viewPicker}) => {
       />
     ) : (
       <ListRow
-        title={ACTIVITY_LABELS[row.activity]}
+        title={ACTIVITIES[row.activity].label}
+        icon={ACTIVITIES[row.activity].icon}
         value={formatHours(row.workedSeconds)}
       />
     );

@@ -1,0 +1,114 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {AddRow, EmptyState, List} from '~components';
+import TimeEntryRow from '~components/time/TimeEntryRow';
+import {listReportedDays} from '~domain/employeePeriod';
+import {countEntrySeconds} from '~domain/timesheet';
+import useCompany from '~hooks/useCompany';
+import useFormat from '~hooks/useFormat';
+import useNow from '~hooks/useNow';
+import useOverlay from '~hooks/useOverlay';
+import useToday from '~hooks/useToday';
+import {formatHours} from '../reportText';
+import DaySummary from './DaySummary';
+import EmployeeBanners from './EmployeeBanners';
+import EntrySheet from './EntrySheet';
+import PayCard from './PayCard';
+
+const toEntryRow = entry => ({id: entry.id, type: 'entry', entry});
+
+/** An employee's totals, then each day's entries. `onAddTime(days)` is absent for someone who cannot. */
+const EmployeeDays = ({
+  report,
+  entries,
+  deletedEntries,
+  onAddTime,
+  onRefresh,
+}) => {
+  const {timeZone} = useCompany();
+  const {formatDay} = useFormat();
+  const now = useNow();
+  const today = useToday();
+  const openOverlay = useOverlay();
+
+  const isMissingTime = day =>
+    day.entries.length === 0 &&
+    day.assignedSeconds > 0 &&
+    !day.isClosed &&
+    day.date <= today;
+
+  const toSection = day => ({
+    key: day.date,
+    title: formatDay(day.date),
+    detail: day.workedSeconds > 0 && `${formatHours(day.workedSeconds)} worked`,
+    data: [
+      {id: 'summary', type: 'summary', day},
+      ...day.entries.map(toEntryRow),
+      onAddTime && isMissingTime(day) && {id: 'add', type: 'add', day},
+    ].filter(Boolean),
+  });
+
+  const renderersByType = {
+    summary: ({day}) => <DaySummary day={day} />,
+    add: ({day}) => (
+      <AddRow
+        label={`Add time for ${formatDay(day.date)}`}
+        onPress={() => onAddTime([day])}
+      />
+    ),
+    entry: ({entry}) => (
+      <TimeEntryRow
+        entry={entry}
+        seconds={countEntrySeconds(entry, now)}
+        onPress={() => openOverlay(EntrySheet, {entry, entries})}
+      />
+    ),
+    deleted: ({entry}) => (
+      <TimeEntryRow
+        entry={{...entry, status: 'deleted', flags: []}}
+        seconds={countEntrySeconds(entry, entry.deletedAt)}
+        subtitle={formatDay(entry.start)}
+        onPress={() => openOverlay(EntrySheet, {entry, entries})}
+      />
+    ),
+  };
+
+  return (
+    <List
+      header={
+        <>
+          <EmployeeBanners report={report} />
+          <PayCard report={report} />
+        </>
+      }
+      sections={[
+        ...listReportedDays(report, entries, timeZone).map(toSection),
+        {
+          key: 'deleted',
+          title: 'Deleted, not paid',
+          data: deletedEntries.map(entry => ({
+            ...toEntryRow(entry),
+            type: 'deleted',
+          })),
+        },
+      ]}
+      renderItem={row => renderersByType[row.type](row)}
+      empty={
+        <EmptyState
+          isCompact
+          icon={Clock}
+          title="No time on these dates"
+          message="Step to another pay period to see earlier hours."
+          action={
+            onAddTime && {
+              label: 'Add time',
+              onPress: () => onAddTime(report.days),
+            }
+          }
+        />
+      }
+      onRefresh={onRefresh}
+    />
+  );
+};
+
+export default EmployeeDays;

@@ -1,6 +1,6 @@
 import {useGetEmployeeReportQuery} from '~services/reportService';
 import {useListEmployeeTimeQuery} from '~services/timeReviewService';
-import {combineQueries} from '~utils/queryResult';
+import {combineQueries} from '~utils/combineQueries';
 
 /** Returns the query of {report, entries, deletedEntries} for one employee's `dates`. */
 const useEmployeePeriod = (employeeId, dates) => {

@@ -4,7 +4,7 @@ import {
   useGetCloseCheckQuery,
   useGetPayPeriodQuery,
 } from '~services/payPeriodService';
-import {combineQueries} from '~utils/queryResult';
+import {combineQueries} from '~utils/combineQueries';
 
 /** Returns the query of {period, check} for the pay period that contains `date`, and `closePeriod(check)`. */
 const usePayPeriod = date => {

@@ -1,4 +1,9 @@
-import {addSeconds, combineDateAndTime, getLocalDate, toInstant} from './localDate';
+import {
+  addSeconds,
+  combineDateAndTime,
+  getLocalDate,
+  toInstant,
+} from './localDate';
 
 export const canApprove = entry =>
   entry.status === 'submitted' && !entry.isLocked && !entry.deletedAt;

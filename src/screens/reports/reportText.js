@@ -15,8 +15,7 @@ export const formatExactHours = seconds => {
 export const formatHoursChange = seconds =>
   `${seconds > 0 ? '+' : ''}${formatHours(seconds)}`;
 
-export const formatEntryCount = count =>
-  formatCount(count, 'entry', 'entries');
+export const formatEntryCount = count => formatCount(count, 'entry', 'entries');
 
 /** Describes the time in `totals` that is unapproved or running; empty if there is none. */
 export const describePendingTime = totals =>
@@ -44,7 +43,9 @@ export const describeOvertime = day =>
 
 export const describeLateChange = ({lateSeconds}) => {
   if (lateSeconds > 0) {
-    return `${formatHours(lateSeconds)} arrived after closing and is not paid yet`;
+    return `${formatHours(
+      lateSeconds,
+    )} arrived after closing and is not paid yet`;
   }
   return lateSeconds < 0
     ? `${formatHours(-lateSeconds)} of paid time was removed after closing`

@@ -17,7 +17,10 @@ const validateLastDay = (_to, dates) => ERROR_MESSAGES[findDatesError(dates)];
 /** Closes with {from, to}, or with null for the current pay period. */
 const DatesSheet = ({dates, close}) => {
   const today = useToday();
-  const form = useSaveForm({toFormValues: () => dates, onSave: values => values});
+  const form = useSaveForm({
+    toFormValues: () => dates,
+    onSave: values => values,
+  });
 
   return (
     <FormSheet

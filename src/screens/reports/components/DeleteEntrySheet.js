@@ -17,7 +17,10 @@ const DeleteEntrySheet = ({entry}) => {
   return (
     <FormSheet
       title="Delete this entry?"
-      subtitle={`${formatDay(entry.start)}, ${formatTimeRange(entry.start, entry.end)}`}
+      subtitle={`${formatDay(entry.start)}, ${formatTimeRange(
+        entry.start,
+        entry.end,
+      )}`}
       form={form}
       saveLabel="Delete entry"
       saveIcon={Trash}

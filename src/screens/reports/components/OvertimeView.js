@@ -32,7 +32,9 @@ const OvertimeView = ({dates, viewPicker, onOpenEmployee}) => {
       renderItem={day => (
         <ListRow
           hasChevron
-          title={`${formatDay(day.date)} · ${formatHours(day.workedSeconds)} worked`}
+          title={`${formatDay(day.date)} · ${formatHours(
+            day.workedSeconds,
+          )} worked`}
           subtitle={describeOvertime(day)}
           subtitleLines={0}
           value={formatHours(

@@ -10,7 +10,9 @@ const describeStatus = ({status}, {totals, unready, payable, currency}) => {
     return totals.hasLateChanges
       ? {
           tone: 'warning',
-          message: `${describeLateChange(totals)}. Reopen the period to settle it.`,
+          message: `${describeLateChange(
+            totals,
+          )}. Reopen the period to settle it.`,
         }
       : {
           tone: 'success',

@@ -70,10 +70,15 @@ const PayPeriodList = ({period, check, onRefresh}) => {
       onPress: () => navigation.navigate('EmployeeForm', {employeeId}),
     })),
     buildSection('Assigned, but no time', check.missingDays, day => ({
-      subtitle: `${formatDay(day.date)} · ${formatHours(day.assignedSeconds)} assigned`,
+      subtitle: `${formatDay(day.date)} · ${formatHours(
+        day.assignedSeconds,
+      )} assigned`,
     })),
     buildSection('Days off', check.timeOff, timeOff => ({
-      subtitle: `${TIME_OFF_LABELS[timeOff.type]} · ${formatDateRange(timeOff.from, timeOff.to)}`,
+      subtitle: `${TIME_OFF_LABELS[timeOff.type]} · ${formatDateRange(
+        timeOff.from,
+        timeOff.to,
+      )}`,
     })),
     buildSection(
       status === 'reopened' ? 'Difference to pay' : 'To pay',
@@ -99,7 +104,11 @@ const PayPeriodList = ({period, check, onRefresh}) => {
       }
       sections={sections}
       renderItem={row =>
-        row.employeeId ? renderPersonRow(row) : <ClosingRow period={period} closing={row} />
+        row.employeeId ? (
+          renderPersonRow(row)
+        ) : (
+          <ClosingRow period={period} closing={row} />
+        )
       }
       empty={<NoTimeState />}
       onRefresh={onRefresh}

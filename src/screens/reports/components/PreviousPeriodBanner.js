@@ -25,7 +25,10 @@ const PreviousPeriodBanner = ({payPeriod: {from, to, previous}}) => {
     <Banner
       tone="warning"
       icon={CalendarCheck}
-      message={`${formatDateRange(previous.from, previous.to)} is not closed yet`}
+      message={`${formatDateRange(
+        previous.from,
+        previous.to,
+      )} is not closed yet`}
       detail="Review"
       onPress={() => navigation.navigate('PayPeriod', {date: previous.from})}
     />

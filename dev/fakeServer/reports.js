@@ -1,6 +1,6 @@
 import {predictPayPeriod} from '~domain/reportDates';
 
-import {findRecord} from '../jest/fakeRoutes';
+import {findRecord, paginateRecords} from '../jest/fakeRoutes';
 
 export const buildTotals = fields => ({
   assignedSeconds: 0,
@@ -62,6 +62,15 @@ export const routes = {
         name: findRecord(db.employees, params.id).name,
       }),
   }),
+  'GET /time-entries': ({db, query}) =>
+    paginateRecords(
+      db.timeEntries.filter(
+        entry =>
+          entry.employeeId === query.employeeId &&
+          Boolean(entry.deletedAt) === Boolean(query.deleted),
+      ),
+      query,
+    ),
   'GET /reports/export': getCsv,
   'GET /reports/entries/export': getCsv,
 

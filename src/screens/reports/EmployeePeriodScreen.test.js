@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {buildTimeEntry} from '../../../dev/fakeServer/timeEntries';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton} from '../../../dev/jest/renderScreen';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
 import {
   buildReportDay,
   buildReportRow,
@@ -11,23 +12,13 @@ import {
 } from '../../../dev/jest/reportFixtures';
 import {createTestPhone} from '../../../dev/jest/testPhone';
 
-const buildEntry = fields => ({
-  id: 'entry',
-  employeeId: 'field',
-  employeeName: 'Felix Grant',
-  workOrderId: 'work-order',
-  workOrderTitle: 'Fit units',
-  start: '2027-01-04T15:00:00Z',
-  end: '2027-01-05T01:00:00Z',
-  source: 'timer',
-  status: 'submitted',
-  flags: [],
-  note: '',
-  editReason: '',
-  isLocked: false,
-  version: 3,
-  ...fields,
-});
+const buildEntry = fields =>
+  buildTimeEntry({
+    start: '2027-01-04T15:00:00Z',
+    end: '2027-01-05T01:00:00Z',
+    version: 3,
+    ...fields,
+  });
 
 let phone;
 let db;
@@ -40,13 +31,7 @@ beforeEach(() => {
 });
 
 const openPeriod = ({entries = [buildEntry()], signInAs = 'admin'} = {}) => {
-  phone.server.setRoute('GET /time-entries', ({query}) => ({
-    items: entries.filter(entry => !entry.deletedAt === !query.deleted),
-  }));
-  phone.server.setRoute('GET /time-entries/:id/history', ({params}) => ({
-    entry: entries.find(({id}) => id === params.id),
-    changes: [],
-  }));
+  db.timeEntries = entries;
   const link = `reports/employees/field?${new URLSearchParams(LAST_PERIOD)}`;
   return renderApp(phone, {signInAs, link});
 };
@@ -118,7 +103,7 @@ test('approves one flagged entry', async () => {
   const listRequests = recordRequests('POST /time-entries/approve');
   await openPeriod({entries: [buildEntry({flags: ['overlap']})]});
 
-  await pressButton(/Fit units/);
+  await pressButton(/Fit wall units/);
   await pressButton('Approve');
 
   expect(listRequests()).toHaveLength(1);
@@ -131,22 +116,22 @@ test.each([
 ])('%s is sent only with a reason', async (label, saveLabel, route) => {
   const listRequests = recordRequests(route);
   await openPeriod();
-  await pressButton(/Fit units/);
+  await pressButton(/Fit wall units/);
   await pressButton(label);
   await pressButton(saveLabel);
   expect(screen.getByText(/Give a reason/)).toBeOnTheScreen();
 
   await saveWithReason(saveLabel);
 
-  expect(listRequests().map(({body}) => body.editReason)).toEqual([
-    'Checked by phone',
-  ]);
+  expect(
+    listRequests().map(({body, query}) => (body ?? query).editReason),
+  ).toEqual(['Checked by phone']);
 });
 
 test('stops a forgotten timer', async () => {
   const listRequests = recordRequests('POST /time-entries/:id/stop');
   await openPeriod({entries: [buildEntry({status: 'running', end: null})]});
-  await pressButton(/Fit units/);
+  await pressButton(/Fit wall units/);
   await pressButton('Stop timer');
 
   await saveWithReason('Stop timer');
@@ -165,7 +150,7 @@ test('adds time to an assigned day that has none', async () => {
   await openPeriod({entries: []});
   await pressButton('Add time for Mon, Jan 4');
   await pressButton(/^Job or activity/);
-  await pressButton(/Workshop/);
+  await pressByRole('radio', /Workshop/);
 
   await saveWithReason('Save');
 
@@ -187,7 +172,7 @@ test('lists deleted entries as not paid', async () => {
 test('an office user reads an entry but cannot change it', async () => {
   await openPeriod({signInAs: 'office'});
 
-  await pressButton(/Fit units/);
+  await pressButton(/Fit wall units/);
 
   expect(screen.getByText('History')).toBeOnTheScreen();
   expect(
@@ -200,7 +185,7 @@ test('a closed period offers reopening and no corrections', async () => {
   await openPeriod({entries: [buildEntry({isLocked: true})]});
   expect(screen.getByRole('button', {name: /Reopen/})).toBeOnTheScreen();
 
-  await pressButton(/Fit units/);
+  await pressButton(/Fit wall units/);
 
   expect(
     screen.queryByRole('button', {name: /^(Approve|Add time|Edit|Delete)/}),

@@ -14,19 +14,18 @@ const TITLES_BY_STATUS = {
 const PayPeriodScreen = ({route}) => {
   const {formatDateRange} = useFormat();
   const {query, closePeriod} = usePayPeriod(route.params.date);
-  const loadedPeriod = query.data?.period;
+  const {period, check} = query.data ?? {};
 
   return (
     <Screen
-      title={TITLES_BY_STATUS[loadedPeriod?.status] ?? 'Pay period'}
+      title={TITLES_BY_STATUS[period?.status] ?? 'Pay period'}
       subtitle={
-        loadedPeriod &&
-        formatDateRange(loadedPeriod.from, loadedPeriod.to, {hasYear: true})
+        period && formatDateRange(period.from, period.to, {hasYear: true})
       }
       query={query}
       isScrollable={false}
-      footer={({period, check}) =>
-        period.status === 'closed' ? (
+      footer={
+        period?.status === 'closed' ? (
           <ClosedPeriodFooter period={period} />
         ) : (
           <OpenPeriodFooter
@@ -36,7 +35,7 @@ const PayPeriodScreen = ({route}) => {
           />
         )
       }>
-      {data => <PayPeriodList {...data} onRefresh={query.refetch} />}
+      <PayPeriodList period={period} check={check} onRefresh={query.refetch} />
     </Screen>
   );
 };

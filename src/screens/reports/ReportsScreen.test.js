@@ -106,7 +106,7 @@ test('says how much is unapproved and running', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: /^6h unapproved · 1 timer running \(1h\)/,
+      name: /^6h unapproved · 1 timer running \(1h\).*Review/,
     }),
   ).toBeOnTheScreen();
 });

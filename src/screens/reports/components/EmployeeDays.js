@@ -14,7 +14,7 @@ import EmployeeBanners from './EmployeeBanners';
 import EntrySheet from './EntrySheet';
 import PayCard from './PayCard';
 
-const toEntryRow = entry => ({id: entry.id, type: 'entry', entry});
+const toEntryRow = entry => ({id: entry.id, entry});
 
 /** An employee's totals, then each day's entries. `onAddTime(days)` is absent for someone who cannot. */
 const EmployeeDays = ({
@@ -41,35 +41,39 @@ const EmployeeDays = ({
     title: formatDay(day.date),
     detail: day.workedSeconds > 0 && `${formatHours(day.workedSeconds)} worked`,
     data: [
-      {id: 'summary', type: 'summary', day},
+      {id: 'summary', day},
       ...day.entries.map(toEntryRow),
-      onAddTime && isMissingTime(day) && {id: 'add', type: 'add', day},
+      onAddTime && isMissingTime(day) && {id: 'add', day},
     ].filter(Boolean),
   });
 
-  const renderersByType = {
-    summary: ({day}) => <DaySummary day={day} />,
-    add: ({day}) => (
+  const renderEntry = entry => {
+    const deletedProps = entry.deletedAt && {
+      entry: {...entry, status: 'deleted', flags: []},
+      subtitle: formatDay(entry.start),
+    };
+    return (
+      <TimeEntryRow
+        entry={entry}
+        seconds={countEntrySeconds(entry, entry.deletedAt ?? now)}
+        onPress={() => openOverlay(EntrySheet, {entry, entries})}
+        {...deletedProps}
+      />
+    );
+  };
+
+  const renderRow = ({id, day, entry}) => {
+    if (entry) {
+      return renderEntry(entry);
+    }
+    return id === 'summary' ? (
+      <DaySummary day={day} />
+    ) : (
       <AddRow
         label={`Add time for ${formatDay(day.date)}`}
         onPress={() => onAddTime([day])}
       />
-    ),
-    entry: ({entry}) => (
-      <TimeEntryRow
-        entry={entry}
-        seconds={countEntrySeconds(entry, now)}
-        onPress={() => openOverlay(EntrySheet, {entry, entries})}
-      />
-    ),
-    deleted: ({entry}) => (
-      <TimeEntryRow
-        entry={{...entry, status: 'deleted', flags: []}}
-        seconds={countEntrySeconds(entry, entry.deletedAt)}
-        subtitle={formatDay(entry.start)}
-        onPress={() => openOverlay(EntrySheet, {entry, entries})}
-      />
-    ),
+    );
   };
 
   return (
@@ -85,13 +89,10 @@ const EmployeeDays = ({
         {
           key: 'deleted',
           title: 'Deleted, not paid',
-          data: deletedEntries.map(entry => ({
-            ...toEntryRow(entry),
-            type: 'deleted',
-          })),
+          data: deletedEntries.map(toEntryRow),
         },
       ]}
-      renderItem={row => renderersByType[row.type](row)}
+      renderItem={renderRow}
       empty={
         <EmptyState
           isCompact

@@ -21,7 +21,7 @@ const matchRoute = (route, request) => {
   return match && {...match.groups};
 };
 
-const parseRequest = ({method, url, headers, data}) => {
+const parseRequest = ({method, url, headers, data, onUploadProgress}) => {
   const {pathname, searchParams} = new URL(url);
   return {
     route: `${method.toUpperCase()} ${pathname}`,
@@ -31,6 +31,7 @@ const parseRequest = ({method, url, headers, data}) => {
         ? Object.fromEntries(data)
         : data && JSON.parse(data),
     token: headers.Authorization?.replace('Bearer ', ''),
+    onUploadProgress,
   };
 };
 

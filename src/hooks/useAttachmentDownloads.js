@@ -6,20 +6,24 @@ import {useEffect, useMemo, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {hasEnded} from '~domain/jobs';
+import {listPhotos} from '~domain/updates';
 import {selectJobs, selectJobsLoadedAt} from '~redux/slices/jobsSlice';
 import {fetchCachedFile, removeCachedFile} from '~redux/thunks/files';
 import {toCachedFile} from '~services/workOrderService';
 
-// The next jobs' files come first, in case the signal does not last.
-const listFiles = jobs =>
-  uniqBy(
-    sortBy(jobs, job => hasEnded(job, Date.now())).flatMap(
-      job => job.attachments,
-    ),
+// Attachments and the next jobs' files come first, in case the signal does not last.
+const listFiles = jobs => {
+  const sortedJobs = sortBy(jobs, job => hasEnded(job, Date.now()));
+  return uniqBy(
+    [
+      ...sortedJobs.flatMap(job => job.attachments).map(toCachedFile),
+      ...sortedJobs.flatMap(job => job.updates).flatMap(listPhotos),
+    ],
     'id',
-  ).map(toCachedFile);
+  );
+};
 
-/** Keeps a copy of each stored job's attachments, and of no earlier job's. */
+/** Keeps a copy of each stored job's attachments and photos, and of no earlier job's. */
 const useAttachmentDownloads = () => {
   const dispatch = useDispatch();
   const jobs = useSelector(selectJobs);

@@ -1,1 +1,36 @@
-export default [];
+import {OFFICE_ROLES} from '~domain/roles';
+import DocumentDetailScreen from '~screens/documents/DocumentDetailScreen';
+import DocumentFormScreen from '~screens/documents/DocumentFormScreen';
+import SignatureScreen from '~screens/documents/SignatureScreen';
+import TemplateFormScreen from '~screens/documents/TemplateFormScreen';
+import TemplatesScreen from '~screens/documents/TemplatesScreen';
+import UpdateFormScreen from '~screens/updates/UpdateFormScreen';
+import UpdatesScreen from '~screens/updates/UpdatesScreen';
+
+export default [
+  {
+    name: 'DocumentDetail',
+    component: DocumentDetailScreen,
+    path: 'documents/:documentId',
+  },
+  {name: 'DocumentForm', component: DocumentFormScreen, roles: OFFICE_ROLES},
+  {
+    name: 'Signature',
+    component: SignatureScreen,
+    path: 'documents/:documentId/signature',
+  },
+  {
+    name: 'DocumentTemplates',
+    component: TemplatesScreen,
+    roles: OFFICE_ROLES,
+    path: 'document-templates',
+    keepsTabBar: true,
+  },
+  {
+    name: 'DocumentTemplateForm',
+    component: TemplateFormScreen,
+    roles: OFFICE_ROLES,
+  },
+  {name: 'Updates', component: UpdatesScreen, keepsTabBar: true},
+  {name: 'UpdateForm', component: UpdateFormScreen},
+];

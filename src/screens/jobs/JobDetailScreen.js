@@ -4,6 +4,9 @@ import {Banner, Card, EmptyState, Screen, Text} from '~components';
 import {isDone} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
 import useJob from '~hooks/useJob';
+import JobDocumentList from '~screens/documents/components/JobDocumentList';
+import JobDocuments from '~screens/documents/components/JobDocuments';
+import JobUpdates from '~screens/updates/components/JobUpdates';
 import AttachmentList from '~screens/workOrders/components/AttachmentList';
 import Checklist from '~screens/workOrders/components/Checklist';
 import {getQueryData} from '~utils/queryResult';
@@ -20,6 +23,7 @@ const renderBody = job => (
       <Banner tone="success" message="This job is marked done." />
     )}
     <SiteCard job={job} />
+    <JobDocuments job={job} />
     <Card>
       <Text role="heading" variant="subheading">
         Instructions
@@ -31,6 +35,8 @@ const renderBody = job => (
     </Card>
     <Checklist workOrderId={job.workOrder.id} items={job.checklist} />
     <JobCrew crew={job.crew} />
+    <JobDocumentList job={job} />
+    <JobUpdates job={job} />
   </>
 );
 

@@ -6,6 +6,7 @@ import useProjectActions from '~hooks/useProjectActions';
 import {useGetProjectQuery} from '~services/projectService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import {joinDetails} from '~utils/textFormat';
+import ProjectActivity from './components/ProjectActivity';
 import ProjectMenu from './components/ProjectMenu';
 import ProjectPlan from './components/ProjectPlan';
 import ProjectSummary from './components/ProjectSummary';
@@ -20,6 +21,7 @@ const PARTS = [
     Content: ProjectWorkOrders,
     isList: true,
   },
+  {value: 'activity', label: 'Docs & updates', Content: ProjectActivity},
 ];
 
 const ArchivedBanner = ({project}) => {

@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Files from 'lucide-react-native/icons/files';
 import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Users from 'lucide-react-native/icons/users';
@@ -62,6 +63,13 @@ const SettingsScreen = ({navigation}) => {
           )}
           hasChevron
           onPress={() => navigation.navigate('CompanyForm')}
+        />
+        <ListRow
+          icon={Files}
+          title="Document templates"
+          subtitle="Sign-offs and agreements"
+          hasChevron
+          onPress={() => navigation.navigate('DocumentTemplates')}
         />
       </Group>
       <SectionHeader title="Email" />

@@ -1,0 +1,76 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import Plus from 'lucide-react-native/icons/plus';
+import {useRef} from 'react';
+
+import {Chip, Field, FormScreen, Row, TextField} from '~components';
+import {TEMPLATE_PLACEHOLDERS} from '~domain/documents';
+import useSaveForm from '~hooks/useSaveForm';
+import {
+  useCreateDocumentTemplateMutation,
+  useGetDocumentTemplateQuery,
+  useUpdateDocumentTemplateMutation,
+} from '~services/documentTemplateService';
+
+import BodyField from './components/BodyField';
+
+const TemplateFormScreen = ({route}) => {
+  const templateId = route.params?.templateId;
+  const query = useGetDocumentTemplateQuery(templateId ?? skipToken);
+  const [createTemplate] = useCreateDocumentTemplateMutation();
+  const [updateTemplate] = useUpdateDocumentTemplateMutation();
+  const cursorIndexRef = useRef(Infinity);
+  const form = useSaveForm({
+    record: query.data,
+    toFormValues: template => ({
+      title: template?.title ?? '',
+      body: template?.body ?? '',
+    }),
+    onSave: (values, {id, version}) =>
+      (templateId
+        ? updateTemplate({id, version, ...values})
+        : createTemplate({id, ...values})
+      ).unwrap(),
+  });
+
+  const insertPlaceholder = placeholder => {
+    const body = form.getValues('body');
+    const index = cursorIndexRef.current;
+    cursorIndexRef.current += placeholder.length;
+    form.setValue(
+      'body',
+      body.slice(0, index) + placeholder + body.slice(index),
+      {shouldDirty: true, shouldValidate: true},
+    );
+  };
+
+  return (
+    <FormScreen
+      title={templateId ? 'Edit template' : 'New template'}
+      form={form}
+      query={templateId && query}
+      successMessage="Template saved">
+      <TextField name="title" label="Title" required />
+      <BodyField
+        onSelectionChange={event => {
+          cursorIndexRef.current = event.nativeEvent.selection.end;
+        }}
+      />
+      <Field
+        label="Insert a detail"
+        hint="Each new document gets its project’s details in these places.">
+        <Row wrap>
+          {TEMPLATE_PLACEHOLDERS.map(placeholder => (
+            <Chip
+              key={placeholder}
+              icon={Plus}
+              label={placeholder}
+              onPress={() => insertPlaceholder(placeholder)}
+            />
+          ))}
+        </Row>
+      </Field>
+    </FormScreen>
+  );
+};
+
+export default TemplateFormScreen;

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Signature from 'lucide-react-native/icons/signature';
+
+import {Banner} from '~components';
+import useMe from '~hooks/useMe';
+
+const COPY_MESSAGES = {
+  edited:
+    'The client signed this text on a phone that didn’t have a later edit yet.',
+  deleted:
+    'The client signed this text on a phone that didn’t know of its deletion yet.',
+  already_signed: 'This is a second signature. The original has the first.',
+};
+
+const BANNERS_BY_STATUS = {
+  draft: {
+    tone: 'neutral',
+    icon: PencilLine,
+    message: 'Draft. Only the office can see it.',
+  },
+  awaiting_signature: {
+    tone: 'warning',
+    icon: Signature,
+    message: 'Awaiting the client’s signature.',
+  },
+  signed: {tone: 'success', message: 'Signed'},
+};
+
+const DocumentStatusBanner = ({document}) => {
+  const navigation = useNavigation();
+  const isOffice = useMe().role !== 'field';
+  const {status, archivedAt, isUnsent, copyReason, originalId} = document;
+
+  if (archivedAt) {
+    return (
+      <Banner
+        tone="neutral"
+        icon={Archive}
+        message="Archived. The crew can’t see it."
+      />
+    );
+  }
+  if (isUnsent) {
+    return <Banner icon={CloudUpload} message="Signed, and waiting to sync." />;
+  }
+  if (copyReason) {
+    const openOriginal = () =>
+      navigation.push('DocumentDetail', {documentId: originalId});
+    return (
+      <Banner
+        message={COPY_MESSAGES[copyReason]}
+        action={isOffice && {label: 'Original', onPress: openOriginal}}
+      />
+    );
+  }
+  return <Banner {...BANNERS_BY_STATUS[status]} />;
+};
+
+export default DocumentStatusBanner;

@@ -1,0 +1,44 @@
+import Send from 'lucide-react-native/icons/send';
+
+import {FormScreen, TextField} from '~components';
+import useUpdateForm from '~hooks/useUpdateForm';
+
+import PhotosField from './components/PhotosField';
+
+const validateContent = (text, {photos}) =>
+  Boolean(text.trim() || photos.length) || 'Write something or add a photo.';
+
+/** `subject` names the work order, or the project if there is no `workOrderId`. */
+const UpdateFormScreen = ({route}) => {
+  const {workOrderId, subject} = route.params;
+  const form = useUpdateForm(route.params);
+
+  const revalidateText = () =>
+    form.getFieldState('text').invalid && form.trigger('text');
+
+  return (
+    <FormScreen
+      title="Add update"
+      subtitle={subject}
+      form={form}
+      saveLabel="Post update"
+      saveIcon={Send}
+      successMessage="Update saved">
+      <TextField
+        name="text"
+        label="Update"
+        placeholder="What’s done, and is anything holding you up?"
+        hint={
+          workOrderId
+            ? 'The office and this job’s crew can see it.'
+            : 'The office and every crew on this project can see it.'
+        }
+        multiline
+        validate={validateContent}
+      />
+      <PhotosField name="photos" onAdd={revalidateText} />
+    </FormScreen>
+  );
+};
+
+export default UpdateFormScreen;

@@ -1,0 +1,51 @@
+import Clock from 'lucide-react-native/icons/clock';
+
+import {Avatar, Card, IconText, Row, Stack, Text} from '~components';
+import {listPhotos} from '~domain/updates';
+import useFormat from '~hooks/useFormat';
+import {formatCount} from '~utils/numberFormat';
+import {joinDetails} from '~utils/textFormat';
+
+import PhotoGrid from './PhotoGrid';
+import UpdateMenu from './UpdateMenu';
+import UploadStatus from './UploadStatus';
+
+/** `feed` is the list's `{workOrderId?}`; a project's feed names each update's work order. */
+const UpdateCard = ({update, feed}) => {
+  const {formatDateTime} = useFormat();
+  const {authorName, text, actionId} = update;
+  const photos = listPhotos(update);
+  const missingPhotoCount = update.photoCount - photos.length;
+  const time = formatDateTime(update.createdAt);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={authorName} size={36} />
+        <Stack gap="none" fill>
+          <Text variant="subheading" numberOfLines={2}>
+            {authorName}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {joinDetails(
+              time,
+              !feed.workOrderId && update.workOrderTitle,
+              update.version > 1 && 'Edited',
+            )}
+          </Text>
+        </Stack>
+        {!actionId && <UpdateMenu update={update} />}
+      </Row>
+      {Boolean(text) && <Text selectable>{text}</Text>}
+      <PhotoGrid photos={photos} caption={joinDetails(authorName, time)} />
+      {missingPhotoCount > 0 && (
+        <IconText icon={Clock}>
+          {`${formatCount(missingPhotoCount, 'photo')} still to upload`}
+        </IconText>
+      )}
+      {update.isUnsent && <UploadStatus actionId={actionId} />}
+    </Card>
+  );
+};
+
+export default UpdateCard;

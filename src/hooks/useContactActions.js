@@ -29,7 +29,7 @@ const describeArchiving = ({
   });
   const cancelled = listCounts({'upcoming job': futureAssignmentCount});
   return [
-    `They can’t be deleted, because their records must be kept. They move to the archive with ${kept}, and you can restore them.`,
+    `Their records are kept: they move to the archive with ${kept}, where you can restore them.`,
     cancelled && `This cancels ${cancelled}.`,
   ];
 };

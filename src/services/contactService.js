@@ -34,10 +34,6 @@ export const contactApi = api.injectEndpoints({
       query: params => ({url: '/contacts/duplicates', params}),
       providesTags: ['contacts'],
     }),
-    listContactProjects: builder.query({
-      query: params => ({url: '/projects', params, allPages: true}),
-      providesTags: ['projects', 'workOrders'],
-    }),
     // A mutation, since a confirmation must not show stored counts.
     countContactDependents: builder.mutation({
       query: id => `/contacts/${id}/dependents`,
@@ -80,7 +76,6 @@ export const {
   useListContactsInfiniteQuery,
   useGetContactQuery,
   useListDuplicateContactsQuery,
-  useListContactProjectsQuery,
   useCountContactDependentsMutation,
   useDeleteContactMutation,
   useRestoreContactMutation,

@@ -158,6 +158,7 @@ func FuzzParse(f *testing.F) {
 	for _, name := range listExportNames() {
 		f.Add(readFixture(name))
 	}
+	f.Add([]byte("\uFEFFName\nS\xF6hne"))
 	f.Fuzz(func(t *testing.T, content []byte) {
 		file, err := importer.Parse(content)
 		if err != nil {

@@ -40,8 +40,9 @@ type record struct {
 func decodeText(content []byte) (string, error) {
 	unmarkedEncoding := lo.Ternary[encoding.Encoding](utf8.Valid(content), unicode.UTF8, charmap.Windows1252)
 	text, _, err := transform.Bytes(unicode.BOMOverride(unmarkedEncoding.NewDecoder()), content)
-	if err != nil || bytes.ContainsRune(text, 0) {
-		return "", apperror.Invalid("file", "csv_not_text", "file is not CSV text; save a workbook as CSV in UTF-8")
+	// After a UTF-8 byte order mark, BOMOverride passes the bytes on unchecked.
+	if err != nil || !utf8.Valid(text) || bytes.ContainsRune(text, 0) {
+		return "", apperror.Invalid("file", "csv_not_text", "file has NUL or undecodable bytes; save it as CSV in UTF-8")
 	}
 	return lineBreakReplacer.Replace(string(text)), nil
 }

@@ -1,33 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
-import {ListRow} from '~components';
-import {useListContactProjectsQuery} from '~services/contactService';
-import {formatCount} from '~utils/numberFormat';
+import usePagedQuery from '~hooks/usePagedQuery';
+import ProjectRow from '~screens/projects/components/ProjectRow';
+import {useListProjectsInfiniteQuery} from '~services/projectService';
 import ContactSection from './ContactSection';
-
-const describeProgress = ({workOrderCount, doneWorkOrderCount}) =>
-  workOrderCount > 0
-    ? `${doneWorkOrderCount} of ${formatCount(
-        workOrderCount,
-        'work order',
-      )} done`
-    : 'No work orders yet';
 
 const ContactProjects = ({contact}) => {
   const navigation = useNavigation();
   const contactId = contact.id;
-  const archived = Boolean(contact.archivedAt);
-  const query = useListContactProjectsQuery({contactId, archived});
+  const archived = contact.archivedAt ? true : undefined;
+  const query = usePagedQuery(useListProjectsInfiniteQuery, {
+    contactId,
+    archived,
+  });
 
   return (
     <ContactSection
       title="Projects"
       query={query}
-      items={query.currentData?.items ?? []}
       renderItem={project => (
-        <ListRow
+        <ProjectRow
           key={project.id}
-          title={project.name}
-          subtitle={describeProgress(project)}
+          project={project}
+          subtitle={null}
           onPress={() =>
             navigation.navigate('ProjectDetail', {projectId: project.id})
           }

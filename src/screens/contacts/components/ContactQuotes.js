@@ -1,19 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
+import usePagedQuery from '~hooks/usePagedQuery';
 import useStartQuote from '~hooks/useStartQuote';
 import QuoteRow from '~screens/quotes/components/QuoteRow';
-import {useListContactQuotesQuery} from '~services/quoteService';
+import {useListQuotesInfiniteQuery} from '~services/quoteService';
 import ContactSection from './ContactSection';
 
 const ContactQuotes = ({contact}) => {
   const navigation = useNavigation();
-  const query = useListContactQuotesQuery(contact.id);
+  const query = usePagedQuery(useListQuotesInfiniteQuery, {
+    contactId: contact.id,
+  });
   const [startQuote] = useStartQuote();
 
   return (
     <ContactSection
       title="Quotes"
       query={query}
-      items={query.currentData?.items ?? []}
       renderItem={quote => (
         <QuoteRow
           key={quote.id}

@@ -24,7 +24,6 @@ const ContactRequirements = ({contact}) => {
         }
       }
       query={query}
-      items={query.items}
       renderItem={requirement => (
         <ListRow
           key={requirement.id}

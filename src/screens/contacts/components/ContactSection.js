@@ -1,4 +1,11 @@
-import {AddRow, Group, SectionHeader, Skeleton, Text} from '~components';
+import {
+  AddRow,
+  Group,
+  ListRow,
+  SectionHeader,
+  Skeleton,
+  Text,
+} from '~components';
 import {isConnectionError} from '~services/apiError';
 
 const describeMissingData = error =>
@@ -6,8 +13,9 @@ const describeMissingData = error =>
     ? 'Any earlier ones appear when you’re online.'
     : 'These couldn’t be loaded. Pull down to try again.';
 
-/** A titled list on the contact's screen. Its add row stays, whatever the state of `query`. */
-const ContactSection = ({title, action, query, items, renderItem, addRow}) => {
+/** The `items` of `query`, on the contact's screen. Its add row stays, whatever the query's state. */
+const ContactSection = ({title, action, query, renderItem, addRow}) => {
+  const {items} = query;
   const isLoaded = query.currentData !== undefined;
   const isLoading = !isLoaded && !query.error;
 
@@ -25,6 +33,13 @@ const ContactSection = ({title, action, query, items, renderItem, addRow}) => {
       ) : (
         <Group>
           {items.map(renderItem)}
+          {query.hasNextPage && (
+            <ListRow
+              title="Show more"
+              titleColor="info"
+              onPress={query.loadMore}
+            />
+          )}
           {addRow && <AddRow {...addRow} />}
         </Group>
       )}

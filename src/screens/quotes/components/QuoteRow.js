@@ -13,6 +13,7 @@ const QuoteRow = ({quote, ...props}) => {
   return (
     <ListRow
       subtitle={joinDetails(quote.number, date)}
+      subtitleLines={2}
       trailing={
         <Stack gap="xs" style={styles.trailing}>
           <Text variant="subheading">{formatMoney(quote.total)}</Text>

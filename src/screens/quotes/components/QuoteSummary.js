@@ -36,7 +36,10 @@ const QuoteSummary = ({quote}) => {
         {listSteps(quote).map(({label, isReached, color}) => (
           <Stack key={label} fill gap="xs">
             <ProgressBar value={Number(isReached)} color={color} />
-            <Text variant="caption" numberOfLines={1}>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
           </Stack>

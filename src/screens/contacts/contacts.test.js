@@ -1,0 +1,226 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildContact, buildRequirement} from '../../../dev/fakeServer/contacts';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
+
+const DEBOUNCE_MS = 500;
+
+const openApp = async (link, {signInAs = 'office', contact} = {}) => {
+  const phone = createTestPhone();
+  phone.server.db.contacts.push(
+    buildContact(contact),
+    buildContact({
+      id: 'glass',
+      name: 'Cascade Glass',
+      phone: '',
+      type: 'supplier',
+    }),
+  );
+  phone.server.db.requirements.push(buildRequirement());
+  await renderApp(phone, {signInAs, link});
+  return phone;
+};
+
+const enterText = async (label, text) => {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(DEBOUNCE_MS);
+};
+
+describe('Contacts', () => {
+  it('filters by type', async () => {
+    await openApp('contacts');
+
+    await pressByRole('radio', 'Suppliers');
+
+    expect(await screen.findByText('1 match')).toBeOnTheScreen();
+    expect(screen.queryByText('Dana Whitfield')).toBeNull();
+  });
+
+  it('searches the loaded list while offline', async () => {
+    const phone = await openApp('contacts');
+    await screen.findByText('Cascade Glass');
+    await phone.setOffline(true);
+
+    await enterText('Search contacts', '5035550142');
+
+    expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
+    expect(screen.queryByText('Cascade Glass')).toBeNull();
+  });
+
+  it('warns of a likely duplicate', async () => {
+    await openApp('contacts');
+    await pressButton('Add contact');
+
+    await enterText('Name', 'Dana Whitfield');
+
+    expect(
+      await screen.findByText(/You may already have this contact: Dana/),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends a contact that was added and edited offline', async () => {
+    const phone = await openApp('contacts');
+    await phone.setOffline(true);
+    await pressButton('Add contact');
+    await enterText('Name', 'Mei Chen');
+    await pressButton('Save');
+    await pressButton('Edit contact');
+    await enterText('Phone', '555 0149');
+    await pressButton('Save');
+
+    await phone.setOffline(false);
+
+    expect(phone.server.db.contacts.at(-1)).toMatchObject({
+      name: 'Mei Chen',
+      phone: '555 0149',
+      version: 2,
+    });
+  });
+
+  it('shares the export', async () => {
+    const {server, device} = await openApp('contacts');
+    server.setRoute('GET /contacts/export', () => 'Name');
+
+    await pressButton('More actions');
+    await pressButton('Export as CSV');
+
+    expect(device.fileSharer.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({name: 'contacts.csv'}),
+    );
+  });
+});
+
+describe('Contact detail', () => {
+  it.each([
+    ['Call', 'openUrl', 'tel:5035550142'],
+    ['Email', 'openUrl', 'mailto:dana@example.com'],
+    ['Map', 'openMap', {address: '418 Alder St'}],
+  ])('hands %s to the system', async (label, method, expected) => {
+    const {device} = await openApp('contacts/dana');
+
+    await pressButton(label);
+
+    expect(device.systemBrowser[method]).toHaveBeenCalledWith(expected);
+  });
+
+  it('offers an office user no deletion', async () => {
+    await openApp('contacts/dana');
+    await screen.findByRole('button', {name: 'Edit contact'});
+
+    expect(screen.queryByRole('button', {name: 'More actions'})).toBeNull();
+  });
+
+  it.each([
+    [
+      {sentQuoteCount: 1, projectCount: 1, futureAssignmentCount: 2},
+      /archive with 1 quote and 1 project.*cancels 2 upcoming jobs/,
+    ],
+    [
+      {requirementCount: 3, draftQuoteCount: 1},
+      /also deletes 3 requirements and 1 draft quote/,
+    ],
+  ])('says what a deletion affects for %j', async (counts, expected) => {
+    const {server} = await openApp('contacts/dana', {signInAs: 'admin'});
+    server.setRoute('GET /contacts/:id/dependents', () => ({
+      draftQuoteCount: 0,
+      ...counts,
+    }));
+
+    await pressButton('More actions');
+    await pressButton('Delete or archive');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(server.getRequests('DELETE /contacts/:id')).toEqual([]);
+  });
+
+  it('lets an admin restore an archived contact', async () => {
+    const {server} = await openApp('contacts/dana', {
+      signInAs: 'admin',
+      contact: {archivedAt: '2027-01-04T10:00:00Z'},
+    });
+
+    await pressButton('Restore');
+
+    expect(server.db.contacts[0].archivedAt).toBeUndefined();
+  });
+
+  it('removes a requirement offline', async () => {
+    const phone = await openApp('contacts/dana');
+    await pressButton(/Glass panel/);
+    await phone.setOffline(true);
+
+    await pressButton('Remove requirement');
+    await pressButton('Remove');
+
+    expect(screen.queryByRole('button', {name: /Glass panel/})).toBeNull();
+    await phone.setOffline(false);
+    expect(phone.server.db.requirements).toEqual([]);
+  });
+
+  it('starts a quote from the requirements, at the default tax rate', async () => {
+    const {server} = await openApp('contacts/dana');
+
+    await pressButton('Start a quote');
+
+    expect(server.db.quotes[0].lines).toMatchObject([
+      {description: 'Glass panel', quantity: '2', taxRate: '0.1'},
+    ]);
+    expect(await screen.findByText(/1 item has no price/)).toBeOnTheScreen();
+  });
+});
+
+describe('Import', () => {
+  const openAddressBook = async result => {
+    const {device} = await openApp('contacts');
+    device.addressBook.readContacts.mockResolvedValue(result);
+    await pressButton('More actions');
+    await pressButton('Import from address book');
+  };
+
+  it('fills the form from one address book entry', async () => {
+    await openAddressBook({
+      status: 'granted',
+      contacts: [buildContact({id: '7', name: 'Hana Sato'})],
+    });
+
+    await pressByRole('checkbox', /Hana Sato/);
+    await pressButton('Continue with 1');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
+      'Hana Sato',
+    );
+  });
+
+  it('links to Settings when the address book is denied', async () => {
+    await openAddressBook({status: 'denied', contacts: []});
+
+    expect(
+      await screen.findByRole('button', {name: 'Open Settings'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the line that makes a file unreadable', async () => {
+    const {device, server} = await openApp('contacts');
+    const file = {path: 'outbox/list.csv', name: 'list.csv', type: 'text/csv'};
+    await device.fileStore.writeText(file.path, 'Name');
+    device.documentPicker.pickFiles.mockResolvedValue({
+      status: 'picked',
+      files: [file],
+    });
+    server.failNext('POST /contacts/import', {
+      status: 422,
+      code: 'invalid_input',
+      errors: [{field: 'file', code: 'csv_unclosed_quote'}],
+      lineNumber: 7,
+    });
+
+    await pressButton('More actions');
+    await pressButton('Import a CSV file');
+    await pressButton('Choose a file');
+
+    expect(
+      await screen.findByText(/Line 7 has a quotation mark/),
+    ).toBeOnTheScreen();
+  });
+});

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import useIsTablet from '~hooks/useIsTablet';
 import {createStyles} from '~theme';
+import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -10,6 +11,7 @@ import Touchable from '../common/Touchable';
 /** Steps through periods in the Header. `unit` ("week") names the arrows; `onPress` is the label's. */
 const HeaderStepper = ({
   label,
+  labelIcon,
   unit,
   onPrevious,
   onNext,
@@ -33,9 +35,11 @@ const HeaderStepper = ({
           variant="subheading"
           color={color}
           align="center"
+          style={styles.labelText}
           maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
+        {labelIcon && <Icon icon={labelIcon} color={color} size={16} />}
       </Touchable>
       <IconButton
         icon={ChevronRight}
@@ -48,7 +52,7 @@ const HeaderStepper = ({
   );
 };
 
-const useStyles = createStyles(({colors, radii}) => ({
+const useStyles = createStyles(({colors, radii, spacing}) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,7 +64,15 @@ const useStyles = createStyles(({colors, radii}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  labelText: {flexShrink: 1},
 }));
 
 export default HeaderStepper;

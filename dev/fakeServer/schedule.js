@@ -93,7 +93,8 @@ export const routes = {
   'GET /assignments': ({db, query}) =>
     paginateRecords(listAssignments(db, query), query),
   'POST /assignment-batches': ({db, body}) => {
-    const job = {workOrderId: body.workOrderId};
+    const {id, title} = findRecord(db.workOrders, body.workOrderId);
+    const job = {workOrderId: id, workOrderTitle: title};
     return {
       items: body.assignments.map(item => insertAssignment(db, item, job)),
     };

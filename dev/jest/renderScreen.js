@@ -16,6 +16,17 @@ export const pressByRole = async (role, name) => {
 
 export const pressButton = name => pressByRole('button', name);
 
+/** Opens a date or time picker with the button, and chooses `instant` in it. */
+export const pickInstant = async (buttonName, instant) => {
+  await pressButton(buttonName);
+  fireEvent(
+    screen.getByTestId('date-time-picker'),
+    'change',
+    new Date(instant),
+  );
+  await pressButton('Done');
+};
+
 /** Opens `component` as a pushed screen of the whole app, and returns the test phone. */
 export const renderScreen = async (component, {signInAs = 'admin'} = {}) => {
   const phone = createTestPhone();

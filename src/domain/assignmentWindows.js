@@ -20,6 +20,7 @@ const MIDNIGHT = '00:00';
 const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_START_TIME = '08:00';
 const DEFAULT_DURATION_MINUTES = 8 * 60;
+const SLOT_MINUTES = 60;
 
 const parseTime = time => moment.utc(time, 'HH:mm');
 
@@ -109,6 +110,13 @@ export const getDefaultSchedule = ({
   const plan = workOrder && readPlan(workOrder, timeZone);
   const firstDate = date ?? (plan?.date > today ? plan.date : today);
   const firstTime = startTime ?? plan?.startTime ?? DEFAULT_START_TIME;
+  const durationMinutes =
+    plan?.durationMinutes ??
+    (startTime ? SLOT_MINUTES : DEFAULT_DURATION_MINUTES);
+  // A start that the user picked late in the day does not imply a night shift.
+  const maxMinutes = startTime
+    ? countMinutesUntil(startTime, MIDNIGHT)
+    : MINUTES_PER_DAY;
   const laterPlannedDates =
     !date && workOrder?.status === 'open' && plan.lastDate > firstDate
       ? listDates(addDays(firstDate, 1), plan.lastDate)
@@ -119,10 +127,7 @@ export const getDefaultSchedule = ({
       .slice(0, MAX_EXTRA_DAY_COUNT)
       .filter(day => !isWeekend(day) || day === plan.lastDate),
     startTime: firstTime,
-    endTime: addMinutesToTime(
-      firstTime,
-      plan?.durationMinutes ?? DEFAULT_DURATION_MINUTES,
-    ),
+    endTime: addMinutesToTime(firstTime, Math.min(durationMinutes, maxMinutes)),
   };
 };
 

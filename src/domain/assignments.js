@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
 import {hasOverlap} from './assignmentWindows';
 import {hasEnded} from './jobs';
 import {getEndOfDay, getLocalDate, getStartOfDay} from './localDate';
@@ -80,45 +81,57 @@ export const listRemainingAssignments = (assignments, opened, now, timeZone) =>
           getLocalDate(opened.start, timeZone)),
   );
 
-const STATUS_ORDER = ['free', 'busy', 'off'];
-
-/**
- * Returns the items of POST /availability from a cached calendar, for use
- * offline. They have no hours, and the server still checks the queued change.
- */
-export const estimateAvailability = (
+/** Returns what is in the way of the employee's `windows` on a loaded calendar, in the server's shape. */
+export const listConflicts = (
   calendar,
+  {id: employeeId, name: employeeName},
   {windows, replacedAssignmentId},
   timeZone,
 ) => {
-  const dates = windows.map(({start}) => getLocalDate(start, timeZone));
-  const estimateEmployee = ({id: employeeId, name, role}) => {
-    const isOwn = record => record.employeeId === employeeId;
-    const overlaps = calendar.assignments.filter(
-      assignment =>
-        isOwn(assignment) &&
-        assignment.id !== replacedAssignmentId &&
-        windows.some(window => hasOverlap(window, assignment)),
-    );
-    const daysOff = [...new Set(dates)].flatMap(date => {
-      const timeOff = findTimeOff(calendar.timeOff.filter(isOwn), date);
-      return timeOff
-        ? {
-            employeeId,
-            employeeName: name,
-            start: getStartOfDay(date, timeZone),
-            end: getEndOfDay(date, timeZone),
-            timeOffType: timeOff.type,
-          }
-        : [];
-    });
-    const workStatus = overlaps.length > 0 ? 'busy' : 'free';
-    const status = daysOff.length > 0 ? 'off' : workStatus;
-    const conflicts = [...overlaps, ...daysOff];
-    return {employeeId, name, role, status, conflicts};
-  };
-  return sortBy(
-    calendar.employees.filter(({active}) => active).map(estimateEmployee),
-    ({status}) => STATUS_ORDER.indexOf(status),
+  const isOwn = record => record.employeeId === employeeId;
+  const overlaps = calendar.assignments.filter(
+    assignment =>
+      isOwn(assignment) &&
+      assignment.id !== replacedAssignmentId &&
+      windows.some(window => hasOverlap(window, assignment)),
   );
+  const dates = uniq(windows.map(({start}) => getLocalDate(start, timeZone)));
+  const daysOff = dates.flatMap(date => {
+    const timeOff = findTimeOff(calendar.timeOff.filter(isOwn), date);
+    return timeOff
+      ? {
+          employeeId,
+          employeeName,
+          start: getStartOfDay(date, timeZone),
+          end: getEndOfDay(date, timeZone),
+          timeOffType: timeOff.type,
+        }
+      : [];
+  });
+  return [...overlaps, ...daysOff];
+};
+
+const STATUS_ORDER = ['free', 'busy', 'off'];
+
+const getAvailabilityStatus = conflicts => {
+  if (conflicts.some(conflict => conflict.timeOffType)) {
+    return 'off';
+  }
+  return conflicts.length > 0 ? 'busy' : 'free';
+};
+
+/**
+ * Answers a POST /availability `request` from a loaded calendar, for use offline.
+ * The items have no hours, and the server still checks the queued change.
+ */
+export const estimateAvailability = (calendar, request, timeZone) => {
+  const items = calendar.employees
+    .filter(({active}) => active)
+    .map(employee => {
+      const {id: employeeId, name, role} = employee;
+      const conflicts = listConflicts(calendar, employee, request, timeZone);
+      const status = getAvailabilityStatus(conflicts);
+      return {employeeId, name, role, status, conflicts};
+    });
+  return sortBy(items, ({status}) => STATUS_ORDER.indexOf(status));
 };

@@ -59,15 +59,23 @@ const useAssignmentActions = () => {
     return Boolean(result);
   };
 
-  const moveAssignment = async ({assignment, employee, window}) =>
-    reportChange(
+  /** `knownConflicts` are asked about first, as a queued change gets no answer. */
+  const moveAssignment = async (move, knownConflicts) => {
+    const {assignment, employee, window} = move;
+    const hasConflicts = knownConflicts.length > 0;
+    if (hasConflicts && !(await askToOverlap(knownConflicts))) {
+      return false;
+    }
+    return reportChange(
       employee.id === assignment.employeeId
         ? `Moved to ${format.formatDateTime(window.start)}`
         : `Reassigned to ${getFirstName(employee.name)}`,
-      await submitChange(confirmOverlap =>
-        buildMoveAction({assignment, employee, window, confirmOverlap}),
+      await submitChange(
+        confirmOverlap => buildMoveAction({...move, confirmOverlap}),
+        hasConflicts,
       ),
     );
+  };
 
   const shiftAssignments = async moves =>
     reportChange(

@@ -74,6 +74,7 @@ const useScheduleForm = ({
   return {
     form,
     values,
+    windows,
     availability,
     conflicts,
     overtimes: outlooks.filter(item => item.addedOvertimeSeconds > 0),

@@ -1,9 +1,9 @@
-import {useListWorkOrdersToAssignInfiniteQuery} from '~services/scheduleService';
+import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 import usePagedQuery from './usePagedQuery';
 
 /** Returns the paged query of the unfinished work orders of running projects. */
 const useWorkOrdersToAssign = search =>
-  usePagedQuery(useListWorkOrdersToAssignInfiniteQuery, {
+  usePagedQuery(useListWorkOrdersInfiniteQuery, {
     search,
     status: 'open,scheduled,in_progress',
     projectStatus: 'planned,active',

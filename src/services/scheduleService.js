@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {api, definePagedQuery} from './api';
+import {api} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']['Assignment']} Assignment */
 
@@ -44,16 +44,6 @@ export const scheduleApi = api.injectEndpoints({
       }),
       providesTags: ['workOrders', 'projects'],
     }),
-    listWorkOrdersToAssign: builder.infiniteQuery(
-      definePagedQuery({
-        query: params => ({url: '/work-orders', params}),
-        providesTags: ['workOrders', 'projects'],
-      }),
-    ),
-    getWorkOrderToAssign: builder.query({
-      query: id => `/work-orders/${id}`,
-      providesTags: ['workOrders', 'projects'],
-    }),
     createTimeOff: builder.mutation({
       query: data => ({method: 'POST', url: '/time-off', data}),
       invalidatesTags: ['timeOff'],
@@ -79,8 +69,6 @@ export const {
   useListAssignmentsQuery,
   useLazyListAssignmentsQuery,
   useListWorkOrdersToScheduleQuery,
-  useListWorkOrdersToAssignInfiniteQuery,
-  useGetWorkOrderToAssignQuery,
   useCreateTimeOffMutation,
   useUpdateTimeOffMutation,
   useDeleteTimeOffMutation,

@@ -1,4 +1,5 @@
 import groupBy from 'lodash-es/groupBy';
+import moment from 'moment-timezone';
 import {isCancelled} from '~domain/assignments';
 import {formatCount, formatDuration} from './numberFormat';
 import {formatList, getFirstName, joinDetails} from './textFormat';
@@ -6,6 +7,8 @@ import {formatList, getFirstName, joinDetails} from './textFormat';
 // Each `format` parameter is the result of useFormat.
 
 const MAX_NAMED_COUNT = 4;
+const FIRST_DAYTIME_HOUR = 7;
+const LAST_DAYTIME_HOUR = 18;
 
 export const TIME_OFF_LABELS = {
   vacation: 'Vacation',
@@ -20,16 +23,19 @@ export const formatFirstNames = people =>
 export const formatShortTime = (instant, format) =>
   format.formatTime(instant).replace(':00', '');
 
-/** Formats a window as "8–12" or "1–4:30". Outside daytime hours it keeps AM and PM: "10p–12a". */
+/** Formats a window as "1–4:30". One that is not within daytime keeps its halves: "10p–12a". */
 export const formatShortWindow = ({start, end}, format) => {
-  const [from, to] = [start, end].map(time => formatShortTime(time, format));
-  const isDaytime =
-    /^(([6-9]|1[01])\b.* AM|(12|[1-5])\b.* PM)$/.test(from) && to !== '12 AM';
-  const shorten = time =>
-    time.replace(/ ([AP])M/, (_, half) =>
-      isDaytime ? '' : half.toLowerCase(),
-    );
-  return `${shorten(from)}–${shorten(to)}`;
+  const times = [start, end].map(instant =>
+    moment.utc(format.formatTime(instant), 'h:mm A'),
+  );
+  const isDaytime = times.every(
+    time =>
+      time.hour() >= FIRST_DAYTIME_HOUR && time.hour() <= LAST_DAYTIME_HOUR,
+  );
+  return times
+    .map(time => time.format(isDaytime ? 'h:mm' : 'h:mma'))
+    .map(text => text.replace(':00', '').replace('m', ''))
+    .join('–');
 };
 
 const describeOwnConflicts = (conflicts, format, hasDates) => {

@@ -68,6 +68,15 @@ const scenes = [
     steps: ({page}) => openAssignment(page, /^Fit base and wall units, Jess/),
   },
   {
+    name: 'assignment-overlap',
+    steps: ({page}) => openAssignment(page, /^Hang doors/),
+  },
+  {
+    name: 'assignment-undelivered',
+    variants: ['tablet'],
+    steps: ({page}) => openAssignment(page, /Not delivered$/),
+  },
+  {
     name: 'move',
     async steps({page}) {
       await openAssignment(page, /^Site survey/);

@@ -11,6 +11,7 @@ import {
 } from '~components';
 import useSaveForm from '~hooks/useSaveForm';
 import {
+  pickInstant,
   pressButton,
   pressByRole,
   renderScreen,
@@ -42,16 +43,6 @@ const renderField = async (
 
 const typeText = text =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Value'), text));
-
-const pickInstant = async (buttonName, instant) => {
-  await pressButton(buttonName);
-  fireEvent(
-    screen.getByTestId('date-time-picker'),
-    'change',
-    new Date(instant),
-  );
-  await pressButton('Done');
-};
 
 describe('TextField', () => {
   test.each([

@@ -6,9 +6,11 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
+import {listConflicts} from '~domain/assignments';
 import useActionMenu from '~hooks/useActionMenu';
 import useAssignmentActions from '~hooks/useAssignmentActions';
 import useAssignSheet from '~hooks/useAssignSheet';
+import useCompany from '~hooks/useCompany';
 import useDateTimePicker from '~hooks/useDateTimePicker';
 import useOverlay from '~hooks/useOverlay';
 import usePicker from '~hooks/usePicker';
@@ -29,6 +31,7 @@ const listProjectOptions = assignments =>
 const useCalendarActions = calendar => {
   const {date, filter, setFilter} = calendar;
   const {employees = [], assignments = []} = calendar.query.data ?? {};
+  const {timeZone} = useCompany();
   const navigation = useNavigation();
   const openOverlay = useOverlay();
   const openActionMenu = useActionMenu();
@@ -134,7 +137,11 @@ const useCalendarActions = calendar => {
       employee.id !== assignment.employeeId ||
       window.start !== assignment.start
     ) {
-      moveAssignment({assignment, employee, window});
+      const request = {windows: [window], replacedAssignmentId: assignment.id};
+      moveAssignment(
+        {assignment, employee, window},
+        listConflicts(calendar.query.data, employee, request, timeZone),
+      );
     }
   };
 

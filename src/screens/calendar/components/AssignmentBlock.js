@@ -48,7 +48,9 @@ const AssignmentBlock = ({block, lineCount, showsWindow, onPress, style}) => {
         )}
         {lineCount > 1 && (
           <Row gap="xs" style={showsWindow ? styles.window : styles.state}>
-            {icon && <Icon icon={icon} color={tone} size={13} />}
+            {icon && !(showsWindow && isProblem) && (
+              <Icon icon={icon} color={tone} size={13} />
+            )}
             <GridText color={tone}>{stateText}</GridText>
           </Row>
         )}

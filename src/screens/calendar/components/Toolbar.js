@@ -32,7 +32,7 @@ const Toolbar = ({calendar, actions}) => {
             alertCount ? `Needs attention, ${alertCount}` : 'Needs attention'
           }
           onPress={actions.openAlerts}>
-          <CountBadge count={alertCount} />
+          <CountBadge count={alertCount} style={styles.count} />
         </IconButton>
         <IconButton
           icon={Ellipsis}
@@ -51,6 +51,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingRight: spacing.sm,
   },
   toSchedule: {flexShrink: 1},
+  count: {top: 1, right: 0},
   icons: {marginLeft: 'auto'},
 }));
 

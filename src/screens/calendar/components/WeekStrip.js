@@ -44,7 +44,7 @@ const WeekStrip = ({dates, date, today, onSelect, onChangeWeek}) => {
     <GestureDetector gesture={swipeGesture}>
       <View
         collapsable={false}
-        style={[styles.strip, isOnHeader && styles.edgeToEdge]}>
+        style={[styles.strip, isOnHeader ? styles.edgeToEdge : styles.compact]}>
         {renderArrow(ChevronLeft, 'Previous week', -1)}
         {dates.map(day => (
           <DayButton
@@ -67,6 +67,7 @@ const WeekStrip = ({dates, date, today, onSelect, onChangeWeek}) => {
 const useStyles = createStyles(({spacing}) => ({
   strip: {flexDirection: 'row', alignItems: 'center'},
   edgeToEdge: {marginHorizontal: -spacing.xl, marginVertical: -spacing.xs},
+  compact: {maxWidth: 420},
   arrow: {width: 28},
   day: {flex: 1},
 }));

@@ -44,7 +44,7 @@ const DayColumn = ({column, axis, width, hourHeight, actions}) => {
             top: block.startHour * hourHeight + 1,
             height: hours * hourHeight - 2,
             left: block.laneIndex * laneWidth + BLOCK_GAP,
-            width: laneWidth - BLOCK_GAP,
+            width: laneWidth - BLOCK_GAP + 1,
           },
         ]}
       />
@@ -74,7 +74,12 @@ const DayColumn = ({column, axis, width, hourHeight, actions}) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  slot: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  slot: {
+    borderBottomWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    borderLeftColor: colors.muted,
+  },
   timeOff: {
     flex: 1,
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import maxBy from 'lodash-es/maxBy';
+import sum from 'lodash-es/sum';
 import {useMemo} from 'react';
 import {buildDayAxis, buildSpans, layOutBlocks} from '~domain/calendarLayout';
 import useCompany from '~hooks/useCompany';
@@ -25,16 +26,17 @@ const useDayLayout = (rows, date, boardWidth) => {
       const blocks = layOutBlocks(day.blocks, axis, MIN_BLOCK_HOURS);
       return {id, employee, day, blocks};
     });
-    const getWidth = ({blocks}) =>
+    const minWidths = columns.map(({blocks}) =>
       Math.max(
-        (boardWidth - gutterWidth) / columns.length,
         MIN_COLUMN_WIDTH * scale,
         MIN_LANE_WIDTH * scale * (maxBy(blocks, 'laneCount')?.laneCount ?? 0),
-      );
+      ),
+    );
+    const stretch = Math.max(1, (boardWidth - gutterWidth) / sum(minWidths));
     return {
       axis,
       columns,
-      spans: buildSpans(columns.map(getWidth)),
+      spans: buildSpans(minWidths.map(width => width * stretch)),
       gutterWidth,
       headerHeight: HEADER_HEIGHT * scale,
       hourHeight: HOUR_HEIGHT * scale,

@@ -12,10 +12,8 @@ import useFormat from '~hooks/useFormat';
 import useScheduleForm from '~hooks/useScheduleForm';
 import useToday from '~hooks/useToday';
 import useWorkOrdersToAssign from '~hooks/useWorkOrdersToAssign';
-import {
-  buildAssignAction,
-  useGetWorkOrderToAssignQuery,
-} from '~services/scheduleService';
+import {buildAssignAction} from '~services/scheduleService';
+import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {describeWorkOrder, formatFirstNames} from '~utils/scheduleFormat';
 import {joinDetails} from '~utils/textFormat';
 import CrewField from './CrewField';
@@ -108,14 +106,14 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
       />
       <WindowFields schedule={schedule} onChangeDate={keepOfferedDays} />
       <ExtraDaysField date={values.date} />
-      <CrewField label="Crew" availability={schedule.availability} />
+      <CrewField label="Crew" schedule={schedule} />
     </ScheduleSheet>
   );
 };
 
 /** Assigns a work order to several people on several days. See useAssignSheet. */
 const AssignSheet = ({workOrderId, workOrder, ...props}) => {
-  const query = useGetWorkOrderToAssignQuery(workOrderId ?? skipToken);
+  const query = useGetWorkOrderQuery(workOrderId ?? skipToken);
 
   if (workOrderId && !query.data) {
     return (

@@ -17,6 +17,7 @@ import {
 } from '~components';
 import {isCancelled, listRemainingAssignments} from '~domain/assignments';
 import {hasOverlap} from '~domain/assignmentWindows';
+import {hasEnded} from '~domain/jobs';
 import {countSecondsBetween} from '~domain/localDate';
 import useAssignment from '~hooks/useAssignment';
 import useAssignmentActions from '~hooks/useAssignmentActions';
@@ -26,6 +27,7 @@ import useNow from '~hooks/useNow';
 import useOverlay from '~hooks/useOverlay';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {formatList, joinDetails} from '~utils/textFormat';
+import ConflictBanner from './ConflictBanner';
 import DeliveryRow from './DeliveryRow';
 import MoveSheet from './MoveSheet';
 import ShiftSheet from './ShiftSheet';
@@ -101,6 +103,7 @@ const AssignmentSheet = ({assignment: opened, close}) => {
           </IconText>
         )}
       </Stack>
+      {!hasEnded(assignment, now) && <ConflictBanner assignment={assignment} />}
       <Group>
         <DeliveryRow assignment={assignment} now={now} />
       </Group>

@@ -13,6 +13,9 @@ import {
   Text,
   useField,
 } from '~components';
+import {listWeekDates} from '~domain/localDate';
+import useCompany from '~hooks/useCompany';
+import useToday from '~hooks/useToday';
 import {formatDuration} from '~utils/numberFormat';
 import {matchesSearch} from '~utils/textFormat';
 
@@ -23,12 +26,16 @@ const BADGES = {
   off: {label: 'Time off', tone: 'neutral'},
 };
 
-const describeWeek = ({weekSeconds}) =>
+const describeLoad = ({weekSeconds}, weekName) =>
   weekSeconds !== undefined &&
-  `${weekSeconds > 0 ? formatDuration(weekSeconds) : 'No hours'} that week`;
+  `${weekSeconds > 0 ? formatDuration(weekSeconds) : 'No hours'} ${weekName}`;
 
-/** Picks `employeeIds` from `availability`. Whoever was picked at first stays on top. */
-const CrewField = ({label, availability, isSingle}) => {
+/** Picks `employeeIds` for the result of useScheduleForm. Whoever was picked at first stays on top. */
+const CrewField = ({label, schedule: {availability, values}, isSingle}) => {
+  const isThisWeek = listWeekDates(
+    useToday(),
+    useCompany().periodAnchor,
+  ).includes(values.date);
   const {field, error} = useField({
     name: 'employeeIds',
     validate: ids =>
@@ -44,10 +51,11 @@ const CrewField = ({label, availability, isSingle}) => {
     <CheckboxRow
       key={item.employeeId}
       role={isSingle ? 'radio' : 'checkbox'}
+      isRound={isSingle}
       leading={<Avatar name={item.name} size={36} />}
       title={item.name}
       titleLines={1}
-      subtitle={describeWeek(item)}
+      subtitle={describeLoad(item, isThisWeek ? 'this week' : 'that week')}
       trailing={<Badge {...BADGES[item.status]} />}
       isChecked={isPicked(item)}
       onChange={() =>

@@ -1,3 +1,5 @@
+import isEqual from 'lodash-es/isEqual';
+import pick from 'lodash-es/pick';
 import {useState} from 'react';
 import {Banner} from '~components';
 import {isCancelled} from '~domain/assignments';
@@ -33,11 +35,17 @@ const MoveSheet = ({assignment: opened, isReassigning, close}) => {
     }
   };
 
+  const hasSameSchedule = window =>
+    isEqual(getSchedule(window, timeZone), getSchedule(assignment, timeZone));
+
   const buildAction = ({employees: [employee], windows, confirmOverlap}) => {
     if (windows.length > 1) {
       throw createLocalError('crosses_midnight');
     }
-    const [window] = windows;
+    // Rebuilding an unchanged window could pick the other of a repeated hour.
+    const window = hasSameSchedule(windows[0])
+      ? pick(assignment, 'start', 'end')
+      : windows[0];
     return buildMoveAction({assignment, employee, window, confirmOverlap});
   };
 
@@ -66,11 +74,12 @@ const MoveSheet = ({assignment: opened, isReassigning, close}) => {
       subtitle={joinDetails(opened.workOrderTitle, opened.projectName)}
       verb={isSameEmployee ? 'Move' : 'Reassign'}
       notice={staleMessage && <Banner tone="danger" message={staleMessage} />}
+      isDisabled={isSameEmployee && schedule.windows.every(hasSameSchedule)}
       schedule={schedule}
       onSaved={reportMove}
       close={close}>
       <WindowFields schedule={schedule} />
-      <CrewField isSingle label="Person" availability={schedule.availability} />
+      <CrewField isSingle label="Person" schedule={schedule} />
     </ScheduleSheet>
   );
 };

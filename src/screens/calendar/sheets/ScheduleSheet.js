@@ -19,6 +19,7 @@ const ScheduleSheet = ({
   schedule: {form, values, conflicts, overtimes},
   verb,
   allowsOvernight,
+  isDisabled,
   notice,
   onSaved,
   close,
@@ -85,6 +86,7 @@ const ScheduleSheet = ({
         <Button
           fill
           label={hasConflicts ? `${verb} anyway` : plainLabel}
+          disabled={isDisabled}
           isLoading={form.isSaving}
           onPress={saveAndClose}
         />

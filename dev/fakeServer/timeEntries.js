@@ -32,7 +32,9 @@ export const createData = () => ({
 });
 
 const findTitle = (db, workOrderId) =>
-  db.jobs.find(job => job.workOrder.id === workOrderId)?.workOrder.title;
+  [...db.workOrders, ...db.jobs.map(job => job.workOrder)].find(
+    ({id}) => id === workOrderId,
+  )?.title;
 
 const recordEvent =
   type =>

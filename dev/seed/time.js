@@ -12,18 +12,18 @@ const toInstant = milliseconds => new Date(milliseconds).toISOString();
 const getOffset = (offsets, index) =>
   offsets[index % offsets.length] * MINUTE_MS;
 
-async function startTimer({api}, target, start) {
-  const id = randomUUID();
+async function startTimer({api}, target, start, id = randomUUID()) {
   const occurredAt = toInstant(start);
   await api.post('/time-entries/start', {id, ...target, occurredAt});
   return id;
 }
 
+// The stop goes first, or an old start would be auto-stopped and then corrected in its history.
 async function recordTimer(employee, target, start, end, stopType = 'finish') {
-  const id = await startTimer(employee, target, start);
+  const id = randomUUID();
   const occurredAt = toInstant(end);
   await employee.api.post(`/time-entries/${stopType}`, {id, occurredAt});
-  return id;
+  return startTimer(employee, target, start, id);
 }
 
 /** Records one assignment, with a lunch break on a long day, and returns its last entry's id. */
@@ -59,8 +59,11 @@ const INCIDENTS = {
     ),
   jess: async ({employee, recordDay}) =>
     moveEnd(employee, await recordDay(), 40, 'Finished before loading the van'),
-  marco: async ({admin, recordDay}) =>
-    moveEnd(admin, await recordDay(), 30, 'Stayed to lock up for the client'),
+  marco: async ({employee: {api}, admin, recordDay}) => {
+    await moveEnd(admin, await recordDay(), 30, 'Stayed to lock up');
+    const [notice] = (await api.get('/notifications')).items;
+    await api.post('/notifications/read', {throughSequence: notice.sequence});
+  },
   sam: ({employee, assignment: {workOrderId, start, end}}) =>
     employee.api.create('/time-entries', {
       workOrderId,

@@ -2628,7 +2628,7 @@ paths:
             $ref: '#/components/schemas/Date'
         - name: deleted
           in: query
-          description: Lists the deleted entries instead of the others
+          description: Lists the entries that a person deleted instead
           schema:
             type: boolean
         - $ref: '#/components/parameters/Cursor'

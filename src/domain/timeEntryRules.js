@@ -1,11 +1,13 @@
 import max from 'lodash-es/max';
 import min from 'lodash-es/min';
+import sortBy from 'lodash-es/sortBy';
 
 import {addSeconds, countSecondsBetween} from './localDate';
 
 const MAX_ENTRY_SECONDS = 24 * 3600;
 const DEFAULT_ENTRY_SECONDS = 3600;
-const MAX_SUGGESTED_GAP_SECONDS = 8 * 3600;
+const MIN_GAP_SECONDS = 5 * 60;
+const MAX_GAP_SECONDS = 8 * 3600;
 
 const truncateToMinute = instant =>
   addSeconds(instant, -new Date(instant).getUTCSeconds());
@@ -50,18 +52,20 @@ export const alignStart = (start, entries) =>
       .filter(end => end && truncateToMinute(end) === start),
   ]);
 
-/** Suggests the latest gap: up to now or the running timer, from the entry before it. */
+/** Suggests the latest gap between `entries`, or its last hour if it is longer than a working day. */
 export const suggestTimes = (entries, now) => {
-  const runningEntry = entries.find(entry => !entry.end);
-  const end = runningEntry?.start ?? truncateToMinute(now);
-  const previousEnd = max(entries.map(entry => entry.end));
-  const isRecent =
-    previousEnd < end &&
-    countSecondsBetween(previousEnd, end) <= MAX_SUGGESTED_GAP_SECONDS;
-  return {
-    start: isRecent ? previousEnd : addSeconds(end, -DEFAULT_ENTRY_SECONDS),
-    end,
-  };
+  let end = truncateToMinute(now);
+  for (const entry of sortBy(entries, 'start').reverse()) {
+    const gapSeconds = countSecondsBetween(entry.end ?? now, end);
+    if (gapSeconds > MAX_GAP_SECONDS) {
+      break;
+    }
+    if (gapSeconds >= MIN_GAP_SECONDS) {
+      return {start: entry.end, end};
+    }
+    end = min([end, entry.start]);
+  }
+  return {start: addSeconds(end, -DEFAULT_ENTRY_SECONDS), end};
 };
 
 export const needsReview = entry =>

@@ -50,6 +50,14 @@ describe('suggestTimes', () => {
     });
   });
 
+  test('looks back past entries that follow each other', () => {
+    const travel = {id: 'travel', ...buildTimes('12:00', '13:00')};
+
+    expect(suggestTimes([MORNING, travel, RUNNING], NOW).end).toBe(
+      travel.start,
+    );
+  });
+
   test('suggests the last hour when there is no recent entry', () => {
     expect(suggestTimes([], NOW)).toEqual(buildTimes('14:00', '15:00'));
   });

@@ -7,7 +7,7 @@ import {getLocalDate} from '~domain/localDate';
 import {OFFICE_ROLES} from '~domain/roles';
 import {getJobTarget, getTargetKey} from '~domain/timers';
 import {selectJobs} from '~redux/slices/jobsSlice';
-import {useListWorkOrdersToTrackInfiniteQuery} from '~services/timeEntryService';
+import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 import {joinDetails, matchesSearch} from '~utils/textFormat';
 import {ACTIVITIES, getTargetTitle} from '~utils/timeLabels';
 
@@ -52,22 +52,21 @@ const useOwnTargets = () => {
 
 const useTargetSearch = search => {
   const canTrackAny = OFFICE_ROLES.includes(useMe().role);
-  const {items, loadMore, isLoadingMore} = usePagedQuery(
-    useListWorkOrdersToTrackInfiniteQuery,
-    search,
+  const {items, currentData, loadMore, isLoadingMore} = usePagedQuery(
+    useListWorkOrdersInfiniteQuery,
+    {search, latestFirst: true},
     {skip: !canTrackAny},
   );
-  const targets = [...useOwnTargets(), ...items.map(toWorkOrderTarget)].filter(
-    target =>
-      search
-        .split(' ')
-        .every(word =>
-          matchesSearch(
-            joinDetails(getTargetTitle(target), target.projectName),
-            word,
-          ),
-        ),
+  const ownTargets = useOwnTargets().filter(target =>
+    matchesSearch(
+      joinDetails(getTargetTitle(target), target.projectName),
+      search,
+    ),
   );
+  // Until this search has an answer, `items` are those of the previous one.
+  const targets = currentData
+    ? [...ownTargets, ...items.map(toWorkOrderTarget)]
+    : ownTargets;
   return {data: uniqBy(targets, getTargetKey), loadMore, isLoadingMore};
 };
 

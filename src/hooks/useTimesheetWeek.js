@@ -59,8 +59,7 @@ const useTimesheetWeek = () => {
 
   return {
     query: {data, error, refetch},
-    from: dates[0],
-    to: dates[dates.length - 1],
+    dates,
     today,
     weeksAgo,
     setWeeksAgo,

@@ -1,11 +1,12 @@
 import isNil from 'lodash-es/isNil';
+import omit from 'lodash-es/omit';
 import omitBy from 'lodash-es/omitBy';
 import pick from 'lodash-es/pick';
 
 import {toInstant} from '~domain/localDate';
 import {getTargetTitle} from '~utils/timeLabels';
 
-import {api, definePagedQuery} from './api';
+import {api} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']['TimeEntry']} TimeEntry */
 
@@ -29,15 +30,6 @@ export const timeEntryApi = api.injectEndpoints({
       query: week => ({url: '/timesheet', params: {week}}),
       providesTags: TIMESHEET_TOPICS,
     }),
-    listWorkOrdersToTrack: builder.infiniteQuery(
-      definePagedQuery({
-        query: search => ({
-          url: '/work-orders',
-          params: {search, latestFirst: true},
-        }),
-        providesTags: ['workOrders', 'projects'],
-      }),
-    ),
     getTimeEntryHistory: builder.query({
       query: id => `/time-entries/${encodeURIComponent(id)}/history`,
       providesTags: ENTRY_TOPICS,
@@ -106,7 +98,7 @@ export const buildUpdateEntryAction = ({id, version}, fields) =>
       },
       deferredData: {isOffline: true},
     },
-    {type: 'update', id, fields},
+    {type: 'update', id, fields: omit(fields, 'editReason')},
   );
 
 /** @param {TimeEntry} entry */
@@ -122,8 +114,5 @@ export const buildDeleteEntryAction = (entry, {editReason, isOffline}) =>
     {type: 'delete', id: entry.id},
   );
 
-export const {
-  useGetEarlierTimesheetQuery,
-  useGetTimeEntryHistoryQuery,
-  useListWorkOrdersToTrackInfiniteQuery,
-} = timeEntryApi;
+export const {useGetEarlierTimesheetQuery, useGetTimeEntryHistoryQuery} =
+  timeEntryApi;

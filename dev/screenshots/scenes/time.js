@@ -62,6 +62,17 @@ module.exports = [
     steps: ({page}) => openTab(page, 'Jobs'),
   },
   {
+    name: 'timer-on-job',
+    login: 'marco',
+    variants: ['phone', 'large-text'],
+    link: async ({api}) => {
+      const {timers} = await api.get('/timesheet');
+      const {items} = await api.get('/jobs');
+      const {workOrderId} = timers.at(-1);
+      return `jobs/${items.find(job => job.workOrder.id === workOrderId).id}`;
+    },
+  },
+  {
     name: 'timer-picker',
     login: 'office',
     link: 'time',

@@ -12,7 +12,7 @@ paths:
         - {name: to, in: query, schema: {$ref: '#/components/schemas/Date'}}
         - name: deleted
           in: query
-          description: Lists the deleted entries instead of the others
+          description: Lists the entries that a person deleted instead
           schema: {type: boolean}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}

@@ -53,7 +53,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 		query = query.Where("time_entries.work_order_id = ?", params.WorkOrderID)
 	}
 	if lo.FromPtr(params.Deleted) {
-		query = query.Unscoped().Where("time_entries.deleted_at IS NOT NULL")
+		query = query.Unscoped().Where("time_entries.deleted_by IS NOT NULL")
 	}
 	page, err := byStart.FindPage(query, params.Cursor, params.Limit)
 	return openapi.TimeEntryList{Items: pagination.MapRows(page.Rows, toEntryResponse), NextCursor: page.NextCursor}, err

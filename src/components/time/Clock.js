@@ -10,11 +10,16 @@ const TICK_INTERVAL_MS = 1000;
 const MAX_FONT_SCALE = 1.3;
 // Poppins has no tabular figures, so each digit gets a cell as wide as its widest.
 const DIGIT_WIDTH_EM = 0.67;
+// Cells overlap a little, or a narrow 1 would stand apart.
+const DIGIT_MARGIN_EM = -0.04;
 
 const ClockFace = ({seconds, variant, color}) => {
   const {fontSize} = useTheme().typography[variant];
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const digitStyle = {minWidth: fontSize * fontScale * DIGIT_WIDTH_EM};
+  const digitStyle = {
+    minWidth: fontSize * fontScale * DIGIT_WIDTH_EM,
+    marginHorizontal: fontSize * fontScale * DIGIT_MARGIN_EM,
+  };
   const text = formatClock(seconds);
 
   return (

@@ -62,7 +62,7 @@ const TimerBar = () => {
   );
 };
 
-const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
+const useStyles = createStyles(({colors, radii, spacing}) => ({
   frame: {
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
@@ -72,9 +72,6 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     paddingRight: 10,
     borderRadius: radii.card,
     backgroundColor: colors.header,

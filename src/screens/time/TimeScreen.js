@@ -18,7 +18,7 @@ const TimeScreen = ({navigation}) => {
   const unsentIds = useSelector(selectUnsentTimeIds);
   const selected = useSelectedDetail();
   const {formatDateRange, formatDatePattern, formatDay} = useFormat();
-  const {query, today, weeksAgo} = week;
+  const {query, dates, today, weeksAgo} = week;
   const addTime = () => navigation.navigate('TimeEntryForm');
 
   const getDayTitle = date => {
@@ -50,7 +50,7 @@ const TimeScreen = ({navigation}) => {
   return (
     <Screen
       title="Time"
-      subtitle={formatDateRange(week.from, week.to)}
+      subtitle={formatDateRange(dates[0], dates[dates.length - 1])}
       actions={
         <HeaderButton
           isMain

@@ -1,10 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {StyleSheet} from 'react-native';
 
-import {Card, IconButton, Row, Text} from '~components';
-import useFormat from '~hooks/useFormat';
-import {spacing} from '~theme';
+import {Card, IconButton, Row, Stack, Text} from '~components';
+import {createStyles} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
 
 import WeekChart from './WeekChart';
@@ -13,24 +11,27 @@ const WEEK_TITLES = ['This week', 'Last week'];
 
 /** Worked against assigned time, for the result of useTimesheetWeek. */
 const WeekCard = ({week}) => {
-  const {formatDateRange} = useFormat();
-  const {query, from, to, weeksAgo, setWeeksAgo} = week;
+  const styles = useStyles();
+  const {query, dates, today, weeksAgo, setWeeksAgo} = week;
   const totals = query.data;
 
   return (
     <Card>
-      <Row spread wrap>
+      <Row spread wrap align="flex-start" style={styles.titleRow}>
         <Text role="heading" variant="subheading">
-          {WEEK_TITLES[weeksAgo] ?? formatDateRange(from, to)}
+          {WEEK_TITLES[weeksAgo] ?? `${weeksAgo} weeks ago`}
         </Text>
         {totals && (
-          <Text variant="caption">
+          <Stack accessible gap="none" align="flex-end">
             <Text variant="label" color="info">
               {formatDuration(totals.workedSeconds)} worked
             </Text>
-            {totals.assignedSeconds > 0 &&
-              ` of ${formatDuration(totals.assignedSeconds)} assigned`}
-          </Text>
+            <Text variant="caption">
+              {totals.assignedSeconds > 0
+                ? `of ${formatDuration(totals.assignedSeconds)} assigned`
+                : 'none assigned'}
+            </Text>
+          </Stack>
         )}
       </Row>
       <Row gap="none" style={styles.chartRow}>
@@ -39,7 +40,10 @@ const WeekCard = ({week}) => {
           label="Previous week"
           onPress={() => setWeeksAgo(weeksAgo + 1)}
         />
-        <WeekChart days={totals?.days ?? []} today={week.today} />
+        <WeekChart
+          days={totals?.days ?? dates.map(date => ({date}))}
+          today={today}
+        />
         <IconButton
           icon={ChevronRight}
           label="Next week"
@@ -51,6 +55,10 @@ const WeekCard = ({week}) => {
   );
 };
 
-const styles = StyleSheet.create({chartRow: {marginHorizontal: -spacing.md}});
+const useStyles = createStyles(({spacing, typography}) => ({
+  // The arrows stay under the thumb while a week loads.
+  titleRow: {minHeight: 2 * typography.caption.lineHeight},
+  chartRow: {marginHorizontal: -spacing.md},
+}));
 
 export default WeekCard;

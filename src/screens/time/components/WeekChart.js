@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import {View} from 'react-native';
 
 import {Text} from '~components';
@@ -6,18 +7,17 @@ import {createStyles} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
 
 const PLOT_HEIGHT = 48;
-const LABEL_HEIGHT = 22;
 const MIN_BAR_HEIGHT = 2;
 // A week with little time keeps short bars.
 const MIN_SCALE_SECONDS = 8 * 3600;
 
-/** A pair of bars for each day: assigned, then worked. */
+/** A pair of bars for each day: assigned, then worked. A day that has not loaded has neither. */
 const WeekChart = ({days, today}) => {
   const styles = useStyles();
   const {formatDatePattern} = useFormat();
   const scaleSeconds = Math.max(
     MIN_SCALE_SECONDS,
-    ...days.flatMap(day => [day.assignedSeconds, day.workedSeconds]),
+    ...compact(days.flatMap(day => [day.assignedSeconds, day.workedSeconds])),
   );
 
   const renderBar = (seconds, colorStyle) => {
@@ -33,7 +33,7 @@ const WeekChart = ({days, today}) => {
     );
   };
 
-  const renderDay = ({date, assignedSeconds, workedSeconds}) => {
+  const renderDay = ({date, assignedSeconds = 0, workedSeconds = 0}) => {
     const weekday = formatDatePattern(date, 'dddd');
     const worked = formatDuration(workedSeconds);
     const assigned = formatDuration(assignedSeconds);
@@ -57,7 +57,7 @@ const WeekChart = ({days, today}) => {
 };
 
 const useStyles = createStyles(({colors, spacing}) => ({
-  chart: {flex: 1, flexDirection: 'row', minHeight: PLOT_HEIGHT + LABEL_HEIGHT},
+  chart: {flex: 1, flexDirection: 'row'},
   day: {flex: 1, alignItems: 'center', gap: spacing.xs},
   bars: {
     flexDirection: 'row',

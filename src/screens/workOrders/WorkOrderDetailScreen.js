@@ -19,6 +19,7 @@ import {
   getEstimatedSeconds,
   getWorkOrderBadge,
 } from '~domain/projects';
+import useAssignSheet from '~hooks/useAssignSheet';
 import useFormat from '~hooks/useFormat';
 import useWorkOrderActions from '~hooks/useWorkOrderActions';
 import HoursProgress from '~screens/projects/components/HoursProgress';
@@ -34,6 +35,7 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
   const query = withCurrentData(useGetWorkOrderQuery(workOrderId));
   const workOrder = getQueryData(query);
   const {formatDateTimeRange} = useFormat();
+  const openAssignSheet = useAssignSheet();
   const {setDone, isSettingDone, deleteWorkOrder, restoreWorkOrder} =
     useWorkOrderActions();
 
@@ -72,7 +74,7 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
         <Button
           icon={CalendarPlus}
           label="Schedule"
-          onPress={() => navigation.navigate('Calendar')}
+          onPress={() => openAssignSheet({workOrder})}
         />
       );
     }

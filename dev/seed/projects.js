@@ -30,7 +30,7 @@ function listWindows(context, firstDay, lastDay, hours) {
 
 async function seedProject(context, key, {name, phases}) {
   const {api} = context.employees.office;
-  const quote = context.quotes?.[key];
+  const quote = context.quotes[key];
   const project = await api.create('/projects', {
     name,
     contactId: context.contacts[key].id,

@@ -21,7 +21,9 @@ const useDeleteOrArchive = (requestDeletion, message) => {
         title: `Delete ${name}?`,
         message:
           futureAssignmentCount > 0
-            ? `${message} ${describeCancelledJobs(futureAssignmentCount)}`
+            ? `It has jobs, so it is archived and can be restored. ${describeCancelledJobs(
+                futureAssignmentCount,
+              )}`
             : message,
         confirmLabel: 'Delete',
         isDestructive: true,

@@ -24,17 +24,36 @@ async function openNewWorkOrder({page}) {
 module.exports = [
   {name: 'projects', link: 'projects', isMain: true},
   {name: 'projects-empty', login: 'emptyAdmin', link: 'projects'},
-  {name: 'projects-loading', link: 'projects', beforeOpen: ({page}) => stallRequests(page, '/projects')},
-  {name: 'projects-error', link: 'projects', beforeOpen: ({page}) => failRequests(page, '/projects', {status: 500, code: 'internal'})},
+  {
+    name: 'projects-loading',
+    link: 'projects',
+    beforeOpen: ({page}) => stallRequests(page, '/projects'),
+  },
+  {
+    name: 'projects-error',
+    link: 'projects',
+    beforeOpen: ({page}) =>
+      failRequests(page, '/projects', {status: 500, code: 'internal'}),
+  },
   {
     name: 'project',
     link: 'projects',
     isMain: true,
-    steps: ({page}) => page.getByRole('button', {name: /^Alder Street/}).click(),
+    steps: ({page}) =>
+      page.getByRole('button', {name: /^Alder Street/}).click(),
   },
-  {name: 'project-work-orders', link: kitchenLink, isMain: true, steps: ({page}) => chooseOption(page, 'Work orders')},
+  {
+    name: 'project-work-orders',
+    link: kitchenLink,
+    isMain: true,
+    steps: ({page}) => chooseOption(page, 'Work orders'),
+  },
   {name: 'project-without-plan', link: linkTo('projects', 'Orchard')},
-  {name: 'project-menu', link: kitchenLink, steps: ({page}) => getButton(page, 'More actions').click()},
+  {
+    name: 'project-menu',
+    link: kitchenLink,
+    steps: ({page}) => getButton(page, 'More actions').click(),
+  },
   {
     name: 'project-on-hold',
     link: kitchenLink,
@@ -43,14 +62,40 @@ module.exports = [
       await chooseOption(page, 'On hold');
     },
   },
-  {name: 'project-delete', link: kitchenLink, steps: ({page}) => chooseAction(page, 'Delete project')},
-  {name: 'project-copy', link: kitchenLink, steps: ({page}) => chooseAction(page, 'Start a new project from this')},
-  {name: 'phase-form', link: kitchenLink, variants: ['phone', 'small'], steps: ({page}) => page.getByRole('button', {name: /^Strip out/}).click()},
-  {name: 'work-order', link: fitUnitsLink, variants: ['tall', 'dark', 'small', 'large-text', 'tablet']},
+  {
+    name: 'project-delete',
+    link: kitchenLink,
+    steps: ({page}) => chooseAction(page, 'Delete project'),
+  },
+  {
+    name: 'project-copy',
+    link: kitchenLink,
+    steps: ({page}) => chooseAction(page, 'Start a new project from this'),
+  },
+  {
+    name: 'phase-form',
+    link: kitchenLink,
+    variants: ['phone', 'small'],
+    steps: ({page}) => page.getByRole('button', {name: /^Strip out/}).click(),
+  },
+  {
+    name: 'work-order',
+    link: fitUnitsLink,
+    variants: ['tall', 'dark', 'small', 'large-text', 'tablet'],
+  },
   {name: 'work-order-to-schedule', link: linkTo('work-orders', 'Fit mirrors')},
   {name: 'work-order-done', link: linkTo('work-orders', 'Strip out')},
-  {name: 'work-order-form', link: fitUnitsLink, variants: ['tall', 'dark', 'tablet'], steps: ({page}) => chooseAction(page, 'Edit work order')},
-  {name: 'work-order-new', link: linkTo('projects', 'Ridgeway'), steps: openNewWorkOrder},
+  {
+    name: 'work-order-form',
+    link: fitUnitsLink,
+    variants: ['tall', 'dark', 'tablet'],
+    steps: ({page}) => chooseAction(page, 'Edit work order'),
+  },
+  {
+    name: 'work-order-new',
+    link: linkTo('projects', 'Ridgeway'),
+    steps: openNewWorkOrder,
+  },
   {
     name: 'work-order-pin',
     link: linkTo('projects', 'Ridgeway'),

@@ -26,6 +26,7 @@ import HoursProgress from '~screens/projects/components/HoursProgress';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import Checklist from './components/Checklist';
+import UpcomingAssignments from './components/UpcomingAssignments';
 import WorkOrderAttachments from './components/WorkOrderAttachments';
 import WorkOrderCrew from './components/WorkOrderCrew';
 import WorkOrderSite from './components/WorkOrderSite';
@@ -127,6 +128,7 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
         </Card>
       )}
       <WorkOrderCrew workOrder={workOrder} />
+      <UpcomingAssignments workOrderId={workOrderId} />
       <Checklist workOrderId={workOrderId} items={workOrder.checklist} />
       <WorkOrderAttachments workOrder={workOrder} />
     </>

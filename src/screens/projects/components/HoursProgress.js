@@ -2,20 +2,26 @@ import {StyleSheet} from 'react-native';
 import {Badge, ProgressBar, Row, Text} from '~components';
 import {formatDuration} from '~utils/numberFormat';
 
+const describeHours = (workedSeconds, estimatedSeconds) => {
+  const worked = formatDuration(workedSeconds);
+  const estimate = `${formatDuration(estimatedSeconds)} estimated`;
+  if (estimatedSeconds === 0) {
+    return workedSeconds > 0 ? `${worked} worked` : 'No hours yet';
+  }
+  return workedSeconds > 0 ? `${worked} of ${estimate}` : estimate;
+};
+
 /** The top of a summary card: worked against estimated hours, and a status `badge`. */
 const HoursProgress = ({workedSeconds, estimatedSeconds, badge}) => {
   const hasEstimate = estimatedSeconds > 0;
   const excessSeconds = workedSeconds - estimatedSeconds;
   const isOver = hasEstimate && excessSeconds >= 60;
-  const worked = formatDuration(workedSeconds);
 
   return (
     <>
       <Row spread>
         <Text variant="subheading" style={styles.title}>
-          {hasEstimate
-            ? `${worked} of ${formatDuration(estimatedSeconds)} estimated`
-            : `${worked} worked`}
+          {describeHours(workedSeconds, estimatedSeconds)}
         </Text>
         <Badge {...badge} />
       </Row>

@@ -8,6 +8,7 @@ const ProjectSummary = ({project}) => {
   const {formatMoney} = useFormat();
   const {summary, doneWorkOrderCount, workOrderCount} = project;
   const {labourCost, quoteSubtotal} = summary;
+  const hasHours = summary.assignedSeconds + summary.workedSeconds > 0;
   const quoteShare =
     Number(quoteSubtotal) > 0
       ? ` (${Math.round((100 * labourCost) / quoteSubtotal)}%)`
@@ -30,17 +31,19 @@ const ProjectSummary = ({project}) => {
             <Text variant="caption">Quoted {formatMoney(quoteSubtotal)}</Text>
           )}
         </Row>
-        <Row spread wrap>
-          <Text variant="caption">
-            {formatDuration(summary.assignedSeconds)} assigned
-          </Text>
-          {labourCost && (
+        {hasHours && (
+          <Row spread wrap>
             <Text variant="caption">
-              Labour {formatMoney(labourCost)}
-              {quoteShare}
+              {formatDuration(summary.assignedSeconds)} assigned
             </Text>
-          )}
-        </Row>
+            {labourCost && (
+              <Text variant="caption">
+                Labour {formatMoney(labourCost)}
+                {quoteShare}
+              </Text>
+            )}
+          </Row>
+        )}
       </Stack>
     </Card>
   );

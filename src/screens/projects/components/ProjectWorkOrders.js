@@ -2,21 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {
-  AvatarStack,
   Badge,
   Button,
   EmptyState,
+  IconText,
   ListRow,
   PagedList,
-  Row,
+  SectionHeader,
 } from '~components';
 import {getEstimatedSeconds, getWorkOrderBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
 import usePagedQuery from '~hooks/usePagedQuery';
 import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
-import {formatDuration} from '~utils/numberFormat';
+import {formatCount, formatDuration} from '~utils/numberFormat';
+import {formatFirstNames} from '~utils/scheduleFormat';
 import {joinDetails} from '~utils/textFormat';
 
 const WorkOrderRow = ({workOrder, onPress}) => {
@@ -34,14 +36,12 @@ const WorkOrderRow = ({workOrder, onPress}) => {
           : estimate,
       )}
       subtitleLines={2}
-      trailing={
-        <Row>
-          <AvatarStack names={crew.map(({name}) => name)} />
-          <Badge {...getWorkOrderBadge(workOrder)} />
-        </Row>
-      }
-      onPress={onPress}
-    />
+      trailing={<Badge {...getWorkOrderBadge(workOrder)} />}
+      onPress={onPress}>
+      {crew.length > 0 && (
+        <IconText icon={Users}>{formatFirstNames(crew)}</IconText>
+      )}
+    </ListRow>
   );
 };
 
@@ -63,7 +63,21 @@ const ProjectWorkOrders = ({project, header}) => {
   return (
     <PagedList
       query={query}
-      header={header}
+      header={
+        <>
+          {header}
+          {query.items.length > 0 && (
+            <SectionHeader
+              title={
+                showsArchived
+                  ? 'Archived'
+                  : formatCount(project.workOrderCount, 'work order')
+              }
+              action={addAction}
+            />
+          )}
+        </>
+      }
       renderItem={workOrder => (
         <WorkOrderRow
           workOrder={workOrder}
@@ -82,23 +96,18 @@ const ProjectWorkOrders = ({project, header}) => {
         />
       }
       footer={
-        <>
-          {addAction && !showsArchived && query.items.length > 0 && (
-            <Button variant="secondary" {...addAction} />
-          )}
-          {archivedCount > 0 && (
-            <Button
-              variant="plain"
-              icon={showsArchived ? ClipboardList : Archive}
-              label={
-                showsArchived
-                  ? 'Show current work orders'
-                  : `Show ${archivedCount} archived`
-              }
-              onPress={() => setWantsArchived(!showsArchived)}
-            />
-          )}
-        </>
+        archivedCount > 0 && (
+          <Button
+            variant="plain"
+            icon={showsArchived ? ClipboardList : Archive}
+            label={
+              showsArchived
+                ? 'Show current work orders'
+                : `Show ${archivedCount} archived`
+            }
+            onPress={() => setWantsArchived(!showsArchived)}
+          />
+        )
       }
     />
   );

@@ -32,7 +32,7 @@ const WorkOrderSite = ({workOrder}) => {
         iconTone="neutral"
         title={address || 'No address given'}
         titleLines={0}
-        subtitle={!isLocated && 'No pin yet, so no “Start time?” prompt'}
+        subtitle={!isLocated && 'Not pinned on the map yet'}
         subtitleLines={2}
         trailingControl={
           (Boolean(address) || isLocated) && (

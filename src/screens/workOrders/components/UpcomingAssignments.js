@@ -1,0 +1,62 @@
+import sortBy from 'lodash-es/sortBy';
+import {useState} from 'react';
+import {Button, Group, ListRow, SectionHeader} from '~components';
+import {isCancelled} from '~domain/assignments';
+import {hasEnded} from '~domain/jobs';
+import useFormat from '~hooks/useFormat';
+import useNow from '~hooks/useNow';
+import useOverlay from '~hooks/useOverlay';
+import useQueuedAssignments from '~hooks/useQueuedAssignments';
+import AssignmentSheet from '~screens/calendar/sheets/AssignmentSheet';
+import {useListAssignmentsQuery} from '~services/scheduleService';
+
+const INITIAL_ROW_COUNT = 4;
+
+/** The assignments that have not ended, each of which can be moved or cancelled from here. */
+const UpcomingAssignments = ({workOrderId}) => {
+  const {formatDateTimeRange} = useFormat();
+  const openOverlay = useOverlay();
+  const now = useNow();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const {currentData} = useListAssignmentsQuery({workOrderId});
+  const assignments = sortBy(
+    useQueuedAssignments(currentData?.items),
+    'start',
+    'employeeName',
+  ).filter(
+    item =>
+      item.workOrderId === workOrderId &&
+      !isCancelled(item) &&
+      !hasEnded(item, now),
+  );
+
+  if (assignments.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title="On the calendar" />
+      <Group>
+        {assignments.slice(0, rowCount).map(assignment => (
+          <ListRow
+            key={assignment.id}
+            title={formatDateTimeRange(assignment.start, assignment.end)}
+            subtitle={assignment.employeeName}
+            hasChevron
+            onPress={() => openOverlay(AssignmentSheet, {assignment})}
+          />
+        ))}
+        {assignments.length > rowCount && (
+          <Button
+            isCompact
+            variant="plain"
+            label={`Show all ${assignments.length}`}
+            onPress={() => setRowCount(Infinity)}
+          />
+        )}
+      </Group>
+    </>
+  );
+};
+
+export default UpcomingAssignments;

@@ -24,6 +24,7 @@ const COMPANY_DETAILS = {
   address: '1420 SE Water Ave, Portland, OR 97214',
   phone: '(503) 555-0100',
   email: 'office@cedarstone.example',
+  defaultTaxRate: '0.1',
   quoteTerms:
     'This quote is valid for 30 days. A 30% deposit books the work, and the balance is due within 14 days of completion. Our workmanship is guaranteed for two years.',
 };

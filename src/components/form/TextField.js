@@ -3,7 +3,8 @@ import {getFieldErrorMessage} from '~utils/errorMessages';
 import FormInput from './FormInput';
 import useField from './useField';
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
+// The API's EmailAddress, so that a form saved offline is not refused later.
+const EMAIL_PATTERN = /^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+\.[^\s@<>(),;:"]+$/;
 
 const INPUT_PROPS_BY_TYPE = {
   text: {autoCapitalize: 'sentences'},

@@ -1,21 +1,17 @@
 import Phone from 'lucide-react-native/icons/phone';
 
 import {IconButton} from '~components';
-import useAction from '~hooks/useAction';
-import {useDevice} from '~providers/DeviceProvider';
+import useContactLinks from '~hooks/useContactLinks';
 
 const CallButton = ({label, phone}) => {
-  const {systemBrowser} = useDevice();
-  const [callNumber] = useAction(() =>
-    systemBrowser.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
-  );
+  const {callNumber} = useContactLinks();
 
   return (
     <IconButton
       variant="tonal"
       icon={Phone}
       label={label}
-      onPress={callNumber}
+      onPress={() => callNumber(phone)}
     />
   );
 };

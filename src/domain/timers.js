@@ -1,6 +1,7 @@
 import {sha1} from '@noble/hashes/legacy.js';
 import {concatBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 import findLastIndex from 'lodash-es/findLastIndex';
+import memoize from 'lodash-es/memoize';
 import min from 'lodash-es/min';
 import pick from 'lodash-es/pick';
 import sortBy from 'lodash-es/sortBy';
@@ -34,13 +35,21 @@ export const getJobTarget = ({workOrder, project}) => ({
   projectName: project.name,
 });
 
-const getLimit = timer => addSeconds(timer.startedAt, MAX_TIMER_SECONDS);
+// Each tap resolves every queued timer again, and moment is the slow part of that.
+const getLimit = memoize(
+  timer => addSeconds(timer.startedAt, MAX_TIMER_SECONDS),
+  timer => timer.startedAt,
+);
+const getNextMidnight = memoize(
+  (instant, timeZone) => getEndOfDay(getLocalDate(instant, timeZone), timeZone),
+  (instant, timeZone) => `${instant} ${timeZone}`,
+);
 
 const createTimer = (event, timeZone) => ({
   ...getTarget(event),
   id: event.id,
   startedAt: event.occurredAt,
-  splitAt: getEndOfDay(getLocalDate(event.occurredAt, timeZone), timeZone),
+  splitAt: getNextMidnight(event.occurredAt, timeZone),
   isFinished: false,
   flags: [],
 });

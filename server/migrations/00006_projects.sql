@@ -6,6 +6,7 @@ CREATE TABLE projects (
     quote_id uuid UNIQUE REFERENCES quotes,
     name text NOT NULL,
     status text NOT NULL CHECK (status IN ('planned', 'active', 'on_hold', 'completed', 'cancelled')),
+    search_text text NOT NULL,
     archived_at timestamptz,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT now()
@@ -13,6 +14,7 @@ CREATE TABLE projects (
 CREATE INDEX projects_contact ON projects (contact_id);
 CREATE INDEX projects_company ON projects (company_id, created_at, id);
 CREATE INDEX projects_status ON projects (company_id, status, created_at, id) WHERE archived_at IS NULL;
+CREATE INDEX projects_search ON projects USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE plan_phases (
     id uuid PRIMARY KEY,
@@ -44,6 +46,7 @@ CREATE TABLE work_orders (
     planned_end timestamptz NOT NULL,
     estimated_hours numeric(8, 2) NOT NULL CHECK (estimated_hours >= 0),
     status text NOT NULL CHECK (status IN ('open', 'scheduled', 'in_progress', 'done')),
+    search_text text NOT NULL,
     archived_at timestamptz,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT now(),
@@ -53,6 +56,43 @@ CREATE TABLE work_orders (
 CREATE INDEX work_orders_project ON work_orders (project_id, planned_start, id);
 CREATE INDEX work_orders_status ON work_orders (company_id, status, planned_start, id) WHERE archived_at IS NULL;
 CREATE INDEX work_orders_company ON work_orders (company_id, planned_start, id);
+CREATE INDEX work_orders_search ON work_orders USING gin (search_text gin_trgm_ops);
+
+-- search_text includes the parent record's name, so that one index serves a search. A generated
+-- column cannot read another table, so triggers compute it, and a rename rewrites the children.
+-- +goose StatementBegin
+CREATE FUNCTION set_project_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.search_text = fold_text(concat_ws(' ', NEW.name, (SELECT name || ' ' || company_name FROM contacts WHERE id = NEW.contact_id)));
+    RETURN NEW;
+END $$;
+
+CREATE FUNCTION set_work_order_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.search_text = fold_text(concat_ws(' ', NEW.title, NEW.address, (SELECT name FROM projects WHERE id = NEW.project_id)));
+    RETURN NEW;
+END $$;
+
+CREATE FUNCTION refresh_project_search_texts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE projects SET contact_id = contact_id WHERE contact_id = NEW.id;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION refresh_work_order_search_texts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE work_orders SET project_id = project_id WHERE project_id = NEW.id;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+CREATE TRIGGER projects_set_search_text BEFORE INSERT OR UPDATE OF name, contact_id ON projects
+    FOR EACH ROW EXECUTE FUNCTION set_project_search_text();
+CREATE TRIGGER work_orders_set_search_text BEFORE INSERT OR UPDATE OF title, address, project_id ON work_orders
+    FOR EACH ROW EXECUTE FUNCTION set_work_order_search_text();
+CREATE TRIGGER contacts_refresh_search_texts AFTER UPDATE OF name, company_name ON contacts
+    FOR EACH ROW EXECUTE FUNCTION refresh_project_search_texts();
+CREATE TRIGGER projects_refresh_search_texts AFTER UPDATE OF name ON projects
+    FOR EACH ROW EXECUTE FUNCTION refresh_work_order_search_texts();
 
 CREATE TABLE checklist_items (
     id uuid PRIMARY KEY,
@@ -110,4 +150,6 @@ CREATE TRIGGER files_release_content AFTER DELETE ON files FOR EACH ROW EXECUTE 
 
 -- +goose Down
 DROP TABLE unreferenced_contents, files, checklist_ticks, checklist_items, work_orders, plan_phases, projects;
-DROP FUNCTION release_file_content;
+DROP TRIGGER contacts_refresh_search_texts ON contacts;
+DROP FUNCTION release_file_content, refresh_work_order_search_texts, refresh_project_search_texts,
+    set_work_order_search_text, set_project_search_text;

@@ -48,6 +48,16 @@ func TestCancelledAssignmentTurnsDeleteIntoArchive(t *testing.T) {
 	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteProject(company, workOrder.ProjectID))
 }
 
+func TestDocumentSentForSignatureTurnsDeleteIntoArchive(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	project, documentID := company.CreateProject(), uuid.NewString()
+	company.Office.Post("/documents", testserver.JSON{"id": documentID, "projectId": project.ID, "title": "Handover", "body": "Complete."}).
+		RequireStatus(http.StatusCreated)
+	company.Office.Post("/documents/"+documentID+"/request-signature", nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteProject(company, project.ID))
+}
+
 func TestArchivingCancelsFutureAssignmentsWithANotice(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	id := createScheduledProject(company)

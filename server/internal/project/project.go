@@ -58,14 +58,12 @@ func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (
 
 // filterProjects applies every parameter but status.
 func filterProjects(tx *gorm.DB, caller access.Caller, params openapi.ListProjectsParams) *gorm.DB {
-	query := tx.Model(&model.Project{}).Scopes(access.Projects.Readable(caller, "projects.id")).
-		Where(lo.Ternary(lo.FromPtr(params.Archived), "projects.archived_at IS NOT NULL", "projects.archived_at IS NULL"))
+	query := tx.Model(&model.Project{}).Scopes(
+		access.Projects.Readable(caller, "projects.id"),
+		database.MatchWords("search_text", lo.FromPtr(params.Search)),
+	).Where(lo.Ternary(lo.FromPtr(params.Archived), "projects.archived_at IS NOT NULL", "projects.archived_at IS NULL"))
 	if params.ContactID != nil {
 		query = query.Where("contact_id = ?", *params.ContactID)
-	}
-	if params.Search != nil {
-		query = query.Joins("JOIN contacts ON contacts.id = projects.contact_id").
-			Scopes(database.MatchWords("fold_text(projects.name || ' ' || contacts.name || ' ' || contacts.company_name)", *params.Search))
 	}
 	return query
 }

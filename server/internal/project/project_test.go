@@ -71,6 +71,15 @@ func TestSearchCoversTheProjectAndContactNames(t *testing.T) {
 	assert.Equal(t, []string{"Café counter"}, listNames(company.Office, "search=CAFE+whitfield"))
 }
 
+func TestSearchFollowsARenamedContact(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	project := createNamedProject(company, "Kitchen", model.ProjectActive)
+
+	company.Office.Patch("/contacts/"+project.ContactID.String(), testserver.JSON{"version": 1, "name": "Mei Chen"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Kitchen"}, listNames(company.Office, "search=mei"))
+}
+
 func TestListFiltersByContact(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	kitchen := createNamedProject(company, "Kitchen", model.ProjectActive)

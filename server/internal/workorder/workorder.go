@@ -33,7 +33,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	db := s.db.WithContext(ctx)
 	query := db.Joins("JOIN projects ON projects.id = work_orders.project_id").Scopes(
 		access.WorkOrders.Readable(caller, "work_orders.id"),
-		database.MatchWords("fold_text(title || ' ' || address || ' ' || projects.name)", lo.FromPtr(params.Search)),
+		database.MatchWords("work_orders.search_text", lo.FromPtr(params.Search)),
 	).Where(lo.Ternary(lo.FromPtr(params.Archived), "work_orders.archived_at IS NOT NULL", "work_orders.archived_at IS NULL"))
 	if params.ProjectID != nil {
 		query = query.Where("project_id = ?", *params.ProjectID)

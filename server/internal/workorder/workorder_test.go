@@ -80,6 +80,15 @@ func TestSearchCoversTheProjectName(t *testing.T) {
 	assert.Equal(t, []string{"Worktop"}, listTitles(company.Office, "search=kitchen+workt"))
 }
 
+func TestSearchFollowsARenamedProject(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	workOrder := createTitled(company, "Worktop")
+
+	company.Office.Patch("/projects/"+workOrder.ProjectID.String(), testserver.JSON{"version": 1, "name": "Laurel Way"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Worktop"}, listTitles(company.Office, "search=laurel"))
+}
+
 func TestArchivedProjectsWorkOrdersAreListedOnlyByItsID(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	project := company.CreateProject(func(project *model.Project) { project.ArchivedAt = new(company.Server.Now()) })

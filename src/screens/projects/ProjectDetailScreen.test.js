@@ -41,7 +41,11 @@ describe('summary', () => {
 
   it('compares the labour cost with the quote', async () => {
     await openProject({
-      summary: {labourCost: '630.00', quoteSubtotal: '2520.00'},
+      summary: {
+        workedSeconds: 21 * HOUR,
+        labourCost: '630.00',
+        quoteSubtotal: '2520.00',
+      },
     });
 
     expect(await screen.findByText('Labour $630.00 (25%)')).toBeOnTheScreen();

@@ -23,6 +23,7 @@ import useAssignSheet from '~hooks/useAssignSheet';
 import useFormat from '~hooks/useFormat';
 import useWorkOrderActions from '~hooks/useWorkOrderActions';
 import HoursProgress from '~screens/projects/components/HoursProgress';
+import UpdateFeed from '~screens/updates/components/UpdateFeed';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import Checklist from './components/Checklist';
@@ -131,6 +132,11 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
       <UpcomingAssignments workOrderId={workOrderId} />
       <Checklist workOrderId={workOrderId} items={workOrder.checklist} />
       <WorkOrderAttachments workOrder={workOrder} />
+      <UpdateFeed
+        projectId={workOrder.projectId}
+        workOrderId={workOrderId}
+        subject={workOrder.title}
+      />
     </>
   );
 

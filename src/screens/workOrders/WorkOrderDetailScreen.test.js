@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildAssignment} from '../../../dev/fakeServer/schedule';
 import {
   buildAttachment,
   buildWorkOrder,
@@ -10,10 +11,11 @@ import {createTestPhone} from '../../../dev/jest/testPhone';
 
 const STEP = {id: 'step', text: 'Level the units', done: false};
 
-const openWorkOrder = async fields => {
+const openWorkOrder = async (fields, assignments = []) => {
   const phone = createTestPhone();
   phone.server.db.workOrders.push(buildWorkOrder(fields));
   phone.server.db.attachments.push(buildAttachment());
+  phone.server.db.assignments.push(...assignments);
   await renderApp(phone, {signInAs: 'office', link: 'work-orders/work-order'});
   await screen.findByText('Attachments');
   return phone;
@@ -58,6 +60,28 @@ it('shows the later of two offline ticks', async () => {
   await pressByRole('checkbox', /Level the units/);
 
   expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+});
+
+it('opens the assign sheet on the work order', async () => {
+  await openWorkOrder();
+
+  await pressButton('Schedule');
+
+  expect(screen.getByRole('checkbox', {name: /Felix Grant/})).toBeOnTheScreen();
+});
+
+it('lists only the assignments that have not ended', async () => {
+  const ended = {
+    id: 'ended',
+    employeeName: 'Last Week',
+    start: '2027-01-04T17:00:00Z',
+    end: '2027-01-04T20:00:00Z',
+  };
+
+  await openWorkOrder({}, [buildAssignment(), buildAssignment(ended)]);
+
+  expect(await screen.findByText('Felix Grant')).toBeOnTheScreen();
+  expect(screen.queryByText('Last Week')).toBeNull();
 });
 
 it('reopens a finished work order', async () => {

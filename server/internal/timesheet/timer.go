@@ -2,7 +2,6 @@ package timesheet
 
 import (
 	"context"
-	"log/slog"
 	"slices"
 	"time"
 
@@ -18,8 +17,7 @@ import (
 	"crewsquare/internal/openapi"
 )
 
-// runTimerAction applies one action of the caller's device. It announces the change after
-// the commit, because a NOTIFY inside the transaction would serialize every such commit.
+// runTimerAction applies one action of the caller's device, and announces it after the commit.
 func (s *Service) runTimerAction(ctx context.Context, caller access.Caller, apply func(writer) (model.Timer, error)) (openapi.Timer, error) {
 	timer, err := database.Transact(ctx, s.db, func(tx *gorm.DB) (model.Timer, error) {
 		w, err := lockTimesheet(tx, caller.CompanyID, caller.EmployeeID)
@@ -34,9 +32,7 @@ func (s *Service) runTimerAction(ctx context.Context, caller access.Caller, appl
 	if err != nil {
 		return openapi.Timer{}, err
 	}
-	if err := publishEntries(s.db.WithContext(context.WithoutCancel(ctx)), caller.CompanyID, caller.EmployeeID); err != nil {
-		slog.ErrorContext(ctx, "publish a timer action", "timerId", timer.ID, "error", err)
-	}
+	s.announcer.scheduleEvent(caller.CompanyID, caller.EmployeeID)
 	return toTimerResponse(timer), nil
 }
 

@@ -157,6 +157,19 @@ func TestTimerActionIsAnnouncedToTheOffice(t *testing.T) {
 	assert.Contains(t, socket.WaitForTopic(live.TimeEntries).Topics, live.TimeEntries)
 }
 
+func TestEachEmployeeOfABurstHearsOfTheirOwnAction(t *testing.T) {
+	f := newFixture(t)
+	colleague := f.CreateUser("Cleo Colleague", model.RoleField)
+	sockets := []testserver.Socket{f.Field.Connect(), colleague.Connect()}
+
+	f.startTimer("08:00")
+	colleague.Post("/time-entries/start", JSON{"id": uuid.New(), "activity": "travel", "occurredAt": toInstant("08:00")}).RequireStatus(http.StatusOK)
+
+	for _, socket := range sockets {
+		assert.Contains(t, socket.WaitForTopic(live.TimeEntries).Topics, live.TimeEntries)
+	}
+}
+
 func TestDeactivationStopsTheRunningTimer(t *testing.T) {
 	f := newFixture(t)
 	f.startTimer("08:00")

@@ -16,10 +16,13 @@ import (
 )
 
 // Service serves timers and time entries.
-type Service struct{ db *gorm.DB }
+type Service struct {
+	db        *gorm.DB
+	announcer *announcer
+}
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service { return &Service{db: db} }
+func NewService(db *gorm.DB) *Service { return &Service{db: db, announcer: newAnnouncer(db)} }
 
 // writer changes one employee's timers and entries, in a transaction that holds their row lock.
 type writer struct {

@@ -21,6 +21,9 @@ CREATE TABLE contacts (
 CREATE INDEX contacts_name ON contacts (company_id, folded_name, id);
 CREATE INDEX contacts_email ON contacts (company_id, lower(email));
 CREATE INDEX contacts_search ON contacts USING gin (search_text gin_trgm_ops);
+CREATE INDEX contacts_name_search ON contacts USING gin (folded_name gin_trgm_ops);
+-- Small enough to count a list from.
+CREATE INDEX contacts_type ON contacts (company_id, type) WHERE archived_at IS NULL;
 
 CREATE TABLE requirements (
     id uuid PRIMARY KEY,

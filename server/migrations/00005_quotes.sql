@@ -21,6 +21,7 @@ CREATE TABLE quotes (
 CREATE INDEX quotes_company ON quotes (company_id, sequence, id);
 CREATE INDEX quotes_status ON quotes (company_id, status, sequence, id);
 CREATE INDEX quotes_contact ON quotes (contact_id);
+CREATE INDEX quotes_number_search ON quotes USING gin (lower(number) gin_trgm_ops);
 CREATE INDEX quotes_revision ON quotes (revision_id) WHERE revision_id IS NOT NULL;
 
 CREATE TABLE quote_lines (

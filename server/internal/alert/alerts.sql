@@ -69,7 +69,7 @@ WITH current_assignments AS (
     UNION ALL
     SELECT 8, 'quote_accepted', id, name, number, coalesce(sent_at, created_at), NULL, '', NULL, NULL, NULL, NULL
     FROM current_quotes
-    WHERE status = 'accepted' AND NOT EXISTS (SELECT 1 FROM projects WHERE quote_id = current_quotes.id)
+    WHERE status = 'accepted' AND NOT has_project
     UNION ALL
     SELECT 9, 'quote_unanswered', id, name, number, sent_at, NULL, phone, NULL, NULL, NULL, NULL
     FROM current_quotes

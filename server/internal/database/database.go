@@ -22,6 +22,10 @@ const (
 	connectTimeout     = 5 * time.Second
 )
 
+// PostgreSQL's defaults suit spinning disks and analytical queries. With them it reads
+// a company's whole history to join a week of it, and compiles queries that take milliseconds.
+const plannerSettings = "SET random_page_cost = 1.1; SET jit = off"
+
 // Open connects to PostgreSQL. The rules and the created_at columns read the time from clock.
 func Open(databaseURL string, clock func() time.Time) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
@@ -30,7 +34,7 @@ func Open(databaseURL string, clock func() time.Time) (*gorm.DB, error) {
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanInstantsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -48,13 +52,14 @@ func Open(databaseURL string, clock func() time.Time) (*gorm.DB, error) {
 	return db, nil
 }
 
-func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	_, err := connection.Exec(ctx, plannerSettings)
+	return err
 }
 
 // Close closes db's connections.

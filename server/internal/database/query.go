@@ -3,7 +3,6 @@ package database
 import (
 	"errors"
 	"reflect"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -17,17 +16,6 @@ import (
 func InCompany(companyID uuid.UUID) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where(clause.Eq{Column: clause.Column{Table: clause.CurrentTable, Name: "company_id"}, Value: companyID})
-	}
-}
-
-// MatchWords is a scope that keeps the rows whose foldedColumn, the output of
-// SQL's fold_text, contains every word of search as literal text.
-func MatchWords(foldedColumn, search string) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB {
-		for word := range strings.FieldsSeq(search) {
-			query = query.Where(foldedColumn+" LIKE substring_pattern(?)", word)
-		}
-		return query
 	}
 }
 
@@ -57,6 +45,25 @@ func Exists(tx, query *gorm.DB) (bool, error) {
 	var exists bool
 	err := tx.Raw("SELECT EXISTS (?)", query.Select("1")).Scan(&exists).Error
 	return exists, err
+}
+
+// ScanRows scans each row of query into destinations and then calls handleRow.
+// Unlike Find, it neither keeps the rows nor uses reflection on each one.
+func ScanRows(query *gorm.DB, destinations []any, handleRow func() error) error {
+	rows, err := query.Rows()
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		if err := rows.Scan(destinations...); err != nil {
+			return err
+		}
+		if err := handleRow(); err != nil {
+			return err
+		}
+	}
+	return rows.Err()
 }
 
 // DeleteUnlessReferenced deletes row with the rows that cascade from it, and reports false,

@@ -29,6 +29,12 @@ func LoadRates(tx *gorm.DB, employeeIDs any) (map[uuid.UUID]model.RateHistory, e
 	return ratesByEmployee, nil
 }
 
+// LoadRatesFrom is LoadRates without the rates that had been replaced by firstDate.
+func LoadRatesFrom(tx *gorm.DB, employeeIDs any, firstDate localdate.Date) (map[uuid.UUID]model.RateHistory, error) {
+	return LoadRates(tx.Where(`NOT EXISTS (SELECT 1 FROM employee_rates later WHERE later.employee_id = employee_rates.employee_id
+		AND later.effective_date > employee_rates.effective_date AND later.effective_date <= ?)`, firstDate), employeeIDs)
+}
+
 // findRateChange returns the rate that patch adds or replaces, or nil if it changes no day's rate.
 func findRateChange(tx *gorm.DB, caller access.Caller, employeeID uuid.UUID, patch openapi.EmployeePatch) (*model.EmployeeRate, error) {
 	if patch.HourlyRate == nil {

@@ -5,11 +5,13 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"crewsquare/internal/apperror"
 )
@@ -53,7 +55,7 @@ func (o Order[Row, Key]) FindPage(query *gorm.DB, cursor *string, limit *int) (P
 	pageSize := lo.FromPtrOr(limit, defaultPageSize)
 	var rows []Row
 	// The extra row shows whether another page follows.
-	err := query.Order(o.Column + " " + direction).Order(o.IDColumn + " " + direction).Limit(pageSize + 1).Find(&rows).Error
+	err := query.Order(o.Column + " " + direction).Order(o.IDColumn + " " + direction).Clauses(literalLimit(pageSize + 1)).Find(&rows).Error
 	if err != nil || len(rows) <= pageSize {
 		return Page[Row]{Rows: rows, NextCursor: nullable.NewNullNullable[string]()}, err
 	}
@@ -62,6 +64,16 @@ func (o Order[Row, Key]) FindPage(query *gorm.DB, cursor *string, limit *int) (P
 	encoded, err := json.Marshal(position[Key]{Key: key, ID: id})
 	nextCursor := nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(encoded))
 	return Page[Row]{Rows: rows[:pageSize], NextCursor: nextCursor}, err
+}
+
+// literalLimit is a LIMIT clause with no parameter. For a parameter, a prepared statement's plan
+// assumes a tenth of the rows, and walks the whole list in order to find a search's few matches.
+type literalLimit int
+
+func (literalLimit) Name() string                        { return "LIMIT" }
+func (l literalLimit) MergeClause(merged *clause.Clause) { merged.Expression = l }
+func (l literalLimit) Build(builder clause.Builder) {
+	_, _ = builder.WriteString(strconv.Itoa(int(l)))
 }
 
 func decodeCursor[Key any](cursor string) (after position[Key], err error) {

@@ -11,6 +11,7 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/csvfile"
+	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
 	"crewsquare/internal/overtime"
@@ -56,7 +57,7 @@ func writeEntries(tx *gorm.DB, writer *csvfile.Writer, ledger *ledger, includesR
 	query, destinations := queryExportedEntries(tx, ledger, &entry)
 	unions := unionsByEmployee{}
 	bounds := ledger.calendar.getBounds()
-	return scanRows(query, destinations, func() error {
+	return database.ScanRows(query, destinations, func() error {
 		account := ledger.accountsByID[entry.employeeID]
 		interval := overtime.NewInterval(entry.start, entry.end)
 		counted := unions.add(entry.employeeID, interval)

@@ -48,7 +48,7 @@ func (l *ledger) listReported() []*account {
 }
 
 func (l *ledger) loadAccounts(tx *gorm.DB) error {
-	ratesByEmployee, err := employee.LoadRates(tx, l.queryTable(tx, "employees", "id").Select("id"))
+	ratesByEmployee, err := employee.LoadRatesFrom(tx, l.queryTable(tx, "employees", "id").Select("id"), l.dates.From)
 	if err != nil {
 		return err
 	}
@@ -56,7 +56,7 @@ func (l *ledger) loadAccounts(tx *gorm.DB) error {
 
 	var row model.Employee
 	query := l.queryTable(tx, "employees", "id").Select("id, name, email, active").Order("name, id")
-	return scanRows(query, []any{&row.ID, &row.Name, &row.Email, &row.Active}, func() error {
+	return database.ScanRows(query, []any{&row.ID, &row.Name, &row.Email, &row.Active}, func() error {
 		account := newAccount(row, ratesByEmployee[row.ID], l.dates)
 		account.line.IsListed = row.Active && hasOpenDay
 		l.accounts = append(l.accounts, account)
@@ -90,7 +90,7 @@ func (l *ledger) loadStoredLines(tx *gorm.DB) error {
 		&periodID, &line.EmployeeID, &line.IsListed, &line.RateCents,
 		&line.AssignedSeconds, &line.RegularSeconds, &line.DailyOvertimeSeconds, &line.WeeklyOvertimeSeconds,
 	}
-	return scanRows(query, destinations, func() error {
+	return database.ScanRows(query, destinations, func() error {
 		period := periodsByID[periodID]
 		l.accountsByID[line.EmployeeID].applyStoredLine(line, period.StartDate.DaysSince(l.dates.From), period.Status == model.PayPeriodClosed)
 		return nil
@@ -105,7 +105,7 @@ func (l *ledger) loadAssignments(tx *gorm.DB) error {
 	var start, end time.Time
 	bounds := l.calendar.getBounds()
 	query := l.queryAssignments(tx, l.calendar.getInterval()).Select("employee_id, start_at, end_at")
-	return scanRows(query, []any{&employeeID, &start, &end}, func() error {
+	return database.ScanRows(query, []any{&employeeID, &start, &end}, func() error {
 		account, err := l.getAccount(employeeID)
 		if err != nil {
 			return err
@@ -126,7 +126,7 @@ func (l *ledger) loadEntries(tx *gorm.DB) error {
 	var entry ledgerEntry
 	query := l.queryEntries(tx, l.calendar.getWorkweekInterval()).Order("start_at").
 		Select("employee_id, start_at, COALESCE(end_at, GREATEST(start_at, ?)), end_at IS NULL, status = 'approved', flags <> '{}'", database.Now(tx))
-	return scanRows(query, []any{&employeeID, &start, &end, &entry.isRunning, &entry.isApproved, &entry.isFlagged}, func() error {
+	return database.ScanRows(query, []any{&employeeID, &start, &end, &entry.isRunning, &entry.isApproved, &entry.isFlagged}, func() error {
 		account, err := l.getAccount(employeeID)
 		if err != nil {
 			return err

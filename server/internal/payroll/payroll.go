@@ -25,22 +25,3 @@ func readSnapshot[Result any](ctx context.Context, db *gorm.DB, read func(tx *go
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return result, err
 }
-
-// scanRows scans each row of query into destinations and then calls handleRow.
-// Unlike Find, it neither keeps the rows nor uses reflection on each one.
-func scanRows(query *gorm.DB, destinations []any, handleRow func() error) error {
-	rows, err := query.Rows()
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		if err := rows.Scan(destinations...); err != nil {
-			return err
-		}
-		if err := handleRow(); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
-}

@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
+	"crewsquare/internal/database"
 	"crewsquare/internal/labour"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/openapi"
@@ -61,7 +62,7 @@ func sumWork(tx *gorm.DB, selected selection, interval overtime.Interval) (workT
 	var start, end time.Time
 
 	assignments := selected.queryAssignments(tx, interval).Select("work_order_id, start_at, end_at")
-	err := scanRows(assignments, []any{&workOrderID, &start, &end}, func() error {
+	err := database.ScanRows(assignments, []any{&workOrderID, &start, &end}, func() error {
 		totals.assignedByWorkOrder[workOrderID.UUID] += overtime.NewInterval(start, end).Clip(interval).GetSeconds()
 		return nil
 	})
@@ -72,7 +73,7 @@ func sumWork(tx *gorm.DB, selected selection, interval overtime.Interval) (workT
 	unions := unionsByEmployee{}
 	entries := selected.queryEntries(tx, interval).Where("end_at IS NOT NULL").
 		Select("employee_id, work_order_id, COALESCE(activity, ''), start_at, end_at").Order("start_at, id")
-	return totals, scanRows(entries, []any{&employeeID, &workOrderID, &activity, &start, &end}, func() error {
+	return totals, database.ScanRows(entries, []any{&employeeID, &workOrderID, &activity, &start, &end}, func() error {
 		seconds := unions.add(employeeID, overtime.NewInterval(start, end)).Clip(interval).GetSeconds()
 		if workOrderID.Valid {
 			totals.workedByWorkOrder[workOrderID.UUID] += seconds
@@ -101,7 +102,7 @@ func listProjectRows(tx *gorm.DB, totals workTotals) ([]openapi.ProjectReportRow
 	var projectName string
 	var estimatedHours decimal.Decimal
 	query := workOrders.Select("work_orders.id, project_id, name, estimated_hours").Joins("JOIN projects ON projects.id = project_id")
-	err = scanRows(query, []any{&workOrderID, &projectID, &projectName, &estimatedHours}, func() error {
+	err = database.ScanRows(query, []any{&workOrderID, &projectID, &projectName, &estimatedHours}, func() error {
 		row := rowsByProject[projectID]
 		row.ProjectID, row.Name = projectID, projectName
 		row.EstimatedSeconds += overtime.ToSeconds(estimatedHours)

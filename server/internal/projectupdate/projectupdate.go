@@ -57,8 +57,8 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	db := s.db.WithContext(ctx)
 	query := queryUpdates(db).Scopes(access.Projects.Readable(caller, "updates.project_id"))
 	if caller.IsField() {
-		ownWorkOrderIDs := db.Table("work_orders").Select("id").Scopes(access.WorkOrders.Readable(caller, "id"))
-		query = query.Where("updates.work_order_id IS NULL OR updates.work_order_id IN (?)", ownWorkOrderIDs)
+		ownWorkOrder := db.Table("work_orders").Select("1").Where("id = updates.work_order_id").Scopes(access.WorkOrders.Readable(caller, "id"))
+		query = query.Where("updates.work_order_id IS NULL OR EXISTS (?)", ownWorkOrder)
 	}
 	if params.ProjectID != nil {
 		query = query.Where("updates.project_id = ?", *params.ProjectID)

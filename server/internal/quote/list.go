@@ -38,10 +38,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 			(SELECT id FROM projects WHERE quote_id = quotes.id) AS project_id,
 			coalesce((SELECT left(description, 100) FROM quote_lines WHERE quote_id = quotes.id AND sort_order = 0), '') AS description`).
 		Joins("JOIN contacts ON contacts.id = quotes.contact_id").
-		Scopes(
-			database.InCompany(caller.CompanyID),
-			database.MatchWords("(lower(quotes.number) || ' ' || contacts.folded_name)", lo.FromPtr(params.Search)),
-		)
+		Scopes(database.InCompany(caller.CompanyID))
 	if params.Status != nil {
 		query = query.Where("quotes.status = ?", *params.Status)
 	}
@@ -50,6 +47,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	} else {
 		query = query.Where("contacts.archived_at IS NULL")
 	}
+	query = database.MatchWordsInEither(query, lo.FromPtr(params.Search), "quotes.id", "lower(quotes.number)", "contacts.folded_name")
 	page, err := newestFirst.FindPage(query, params.Cursor, params.Limit)
 	return openapi.QuoteList{Items: pagination.MapRows(page.Rows, toSummary), NextCursor: page.NextCursor}, err
 }

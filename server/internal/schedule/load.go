@@ -35,12 +35,15 @@ func loadProjection(tx *gorm.DB, caller access.Caller, dates localdate.Range) (p
 		To:   payperiod.GetWorkweek(company.PeriodAnchor, dates.To).To,
 	}
 	start, end := dates.BoundsIn(caller.Location)
-	var entries []model.TimeEntry
-	err := tx.Select("employee_id", "start_at", "end_at").Scopes(database.InCompany(caller.CompanyID)).
-		Where("start_at >= ? AND start_at < ?", start.Add(-model.MaxEntryDuration), end).Find(&entries).Error
+	entries := tx.Model(&model.TimeEntry{}).Select("employee_id, start_at, coalesce(end_at, greatest(start_at, ?))", now).
+		Scopes(database.InCompany(caller.CompanyID)).Where("start_at >= ? AND start_at < ?", start.Add(-model.MaxEntryDuration), end)
 
-	workedByEmployee := lo.GroupByMap(entries, func(entry model.TimeEntry) (uuid.UUID, overtime.Interval) {
-		return entry.EmployeeID, overtime.NewInterval(entry.StartAt, lo.FromPtrOr(entry.EndAt, lo.Latest(now, entry.StartAt)))
+	workedByEmployee := map[uuid.UUID][]overtime.Interval{}
+	var employeeID uuid.UUID
+	var entryStart, entryEnd time.Time
+	err := database.ScanRows(entries, []any{&employeeID, &entryStart, &entryEnd}, func() error {
+		workedByEmployee[employeeID] = append(workedByEmployee[employeeID], overtime.NewInterval(entryStart, entryEnd))
+		return nil
 	})
 	return projection{
 		dates:            dates,

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import flow from 'lodash-es/flow';
+import isEqual from 'lodash-es/isEqual';
 
 import {
   applyAcknowledgements,
@@ -44,6 +45,8 @@ export const selectJobOverlay = createSelector(
 export const selectJobs = createSelector(
   [jobsSlice.selectData, selectJobOverlay],
   (data, applyOverlay) => data?.items.map(applyOverlay) ?? [],
+  // Replaying a long queue would otherwise reschedule the reminders for each action.
+  {memoizeOptions: {resultEqualityCheck: isEqual}},
 );
 
 const selectJobsQuery = jobApi.endpoints.listJobs.select();

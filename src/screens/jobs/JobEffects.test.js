@@ -99,6 +99,23 @@ describe('reminders', () => {
     expect(getReminderTimes()).not.toContain('2027-01-11T20:00:00.000Z');
   });
 
+  it('are left alone while queued timer actions replay', async () => {
+    await renderApp(phone, {signInAs: 'field', link: 'jobs/job'});
+    await phone.setOffline(true);
+    await pressButton('Start');
+    await pressButton('Pause');
+    phone.server.holdNextResponse('POST /time-entries/pause');
+    device.notifier.replaceReminders.mockClear();
+
+    await phone.setOffline(false);
+    await advanceTime(100);
+
+    expect(phone.server.getRequests('POST /time-entries/pause')).toHaveLength(
+      1,
+    );
+    expect(device.notifier.replaceReminders).not.toHaveBeenCalled();
+  });
+
   it('are scheduled again once notifications are allowed in Settings', async () => {
     device.notifier.getPermission.mockResolvedValue('denied');
     await renderApp(phone, {signInAs: 'field'});

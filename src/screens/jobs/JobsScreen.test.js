@@ -1,10 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {signOut} from '~redux/thunks/session';
+
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {createProblem} from '../../../dev/jest/fakeRoutes';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
-import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
+import {
+  advanceTime,
+  createTestPhone,
+  startSignedInStore,
+} from '../../../dev/jest/testPhone';
 
 const TOMORROW = {start: '2027-01-12T15:30:00Z', end: '2027-01-12T23:30:00Z'};
 const YESTERDAY = {start: '2027-01-10T17:00:00Z', end: '2027-01-10T20:00:00Z'};
@@ -135,6 +141,21 @@ it("opens tomorrow's job the next day, after a restart with no signal", async ()
   await pressButton(/Worktop/);
 
   expect(screen.getByText('Side gate code 4417.')).toBeVisible();
+});
+
+it("shows the next account on the phone none of the first one's jobs", async () => {
+  addJob('Fit units');
+  const firstApp = await startSignedInStore(phone, 'field');
+  await firstApp.dispatch(signOut());
+  phone.server.timeOutNext('GET /jobs');
+  await firstApp.signIn('field2');
+  await firstApp.kill();
+  await phone.setOffline(true);
+
+  await renderApp(phone);
+
+  expect(screen.getByText('You’re offline')).toBeVisible();
+  expect(screen.queryByText('Fit units')).toBeNull();
 });
 
 it('offers Retry when the first load fails', async () => {

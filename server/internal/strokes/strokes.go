@@ -25,6 +25,10 @@ var (
 
 // Parse returns the segments of svg's paths. It refuses any other element, attribute or markup.
 func Parse(svg string) ([]Segment, error) {
+	// The decoder would report these as plain text, which other parsers may read differently.
+	if strings.Contains(svg, "&") || strings.Contains(svg, "<![") {
+		return nil, errors.New("character references and CDATA sections are not allowed")
+	}
 	decoder := xml.NewDecoder(strings.NewReader(svg))
 	var reader reader
 	for {

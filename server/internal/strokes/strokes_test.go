@@ -29,6 +29,8 @@ var refusedSVGs = map[string]string{
 	"processing instruction": `<?xml-stylesheet href="a.css"?><svg>` + line + `</svg>`,
 	"comment":                `<svg><!-- note -->` + line + `</svg>`,
 	"text":                   `<svg>` + line + `Dana</svg>`,
+	"character reference":    `<svg>&#32;` + line + `</svg>`,
+	"CDATA section":          `<svg><![CDATA[ ]]>` + line + `</svg>`,
 	"unclosed root":          `<svg>` + line,
 	"unsupported command":    `<svg><path d="M1 2A1 1 0 0 0 3 4"/></svg>`,
 	"no initial moveto":      `<svg><path d="L3 4"/></svg>`,
@@ -79,7 +81,7 @@ func FuzzAcceptedSVGHoldsOnlyFiniteStrokes(f *testing.F) {
 			return
 		}
 
-		for _, markup := range []string{"<script", "<?", "<!-", "<!D", "(", " on"} {
+		for _, markup := range []string{"<script", "<?", "<!", "&", "(", " on"} {
 			assert.NotContains(t, attributeValuePattern.ReplaceAllString(svg, ""), markup)
 		}
 		assert.Equal(t, Move, segments[0].Kind)

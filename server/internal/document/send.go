@@ -3,7 +3,6 @@ package document
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -53,16 +52,11 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	paragraphs := []string{
-		fmt.Sprintf("Hello %s,", document.ClientName),
-		strings.TrimSpace(lo.FromPtr(body.Message)),
-		fmt.Sprintf("A signed copy of “%s” for %s is attached.", document.Title, document.ProjectName),
-		pdf.JoinLines("Kind regards,", caller.Name, caller.Company.Name, caller.Company.Phone),
-	}
+	summary := fmt.Sprintf("A signed copy of “%s” for %s is attached.", document.Title, document.ProjectName)
 	_, err = mail.Enqueue(tx, caller.Company, model.Email{
 		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
 		Subject:        "Signed: " + document.Title,
-		Body:           strings.Join(lo.Compact(paragraphs), "\n\n") + "\n",
+		Body:           mail.FormatLetter(caller, document.ClientName, lo.FromPtr(body.Message), summary),
 		AttachmentName: file.Name, Attachment: file.Content,
 	})
 	if err != nil {

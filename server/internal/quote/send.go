@@ -3,7 +3,6 @@ package quote
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -73,11 +72,6 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 }
 
 func formatEmailBody(caller access.Caller, quote openapi.Quote, message string) string {
-	paragraphs := []string{
-		fmt.Sprintf("Hello %s,", quote.Contact.Name),
-		strings.TrimSpace(message),
-		fmt.Sprintf("Your quote %s for %s is attached.", quote.Number, formatMoney(quote.Total, caller.Company.Currency)),
-		pdf.JoinLines("Kind regards,", caller.Name, caller.Company.Name, caller.Company.Phone),
-	}
-	return strings.Join(lo.Compact(paragraphs), "\n\n") + "\n"
+	return mail.FormatLetter(caller, quote.Contact.Name, message,
+		fmt.Sprintf("Your quote %s for %s is attached.", quote.Number, formatMoney(quote.Total, caller.Company.Currency)))
 }

@@ -139,6 +139,41 @@ test('a document made from a template reaches the installer live', async ({
   ).toBeVisible();
 });
 
+test('a finger on the pad draws instead of scrolling the page', async ({
+  company,
+  openApp,
+}) => {
+  const {documentLink} = await createSentDocument(company);
+  await company.admin.api.update(`/${documentLink}`, {
+    body: `${BODY}\n`.repeat(40),
+  });
+  const page = await openApp(company.admin, {
+    link: `${documentLink}/signature`,
+    hasTouch: true,
+  });
+  const pad = page.getByRole('img', {name: 'Signature pad'});
+  await pad.scrollIntoViewIfNeeded();
+  const expectedBox = await pad.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map(offset => ({
+        x: expectedBox.x + 100,
+        y: expectedBox.y + offset,
+      })),
+    });
+
+  await sendTouch('touchStart', 20);
+  for (const offset of [60, 100, 140, 180]) {
+    await sendTouch('touchMove', offset);
+  }
+  await sendTouch('touchEnd');
+
+  await expect(getButton(page, 'Clear')).toBeEnabled();
+  expect(await pad.boundingBox()).toEqual(expectedBox);
+});
+
 test.describe('a signed document', () => {
   let page;
 

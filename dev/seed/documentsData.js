@@ -9,7 +9,7 @@ const TEMPLATES = {
   },
   changeOrder: {
     title: 'Change order',
-    body: 'Project: {project}\nSite: {address}\n\nI, {client}, approve the change below and any effect that it has on the price and the finish date.\n\nChange: add lighting under the wall units.\nPrice: $340.00 plus tax.',
+    body: 'Project: {project}\nSite: {address}\n\nI, {client}, approve the change below and any effect that it has on the price and the finish date.\n\nChange:\nPrice:',
   },
 };
 

@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import Plus from 'lucide-react-native/icons/plus';
 import {useRef} from 'react';
 
 import {Chip, Field, FormScreen, Row, TextField} from '~components';
@@ -57,12 +56,11 @@ const TemplateFormScreen = ({route}) => {
       />
       <Field
         label="Insert a detail"
-        hint="Each new document gets its project’s details in these places.">
+        hint="Filled in from the project in each new document.">
         <Row wrap>
           {TEMPLATE_PLACEHOLDERS.map(placeholder => (
             <Chip
               key={placeholder}
-              icon={Plus}
               label={placeholder}
               onPress={() => insertPlaceholder(placeholder)}
             />

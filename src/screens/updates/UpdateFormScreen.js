@@ -27,7 +27,7 @@ const UpdateFormScreen = ({route}) => {
       <TextField
         name="text"
         label="Update"
-        placeholder="What’s done, and is anything holding you up?"
+        placeholder="What’s done? Any problems?"
         hint={
           workOrderId
             ? 'The office and this job’s crew can see it.'

@@ -200,6 +200,27 @@ describe('the feed', () => {
     expect(server.db.updates).toMatchObject([{text: 'Corrected'}]);
   });
 
+  it('lets the author delete an update', async () => {
+    await openJob([buildUpdate({authorId: 'field'})]);
+    await pressButton(/^Actions for/);
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(server.db.updates).toEqual([]);
+  });
+
+  it('leads to the rest of a long feed', async () => {
+    await openJob(
+      Array.from({length: 10}, (_, index) => buildUpdate({id: `${index}`})),
+    );
+    server.db.updates = [buildUpdate({text: 'Not stored with the job'})];
+
+    await pressButton('See all updates');
+
+    expect(screen.getByText('Not stored with the job')).toBeVisible();
+  });
+
   it('offers a field user no actions on another person’s update', async () => {
     await openJob([buildUpdate()]);
 

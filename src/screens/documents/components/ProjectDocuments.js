@@ -36,7 +36,7 @@ const ProjectDocuments = ({project}) => {
           {rows.length === 0 && (
             <ListRow
               title="No documents yet"
-              subtitle="Add a sign-off or an agreement for the client to sign."
+              subtitle="Add one for the client to sign on site."
               subtitleLines={0}
             />
           )}

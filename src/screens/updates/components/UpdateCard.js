@@ -1,3 +1,4 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
 
 import {Avatar, Card, IconText, Row, Stack, Text} from '~components';
@@ -27,15 +28,14 @@ const UpdateCard = ({update, feed}) => {
             {authorName}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {joinDetails(
-              time,
-              !feed.workOrderId && update.workOrderTitle,
-              update.version > 1 && 'Edited',
-            )}
+            {joinDetails(time, update.version > 1 && 'Edited')}
           </Text>
         </Stack>
         {!actionId && <UpdateMenu update={update} />}
       </Row>
+      {!feed.workOrderId && update.workOrderTitle && (
+        <IconText icon={Briefcase}>{update.workOrderTitle}</IconText>
+      )}
       {Boolean(text) && <Text selectable>{text}</Text>}
       <PhotoGrid photos={photos} caption={joinDetails(authorName, time)} />
       {missingPhotoCount > 0 && (

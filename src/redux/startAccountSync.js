@@ -1,9 +1,9 @@
 import noop from 'lodash-es/noop';
-import throttle from 'lodash-es/throttle';
 
 import {api, TOPICS} from '~services/api';
 import {savePushToken} from '~services/notificationService';
 
+import {limitRefreshRate} from './limitRefreshRate';
 import {selectLastSequence} from './slices/notificationsSlice';
 import {selectEmployeeId} from './slices/sessionSlice';
 import {syncedEndpoints} from './syncedSlices';
@@ -13,8 +13,6 @@ import {
 } from './thunks/notifications';
 import {sendPendingActions} from './thunks/queue';
 import {refreshTopics} from './thunks/refresh';
-
-const CHANGE_COALESCING_MS = 300;
 
 /**
  * Keeps a signed-in account's data current: the synced queries, the queue and
@@ -26,14 +24,10 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
   const changedTopics = new Set();
   let savedPushToken = null;
 
-  const refreshChangedTopics = throttle(
-    () => {
-      dispatch(refreshTopics([...changedTopics]));
-      changedTopics.clear();
-    },
-    CHANGE_COALESCING_MS,
-    {leading: false},
-  );
+  const refreshChangedTopics = limitRefreshRate(() => {
+    dispatch(refreshTopics([...changedTopics]));
+    changedTopics.clear();
+  });
 
   const markChanged = topics => {
     // A newer server may name topics that this version does not know.

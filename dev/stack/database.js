@@ -65,6 +65,16 @@ async function createDatabaseIfMissing(database) {
   }
 }
 
+function copyDatabase(source, destination) {
+  const [sourceName, destinationName] = [source, destination].map(
+    pg.escapeIdentifier,
+  );
+  return runQuery(
+    MAINTENANCE_DATABASE,
+    `CREATE DATABASE ${destinationName} TEMPLATE ${sourceName} STRATEGY FILE_COPY`,
+  );
+}
+
 function dropDatabase(database) {
   return runQuery(
     MAINTENANCE_DATABASE,
@@ -82,6 +92,7 @@ module.exports = {
   BASE_DATABASE,
   getDatabaseUrl,
   checkPostgres,
+  copyDatabase,
   createDatabaseIfMissing,
   dropDatabase,
   hasCompanies,

@@ -1,6 +1,11 @@
 const path = require('node:path');
 const {PROJECT_ROOT} = require('./settings');
 
+const RELEASE_CONSTANTS = {
+  __DEV__: 'false',
+  'process.env.NODE_ENV': '"production"',
+};
+
 function getViteConfig({listenAddress, ports, apiUrl, outputDirectory}) {
   const serverOptions = {
     host: listenAddress,
@@ -32,9 +37,12 @@ async function startLivePreview(stack) {
 }
 
 /** Serves one bundle, which a new browser context loads much faster. */
-async function startBuiltPreview(stack) {
+async function startBuiltPreview(stack, {isOptimized} = {}) {
   const vite = await import('vite');
-  await vite.build(getViteConfig(stack));
+  await vite.build({
+    ...getViteConfig(stack),
+    ...(isOptimized && {define: RELEASE_CONSTANTS}),
+  });
   const server = await vite.preview(getViteConfig(stack));
   return () => server.close();
 }

@@ -5,6 +5,7 @@ const {startMailSink} = require('../mailSink/server');
 const {isHealthy} = require('./childProcess');
 const {
   BASE_DATABASE,
+  copyDatabase,
   createDatabaseIfMissing,
   dropDatabase,
 } = require('./database');
@@ -67,8 +68,8 @@ async function startBackend(stack) {
   };
 }
 
-/** Starts a stack on free ports, with an empty database of its own. */
-async function startTemporaryStack(name) {
+/** Starts a stack on free ports, with a database of its own: empty, or a copy of `sourceDatabase`. */
+async function startTemporaryStack(name, {sourceDatabase, isOptimized} = {}) {
   await checkPrerequisites();
   await buildServer();
   const stack = describeStack({
@@ -77,8 +78,11 @@ async function startTemporaryStack(name) {
     ports: await findFreePorts(Object.keys(DEV_PORTS)),
   });
   await deleteData(stack);
+  if (sourceDatabase) {
+    await copyDatabase(sourceDatabase, stack.database);
+  }
   const stopBackend = await startBackend(stack);
-  const stopPreview = await startBuiltPreview(stack);
+  const stopPreview = await startBuiltPreview(stack, {isOptimized});
   async function stopStack() {
     await stopPreview();
     await stopBackend();

@@ -28,7 +28,11 @@ export function createSystemBrowser({authRedirectUri}) {
     },
     openSettings: async () => showPermissionSettings(),
     getInitialUrl: async () => initialUrl,
-    // Every link reloads the page, so it arrives as the initial URL.
-    onUrl: () => () => {},
+    // A page's URL arrives as the initial one. This event reaches the running app.
+    onUrl(listener) {
+      const handleEvent = event => listener(event.detail);
+      window.addEventListener('deeplink', handleEvent);
+      return () => window.removeEventListener('deeplink', handleEvent);
+    },
   };
 }

@@ -6,10 +6,13 @@ const {
   getVisibleText,
   openTab,
   pickTime,
+  VIEWPORTS,
 } = require('./support');
 
 const findButton = (page, name) =>
   page.getByRole('button', {name}).filter({visible: true});
+
+const getInstallerRow = page => findButton(page, /Marco Ortiz.*Worked/);
 
 const getLastWeek = company => {
   const mondayOffset = company.getMondayOffset(-1);
@@ -76,7 +79,7 @@ test('acceptance 8: four 10-hour days are 32 regular and 8 overtime hours', asyn
 
   const page = await openLastWeek(openApp, company.admin);
 
-  await expect(findButton(page, /Marco Ortiz/)).toContainText(
+  await expect(getInstallerRow(page)).toContainText(
     '$1,320.00Assigned0hWorked40hRegular32hOvertime8h',
   );
 });
@@ -93,7 +96,7 @@ test('acceptance 10: an admin’s correction needs a reason and shows as an admi
   });
   const getEntry = () => company.admin.api.get(`/time-entries/${entry.id}`);
   const page = await openLastWeek(openApp, company.admin);
-  await findButton(page, /Marco Ortiz/).click();
+  await getInstallerRow(page).click();
   await findButton(page, /Workshop/).click();
   await getButton(page, 'Edit').click();
   await findButton(page, /^End time/).click();
@@ -121,7 +124,7 @@ test('an unpaid break splits an entry, and deleting a part leaves the other', as
     end: '16:00',
   });
   const page = await openLastWeek(openApp, company.admin);
-  await findButton(page, /Marco Ortiz/).click();
+  await getInstallerRow(page).click();
   await findButton(page, /Workshop/).click();
 
   await getButton(page, 'Unpaid break').click();
@@ -208,7 +211,7 @@ test('an office user sees and exports hours, but no pay', async ({
   await addInstallerWithTenHourDays(company);
   const office = await company.addEmployee({name: 'Nora Feld', role: 'office'});
   const page = await openLastWeek(openApp, office);
-  await expect(findButton(page, /Marco Ortiz/)).toContainText('Worked40h');
+  await expect(getInstallerRow(page)).toContainText('Worked40h');
   await expect(getVisibleText(page, /\$/)).toHaveCount(0);
 
   await getButton(page, 'Export').click();
@@ -216,4 +219,21 @@ test('an office user sees and exports hours, but no pay', async ({
 
   expect(rows[1]).toMatchObject({'Worked hours': '40.0000'});
   expect(Object.keys(rows[1]).join()).not.toMatch(/pay|rate/i);
+});
+
+test('on a tablet, the open employee follows the report’s dates', async ({
+  company,
+  openApp,
+}) => {
+  await addInstallerWithTenHourDays(company);
+  const page = await openApp(company.admin, {
+    link: 'reports',
+    viewport: VIEWPORTS.tablet,
+  });
+  await findButton(page, /Marco Ortiz/).click();
+  await expect(getVisibleText(page, 'No time on these dates')).toBeVisible();
+
+  await getButton(page, 'Previous pay period').first().click();
+
+  await expect(getVisibleText(page, '32h × $30.00')).toBeVisible();
 });

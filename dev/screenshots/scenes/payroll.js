@@ -12,11 +12,18 @@ const linkToLastWeek = context =>
 const linkToPeriod = weekOffset => context =>
   `pay-periods/${getWeek(context, weekOffset).from}`;
 
+// The seed's flagged entries are a few days old, so their week depends on the weekday.
 async function linkToFlaggedEmployee(context) {
-  const dates = getWeek(context, -1);
-  const {employees} = await context.api.get('/reports', dates);
-  const {employeeId} = employees.find(row => row.flaggedEntryCount > 0);
-  return `reports/employees/${employeeId}?${new URLSearchParams(dates)}`;
+  for (const dates of [getWeek(context, -1), getWeek(context, 0)]) {
+    const {employees} = await context.api.get('/reports', dates);
+    const row = employees.find(({flaggedEntryCount}) => flaggedEntryCount > 0);
+    if (row) {
+      return `reports/employees/${row.employeeId}?${new URLSearchParams(
+        dates,
+      )}`;
+    }
+  }
+  throw new Error('the seed has no flagged entry in this week or the last');
 }
 
 /** Returns steps that press the first visible button matching each of `names`. */
@@ -36,7 +43,7 @@ const selectView =
 
 const reports = {login: 'admin', link: linkToLastWeek};
 const employee = {login: 'admin', link: linkToFlaggedEmployee};
-const FLAGGED_ENTRY = /Over 12 hours|Stopped automatically|Times corrected/;
+const FLAGGED_ENTRY = /\d flagged/;
 
 module.exports = [
   {name: 'reports', ...reports, isMain: true},
@@ -85,6 +92,7 @@ module.exports = [
     link: linkToPeriod(-1),
     variants: ['tall'],
   },
+  {name: 'period-current', login: 'admin', link: linkToPeriod(0)},
   {name: 'period-closed', login: 'admin', link: linkToPeriod(-2)},
   {
     name: 'period-reopen',

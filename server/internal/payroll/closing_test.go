@@ -79,6 +79,21 @@ func TestConcurrentClosingsCloseThePeriodOnce(t *testing.T) {
 	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusConflict, http.StatusConflict}, statuses)
 }
 
+func TestTimeThatArrivesDuringClosingPreventsItOrIsFlagged(t *testing.T) {
+	f := newFixture(t)
+	entry := JSON{"id": uuid.New(), "activity": "travel", "start": formatJuneTime(8, "08:00"), "end": formatJuneTime(8, "09:00"), "isOffline": true}
+
+	responses := testserver.RunConcurrently(2, func(index int) testserver.Response {
+		if index == 0 {
+			return f.postClosing(periodFrom, periodTo)
+		}
+		return f.Field.Post("/time-entries", entry)
+	})
+
+	isFlagged := len(testserver.Decode[openapi.TimeEntry](responses[1]).Flags) > 0
+	assert.Equal(t, lo.Ternary(isFlagged, http.StatusCreated, http.StatusConflict), responses[0].Status)
+}
+
 func TestReplayedClosingDoesNotCloseAReopenedPeriod(t *testing.T) {
 	f := newFixture(t)
 	closing := f.closePeriod()

@@ -109,6 +109,15 @@ func TestReportRefusesARangeOverTheLimit(t *testing.T) {
 	f.Admin.Get("/reports?from=2025-01-01&to=2026-01-02").RequireFieldError("to", "range_too_long")
 }
 
+func TestReportAndPeriodWorkAtTheLimitsOfTheAcceptedDates(t *testing.T) {
+	f := newFixture(t)
+
+	for _, date := range []string{localdate.Earliest.String(), localdate.Latest.String()} {
+		assert.Zero(t, f.getReport(date, date).Totals.WorkedSeconds)
+		assert.Equal(t, openapi.PayPeriodStatusOpen, f.getPeriod(date).Status)
+	}
+}
+
 func TestReportLeavesOutOtherCompanies(t *testing.T) {
 	f := newFixture(t)
 	f.addEntry(8, "08:00", "12:00")

@@ -86,6 +86,16 @@ test('describes a flag in plain words', async () => {
   expect(screen.getByText(/still running after 16 hours/)).toBeOnTheScreen();
 });
 
+test('the flag banner opens the first flagged entry', async () => {
+  setReportRow(db, buildReportRow({...PAY, flaggedEntryCount: 1}));
+  const flagged = buildEntry({id: 'flagged', flags: ['overlap']});
+  await openPeriod({entries: [buildEntry(), flagged]});
+
+  await pressButton('1 flagged');
+
+  expect(screen.getByText(/shared time is paid once/)).toBeOnTheScreen();
+});
+
 test('approves the unflagged entries at the versions on screen', async () => {
   const listRequests = recordRequests('POST /time-entries/approve');
   const flagged = buildEntry({id: 'flagged', flags: ['overlap']});

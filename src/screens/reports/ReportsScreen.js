@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Screen, SegmentedControl} from '~components';
 import useMe from '~hooks/useMe';
 import useReportDates from '~hooks/useReportDates';
+import useSelectedDetail from '~hooks/useSelectedDetail';
 import DatesStepper from './components/DatesStepper';
 import ExportButton from './components/ExportButton';
 import OvertimeView from './components/OvertimeView';
@@ -20,6 +21,15 @@ const ReportsScreen = ({navigation, route}) => {
   const {dates, payPeriod} = reportDates;
   const [view, setView] = useState(VIEWS[0].value);
   const {Component} = VIEWS.find(({value}) => value === view);
+
+  // On a tablet, the employee beside the list follows its dates.
+  const selectedId = useSelectedDetail()?.employeeId;
+  const {from, to} = dates;
+  useEffect(() => {
+    if (selectedId) {
+      navigation.navigate('EmployeePeriod', {employeeId: selectedId, from, to});
+    }
+  }, [from, navigation, selectedId, to]);
 
   return (
     <Screen

@@ -34,9 +34,9 @@ test('shows the current pay period with each employee’s hours and pay', async 
 
   expect(screen.getByText('Jan 11 – 24, 2027')).toBeOnTheScreen();
   expect(screen.getByText('40h of 36h')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: /Felix Grant/})).toHaveTextContent(
-    /\$1,320\.00Assigned36hWorked40hRegular32hOvertime8h/,
-  );
+  expect(
+    screen.getAllByRole('button', {name: /Felix Grant/}).at(-1),
+  ).toHaveTextContent(/\$1,320\.00Assigned36hWorked40hRegular32hOvertime8h/);
 });
 
 test('an office user sees assigned time in place of pay, and cannot close', async () => {
@@ -77,7 +77,7 @@ test('never shows one period’s figures under another’s dates', async () => {
   await pressButton('Next pay period');
 
   expect(screen.getByText('Jan 25 – Feb 7, 2027')).toBeOnTheScreen();
-  expect(screen.queryByText('$1,320.00')).toBeNull();
+  expect(screen.queryAllByText('$1,320.00')).toEqual([]);
 });
 
 test('reports on any dates', async () => {
@@ -105,9 +105,7 @@ test('says how much is unapproved and running', async () => {
   await openReports();
 
   // Once for the company, and once in the employee's row.
-  expect(
-    screen.getAllByText('6h unapproved · 1 timer running (1h)'),
-  ).toHaveLength(2);
+  expect(screen.getAllByText('6h unapproved · 1h running')).toHaveLength(2);
 });
 
 test('points to the previous period until it is closed', async () => {

@@ -1,9 +1,19 @@
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
+const SECONDS_PER_HOUR = 3600;
+
 /** Reports show "0h" where a single duration would show "0m". */
 export const formatHours = seconds =>
   seconds === 0 ? '0h' : formatDuration(seconds);
+
+/** Drops the minutes from 100 hours up, so that a company's totals fit side by side. */
+export const formatTotalHours = seconds => {
+  const hours = seconds / SECONDS_PER_HOUR;
+  return formatHours(
+    hours < 100 ? seconds : Math.round(hours) * SECONDS_PER_HOUR,
+  );
+};
 
 /** Formats seconds without rounding, as "7h 30m 12s", so that pay can be checked against it. */
 export const formatExactHours = seconds => {
@@ -23,9 +33,14 @@ export const describePendingTime = totals =>
     totals.unapprovedEntryCount > 0 &&
       `${formatHours(totals.unapprovedSeconds)} unapproved`,
     totals.runningEntryCount > 0 &&
-      `${formatCount(totals.runningEntryCount, 'timer')} running (${formatHours(
-        totals.runningSeconds,
-      )})`,
+      `${formatHours(totals.runningSeconds)} running`,
+  );
+
+/** describePendingTime for one employee, with the number of their flagged entries. */
+export const describeEmployeeStatus = row =>
+  joinDetails(
+    row.flaggedEntryCount > 0 && `${row.flaggedEntryCount} flagged`,
+    describePendingTime(row),
   );
 
 /** Says which rules made part of a ReportDay overtime. */

@@ -7,7 +7,7 @@ import {formatMoney} from '~utils/numberFormat';
 
 /** One closing in a period's history, with the reopening that ended it. */
 const ClosingRow = ({period, closing}) => {
-  const {formatDateTime} = useFormat();
+  const {formatDate} = useFormat();
   const [shareExport, isExporting] = useShareExport();
   const name =
     closing.number === 1 ? 'Payroll' : `Difference ${closing.number - 1}`;
@@ -15,9 +15,9 @@ const ClosingRow = ({period, closing}) => {
   return (
     <ListRow
       title={`${name} · ${formatMoney(closing.payable, period.currency)}`}
-      subtitle={`Closed by ${closing.closedByName} · ${formatDateTime(
-        closing.closedAt,
-      )}`}
+      subtitle={`Closed ${formatDate(closing.closedAt)} by ${
+        closing.closedByName
+      }`}
       subtitleLines={0}
       trailingControl={
         <IconButton
@@ -30,9 +30,9 @@ const ClosingRow = ({period, closing}) => {
       }>
       {closing.reopenedAt && (
         <Text variant="caption">
-          {`Reopened by ${closing.reopenedByName} · ${formatDateTime(
-            closing.reopenedAt,
-          )}\n“${closing.reopenReason}”`}
+          {`Reopened ${formatDate(closing.reopenedAt)} by ${
+            closing.reopenedByName
+          }: “${closing.reopenReason}”`}
         </Text>
       )}
     </ListRow>

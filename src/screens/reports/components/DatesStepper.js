@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {HeaderStepper} from '~components';
 import useFormat from '~hooks/useFormat';
 import useOverlay from '~hooks/useOverlay';
@@ -18,6 +19,7 @@ const DatesStepper = ({dates, setDates, showPrevious, showNext}) => {
   return (
     <HeaderStepper
       label={formatDateRange(dates.from, dates.to, {hasYear: true})}
+      labelIcon={ChevronDown}
       unit="pay period"
       onPrevious={showPrevious}
       onNext={showNext}

@@ -4,8 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import {Banner} from '~components';
 import useMe from '~hooks/useMe';
-import {joinDetails} from '~utils/textFormat';
-import {describeLateChange, describePendingTime} from '../reportText';
+import {describeEmployeeStatus, describeLateChange} from '../reportText';
 
 const describeClosedDays = ({summary, days}) => {
   if (summary.hasLateChanges) {
@@ -17,17 +16,14 @@ const describeClosedDays = ({summary, days}) => {
   return {tone: 'success', icon: Lock, message};
 };
 
-const EmployeeBanners = ({report}) => {
+const EmployeeBanners = ({report, onOpenFlagged}) => {
   const navigation = useNavigation();
   const isAdmin = useMe().role === 'admin';
   const {summary, days} = report;
   const closedDay =
     days.find(day => day.lateSeconds !== 0) ?? days.find(day => day.isClosed);
   const isFlagged = summary.flaggedEntryCount > 0;
-  const pendingText = joinDetails(
-    isFlagged && `${summary.flaggedEntryCount} flagged`,
-    describePendingTime(summary),
-  );
+  const pendingText = describeEmployeeStatus(summary);
 
   const reopenProps = isAdmin && {
     detail: 'Reopen',
@@ -42,6 +38,7 @@ const EmployeeBanners = ({report}) => {
           tone={isFlagged ? 'warning' : 'info'}
           icon={isFlagged ? Flag : Clock}
           message={pendingText}
+          onPress={onOpenFlagged}
         />
       )}
     </>

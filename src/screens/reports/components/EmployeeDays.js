@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {AddRow, EmptyState, List} from '~components';
 import TimeEntryRow from '~components/time/TimeEntryRow';
 import {listReportedDays} from '~domain/employeePeriod';
+import {needsReview} from '~domain/timeEntryRules';
 import {countEntrySeconds} from '~domain/timesheet';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
@@ -29,6 +30,9 @@ const EmployeeDays = ({
   const now = useNow();
   const today = useToday();
   const openOverlay = useOverlay();
+  const flaggedEntry = entries.find(needsReview);
+
+  const openEntry = entry => openOverlay(EntrySheet, {entry, entries});
 
   const isMissingTime = day =>
     day.entries.length === 0 &&
@@ -56,7 +60,7 @@ const EmployeeDays = ({
       <TimeEntryRow
         entry={entry}
         seconds={countEntrySeconds(entry, entry.deletedAt ?? now)}
-        onPress={() => openOverlay(EntrySheet, {entry, entries})}
+        onPress={() => openEntry(entry)}
         {...deletedProps}
       />
     );
@@ -80,7 +84,10 @@ const EmployeeDays = ({
     <List
       header={
         <>
-          <EmployeeBanners report={report} />
+          <EmployeeBanners
+            report={report}
+            onOpenFlagged={flaggedEntry && (() => openEntry(flaggedEntry))}
+          />
           <PayCard report={report} />
         </>
       }

@@ -1,7 +1,7 @@
 import {Avatar} from '~components';
 import {formatMoney} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-import {describePendingTime} from '../reportText';
+import {describeEmployeeStatus} from '../reportText';
 import EmployeeBar from './EmployeeBar';
 import EmployeeFigures from './EmployeeFigures';
 import SummaryRow from './SummaryRow';
@@ -13,8 +13,7 @@ const EmployeeReportRow = ({row, currency, maxSeconds, ...props}) => {
   const subtitle = joinDetails(
     !row.active && 'Inactive',
     row.hasLateChanges && 'Late time',
-    row.flaggedEntryCount > 0 && `${row.flaggedEntryCount} flagged`,
-    describePendingTime(row),
+    describeEmployeeStatus(row),
   );
 
   return (

@@ -1,19 +1,31 @@
-import {StyleSheet} from 'react-native';
+import chunk from 'lodash-es/chunk';
 import {Row, Stack, Text} from '~components';
+import {createStyles} from '~theme';
 import {formatHours} from '../reportText';
 
-/** Durations in columns; `secondsByLabel` gives their order. They wrap at large text sizes. */
-const Figures = ({secondsByLabel}) => (
-  <Row wrap gap="xs" align="flex-start">
-    {Object.entries(secondsByLabel).map(([label, seconds]) => (
-      <Stack key={label} accessible gap="none" style={styles.figure}>
-        <Text variant="caption">{label}</Text>
-        <Text variant="label">{formatHours(seconds)}</Text>
-      </Stack>
-    ))}
-  </Row>
-);
+/** Four durations in the order of `secondsByLabel`. They wrap in pairs at large text sizes. */
+const Figures = ({secondsByLabel}) => {
+  const styles = useStyles();
 
-const styles = StyleSheet.create({figure: {flexGrow: 1, minWidth: '23%'}});
+  return (
+    <Row wrap gap="none">
+      {chunk(Object.entries(secondsByLabel), 2).map((pair, index) => (
+        <Row key={index} gap="none" style={styles.pair}>
+          {pair.map(([label, seconds]) => (
+            <Stack key={label} accessible gap="none" style={styles.figure}>
+              <Text variant="caption">{label}</Text>
+              <Text variant="label">{formatHours(seconds)}</Text>
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Row>
+  );
+};
+
+const useStyles = createStyles(({spacing}) => ({
+  pair: {flexGrow: 1, minWidth: '50%'},
+  figure: {minWidth: '50%', paddingRight: spacing.sm},
+}));
 
 export default Figures;

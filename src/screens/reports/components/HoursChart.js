@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {Card, Row, Stack, Text} from '~components';
+import {Card, Row, Text, Touchable} from '~components';
+import {createStyles} from '~theme';
 import {formatHours} from '../reportText';
 import ChartLegend from './ChartLegend';
 import EmployeeBar from './EmployeeBar';
@@ -10,27 +10,37 @@ const describeRow = ({workedSeconds, assignedSeconds}) =>
     : formatHours(workedSeconds);
 
 /** Compares worked with assigned time. With no `rows`, it is the legend alone. */
-const HoursChart = ({rows, maxSeconds}) => (
-  <Card>
-    <ChartLegend
-      baseLabel="Regular"
-      extraLabel="Overtime"
-      markerLabel="Assigned"
-    />
-    {rows.map(row => (
-      <Stack key={row.employeeId} accessible gap="none">
-        <Row>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
-            {row.name}
-          </Text>
-          <Text variant="caption">{describeRow(row)}</Text>
-        </Row>
-        <EmployeeBar row={row} maxSeconds={maxSeconds} />
-      </Stack>
-    ))}
-  </Card>
-);
+const HoursChart = ({rows, maxSeconds, onOpenEmployee}) => {
+  const styles = useStyles();
 
-const styles = StyleSheet.create({name: {flex: 1}});
+  return (
+    <Card gap="none">
+      <ChartLegend
+        baseLabel="Regular"
+        extraLabel="Overtime"
+        markerLabel="Assigned"
+      />
+      {rows.map(row => (
+        <Touchable
+          key={row.employeeId}
+          onPress={() => onOpenEmployee(row.employeeId)}
+          style={styles.bar}>
+          <Row spread wrap gap="none">
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {row.name}
+            </Text>
+            <Text variant="caption">{describeRow(row)}</Text>
+          </Row>
+          <EmployeeBar row={row} maxSeconds={maxSeconds} />
+        </Touchable>
+      ))}
+    </Card>
+  );
+};
+
+const useStyles = createStyles(({sizes, spacing}) => ({
+  bar: {minHeight: sizes.touchTarget, paddingTop: spacing.sm},
+  name: {flexShrink: 1, paddingRight: spacing.sm},
+}));
 
 export default HoursChart;

@@ -23,7 +23,7 @@ const describeStatus = ({status}, {totals, unready, payable, currency}) => {
   }
   if (status === 'reopened') {
     return {
-      message: 'Difference to pay since the last closing',
+      message: 'Change since the last closing',
       detail: formatMoney(payable, currency),
     };
   }

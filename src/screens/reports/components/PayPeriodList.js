@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Badge, List, ListRow} from '~components';
+import {Avatar, List} from '~components';
 import useFormat from '~hooks/useFormat';
 import {formatMoney} from '~utils/numberFormat';
 import {TIME_OFF_LABELS} from '~utils/scheduleFormat';
 import {joinDetails} from '~utils/textFormat';
 import {
-  describePendingTime,
+  describeEmployeeStatus,
   formatHours,
   formatHoursChange,
 } from '../reportText';
@@ -13,12 +13,11 @@ import ClosingRow from './ClosingRow';
 import NoTimeState from './NoTimeState';
 import PayPeriodBanners from './PayPeriodBanners';
 import ReportTiles from './ReportTiles';
+import SummaryRow from './SummaryRow';
 
 const describeUnready = row => ({
-  subtitle: describePendingTime(row),
-  trailing: row.flaggedEntryCount > 0 && (
-    <Badge tone="warning" label={`${row.flaggedEntryCount} flagged`} />
-  ),
+  subtitle: describeEmployeeStatus(row),
+  subtitleColor: row.flaggedEntryCount > 0 ? 'warning' : 'textSecondary',
 });
 
 const describePayment = (payment, {status, currency}) => {
@@ -47,11 +46,9 @@ const PayPeriodList = ({period, check, onRefresh}) => {
   });
 
   const renderPersonRow = row => (
-    <ListRow
-      hasChevron
+    <SummaryRow
       leading={<Avatar name={row.name} size={32} />}
       title={row.name}
-      subtitleLines={0}
       onPress={() =>
         navigation.navigate('EmployeePeriod', {
           employeeId: row.employeeId,

@@ -51,6 +51,7 @@ const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
             <HoursChart
               rows={isLarge ? [] : activeRows}
               maxSeconds={maxSeconds}
+              onOpenEmployee={onOpenEmployee}
             />
           ) : (
             <NoTimeState />

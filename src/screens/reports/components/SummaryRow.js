@@ -7,7 +7,7 @@ const SummaryRow = ({
   leading,
   title,
   subtitle,
-  subtitleColor,
+  subtitleColor = 'textSecondary',
   value,
   isSelected,
   onPress,
@@ -22,16 +22,18 @@ const SummaryRow = ({
       <Row>
         {leading}
         <Stack fill gap="none">
-          <Text variant="subheading" numberOfLines={2}>
-            {title}
-          </Text>
+          <Row spread wrap gap="none">
+            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {Boolean(value) && <Text variant="subheading">{value}</Text>}
+          </Row>
           {Boolean(subtitle) && (
             <Text variant="caption" color={subtitleColor}>
               {subtitle}
             </Text>
           )}
         </Stack>
-        {Boolean(value) && <Text variant="subheading">{value}</Text>}
         <Icon icon={ChevronRight} size={18} />
       </Row>
       {children}
@@ -45,6 +47,7 @@ const useStyles = createStyles(({colors, sizes, spacing}) => ({
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: spacing.md,
   },
+  title: {flexShrink: 1, paddingRight: spacing.sm},
   selected: {backgroundColor: colors.infoFill},
 }));
 

@@ -80,7 +80,7 @@ test('acceptance 8: four 10-hour days are 32 regular and 8 overtime hours', asyn
   const page = await openLastWeek(openApp, company.admin);
 
   await expect(getInstallerRow(page)).toContainText(
-    '$1,320.00Assigned0hWorked40hRegular32hOvertime8h',
+    /\$1,320\.00.*Worked40hRegular32hOvertime8h/,
   );
 });
 

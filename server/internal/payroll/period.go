@@ -22,7 +22,9 @@ func (s *Service) GetPeriod(ctx context.Context, caller access.Caller, date loca
 // findPeriod returns the dates of the pay period that contains date, and its row if it has ever been
 // closed. Stored periods keep their dates, so after a change of anchor they shorten their neighbours.
 func findPeriod(tx *gorm.DB, company model.Company, date localdate.Date) (localdate.Range, *model.PayPeriod, error) {
+	date = clampDate(date)
 	dates := payperiod.GetPeriod(company.PeriodAnchor, company.PayPeriodDays, date)
+	dates.From, dates.To = clampDate(dates.From), clampDate(dates.To)
 	var periods []model.PayPeriod
 	err := tx.Scopes(database.InCompany(company.ID)).Where("end_date >= ? AND start_date <= ?", dates.From, dates.To).Find(&periods).Error
 	if err != nil {
@@ -39,6 +41,17 @@ func findPeriod(tx *gorm.DB, company model.Company, date localdate.Date) (locald
 		}
 	}
 	return dates, nil, nil
+}
+
+// clampDate returns the nearest date that the API accepts.
+func clampDate(date localdate.Date) localdate.Date {
+	switch {
+	case date.Before(localdate.Earliest):
+		return localdate.Earliest
+	case date.After(localdate.Latest):
+		return localdate.Latest
+	}
+	return date
 }
 
 func getPeriod(tx *gorm.DB, caller access.Caller, date localdate.Date) (openapi.PayPeriod, error) {

@@ -65,6 +65,21 @@ const useWorkOrderForm = ({project, workOrder}) => {
   const [updateWorkOrder] = useUpdateWorkOrderMutation();
   const [deleteAttachment] = useDeleteAttachmentMutation();
   const areFilesQueuedRef = useRef(false);
+  const wasCreateSentRef = useRef(false);
+
+  // An earlier attempt may have arrived without an answer. The server then
+  // ignores the replay's values, so what was typed since follows as an edit.
+  const saveNewWorkOrder = async body => {
+    const isRetry = wasCreateSentRef.current;
+    wasCreateSentRef.current = true;
+    const created = await createWorkOrder({
+      ...body,
+      projectId: project.id,
+    }).unwrap();
+    return isRetry
+      ? updateWorkOrder({...body, version: created.version}).unwrap()
+      : created;
+  };
 
   const form = useSaveForm({
     record: workOrder,
@@ -72,15 +87,14 @@ const useWorkOrderForm = ({project, workOrder}) => {
       toFormValues(record ?? buildDraft(project, today, timeZone)),
     onSave: async (values, {id, version}) => {
       const body = {id, ...toRequestBody(values)};
+      const saved = await (workOrder
+        ? updateWorkOrder({...body, version}).unwrap()
+        : saveNewWorkOrder(body));
       await Promise.all(
         values.removedAttachmentIds.map(attachmentId =>
           deleteAttachment(attachmentId).unwrap(),
         ),
       );
-      const saved = await (workOrder
-        ? updateWorkOrder({...body, version})
-        : createWorkOrder({...body, projectId: project.id})
-      ).unwrap();
       await queueUploads(id, values.addedFiles);
       areFilesQueuedRef.current = true;
       return saved;

@@ -73,6 +73,19 @@ it('saves the checklist without its blank steps', async () => {
   ]);
 });
 
+it('keeps what was typed after a save whose answer was lost', async () => {
+  const phone = await openNewForm();
+  phone.server.dropNextResponse('POST /work-orders');
+  await saveWorkOrder(phone);
+
+  await enterText('Instructions', 'Side gate code 4417.');
+  await saveWorkOrder(phone);
+
+  expect(phone.server.db.workOrders).toMatchObject([
+    {instructions: 'Side gate code 4417.'},
+  ]);
+});
+
 describe('site', () => {
   it('drops carried-over coordinates at another address', async () => {
     const phone = await openNewForm();

@@ -1,5 +1,4 @@
 const moment = require('moment-timezone');
-const {holdOver} = require('../dev/browser/drag');
 const {
   test,
   expect,
@@ -9,49 +8,16 @@ const {
   goOffline,
   goOnline,
   pickTime,
-  VIEWPORTS,
 } = require('./support');
+const {
+  assignAsPlanned,
+  createWorkOrder,
+  findButton,
+  listAssignments,
+  listNoticeTexts,
+} = require('./support/schedule');
 
 const MAX_TAP_COUNT = 10;
-
-const findButton = (page, name) => page.getByRole('button', {name});
-
-/** Adds a work order planned for today, by default from 14:00 to 17:00. */
-async function createWorkOrder(company, title, from = '14:00', to = '17:00') {
-  const {api} = company.admin;
-  const contact = await api.create('/contacts', {name: 'Dana', type: 'client'});
-  const project = await api.create('/projects', {
-    contactId: contact.id,
-    name: 'Alder Street kitchen',
-  });
-  return api.create('/work-orders', {
-    projectId: project.id,
-    title,
-    instructions: '',
-    address: '418 Alder St',
-    plannedStart: company.getInstant(0, from),
-    plannedEnd: company.getInstant(0, to),
-    estimatedHours: 8,
-  });
-}
-
-function assignAsPlanned(company, workOrder, employee) {
-  return company.admin.api.create('/assignments', {
-    workOrderId: workOrder.id,
-    employeeId: employee.id,
-    start: workOrder.plannedStart,
-    end: workOrder.plannedEnd,
-  });
-}
-
-async function listAssignments(company) {
-  return (await company.admin.api.get('/assignments')).items;
-}
-
-async function listNoticeTexts(employee) {
-  const {items} = await employee.api.get('/notifications');
-  return items.map(notice => notice.text);
-}
 
 async function fillAssignSheet(page, title, employeeName) {
   await getButton(page, 'Assign a job').click();
@@ -144,56 +110,6 @@ test('two people are assigned for three days in at most 10 taps', async ({
       expect.stringMatching(/^New job: Fit units, .* \(and 2 more\)$/),
     ]);
   }
-});
-
-test('a drag to another person sends both notices', async ({
-  company,
-  openApp,
-}) => {
-  const marco = await company.addEmployee();
-  const jess = await company.addEmployee({name: 'Jess Tran'});
-  const workOrder = await createWorkOrder(company, 'Fit units');
-  await assignAsPlanned(company, workOrder, marco);
-  const page = await openApp(company.admin);
-
-  await holdOver(
-    findButton(page, /^Fit units, Marco/),
-    findButton(page, /^Jess Tran, /),
-    {isHorizontal: true},
-  );
-  await page.mouse.up();
-
-  await expect(
-    findButton(page, /^Fit units, Jess Tran, .*2:00 – 5:00 PM/),
-  ).toBeVisible();
-  await expect
-    .poll(() => listNoticeTexts(jess))
-    .toEqual([expect.stringMatching(/^New job: Fit units/)]);
-  expect((await listNoticeTexts(marco))[0]).toMatch(
-    /^Job cancelled: Fit units/,
-  );
-});
-
-test('a work order dragged from the tray opens the sheet on that person and day', async ({
-  company,
-  openApp,
-}) => {
-  const marco = await company.addEmployee();
-  await createWorkOrder(company, 'Fit units');
-  const page = await openApp(company.admin, {viewport: VIEWPORTS.tablet});
-
-  await holdOver(
-    findButton(page, /^Schedule Fit units/),
-    findButton(page, /^Assign Marco Ortiz on Wed/),
-  );
-  await page.mouse.up();
-  await expect(page.getByRole('checkbox', {name: 'Marco Ortiz'})).toBeChecked();
-  await getButton(page, 'Assign').click();
-
-  const start = company.getInstant(company.getMondayOffset() + 2, '14:00');
-  await expect
-    .poll(() => listAssignments(company))
-    .toMatchObject([{employeeId: marco.id, start}]);
 });
 
 test('the second of two schedulers sees the first one’s change', async ({

@@ -51,7 +51,7 @@ async function seedTimeOff({employees, workOrders, timeZone}) {
 async function acknowledgeAssignments(context, key, assignments) {
   const {id: employeeId, api} = context.employees[key];
   const isReachable = key !== UNREACHABLE_KEY;
-  const cutoff = context.getInstant(isReachable ? 3 : 1, '00:00');
+  const cutoff = context.getInstant(isReachable ? 3 : 0, '00:00');
   const skippedIds = UNACKNOWLEDGED_KEYS.map(
     workOrderKey => context.workOrders[workOrderKey].id,
   );

@@ -35,6 +35,18 @@ const scenes = [
   {name: 'day', isMain: true, steps: ({page}) => showView(page, 'Day')},
   {name: 'week', isMain: true, steps: ({page}) => showView(page, 'Week')},
   {
+    name: 'week-portrait',
+    variants: ['tablet'],
+    steps: ({page}) => page.setViewportSize({width: 768, height: 1024}),
+  },
+  {
+    name: 'last-week',
+    async steps({page}) {
+      await showView(page, 'Week');
+      await getButton(page, 'Previous week').click();
+    },
+  },
+  {
     name: 'assign',
     isMain: true,
     async steps({page}) {

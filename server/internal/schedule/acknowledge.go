@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
@@ -23,13 +24,22 @@ func (s *Service) Acknowledge(ctx context.Context, caller access.Caller, id uuid
 	if assignment.EmployeeID != caller.EmployeeID {
 		return apperror.Forbidden("assignment %s is not the caller's", id)
 	}
-	update := db.Model(&assignment).Where("version = ? AND status = ?", version, model.AssignmentAssigned).
-		Update("status", model.AssignmentAcknowledged)
-	if update.Error != nil || update.RowsAffected == 0 {
-		return update.Error
-	}
-	return live.Publish(db, live.Event{
-		CompanyID: caller.CompanyID, Topics: []live.Topic{live.Assignments},
-		Audience: live.Office, EmployeeIDs: []uuid.UUID{caller.EmployeeID},
+	return db.Transaction(func(tx *gorm.DB) error {
+		update := tx.Model(&assignment).Where("version = ? AND status = ?", version, model.AssignmentAssigned).
+			Update("status", model.AssignmentAcknowledged)
+		if update.Error != nil || update.RowsAffected == 0 {
+			return update.Error
+		}
+		// The employee has seen the window, but not necessarily a later change to the work order.
+		err := tx.Model(&model.Notification{}).
+			Where("id = ? AND type <> ? AND delivered_at IS NULL", assignment.NotificationID, noticeWorkOrderChanged).
+			Update("delivered_at", database.Now(tx)).Error
+		if err != nil {
+			return err
+		}
+		return live.Publish(tx, live.Event{
+			CompanyID: caller.CompanyID, Topics: []live.Topic{live.Assignments},
+			Audience: live.Office, EmployeeIDs: []uuid.UUID{caller.EmployeeID},
+		})
 	})
 }

@@ -94,12 +94,12 @@ func TestAcknowledgementProvesDelivery(t *testing.T) {
 	assert.Equal(t, openapi.AssignmentDeliveryDelivered, *f.getAssignment(assignment.ID).Delivery)
 }
 
-func TestAcknowledgementDoesNotProveDeliveryOfALaterWorkOrderChange(t *testing.T) {
+func TestAcknowledgementDoesNotProveDeliveryOfAWorkOrderChange(t *testing.T) {
 	f := newFixture(t)
 	assignment := f.postAssignment(f.Field, "16T09:00", "16T12:00")
-	acknowledgeFirstVersion(f.Field, assignment.ID).RequireStatus(http.StatusNoContent)
-
 	require.NoError(t, schedule.NotifyUpcomingCrew(f.Server.DB, f.buildCaller(t), f.workOrder))
+
+	acknowledgeFirstVersion(f.Field, assignment.ID).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, openapi.AssignmentDeliveryPending, *f.getAssignment(assignment.ID).Delivery)
 }

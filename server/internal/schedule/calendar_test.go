@@ -58,6 +58,20 @@ func TestCalendarListsAnInactiveEmployeeOnlyInTheirAssignedWeeks(t *testing.T) {
 	assert.Equal(t, []string{"Ada Admin", "Olga Office"}, listNames(f.getCalendar("2026-06-15", "2026-06-21")))
 }
 
+func TestCalendarAndAvailabilityHoldNothingOfAnotherCompany(t *testing.T) {
+	f := newFixture(t)
+	f.insertWorkdays(f.Field, 16)
+	f.postTimeOff(f.Office, "2026-06-16", "2026-06-16")
+	other := fixture{Company: f.Server.CreateCompany()}
+
+	actual := other.getCalendar("2026-06-15", "2026-06-21")
+
+	assert.Len(t, actual.Employees, 3)
+	assert.Empty(t, actual.Assignments)
+	assert.Empty(t, actual.TimeOff)
+	assert.Len(t, other.listAvailability(buildQuery(buildWindow("16T09:00", "16T12:00"))), 3)
+}
+
 func TestCalendarShowsWhoIsOnTheClock(t *testing.T) {
 	f := newFixture(t)
 	f.CreateTimeEntry(f.Field, f.workOrder, formatInstant("15T09:00"), formatInstant("15T09:00"), func(entry *model.TimeEntry) {

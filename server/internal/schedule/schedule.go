@@ -80,14 +80,13 @@ func getBatch(tx *gorm.DB, caller access.Caller, ids []uuid.UUID) (batch openapi
 	return batch, err
 }
 
-// An acknowledgement proves the delivery of any notice but a later change to the work order.
 const responseColumns = `assignments.id, assignments.work_order_id, assignments.employee_id,
 	assignments.start_at AS start, assignments.end_at AS "end", assignments.status, assignments.version,
 	employees.name AS employee_name, employees.phone AS employee_phone,
 	work_orders.title AS work_order_title, work_orders.status AS work_order_status, work_orders.address,
 	work_orders.project_id, projects.name AS project_name,
 	(SELECT CASE
-		WHEN delivered_at IS NOT NULL OR assignments.status = 'acknowledged' AND type <> ? THEN 'delivered'
+		WHEN delivered_at IS NOT NULL THEN 'delivered'
 		WHEN emailed_at IS NOT NULL THEN 'emailed'
 		WHEN created_at > ? THEN 'pending'
 		ELSE 'undelivered'
@@ -96,7 +95,7 @@ const responseColumns = `assignments.id, assignments.work_order_id, assignments.
 // queryResponses selects the company's assignments in the shape of openapi.Assignment.
 func queryResponses(tx *gorm.DB, caller access.Caller) *gorm.DB {
 	return tx.Model(&model.Assignment{}).Scopes(database.InCompany(caller.CompanyID)).
-		Select(responseColumns, noticeWorkOrderChanged, database.Now(tx).Add(-notification.ConfirmationTimeout)).
+		Select(responseColumns, database.Now(tx).Add(-notification.ConfirmationTimeout)).
 		Joins("JOIN employees ON employees.id = assignments.employee_id").
 		Joins("JOIN work_orders ON work_orders.id = assignments.work_order_id").
 		Joins("JOIN projects ON projects.id = work_orders.project_id")

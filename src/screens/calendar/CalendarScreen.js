@@ -8,6 +8,7 @@ import useIsTablet from '~hooks/useIsTablet';
 import useWorkOrdersToAssign from '~hooks/useWorkOrdersToAssign';
 import {createStyles} from '~theme';
 import {formatCount, formatDuration} from '~utils/numberFormat';
+import {joinDetails} from '~utils/textFormat';
 import ActiveFilters from './components/ActiveFilters';
 import EmptyCalendar from './components/EmptyCalendar';
 import HeaderActions from './components/HeaderActions';
@@ -19,12 +20,20 @@ import useCalendarActions from './useCalendarActions';
 import WeekBoard from './week/WeekBoard';
 import WeekList from './week/WeekList';
 
-const formatTitle = ({view, date, dates, today}, format) => {
-  if (view === 'week') {
-    return format.formatDateRange(dates[0], dates.at(-1));
-  }
+// A phone's title has room for one month with days, and its week strip shows the rest.
+const formatTitle = ({view, date, dates, today}, format, isTablet) => {
+  const [first, last] = [dates[0], dates.at(-1)];
+  const formatMonth = day => format.formatDatePattern(day, 'MMM');
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return format.formatDatePattern(date, isThisYear ? 'MMMM' : 'MMM YYYY');
+  if (view === 'week' && isTablet) {
+    return format.formatDateRange(first, last);
+  }
+  if (view === 'day' || !isThisYear) {
+    return format.formatDatePattern(date, isThisYear ? 'MMMM' : 'MMM YYYY');
+  }
+  return formatMonth(first) === formatMonth(last)
+    ? format.formatDateRange(first, last)
+    : `${formatMonth(first)} – ${formatMonth(last)}`;
 };
 
 const formatSummary = ({view, date, rows}) => {
@@ -34,7 +43,7 @@ const formatSummary = ({view, date, rows}) => {
   );
   const people = formatCount(employeeCount, 'person', 'people');
   return employeeCount > 0
-    ? `${formatDuration(assignedSeconds)} across ${people}`
+    ? joinDetails(formatDuration(assignedSeconds), people)
     : 'Nothing assigned';
 };
 
@@ -84,8 +93,8 @@ const CalendarScreen = ({route}) => {
     <Screen
       isWide
       isScrollable={false}
-      title={formatTitle(calendar, format)}
-      subtitle={query.data ? formatSummary(calendar) : ' '}
+      title={formatTitle(calendar, format, isTablet)}
+      subtitle={query.data ? formatSummary(calendar) : 'Crew schedule'}
       actions={<HeaderActions calendar={calendar} actions={actions} />}
       headerContent={
         (!isTablet || view === 'day') && (

@@ -51,7 +51,7 @@ it('shows who is on the clock, and on which job', async () => {
   await openCalendar();
 
   expect(screen.getByLabelText('Felix Grant, 3h, on the clock')).toBeVisible();
-  expect(screen.getByText('On the clock')).toBeVisible();
+  expect(screen.getByLabelText(/^Hang doors.*On the clock$/)).toBeVisible();
 });
 
 it('draws the current-time line only on today', async () => {

@@ -8,14 +8,24 @@ import Send from 'lucide-react-native/icons/send';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-/** The look of each result of getAssignmentState. */
+/** The look of each result of getAssignmentState. `shortLabel` fits a narrow block. */
 export const ASSIGNMENT_STATES = {
-  onTheClock: {label: 'On the clock', tone: 'success', icon: Timer},
+  onTheClock: {
+    label: 'On the clock',
+    shortLabel: 'Working',
+    tone: 'success',
+    icon: Timer,
+  },
   done: {label: 'Done', tone: 'neutral', icon: CircleCheck},
   ended: {label: 'Ended', tone: 'neutral'},
   dayOff: {label: 'Day off', tone: 'danger', icon: TriangleAlert},
   overlap: {label: 'Overlap', tone: 'danger', icon: TriangleAlert},
-  unsent: {label: 'Not sent yet', tone: 'neutral', icon: CloudOff},
+  unsent: {
+    label: 'Not sent yet',
+    shortLabel: 'Not sent',
+    tone: 'neutral',
+    icon: CloudOff,
+  },
   undelivered: {label: 'Not delivered', tone: 'warning', icon: BellOff},
   pending: {label: 'Sending', tone: 'info', icon: Send},
   delivered: {label: 'Delivered', tone: 'info', icon: Check},

@@ -22,8 +22,11 @@ const AssignmentBlock = ({block, lineCount, showsWindow, onPress, style}) => {
     end,
   )}`;
   const isProblem = tone === 'danger' || tone === 'warning';
-  const stateText = showsWindow
-    ? joinDetails(formatShortWindow(assignment, format), isProblem && label)
+  const shortWindow = showsWindow && formatShortWindow(assignment, format);
+  const hasDetailLine = lineCount > 3;
+  const sharesStateLine = showsWindow && !hasDetailLine;
+  const stateText = sharesStateLine
+    ? joinDetails(shortWindow, isProblem && label)
     : shortLabel ?? label;
 
   return (
@@ -41,16 +44,14 @@ const AssignmentBlock = ({block, lineCount, showsWindow, onPress, style}) => {
           style={styles.line}>
           {workOrderTitle}
         </GridText>
-        {lineCount > 3 && (
+        {hasDetailLine && (
           <GridText color={tone} numberOfLines={lineCount > 4 ? 2 : 1}>
-            {projectName}
+            {shortWindow || projectName}
           </GridText>
         )}
         {lineCount > 1 && (
-          <Row gap="xs" style={showsWindow ? styles.window : styles.state}>
-            {icon && !(showsWindow && isProblem) && (
-              <Icon icon={icon} color={tone} size={13} />
-            )}
+          <Row gap="xs" style={sharesStateLine ? styles.window : styles.state}>
+            {icon && !isProblem && <Icon icon={icon} color={tone} size={13} />}
             <GridText color={tone}>{stateText}</GridText>
           </Row>
         )}

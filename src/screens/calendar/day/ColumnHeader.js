@@ -1,8 +1,9 @@
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {View} from 'react-native';
-import {Touchable} from '~components';
+import {Icon, Row, Touchable} from '~components';
 import {createStyles} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
-import {formatHours, TIME_OFF_LABELS} from '~utils/scheduleFormat';
+import {TIME_OFF_LABELS} from '~utils/scheduleFormat';
 import {getFirstName} from '~utils/textFormat';
 import EmployeeAvatar, {describeEmployee} from '../components/EmployeeAvatar';
 import GridText from '../components/GridText';
@@ -27,11 +28,12 @@ const ColumnHeader = ({column: {employee, day}, width, height, onPress}) => {
       <EmployeeAvatar employee={employee} size={30} />
       <View style={styles.texts}>
         <GridText variant="label">{getFirstName(employee.name)}</GridText>
-        <GridText
-          color={hasOvertime ? 'warning' : undefined}
-          weight={hasOvertime ? 'semibold' : undefined}>
-          {hasOvertime ? `${formatHours(day.loadSeconds)}h OT` : load}
-        </GridText>
+        <Row gap="xs">
+          <GridText color={hasOvertime ? 'warning' : undefined}>
+            {load}
+          </GridText>
+          {hasOvertime && <Icon icon={TrendingUp} color="warning" size={12} />}
+        </Row>
       </View>
     </Touchable>
   );
@@ -41,7 +43,7 @@ const useStyles = createStyles(({spacing}) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 7,
+    gap: 6,
     paddingLeft: spacing.xs,
   },
   texts: {flex: 1},

@@ -1,7 +1,6 @@
 import isEqual from 'lodash-es/isEqual';
 import pick from 'lodash-es/pick';
 import {useState} from 'react';
-import {Banner} from '~components';
 import {isCancelled} from '~domain/assignments';
 import {getSchedule} from '~domain/assignmentWindows';
 import {showChangeToast} from '~hooks/useAssignmentActions';
@@ -73,7 +72,7 @@ const MoveSheet = ({assignment: opened, isReassigning, close}) => {
       title={isReassigning ? 'Reassign' : 'Move or reassign'}
       subtitle={joinDetails(opened.workOrderTitle, opened.projectName)}
       verb={isSameEmployee ? 'Move' : 'Reassign'}
-      notice={staleMessage && <Banner tone="danger" message={staleMessage} />}
+      notice={staleMessage}
       isDisabled={isSameEmployee && schedule.windows.every(hasSameSchedule)}
       schedule={schedule}
       onSaved={reportMove}

@@ -1,6 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import {Banner, BottomSheet, Button, Form, Row} from '~components';
+import {ScrollView, useWindowDimensions} from 'react-native';
+import {Banner, BottomSheet, Button, Form, Row, Stack} from '~components';
 import {isOvernight} from '~domain/assignmentWindows';
 import useConfirmDiscard from '~hooks/useConfirmDiscard';
 import useDateTimePicker from '~hooks/useDateTimePicker';
@@ -8,6 +9,8 @@ import useFormat from '~hooks/useFormat';
 import {describeConflicts, describeOvertime} from '~utils/scheduleFormat';
 import {changeStartTime} from './WindowFields';
 
+// Leaves room for the form under many warnings, or large text.
+const MAX_BANNER_SHARE = 0.27;
 const OVERNIGHT_MESSAGE =
   'An assignment ends by midnight, so these hours are booked as two: one until midnight and one after it.';
 
@@ -26,6 +29,7 @@ const ScheduleSheet = ({
   ...sheetProps
 }) => {
   const format = useFormat();
+  const windowHeight = useWindowDimensions().height;
   const askToDiscard = useConfirmDiscard();
   const {pickTime} = useDateTimePicker();
   const hasConflicts = conflicts.length > 0;
@@ -54,25 +58,31 @@ const ScheduleSheet = ({
     }
   };
 
+  const banners = [
+    notice && {tone: 'danger', message: notice},
+    form.errorMessage && {tone: 'danger', message: form.errorMessage},
+    hasConflicts && {
+      tone: 'warning',
+      message: describeConflicts(conflicts, format, {hasDates}),
+    },
+    overtimes.length > 0 && {
+      tone: 'warning',
+      icon: TrendingUp,
+      message: describeOvertime(overtimes),
+    },
+    isSplit && {icon: Moon, message: OVERNIGHT_MESSAGE},
+  ].filter(Boolean);
+
   const footer = (
     <>
-      {notice}
-      {isSplit && <Banner icon={Moon} message={OVERNIGHT_MESSAGE} />}
-      {hasConflicts && (
-        <Banner
-          tone="warning"
-          message={describeConflicts(conflicts, format, {hasDates})}
-        />
-      )}
-      {overtimes.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={TrendingUp}
-          message={describeOvertime(overtimes)}
-        />
-      )}
-      {form.errorMessage && (
-        <Banner tone="danger" message={form.errorMessage} />
+      {banners.length > 0 && (
+        <ScrollView style={{maxHeight: windowHeight * MAX_BANNER_SHARE}}>
+          <Stack gap="sm">
+            {banners.map(banner => (
+              <Banner key={banner.message} {...banner} />
+            ))}
+          </Stack>
+        </ScrollView>
       )}
       <Row>
         {hasConflicts && (

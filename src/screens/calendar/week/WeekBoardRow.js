@@ -39,7 +39,7 @@ const WeekBoardRow = ({row, height, date, layout, actions}) => {
         <AssignmentBlock
           key={block.assignment.id}
           block={block}
-          lineCount={2}
+          lineCount={layout.lineCount}
           showsWindow
           onPress={actions.openAssignment}
           style={blockStyle}

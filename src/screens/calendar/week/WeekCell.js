@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {View} from 'react-native';
 import {Icon, Touchable} from '~components';
 import useFormat from '~hooks/useFormat';
@@ -9,7 +9,7 @@ import {ASSIGNMENT_STATES} from '../assignmentStates';
 import GridText from '../components/GridText';
 
 const PROBLEM_STATES = ['dayOff', 'overlap', 'undelivered'];
-const OVERTIME = {label: 'Overtime', tone: 'warning', icon: TriangleAlert};
+const OVERTIME = {label: 'Overtime', tone: 'warning', icon: TrendingUp};
 
 const findProblem = ({blocks, overtimeSeconds}) => {
   const state = PROBLEM_STATES.find(candidate =>

@@ -1,8 +1,9 @@
 import {View} from 'react-native';
 import {Badge, List, Row, Text, Touchable} from '~components';
 import {createStyles} from '~theme';
-import {formatDuration} from '~utils/numberFormat';
+import {formatHours} from '~utils/scheduleFormat';
 import EmployeeAvatar, {describeEmployee} from '../components/EmployeeAvatar';
+import {MAX_GRID_SCALE} from '../useGridScale';
 import useWeeklyLoad from './useWeeklyLoad';
 import WeekCell from './WeekCell';
 
@@ -21,16 +22,20 @@ const WeekRow = ({row, date, actions}) => {
         onPress={() => actions.openEmployeeMenu(employee, date)}
         style={styles.heading}>
         <EmployeeAvatar employee={employee} />
-        <Text variant="subheading" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="subheading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_GRID_SCALE}
+          style={styles.name}>
           {employee.name}
         </Text>
         {load.overtimeText ? (
           <Badge
             tone="warning"
-            label={`${formatDuration(row.loadSeconds)} · overtime`}
+            label={`${formatHours(row.loadSeconds)}h · overtime`}
           />
         ) : (
-          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_GRID_SCALE}>
             {load.text}
           </Text>
         )}

@@ -1,16 +1,19 @@
 import {useMemo} from 'react';
 import {isWeekend} from '~domain/assignmentWindows';
 import {buildSpans} from '~domain/calendarLayout';
+import {GRID_LINE_HEIGHT} from '../components/GridText';
 import useGridScale from '../useGridScale';
 
 export const CELL_PADDING = 5;
 
 const HEADER_HEIGHT = 44;
-const BLOCK_HEIGHT = 44;
+const BLOCK_PADDING = 10;
+// Below this, as on an upright tablet, a block takes four lines instead of two.
+const MIN_WIDE_DAY_WIDTH = 115;
 const MIN_ROW_HEIGHT = 96;
 const NAME_COLUMN_SHARE = 0.19;
-const MIN_NAME_COLUMN_WIDTH = 150;
-const EMPTY_WEEKEND_WIDTH = 48;
+const MIN_NAME_COLUMN_WIDTH = 140;
+const EMPTY_WEEKEND_WIDTH = 44;
 // Leaves a strip of a full cell to tap for another assignment.
 const SPARE_HEIGHT = 8;
 
@@ -33,7 +36,8 @@ const useWeekLayout = (rows, dates, boardWidth) => {
     const dayWidth =
       (boardWidth - nameWidth - narrowCount * EMPTY_WEEKEND_WIDTH) /
       (dates.length - narrowCount);
-    const blockHeight = BLOCK_HEIGHT * scale;
+    const lineCount = dayWidth < MIN_WIDE_DAY_WIDTH * scale ? 4 : 2;
+    const blockHeight = lineCount * GRID_LINE_HEIGHT * scale + BLOCK_PADDING;
     const getRowHeight = ({days}) =>
       Math.max(
         MIN_ROW_HEIGHT * scale,
@@ -43,6 +47,7 @@ const useWeekLayout = (rows, dates, boardWidth) => {
     return {
       nameWidth,
       narrowFlags,
+      lineCount,
       blockHeight,
       headerHeight: HEADER_HEIGHT * scale,
       daySpans: buildSpans(

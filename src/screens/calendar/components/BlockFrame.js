@@ -14,7 +14,7 @@ const useStyles = createStyles(({radii}) => ({
   frame: {
     flex: 1,
     overflow: 'hidden',
-    paddingHorizontal: 7,
+    paddingHorizontal: 5,
     paddingVertical: 5,
     borderRadius: radii.chip,
   },

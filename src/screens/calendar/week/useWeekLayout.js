@@ -4,7 +4,7 @@ import {buildSpans} from '~domain/calendarLayout';
 import {GRID_LINE_HEIGHT} from '../components/GridText';
 import useGridScale from '../useGridScale';
 
-export const CELL_PADDING = 5;
+export const CELL_PADDING = 3;
 
 const HEADER_HEIGHT = 44;
 const BLOCK_PADDING = 10;
@@ -12,8 +12,8 @@ const BLOCK_PADDING = 10;
 const MIN_WIDE_DAY_WIDTH = 115;
 const MIN_ROW_HEIGHT = 96;
 const NAME_COLUMN_SHARE = 0.19;
-const MIN_NAME_COLUMN_WIDTH = 140;
-const EMPTY_WEEKEND_WIDTH = 44;
+const MIN_NAME_COLUMN_WIDTH = 136;
+const EMPTY_WEEKEND_WIDTH = 40;
 // Leaves a strip of a full cell to tap for another assignment.
 const SPARE_HEIGHT = 8;
 

@@ -90,7 +90,7 @@ func cancelAssignments(tx *gorm.DB, caller access.Caller, query *gorm.DB) error 
 	if err != nil || len(cancelled) == 0 {
 		return err
 	}
-	if err := notify(tx, caller, noticeCancelled, keepUnfinished(tx, cancelled)); err != nil {
+	if err := notify(tx, caller, noticeCancelled, cancelled); err != nil {
 		return err
 	}
 	return publishChange(tx, caller, cancelled)

@@ -38,6 +38,15 @@ func TestDeletingAnAssignmentTwiceCancelsItWithOneNotice(t *testing.T) {
 	assert.Equal(t, []string{"Job cancelled: Fit units, Tue Jun 16, 9:00 AM"}, f.Field.ListNoticeTexts())
 }
 
+func TestCancellationOfAPastAssignmentSendsANotice(t *testing.T) {
+	f := newFixture(t)
+	assignment := f.insertAssignment(f.Field, "12T09:00", "12T12:00")
+
+	f.Office.Delete(buildPath(assignment.ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"Job cancelled: Fit units, Fri Jun 12, 9:00 AM"}, f.Field.ListNoticeTexts())
+}
+
 func TestCancellationRefreshesTheEmployeesJobs(t *testing.T) {
 	f := newFixture(t)
 	assignment := f.insertAssignment(f.Field, "16T09:00", "16T12:00")

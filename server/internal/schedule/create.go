@@ -67,7 +67,7 @@ func insertAssignments(tx *gorm.DB, caller access.Caller, body openapi.NewAssign
 			return err
 		}
 	}
-	if err := notify(tx, caller, noticeCreated, keepUnfinished(tx, assignments)); err != nil {
+	if err := notify(tx, caller, noticeCreated, assignments); err != nil {
 		return err
 	}
 	return publishChange(tx, caller, assignments)

@@ -41,12 +41,12 @@ func TestNewAssignmentSchedulesTheWorkOrder(t *testing.T) {
 	assert.Equal(t, model.WorkOrderScheduled, f.getWorkOrderStatus())
 }
 
-func TestAssignmentThatIsAlreadyOverSendsNoNotice(t *testing.T) {
+func TestAssignmentInThePastSendsANotice(t *testing.T) {
 	f := newFixture(t)
 
-	f.postAssignment(f.Field, "15T08:00", "15T12:00")
+	f.postAssignment(f.Field, "12T08:00", "12T12:00")
 
-	assert.Empty(t, f.Field.ListNoticeTexts())
+	assert.Equal(t, []string{"New job: Fit units, Fri Jun 12, 8:00 AM"}, f.Field.ListNoticeTexts())
 }
 
 func TestConcurrentCopiesOfACreateSaveAndNotifyOnce(t *testing.T) {

@@ -47,8 +47,7 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 	if err != nil {
 		return err
 	}
-	now := database.Now(tx)
-	var moved, toAnnounce []model.Assignment
+	var moved []model.Assignment
 	for _, move := range patch.Assignments {
 		before := stored[move.ID]
 		if hasWindow(before, move.Start, move.End) {
@@ -64,9 +63,6 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 		after := before
 		after.StartAt, after.EndAt, after.Status, after.Version = booked.start, booked.end, model.AssignmentAssigned, before.Version+1
 		moved = append(moved, after)
-		if before.EndAt.After(now) || after.EndAt.After(now) {
-			toAnnounce = append(toAnnounce, after)
-		}
 	}
 	if len(moved) == 0 {
 		return nil
@@ -83,7 +79,7 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 			return err
 		}
 	}
-	if err := notify(tx, caller, noticeMoved, toAnnounce); err != nil {
+	if err := notify(tx, caller, noticeMoved, moved); err != nil {
 		return err
 	}
 	return publishChange(tx, caller, moved)

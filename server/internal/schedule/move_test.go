@@ -25,13 +25,13 @@ func TestMoveSendsAChangeNotice(t *testing.T) {
 	assert.Equal(t, []string{"Job moved: Fit units, Tue Jun 16, 10:00 AM – 1:00 PM"}, f.Field.ListNoticeTexts())
 }
 
-func TestCorrectionOfFinishedWorkSendsNoNotice(t *testing.T) {
+func TestMoveOfAPastAssignmentSendsANotice(t *testing.T) {
 	f := newFixture(t)
 	assignment := f.insertAssignment(f.Field, "12T09:00", "12T12:00")
 
 	f.Office.Patch(buildPath(assignment.ID), buildMove(1, "12T10:00", "12T13:00")).RequireStatus(http.StatusOK)
 
-	assert.Empty(t, f.Field.ListNoticeTexts())
+	assert.Equal(t, []string{"Job moved: Fit units, Fri Jun 12, 10:00 AM – 1:00 PM"}, f.Field.ListNoticeTexts())
 }
 
 func TestMoveResetsTheAcknowledgement(t *testing.T) {

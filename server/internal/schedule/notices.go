@@ -43,12 +43,6 @@ func NotifyUpcomingCrew(tx *gorm.DB, caller access.Caller, workOrder model.WorkO
 	return notify(tx, caller, noticeWorkOrderChanged, assignments)
 }
 
-// keepUnfinished leaves out work that is already over, which needs no notice.
-func keepUnfinished(tx *gorm.DB, assignments []model.Assignment) []model.Assignment {
-	now := database.Now(tx)
-	return lo.Filter(assignments, func(row model.Assignment, _ int) bool { return row.EndAt.After(now) })
-}
-
 // notify sends one notice for each employee and work order among the locked
 // assignments, and stores it as the latest notice of those that it covers.
 func notify(tx *gorm.DB, caller access.Caller, noticeType string, assignments []model.Assignment) error {

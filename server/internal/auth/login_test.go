@@ -1,12 +1,14 @@
 package auth_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"net/url"
 	"strings"
 	"testing"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/oauth2-proxy/mockoidc"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -60,8 +62,8 @@ func (f loginFixture) startLogin() *url.URL {
 }
 
 // visitProvider signs account in and returns the path that the provider sends the browser back to.
-func (f loginFixture) visitProvider(providerURL *url.URL, account mockoidc.MockUser) string {
-	f.provider.QueueUser(&account)
+func (f loginFixture) visitProvider(providerURL *url.URL, account mockoidc.User) string {
+	f.provider.QueueUser(account)
 	request, err := http.NewRequestWithContext(f.t.Context(), http.MethodGet, providerURL.String(), nil)
 	require.NoError(f.t, err)
 	response, err := http.DefaultTransport.RoundTrip(request)
@@ -70,7 +72,7 @@ func (f loginFixture) visitProvider(providerURL *url.URL, account mockoidc.MockU
 	return strings.TrimPrefix(response.Header.Get("Location"), f.URL)
 }
 
-func (f loginFixture) obtainCode(account mockoidc.MockUser) string {
+func (f loginFixture) obtainCode(account mockoidc.User) string {
 	return f.followRedirect(f.visitProvider(f.startLogin(), account)).Query().Get("code")
 }
 
@@ -78,11 +80,11 @@ func (f loginFixture) exchangeCode(code, verifier string) testserver.Response {
 	return f.browser.Post("/auth/token", testserver.JSON{"code": code, "codeVerifier": verifier})
 }
 
-func (f loginFixture) signInAs(account mockoidc.MockUser) *testserver.Client {
+func (f loginFixture) signInAs(account mockoidc.User) *testserver.Client {
 	return f.NewClient(testserver.Decode[struct{ Token string }](f.exchangeCode(f.obtainCode(account), codeVerifier)).Token)
 }
 
-var marco = mockoidc.MockUser{Subject: "marco-subject", Email: "marco@example.com", EmailVerified: true}
+var marco = &mockoidc.MockUser{Subject: "marco-subject", Email: "marco@example.com", EmailVerified: true}
 
 func TestFirstSignInLinksTheEmployeeWithTheVerifiedEmail(t *testing.T) {
 	client := newLoginFixture(t).signInAs(marco)
@@ -90,8 +92,34 @@ func TestFirstSignInLinksTheEmployeeWithTheVerifiedEmail(t *testing.T) {
 	assert.Equal(t, "Marco Ortiz", testserver.Decode[openapi.Employee](client.Get("/me")).Name)
 }
 
+// userInfoAccount has its email at the UserInfo endpoint only, as OpenID Connect allows.
+type userInfoAccount struct {
+	*mockoidc.MockUser
+	userInfoSubject string
+}
+
+func (a userInfoAccount) Claims(_ []string, claims *mockoidc.IDTokenClaims) (jwt.Claims, error) {
+	return claims, nil
+}
+
+func (a userInfoAccount) Userinfo([]string) ([]byte, error) {
+	return json.Marshal(testserver.JSON{"sub": a.userInfoSubject, "email": a.Email, "email_verified": true})
+}
+
+func TestEmailMissingFromTheIDTokenIsReadFromUserInfo(t *testing.T) {
+	client := newLoginFixture(t).signInAs(userInfoAccount{marco, marco.Subject})
+
+	assert.Equal(t, "Marco Ortiz", testserver.Decode[openapi.Employee](client.Get("/me")).Name)
+}
+
+func TestUserInfoOfAnotherSubjectLinksNothing(t *testing.T) {
+	client := newLoginFixture(t).signInAs(userInfoAccount{marco, "other-subject"})
+
+	client.Get("/me").RequireProblem(http.StatusNotFound, "account_not_linked")
+}
+
 func TestUnverifiedEmailLinksNothingAndShowsTheSignInID(t *testing.T) {
-	client := newLoginFixture(t).signInAs(mockoidc.MockUser{Subject: "unverified-subject", Email: marco.Email})
+	client := newLoginFixture(t).signInAs(&mockoidc.MockUser{Subject: "unverified-subject", Email: marco.Email})
 
 	problem := client.Get("/me").RequireProblem(http.StatusNotFound, "account_not_linked")
 
@@ -102,7 +130,7 @@ func TestSecondAccountWithTheSameEmailDoesNotTakeOverALinkedEmployee(t *testing.
 	fixture := newLoginFixture(t)
 	fixture.signInAs(marco)
 
-	client := fixture.signInAs(mockoidc.MockUser{Subject: "other-subject", Email: marco.Email, EmailVerified: true})
+	client := fixture.signInAs(&mockoidc.MockUser{Subject: "other-subject", Email: marco.Email, EmailVerified: true})
 
 	client.Get("/me").RequireProblem(http.StatusNotFound, "account_not_linked")
 }

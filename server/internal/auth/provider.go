@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"strings"
 	"sync/atomic"
@@ -98,8 +99,24 @@ func (c *providerClient) fetchIdentity(ctx context.Context, attempt model.LoginA
 		return identity{}, errors.New("the ID token has another nonce or no subject")
 	}
 	var account identity
-	err = idToken.Claims(&account)
-	return account, err
+	if err := idToken.Claims(&account); err != nil || account.Email != "" || provider.UserInfoEndpoint() == "" {
+		return account, err
+	}
+	return addUserInfoEmail(ctx, provider, token, account), nil
+}
+
+// addUserInfoEmail serves the providers that leave the email out of the ID token, as OpenID Connect allows.
+func addUserInfoEmail(ctx context.Context, provider *oidc.Provider, token *oauth2.Token, account identity) identity {
+	userInfo, err := provider.UserInfo(withProviderTimeout(ctx), oauth2.StaticTokenSource(token))
+	if err != nil {
+		// Only the first sign-in needs the email.
+		slog.WarnContext(ctx, "read the provider's UserInfo", "error", err)
+		return account
+	}
+	if userInfo.Subject == account.Subject {
+		account.Email, account.IsEmailVerified = userInfo.Email, userInfo.EmailVerified
+	}
+	return account
 }
 
 func withProviderTimeout(ctx context.Context) context.Context {

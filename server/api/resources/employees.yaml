@@ -173,7 +173,8 @@ components:
     EmployeePatch:
       type: object
       description: >-
-        rateEffectiveDate defaults to the start of the current pay period.
+        Without rateEffectiveDate, an hourlyRate that differs from today's applies from the
+        start of the current pay period. A rate with a later date than rateEffectiveDate stays.
         An empty authSubject unlinks the sign-in id.
       required: [version]
       properties:

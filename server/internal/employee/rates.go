@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
@@ -35,8 +34,14 @@ func LoadRatesFrom(tx *gorm.DB, employeeIDs any, firstDate localdate.Date) (map[
 		AND later.effective_date > employee_rates.effective_date AND later.effective_date <= ?)`, firstDate), employeeIDs)
 }
 
-// findRateChange returns the rate that patch adds or replaces, or nil if it changes no day's rate.
-func findRateChange(tx *gorm.DB, caller access.Caller, employeeID uuid.UUID, patch openapi.EmployeePatch) (*model.EmployeeRate, error) {
+// rateChange is a rate that replaces those with an effective date from its own to lastReplacedDate.
+type rateChange struct {
+	rate             model.EmployeeRate
+	lastReplacedDate localdate.Date
+}
+
+// findRateChange returns nil if patch changes no day's rate.
+func findRateChange(tx *gorm.DB, caller access.Caller, employeeID uuid.UUID, patch openapi.EmployeePatch) (*rateChange, error) {
 	if patch.HourlyRate == nil {
 		return nil, nil
 	}
@@ -45,30 +50,37 @@ func findRateChange(tx *gorm.DB, caller access.Caller, employeeID uuid.UUID, pat
 		return nil, err
 	}
 	history := ratesByEmployee[employeeID]
-	rate := newFirstRate(caller.CompanyID, employeeID, *patch.HourlyRate)
+	change := newFirstRate(caller.CompanyID, employeeID, *patch.HourlyRate)
 	switch {
 	case len(history) == 0:
 	case patch.RateEffectiveDate != nil:
-		rate.EffectiveDate = *patch.RateEffectiveDate
+		change.rate.EffectiveDate, change.lastReplacedDate = *patch.RateEffectiveDate, *patch.RateEffectiveDate
 	default:
+		// Without a date, hourlyRate is today's rate, as it is in a response.
 		today := caller.GetDate(database.Now(tx))
-		rate.EffectiveDate = payperiod.GetPeriod(caller.Company.PeriodAnchor, caller.Company.PayPeriodDays, today).From
+		period := payperiod.GetPeriod(caller.Company.PeriodAnchor, caller.Company.PayPeriodDays, today)
+		change.rate.EffectiveDate, change.lastReplacedDate = period.From, today
 	}
-	if history.GetRate(rate.EffectiveDate).Equal(rate.HourlyRate) {
+	if history.GetRate(change.lastReplacedDate).Equal(change.rate.HourlyRate) {
 		return nil, nil
 	}
-	return &rate, nil
+	return &change, nil
 }
 
-func newFirstRate(companyID, employeeID uuid.UUID, hourlyRate string) model.EmployeeRate {
-	return model.EmployeeRate{
+func newFirstRate(companyID, employeeID uuid.UUID, hourlyRate string) rateChange {
+	rate := model.EmployeeRate{
 		CompanyID: companyID, EmployeeID: employeeID,
 		EffectiveDate: localdate.Earliest, HourlyRate: decimal.RequireFromString(hourlyRate),
 	}
+	return rateChange{rate: rate, lastReplacedDate: rate.EffectiveDate}
 }
 
-func saveRate(tx *gorm.DB, rate model.EmployeeRate) error {
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rate).Error
+func saveRate(tx *gorm.DB, change rateChange) error {
+	replacedRates := tx.Where("employee_id = ? AND effective_date BETWEEN ? AND ?", change.rate.EmployeeID, change.rate.EffectiveDate, change.lastReplacedDate)
+	if err := replacedRates.Delete(&model.EmployeeRate{}).Error; err != nil {
+		return err
+	}
+	return tx.Create(&change.rate).Error
 }
 
 func toRateResponse(rate model.EmployeeRate) openapi.EmployeeRate {

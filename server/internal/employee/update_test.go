@@ -25,6 +25,44 @@ func TestRateChangeDefaultsToTheStartOfTheCurrentPayPeriod(t *testing.T) {
 	assert.Equal(t, expected, *actual.Rates)
 }
 
+// raiseMidPeriod raises the field user to 30.00 from Wednesday, and moves the clock to Thursday.
+func raiseMidPeriod(company *testserver.Company) {
+	company.Server.SetTime("2026-06-18T12:00:00-04:00")
+	patch := testserver.JSON{"version": 1, "hourlyRate": "30", "rateEffectiveDate": "2026-06-17"}
+	company.Admin.Patch(buildPath(company.Field), patch).RequireStatus(http.StatusOK)
+}
+
+func TestResendingTodaysRateWithoutADateDoesNotBackdateIt(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	raiseMidPeriod(company)
+
+	patch := testserver.JSON{"version": 2, "name": "Finn Fields", "hourlyRate": "30.00"}
+	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), patch))
+
+	expected := []openapi.EmployeeRate{{HourlyRate: "20.00"}, {HourlyRate: "30.00", EffectiveDate: new(localdate.New(2026, 6, 17))}}
+	assert.Equal(t, expected, *actual.Rates)
+}
+
+func TestRateWithoutADateReplacesAnEarlierChangeOfThePeriod(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	raiseMidPeriod(company)
+
+	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), testserver.JSON{"version": 2, "hourlyRate": "25"}))
+
+	expected := []openapi.EmployeeRate{{HourlyRate: "20.00"}, {HourlyRate: "25.00", EffectiveDate: new(localdate.New(2026, 6, 15))}}
+	assert.Equal(t, expected, *actual.Rates)
+}
+
+func TestBackdatedRateKeepsALaterOne(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	raiseMidPeriod(company)
+
+	patch := testserver.JSON{"version": 2, "hourlyRate": "25", "rateEffectiveDate": "2026-03-01"}
+	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), patch))
+
+	assert.Equal(t, "30.00", *actual.HourlyRate)
+}
+
 func TestFutureRateIsNotTodaysRate(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	patch := testserver.JSON{"version": 1, "hourlyRate": "25", "rateEffectiveDate": "2026-07-01"}

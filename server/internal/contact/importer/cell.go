@@ -16,7 +16,8 @@ import (
 const valueSeparator = ":::"
 
 var (
-	placeholders = []string{"-", "--", "–", "—", "?", "n/a", "#n/a", "none", "null"}
+	// "Null" is missing because it is a surname.
+	placeholders = []string{"-", "--", "–", "—", "?", "n/a", "N/a", "N/A", "#N/A", "none", "None", "NONE", "null", "NULL"}
 
 	// ="0161 496 0022" is how exports keep a spreadsheet from reading text as a number.
 	textFormulaPattern = regexp.MustCompile(`^="(.*)"$`)
@@ -42,7 +43,7 @@ func cleanCell(cell string) string {
 		cell = match[1]
 	}
 	cell = strings.TrimSpace(csvfile.UnescapeCell(cell))
-	if slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(cell, placeholder) }) {
+	if slices.Contains(placeholders, cell) {
 		return ""
 	}
 	return cell
@@ -58,6 +59,11 @@ func collapseSpaces(text string) string { return strings.Join(strings.Fields(tex
 func parsePhone(cell string) string {
 	phones := lo.Map(phoneSeparatorPattern.Split(cell, -1), func(phone string, _ int) string { return collapseSpaces(phone) })
 	return lo.CoalesceOrEmpty(phones...)
+}
+
+// findEmail returns the first address in cells. Outlook puts apostrophes around some.
+func findEmail(cells []string) string {
+	return strings.Trim(emailPattern.FindString(strings.Join(cells, " ")), "'")
 }
 
 // joinAddress puts an address on one line, as the app shows it and a map searches it.

@@ -15,7 +15,7 @@ type attribute string
 var headerAliases = map[attribute][]string{
 	"name": {
 		"Display Name", "Name", "Full Name", "Contact Name", "Customer Full Name", "Customer Name", "Client Name",
-		"Customer", "Client", "Contact", "Contact Person",
+		"Customer", "Client", "Contact", "Contact Person", "Supplier", "Supplier Name", "Vendor", "Vendor Name",
 	},
 	"firstName":  {"First Name", "Given Name", "Forename", "First"},
 	"middleName": {"Middle Name", "Additional Name"},
@@ -27,13 +27,15 @@ var headerAliases = map[attribute][]string{
 	"phone": {
 		"Phone", "Phone Number", "Phone Numbers", "Phone No", "Phone 1 - Value", "Main Phone #s", "Main Phone",
 		"Telephone", "Telephone Number", "Tel", "Contact Number", "Contact Phone", "Primary Phone",
-		"Mobile Phone", "Mobile Phone #s", "Mobile Number", "Mobile", "Cell Phone", "Cell",
+		"Telephone No", "Tel No", "Contact No", "Customer Phone", "Client Phone", "Phone 1",
+		"Mobile Phone", "Mobile Phone #s", "Mobile Number", "Mobile No", "Mobile", "Cell Phone", "Cell Number", "Cell",
 		"Business Phone", "Work Phone", "Work Phone #s", "Home Phone", "Home Phone #s",
-		"Company Main Phone", "Other Phone", "Other Phone #s", "Phone 2 - Value",
+		"Office Phone", "Landline", "Company Main Phone", "Other Phone", "Other Phone #s", "Phone 2 - Value", "Phone 2",
 	},
 	"email": {
 		"Email", "Email Address", "Emails", "E-mail 1 - Value", "Contact Email", "Main Email", "Mail",
-		"E-mail 2 Address", "E-mail 2 - Value",
+		"Primary Email", "Customer Email", "Client Email", "Email 1", "Work Email", "Business Email", "Home Email", "Personal Email",
+		"E-mail 2 Address", "E-mail 2 - Value", "Email 2",
 	},
 	"type": {"Type", "Contact Type"},
 }
@@ -54,10 +56,11 @@ var addressLayouts = [][]string{
 	{"SAAddressLine1", "SAAddressLine2", "SAAddressLine3", "SAAddressLine4", "SACity", "SARegion", "SAPostalCode"},
 	{
 		"Address", "Street Address", "Street", "Address 1", "Address Line 1", "Address 2", "Address Line 2",
-		"City", "Town", "County", "State", "Province", "Region", "Zip", "Zip Code", "Postal Code", "Postcode",
+		"Suburb", "City", "Town", "Town/City", "County", "State", "Province", "State/Province", "Region",
+		"Zip", "Zip Code", "Postal Code", "Zip/Postal Code", "Postcode",
 	},
 	{"Ship Address", "Shipping Address"},
-	{"Home Address"},
+	{"Full Address"}, {"Mailing Address"}, {"Business Address"}, {"Site Address"}, {"Home Address"},
 }
 
 var (
@@ -78,6 +81,8 @@ type header struct {
 	record
 	columns        map[attribute][]int
 	addressColumns [][]int
+	// hasPlainName is true for the header "Name", which may hold only a part of the name.
+	hasPlainName bool
 }
 
 func parseHeader(record record) header {
@@ -95,6 +100,7 @@ func parseHeader(record record) header {
 	return header{
 		record:         record,
 		columns:        lo.MapValues(headerAliases, func(aliases []string, _ attribute) []int { return findColumns(aliases) }),
+		hasPlainName:   slices.Contains(normalizedCells, "name"),
 		addressColumns: lo.Map(addressLayouts, func(layout []string, _ int) []int { return findColumns(layout) }),
 	}
 }

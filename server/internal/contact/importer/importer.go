@@ -108,19 +108,40 @@ func (r record) getValues(columns []int) (values []string) {
 	return values
 }
 
+func (h header) getCell(record record, name attribute) string {
+	return collapseSpaces(lo.FirstOrEmpty(record.getValues(h.columns[name])))
+}
+
+func (h header) parseName(record record) string {
+	name, firstName, lastName := h.getCell(record, "name"), h.getCell(record, "firstName"), h.getCell(record, "lastName")
+	// In "Name, Surname" and in "First Name, Name", the name is whichever part has no column.
+	isPartial := h.hasPlainName && (len(h.columns["firstName"]) == 0) != (len(h.columns["lastName"]) == 0)
+	switch {
+	case name == "":
+		name = h.getCell(record, "middleName")
+	case !isPartial || containsWords(name, firstName+lastName):
+		return name
+	}
+	return collapseSpaces(firstName + " " + name + " " + lastName)
+}
+
+func containsWords(text, words string) bool {
+	splitWords := func(text string) []string { return strings.Fields(strings.ToLower(strings.ReplaceAll(text, ",", " "))) }
+	return lo.Every(splitWords(text), splitWords(words))
+}
+
 func (h header) parseRow(record record) Row {
-	getCell := func(name attribute) string { return lo.FirstOrEmpty(record.getValues(h.columns[name])) }
-	personName := strings.Join([]string{getCell("firstName"), getCell("middleName"), getCell("lastName")}, " ")
-	companyName := collapseSpaces(takeFirstValue(getCell("company")))
-	name := lo.CoalesceOrEmpty(collapseSpaces(getCell("name")), collapseSpaces(personName), companyName)
+	companyName := takeFirstValue(h.getCell(record, "company"))
+	name := lo.CoalesceOrEmpty(h.parseName(record), companyName)
+	phoneCell := lo.FirstOrEmpty(record.getValues(h.columns["phone"]))
 	addresses := lo.Map(h.addressColumns, func(columns []int, _ int) string { return joinAddress(record.getValues(columns)) })
 	contact := model.Contact{
 		Name:        name,
 		CompanyName: lo.Ternary(companyName == name, "", companyName),
-		Phone:       parsePhone(getCell("phone")),
-		Email:       emailPattern.FindString(getCell("email")),
+		Phone:       parsePhone(phoneCell),
+		Email:       findEmail(record.getValues(h.columns["email"])),
 		Address:     lo.CoalesceOrEmpty(addresses...),
-		Type:        parseType(getCell("type")),
+		Type:        parseType(h.getCell(record, "type")),
 	}
 
 	row := Row{Number: record.number, Contact: contact}
@@ -129,10 +150,10 @@ func (h header) parseRow(record record) Row {
 		row.Refusal = openapi.ImportRefusalExtraCells
 	case !alphanumericPattern.MatchString(name):
 		row.Refusal = openapi.ImportRefusalNameMissing
-	case contact.Email == "" && getCell("email") != "":
-		row.Refusal, row.Contact.Email = openapi.ImportRefusalEmailInvalid, getCell("email")
-	case scientificNumberPattern.MatchString(getCell("phone")):
-		row.Refusal, row.Contact.Phone = openapi.ImportRefusalPhoneRounded, getCell("phone")
+	case contact.Email == "" && h.getCell(record, "email") != "":
+		row.Refusal, row.Contact.Email = openapi.ImportRefusalEmailInvalid, h.getCell(record, "email")
+	case scientificNumberPattern.MatchString(phoneCell):
+		row.Refusal, row.Contact.Phone = openapi.ImportRefusalPhoneRounded, phoneCell
 	case isTooLong(contact):
 		row.Refusal = openapi.ImportRefusalTooLong
 	}

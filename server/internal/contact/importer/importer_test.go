@@ -61,7 +61,7 @@ func TestCompanyAndAddressAreRead(t *testing.T) {
 	}
 }
 
-func TestSpellingsOfOneFile(t *testing.T) {
+func TestEverySpellingOfAFileGivesTheSamePerson(t *testing.T) {
 	expected := []person{{Name: "Zoë Müller", Phone: "0161 496 0022", Email: "zoe@mueller.example"}}
 	const plain = "Name,Phone,Email\nZoë Müller,0161 496 0022,zoe@mueller.example\n"
 
@@ -79,13 +79,20 @@ func TestSpellingsOfOneFile(t *testing.T) {
 		"text formula":        "Name,Phone,Email\nZoë Müller,=\"0161 496 0022\",Zoë <zoe@mueller.example>",
 		"placeholder":         "Name,Phone,Mobile,Email\nZoë Müller,N/A,0161 496 0022,zoe@mueller.example",
 		"timestamp column":    "Phone,Email,Name\n0161 496 0022,zoe@mueller.example,Zoë Müller\n,,\"Jun 15, 2026 09:30 AM\"",
+		"name and surname":    "Name,Surname,Phone,Email\nZoë,Müller,0161 496 0022,zoe@mueller.example",
+		"first name and name": "First Name,Name,Phone,Email\nZoë,Müller,0161 496 0022,zoe@mueller.example",
+		"surname for sorting": "Name,Surname,Phone,Email\nZoë Müller,MÜLLER,0161 496 0022,zoe@mueller.example",
+		"qualified headers":   "Client Name,Mobile No.,Work Email\nZoë Müller,0161 496 0022,zoe@mueller.example",
+		"numbered headers":    "Name,Phone 1,Email 1\nZoë Müller,0161 496 0022,zoe@mueller.example",
+		"quoted email":        "Name,Phone,Email\nZoë Müller,0161 496 0022,'zoe@mueller.example'",
+		"Exchange address":    "Name,Phone,E-mail Address,E-mail 2 Address\nZoë Müller,0161 496 0022,/o=ExchangeLabs/cn=zoe,zoe@mueller.example",
 		"unnamed column":      "Name,Phone,Email,\nZoë Müller,0161 496 0022,zoe@mueller.example,call back",
 	} {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, expected, parsePeople(t, content)) })
 	}
 }
 
-func TestFirstAccentFarIntoAWindowsFile(t *testing.T) {
+func TestFirstAccentFarIntoAWindowsFileIsDecoded(t *testing.T) {
 	people := parsePeople(t, "Name\n"+strings.Repeat("Plain Name\n", 10_000)+"Zo\xEB\n")
 
 	assert.Equal(t, "Zoë", people[10_000].Name)
@@ -93,6 +100,14 @@ func TestFirstAccentFarIntoAWindowsFile(t *testing.T) {
 
 func TestQuotationMarkInsideACellIsText(t *testing.T) {
 	assert.Equal(t, []person{{Name: `Robert "Bo" Lee`}, {Name: "Ann"}}, parsePeople(t, "Name\nRobert \"Bo\" Lee\nAnn"))
+}
+
+func TestSurnameNullIsNotAPlaceholder(t *testing.T) {
+	assert.Equal(t, []person{{Name: "Chris Null"}}, parsePeople(t, "First Name,Last Name,Email\nChris,Null,NULL"))
+}
+
+func TestSingleKnownColumnKeepsItsSeparator(t *testing.T) {
+	assert.Equal(t, []person{{Name: "Lee, Ann"}}, parsePeople(t, "Name;;\nLee, Ann;;"))
 }
 
 func TestCompanyWithoutAPersonIsTheName(t *testing.T) {
@@ -120,7 +135,7 @@ func TestIgnoredHeadersAreThoseWithValues(t *testing.T) {
 	assert.Equal(t, []string{"Notes"}, file.IgnoredHeaders)
 }
 
-func TestRefusedRows(t *testing.T) {
+func TestRefusedRowNamesItsCause(t *testing.T) {
 	for row, expected := range map[string]openapi.ImportRefusal{
 		",555 0100,":             openapi.ImportRefusalNameMissing,
 		"-----,,":                openapi.ImportRefusalNameMissing,
@@ -133,7 +148,7 @@ func TestRefusedRows(t *testing.T) {
 	}
 }
 
-func TestRefusedFiles(t *testing.T) {
+func TestRefusedFileNamesItsCause(t *testing.T) {
 	for expectedCode, content := range map[string]string{
 		"csv_not_text":       "PK\x03\x04\x14\x00\x06\x00",
 		"csv_no_header":      "Ann Lee,555 0100\nBen Ray,555 0101",

@@ -5,6 +5,7 @@ import (
 	"encoding/csv"
 	"errors"
 	"io"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -95,18 +96,18 @@ func checkQuotes(text string, separator rune) error {
 	}
 }
 
-// findHeader returns the separator and the record, by index, that give the most known headers.
+// findHeader returns the separator and the record, by index, that give the most known headers and then the most columns.
 func findHeader(text string) (separator rune, headerIndex int, err error) {
-	bestCount := 0
+	var bestScore []int
 	for _, candidate := range separators {
 		for index, record := range readRecords(text[:min(len(text), maxPreambleBytes)], candidate, maxPreambleRowCount) {
-			knownCount := lo.CountBy(record.cells, isKnownHeader)
-			if knownCount > bestCount && parseHeader(record).hasNameColumn() {
-				bestCount, separator, headerIndex = knownCount, candidate, index
+			score := []int{lo.CountBy(record.cells, isKnownHeader), record.columnCount}
+			if slices.Compare(score, bestScore) > 0 && parseHeader(record).hasNameColumn() {
+				bestScore, separator, headerIndex = score, candidate, index
 			}
 		}
 	}
-	if bestCount == 0 {
+	if bestScore == nil {
 		err = apperror.Invalid("file", "csv_no_header", "file has no header row with a column such as Name, First Name or Company")
 	}
 	return separator, headerIndex, err

@@ -2603,8 +2603,8 @@ paths:
     get:
       operationId: listTimeEntries
       summary: Entries by start
-      description: With from and to, those that touch the range. A field user gets
-        only their own.
+      description: With from or to, those that touch the range. A field user gets only
+        their own.
       x-roles:
         - admin
         - office
@@ -4787,8 +4787,10 @@ components:
           $ref: '#/components/schemas/ShortText'
     EmployeePatch:
       type: object
-      description: rateEffectiveDate defaults to the start of the current pay period.
-        An empty authSubject unlinks the sign-in id.
+      description: Without rateEffectiveDate, an hourlyRate that differs from today's
+        applies from the start of the current pay period. A rate with a later
+        date than rateEffectiveDate stays. An empty authSubject unlinks the
+        sign-in id.
       required:
         - version
       properties:

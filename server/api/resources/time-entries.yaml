@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listTimeEntries
       summary: Entries by start
-      description: With from and to, those that touch the range. A field user gets only their own.
+      description: With from or to, those that touch the range. A field user gets only their own.
       x-roles: [admin, office, field]
       parameters:
         - {name: employeeId, in: query, schema: {$ref: '#/components/schemas/Id'}}

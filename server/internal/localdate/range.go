@@ -18,13 +18,21 @@ type Range struct {
 // NewRange validates a request's from and to parameters.
 func NewRange(from, to Date) (Range, error) {
 	dates := Range{From: from, To: to}
-	if to.Before(from) {
-		return Range{}, apperror.Invalid("to", "before_start", "to (%s) is before from (%s)", to, from)
+	if err := dates.Validate("from", "to"); err != nil {
+		return Range{}, err
 	}
 	if dates.CountDays() > MaxRangeDays {
 		return Range{}, apperror.OverLimit("to", "range_too_long", MaxRangeDays)
 	}
 	return dates, nil
+}
+
+// Validate refuses a range that ends before it starts. The arguments name the request's fields.
+func (r Range) Validate(fromField, toField string) error {
+	if r.To.Before(r.From) {
+		return apperror.Invalid(toField, "before_start", "%s (%s) is before %s (%s)", toField, r.To, fromField, r.From)
+	}
+	return nil
 }
 
 // CountDays returns the number of dates in the range.

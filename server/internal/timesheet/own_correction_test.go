@@ -83,6 +83,27 @@ func TestOfflineDeletionWinsOverAnApproval(t *testing.T) {
 	f.requireEntries()
 }
 
+func TestOfficeIsToldOnceOfApprovedTimeThatWasDeletedOffline(t *testing.T) {
+	f := newFixture(t)
+	entryID := f.addManualEntry("08:00", "11:00")
+	f.approveEntry(entryID)
+
+	for range 2 {
+		f.Field.Delete(getEntryPath(entryID) + "?editReason=Mistake&isOffline=true").RequireStatus(http.StatusNoContent)
+	}
+
+	assert.Equal(t, []string{"Finn Field deleted their time on Mon Jun 15 after it was reviewed: Mistake"}, f.Admin.ListNoticeTexts())
+}
+
+func TestOfflineDeletionOfUnreviewedTimeSendsNoNotice(t *testing.T) {
+	f := newFixture(t)
+	entryID := f.addManualEntry("08:00", "11:00")
+
+	f.Field.Delete(getEntryPath(entryID) + "?editReason=Mistake&isOffline=true").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, f.Admin.ListNoticeTexts())
+}
+
 func TestReplayFromTheQueueLeavesALaterCorrection(t *testing.T) {
 	f := newFixture(t)
 	entryID := f.addManualEntry("08:00", "11:00")

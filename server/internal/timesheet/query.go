@@ -39,15 +39,13 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	if err != nil {
 		return openapi.TimeEntryList{}, err
 	}
-	switch {
-	case params.From != nil && params.To != nil:
-		dates, err := localdate.NewRange(*params.From, *params.To)
-		if err != nil {
+	if params.From != nil || params.To != nil {
+		// The list is paged, so its range needs no limit.
+		dates := localdate.Range{From: lo.FromPtrOr(params.From, localdate.Earliest), To: lo.FromPtrOr(params.To, localdate.Latest)}
+		if err := dates.Validate("from", "to"); err != nil {
 			return openapi.TimeEntryList{}, err
 		}
 		query = query.Scopes(touchingRange(caller, dates))
-	case params.From != nil || params.To != nil:
-		return openapi.TimeEntryList{}, apperror.Invalid(lo.Ternary(params.To == nil, "to", "from"), "required", "from and to go together")
 	}
 	if params.WorkOrderID != nil {
 		query = query.Where("time_entries.work_order_id = ?", params.WorkOrderID)

@@ -31,8 +31,22 @@ func TestListHasTheEntriesThatTouchTheRange(t *testing.T) {
 	assert.Empty(t, listEntries(f.Office, "from=2026-06-16&to=2026-06-16"))
 }
 
-func TestListNeedsBothEndsOfARange(t *testing.T) {
-	newFixture(t).Office.Get("/time-entries?from=2026-06-14").RequireFieldError("to", "required")
+func TestListTakesAnOpenOrLongRange(t *testing.T) {
+	f := newFixture(t)
+	f.addManualEntry("Sat 08:00", "Sat 09:00")
+	f.addManualEntry("08:00", "09:00")
+
+	for query, expected := range map[string][]string{
+		"from=2026-06-14":               {"08:00"},
+		"to=2026-06-14":                 {"Sat 08:00"},
+		"from=2025-01-01&to=2027-12-31": {"Sat 08:00", "08:00"},
+	} {
+		assert.Equal(t, expected, listStarts(listEntries(f.Office, query)), query)
+	}
+}
+
+func TestListRefusesARangeThatEndsBeforeItsStart(t *testing.T) {
+	newFixture(t).Office.Get("/time-entries?from=2026-06-14&to=2026-06-13").RequireFieldError("to", "before_start")
 }
 
 func TestListContinuesAtItsCursor(t *testing.T) {

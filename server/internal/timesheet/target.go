@@ -19,13 +19,13 @@ type target struct {
 	activity    *model.Activity
 	// isUnassigned is true if every assignment of the caller to the work order had been cancelled.
 	isUnassigned bool
-	// hasStarted is true if a new entry cannot change the work order's status.
-	hasStarted bool
+	// isInProgress is true if a new entry cannot change the status of the work order or its project.
+	isInProgress bool
 }
 
 // One statement serves the lookup, the permission and the flag, because every Start runs it.
 const selectTarget = `
-SELECT work_orders.status IN ('in_progress', 'done') AS has_started,
+SELECT work_orders.status = 'in_progress' AS is_in_progress,
 	count(assignments.id) > 0 AS was_assigned,
 	bool_and(assignments.cancelled_at IS NOT NULL AND assignments.cancelled_at <= ?) AS is_unassigned
 FROM work_orders
@@ -44,7 +44,7 @@ func findTarget(tx *gorm.DB, caller access.Caller, workOrderID *uuid.UUID, activ
 		return target{activity: (*model.Activity)(activity)}, nil
 	}
 
-	var row struct{ HasStarted, WasAssigned, IsUnassigned bool }
+	var row struct{ IsInProgress, WasAssigned, IsUnassigned bool }
 	query := tx.Raw(selectTarget, start, caller.EmployeeID, workOrderID, caller.CompanyID).Scan(&row)
 	switch {
 	case query.Error != nil:
@@ -54,5 +54,5 @@ func findTarget(tx *gorm.DB, caller access.Caller, workOrderID *uuid.UUID, activ
 	case caller.IsField() && !row.WasAssigned:
 		return target{}, apperror.Forbidden("the caller was never assigned to work order %s", workOrderID)
 	}
-	return target{workOrderID: workOrderID, isUnassigned: row.IsUnassigned, hasStarted: row.HasStarted}, nil
+	return target{workOrderID: workOrderID, isUnassigned: row.IsUnassigned, isInProgress: row.IsInProgress}, nil
 }

@@ -59,7 +59,7 @@ func (w writer) startTimer(caller access.Caller, timer *model.Timer, body openap
 	} else {
 		err = w.updateTimer(timer, w.newSyncEdit(), setEnds)
 	}
-	if err == nil && !target.hasStarted {
+	if err == nil && !target.isInProgress {
 		err = w.refreshWorkOrders(timer.WorkOrderID)
 	}
 	if err == nil && slices.ContainsFunc(timer.Stops, func(stop model.TimerStop) bool { return stop.MarkDone }) {

@@ -72,6 +72,16 @@ func TestStartPutsTheWorkOrderAndItsProjectInProgress(t *testing.T) {
 	assert.Equal(t, model.ProjectActive, testserver.Reload[model.Project](f.Server, f.workOrder.ProjectID).Status)
 }
 
+func TestFirstTimeOnADoneWorkOrderMakesItsProjectActive(t *testing.T) {
+	f := newFixture(t)
+	f.Office.Patch("/work-orders/"+f.workOrder.ID.String(), JSON{"version": 1, "status": "done"}).RequireStatus(http.StatusOK)
+
+	f.recordTimer("08:00", "11:00")
+
+	assert.Equal(t, model.WorkOrderDone, f.getWorkOrderStatus())
+	assert.Equal(t, model.ProjectActive, testserver.Reload[model.Project](f.Server, f.workOrder.ProjectID).Status)
+}
+
 func TestFinishWhilePausedMarksTheWorkOrderDone(t *testing.T) {
 	f := newFixture(t)
 	timerID := f.startTimer("08:00")

@@ -110,6 +110,11 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 		if err := c.refreshWorkOrders(deleted.WorkOrderID); err != nil {
 			return err
 		}
+		if !c.cause.isAdmin && wasReviewed(c.entry) {
+			if err := c.reportReviewedDeletion(caller, deleted, c.cause); err != nil {
+				return err
+			}
+		}
 		return c.announceEdit(caller, deleted, c.cause)
 	})
 }

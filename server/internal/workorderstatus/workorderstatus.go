@@ -12,7 +12,7 @@ import (
 // on site must not make the office's open form stale.
 const refreshStatuses = `
 WITH derived AS (
-	SELECT id, CASE
+	SELECT id, project_id, status AS stored_status, CASE
 		WHEN EXISTS (SELECT 1 FROM time_entries WHERE work_order_id = work_orders.id AND deleted_at IS NULL) THEN 'in_progress'
 		WHEN EXISTS (SELECT 1 FROM assignments WHERE work_order_id = work_orders.id AND status <> 'cancelled') THEN 'scheduled'
 		ELSE 'open'
@@ -21,15 +21,16 @@ WITH derived AS (
 ), changed AS (
 	UPDATE work_orders SET status = derived.status FROM derived
 	WHERE work_orders.id = derived.id AND work_orders.status NOT IN ('done', derived.status)
-	RETURNING work_orders.project_id, work_orders.status
+	RETURNING work_orders.id
 ), activated AS (
 	UPDATE projects SET status = 'active'
-	WHERE status = 'planned' AND id IN (SELECT project_id FROM changed WHERE status = 'in_progress')
+	WHERE status = 'planned' AND id IN (SELECT project_id FROM derived WHERE status = 'in_progress' AND stored_status <> status)
+	RETURNING id
 )
-SELECT count(*) > 0 FROM changed`
+SELECT EXISTS (SELECT 1 FROM changed) OR EXISTS (SELECT 1 FROM activated)`
 
 // Refresh derives the status of each work order that is not done, and makes a planned project
-// active when one of them goes into progress. It reports whether any status changed.
+// active when time is recorded on one of them. It reports whether any status changed.
 func Refresh(tx *gorm.DB, workOrderIDs ...uuid.UUID) (hasChanged bool, err error) {
 	if err := tx.Raw(refreshStatuses, workOrderIDs).Scan(&hasChanged).Error; err != nil {
 		return false, fmt.Errorf("refresh the status of work orders %v: %w", workOrderIDs, err)

@@ -16,6 +16,19 @@ func LockCompany(tx *gorm.DB, companyID uuid.UUID) (model.Company, error) {
 	return company, err
 }
 
+// LockCompanyAndEmployees holds off every write to the company's settings, rates, timers, entries
+// and assignments. A rare write that reaches many work orders, or that deletes a row which those
+// writes refer to, takes it first: no order of the later row locks could prevent a deadlock.
+func LockCompanyAndEmployees(tx *gorm.DB, companyID uuid.UUID) (model.Company, error) {
+	company, err := LockCompany(tx, companyID)
+	if err != nil {
+		return company, err
+	}
+	var employeeIDs []uuid.UUID
+	err = database.ForUpdate(tx).Model(&model.Employee{}).Scopes(database.InCompany(companyID)).Order("id").Pluck("id", &employeeIDs).Error
+	return company, err
+}
+
 // LockEmployees locks employees of the caller's company and returns them by id.
 // Timer, entry and assignment writes hold this lock; the fixed order prevents deadlocks.
 func LockEmployees(tx *gorm.DB, companyID uuid.UUID, ids ...uuid.UUID) (map[uuid.UUID]model.Employee, error) {

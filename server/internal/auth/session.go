@@ -106,10 +106,13 @@ func (s *Service) RenewToken(ctx context.Context, account Account) (string, erro
 // SignOut ends the account's session and closes its WebSocket.
 func (s *Service) SignOut(ctx context.Context, account Account) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Delete(&model.Session{ID: account.SessionID}).Error; err != nil || account.Caller == nil {
-			return err
+		// The employee's row is locked before the session's, as in a deactivation.
+		if account.Caller != nil {
+			if err := disconnectEmployee(tx, account.Caller.CompanyID, account.Caller.EmployeeID); err != nil {
+				return err
+			}
 		}
-		return disconnectEmployee(tx, account.Caller.CompanyID, account.Caller.EmployeeID)
+		return tx.Delete(&model.Session{ID: account.SessionID}).Error
 	})
 }
 

@@ -38,6 +38,9 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 	deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
 	archived := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
+		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
+			return deleted, err
+		}
 		contact, err := database.Lock[model.Contact](tx, caller.CompanyID, id)
 		if err != nil {
 			return deleted, database.IgnoreDeleted[model.Contact](tx, caller.CompanyID, id, err)

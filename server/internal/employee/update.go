@@ -85,12 +85,13 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 	})
 }
 
-// lockEmployee locks the company first, so that two admins cannot demote each other at once.
+// lockEmployee locks every employee, so that two admins cannot demote each other
+// at once, and because a deactivation reaches all of the employee's work orders.
 func lockEmployee(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Employee, error) {
-	if _, err := access.LockCompany(tx, caller.CompanyID); err != nil {
+	if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
 		return model.Employee{}, err
 	}
-	return database.Lock[model.Employee](tx, caller.CompanyID, id)
+	return database.Find[model.Employee](tx, caller.CompanyID, id)
 }
 
 func listChanges(employee model.Employee, patch openapi.EmployeePatch) database.Changes {

@@ -46,7 +46,7 @@ func (s *Service) Close(ctx context.Context, caller access.Caller, input openapi
 }
 
 func closePeriod(tx *gorm.DB, caller access.Caller, input openapi.NewClosing) error {
-	company, err := lockPayroll(tx, caller.CompanyID)
+	company, err := access.LockCompanyAndEmployees(tx, caller.CompanyID)
 	if err != nil {
 		return err
 	}
@@ -83,17 +83,6 @@ func closePeriod(tx *gorm.DB, caller access.Caller, input openapi.NewClosing) er
 		return err
 	}
 	return publishChange(tx, company.ID)
-}
-
-// lockPayroll holds off every write to the company's settings, rates, entries and assignments.
-func lockPayroll(tx *gorm.DB, companyID uuid.UUID) (model.Company, error) {
-	company, err := access.LockCompany(tx, companyID)
-	if err != nil {
-		return company, err
-	}
-	var employeeIDs []uuid.UUID
-	err = database.ForUpdate(tx).Model(&model.Employee{}).Scopes(database.InCompany(companyID)).Order("id").Pluck("id", &employeeIDs).Error
-	return company, err
 }
 
 func draftClosing(tx *gorm.DB, company model.Company, date localdate.Date) (closingDraft, error) {

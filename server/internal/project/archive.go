@@ -16,6 +16,9 @@ import (
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
 		deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
+		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
+			return deleted, err
+		}
 		project, err := database.Find[model.Project](tx, caller.CompanyID, id)
 		if err != nil {
 			return deleted, database.IgnoreDeleted[model.Project](tx, caller.CompanyID, id, err)

@@ -18,6 +18,12 @@ import (
 // Update changes a project.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.ProjectPatch) (openapi.Project, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Project, error) {
+		// A change of status can cancel the assignments of every work order.
+		if patch.Status != nil {
+			if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
+				return openapi.Project{}, err
+			}
+		}
 		project, err := database.Lock[model.Project](tx, caller.CompanyID, id)
 		if err != nil {
 			return openapi.Project{}, err

@@ -38,6 +38,9 @@ func FindDefaultSite(tx *gorm.DB, project model.Project) (site openapi.Site, err
 // SaveSiteLocation gives coordinates taken on site to the project's work orders at that address that have none.
 func (s *Service) SaveSiteLocation(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.SiteLocation) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
+			return err
+		}
 		workOrder, err := database.Find[model.WorkOrder](tx, caller.CompanyID, id)
 		if err == nil {
 			err = access.WorkOrders.RequireEverAssigned(tx, caller, id)

@@ -21,6 +21,12 @@ import (
 // Update changes, finishes or reopens a work order.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.WorkOrderPatch) (openapi.WorkOrder, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
+		// Reopening can lock the project after the work order; cancelling the project takes the other order.
+		if patch.Status != nil {
+			if _, err := access.LockCompany(tx, caller.CompanyID); err != nil {
+				return openapi.WorkOrder{}, err
+			}
+		}
 		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
 		if err != nil {
 			return openapi.WorkOrder{}, err
@@ -45,6 +51,9 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
 		result := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
+		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
+			return result, err
+		}
 		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
 		if err != nil {
 			return result, database.IgnoreDeleted[model.WorkOrder](tx, caller.CompanyID, id, err)

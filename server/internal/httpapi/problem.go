@@ -63,6 +63,7 @@ func toAppError(err error) *apperror.Error {
 // mapPostgresError classifies by SQLSTATE: https://www.postgresql.org/docs/current/errcodes-appendix.html
 func mapPostgresError(err *pgconn.PgError) *apperror.Error {
 	const (
+		foreignKeyViolation  = "23503"
 		uniqueViolation      = "23505"
 		invalidByteSequence  = "22021"
 		transactionRollback  = "40"
@@ -72,6 +73,8 @@ func mapPostgresError(err *pgconn.PgError) *apperror.Error {
 	switch class := err.Code[:2]; {
 	case err.Code == uniqueViolation && strings.HasSuffix(err.ConstraintName, "_pkey"):
 		return apperror.Conflict("id_taken", "an id in the request belongs to another record")
+	case err.Code == foreignKeyViolation:
+		return apperror.NotFound("a record that the request refers to was deleted during the request")
 	case err.Code == invalidByteSequence:
 		return apperror.New(http.StatusBadRequest, "invalid_input", "text must be UTF-8 without NUL characters")
 	case class == transactionRollback || class == resourcesExhausted || class == operatorIntervention:

@@ -1,6 +1,7 @@
 package project
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -48,7 +49,8 @@ func lockQuote(tx *gorm.DB, caller access.Caller, quoteID, contactID uuid.UUID) 
 	case quote.Status != model.QuoteAccepted:
 		return nil, apperror.Conflict("quote_not_accepted", "quote %s has status %s, expected accepted", quoteID, quote.Status)
 	case quote.ContactID != contactID:
-		return nil, apperror.Invalid("quoteId", "invalid", "quote %s is not a quote of contact %s", quoteID, contactID)
+		_, err := database.Find[model.Contact](tx, caller.CompanyID, contactID)
+		return nil, cmp.Or[error](err, apperror.Invalid("quoteId", "invalid", "quote %s is not a quote of contact %s", quoteID, contactID))
 	}
 	err = tx.Model(&model.Project{}).Where("quote_id = ?", quoteID).Pluck("id", &projectIDs).Error
 	return projectIDs, err

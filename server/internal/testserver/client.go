@@ -10,6 +10,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/legacy"
@@ -116,7 +117,13 @@ func validateResponse(request *http.Request, response Response) error {
 		Status:                 response.Status,
 		Header:                 response.Header,
 		Body:                   io.NopCloser(bytes.NewReader(response.Body)),
-		Options:                &openapi3filter.Options{ExcludeResponseBody: !strings.Contains(response.Header.Get("Content-Type"), "json")},
+		Options: &openapi3filter.Options{
+			ExcludeResponseBody: !strings.Contains(response.Header.Get("Content-Type"), "json"),
+			// Only requests are limited to the years 1900 to 2199: the period around such a date can pass them.
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{
+				openapi3.WithStringFormatValidator("date", openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringDate)),
+			},
+		},
 	})
 }
 

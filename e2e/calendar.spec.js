@@ -181,3 +181,29 @@ test('two moves made offline both give way to the server’s version', async ({
   await expect(findButton(page, /^Fit units, .*1:00 – 5:00 PM/)).toBeVisible();
   expect(await listAssignments(company)).toMatchObject([{start, version: 2}]);
 });
+
+test('a sick day’s job is given to someone else', async ({
+  company,
+  openApp,
+}) => {
+  const jess = await company.addEmployee({name: 'Jess Tran'});
+  await assignAsPlanned(
+    company,
+    await createWorkOrder(company, 'Fit units'),
+    await company.addEmployee(),
+  );
+  const page = await openApp(company.admin);
+  await findButton(page, /^Marco Ortiz, /).click();
+  await findButton(page, 'Record time off').click();
+  await page.getByRole('radio', {name: 'Sick'}).click();
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Reassign Fit units').click();
+  await page.getByRole('radio', {name: 'Jess Tran'}).click();
+  await getButton(page, 'Reassign').click();
+
+  await expect(page.getByText('No jobs are left on these days')).toBeVisible();
+  await expect
+    .poll(() => listAssignments(company))
+    .toMatchObject([{employeeId: jess.id}]);
+});

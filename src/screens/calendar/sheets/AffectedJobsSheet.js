@@ -95,7 +95,7 @@ const AffectedJobsSheet = ({params, close}) => {
   return (
     <BottomSheet
       title="Jobs during this time off"
-      subtitle="Give each one to someone else, or cancel it"
+      subtitle="The time off is saved. Reassign or cancel each job."
       footer={footer}>
       <QueryState query={{data: assignments, error, refetch}} isCompact>
         {items => items.map(renderAssignment)}

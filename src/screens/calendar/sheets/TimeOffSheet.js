@@ -39,12 +39,14 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
   const [deleteTimeOff] = useDeleteTimeOffMutation();
   const [listAssignments] = useLazyListAssignmentsQuery();
 
-  const offerToClearJobs = async ({employeeId, startDate, endDate}) => {
+  const reportSavedTimeOff = async ({employeeId, startDate, endDate}) => {
     const params = {employeeId, from: startDate, to: endDate};
     const {data, error} = await listAssignments(params);
     // After an error the sheet opens too, with Retry: the jobs must not go unnoticed.
     if (error || data.items.some(item => !hasEnded(item, Date.now()))) {
       openOverlay(AffectedJobsSheet, {params});
+    } else {
+      showToast('Time off saved');
     }
   };
 
@@ -62,7 +64,7 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
         ? updateTimeOff({id, version, ...fields})
         : createTimeOff({id, employeeId, ...fields});
       const saved = await request.unwrap();
-      await offerToClearJobs(saved);
+      await reportSavedTimeOff(saved);
       return saved;
     },
   });
@@ -92,8 +94,7 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
     <FormSheet
       title={timeOff ? 'Time off' : 'Record time off'}
       subtitle={employee?.name}
-      form={form}
-      successMessage="Time off saved">
+      form={form}>
       {!employee && (
         <SelectField
           name="employeeId"

@@ -9,6 +9,7 @@ import (
 	"maps"
 	"net"
 	"net/http"
+	"slices"
 	"strings"
 
 	"github.com/gin-gonic/gin"
@@ -53,11 +54,17 @@ func toAppError(err error) *apperror.Error {
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return mapPostgresError(postgresError)
 	}
-	_, isNetworkError := errors.AsType[net.Error](err)
-	if isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled) {
+	if isConnectionError(err) {
 		return newUnavailableError()
 	}
 	return newInternalError()
+}
+
+// isConnectionError reports whether the connection to PostgreSQL or to the client was lost.
+func isConnectionError(err error) bool {
+	_, isNetworkError := errors.AsType[net.Error](err)
+	causes := []error{driver.ErrBadConn, pgconn.ErrConnClosed, io.ErrUnexpectedEOF, context.Canceled}
+	return isNetworkError || slices.ContainsFunc(causes, func(cause error) bool { return errors.Is(err, cause) })
 }
 
 // mapPostgresError classifies by SQLSTATE: https://www.postgresql.org/docs/current/errcodes-appendix.html

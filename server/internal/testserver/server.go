@@ -78,6 +78,14 @@ func New(t *testing.T, configure ...func(*config.Config)) *Server {
 	return server
 }
 
+// Attach returns a Server whose clients and sockets call another process, at url.
+func (s *Server) Attach(url string) *Server {
+	attached := &Server{t: s.t, URL: url, DB: s.DB, Config: s.Config}
+	attached.now.Store(s.now.Load())
+	attached.listenOnce.Do(func() {}) // That process runs its own hub.
+	return attached
+}
+
 // Now returns the server's time.
 func (s *Server) Now() time.Time { return *s.now.Load() }
 

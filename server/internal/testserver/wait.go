@@ -19,12 +19,13 @@ func WaitUntil(t testing.TB, description string, isMet func() bool) {
 	}
 }
 
-// WaitForBlockedQuery waits until a query in db's database is waiting for a lock.
-func WaitForBlockedQuery(t testing.TB, db *gorm.DB) {
+// WaitForBlockedQueries waits until expectedCount queries in db's database are waiting for a lock.
+func WaitForBlockedQueries(t testing.TB, db *gorm.DB, expectedCount int) {
 	t.Helper()
-	WaitUntil(t, "a query waits for a lock", func() (isBlocked bool) {
-		require.NoError(t, db.Raw(`SELECT EXISTS (SELECT 1 FROM pg_stat_activity
-			WHERE datname = current_database() AND wait_event_type = 'Lock')`).Scan(&isBlocked).Error)
-		return isBlocked
+	WaitUntil(t, "queries wait for a lock", func() bool {
+		var blockedCount int
+		require.NoError(t, db.Raw(`SELECT count(*) FROM pg_stat_activity
+			WHERE datname = current_database() AND wait_event_type = 'Lock'`).Scan(&blockedCount).Error)
+		return blockedCount >= expectedCount
 	})
 }

@@ -15,6 +15,7 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
+	"crewsquare/internal/config"
 	"crewsquare/internal/model"
 	"crewsquare/internal/testserver"
 )
@@ -30,7 +31,16 @@ type scenario struct {
 }
 
 func newServer(t *testing.T) *testserver.Server {
-	return testserver.New(t, testserver.NewMailbox(t).Configure)
+	return testserver.New(t, testserver.NewMailbox(t).Configure, disableSynchronousCommit)
+}
+
+// disableSynchronousCommit keeps the thousands of commits here from waiting for the disk.
+func disableSynchronousCommit(settings *config.Config) {
+	address := lo.Must(url.Parse(settings.DatabaseURL))
+	query := address.Query()
+	query.Set("synchronous_commit", "off")
+	address.RawQuery = query.Encode()
+	settings.DatabaseURL = address.String()
 }
 
 // newScenario gives the records to a field user.
@@ -62,10 +72,14 @@ func newScenarioWithOwner(t *testing.T, server *testserver.Server, ownerRole mod
 // newFullScenario has a record of every kind.
 func newFullScenario(t *testing.T, server *testserver.Server) *scenario {
 	s := newScenario(t, server)
+	s.createAllRecords()
+	return s
+}
+
+func (s *scenario) createAllRecords() {
 	for _, name := range slices.Sorted(maps.Keys(stepsByRecord)) {
 		s.getID(name)
 	}
-	return s
 }
 
 func (s *scenario) getID(name string) uuid.UUID {

@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/storage"
@@ -22,16 +23,8 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, reader *mult
 		if err != nil {
 			return err
 		}
-		attachment, err = database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Attachment, error) {
-			isReplay, err := database.ClaimID[model.File](tx, caller.CompanyID, caller.EmployeeID, id)
-			if err == nil && !isReplay {
-				err = insertAttachment(tx, caller, id, form)
-			}
-			if err != nil {
-				return openapi.Attachment{}, err
-			}
-			return getAttachment(tx, caller, id)
-		})
+		insert := func(tx *gorm.DB) error { return insertAttachment(tx, caller, id, form) }
+		attachment, err = idempotent.Create[model.File](ctx, s.db, caller, id, insert, getAttachment)
 		return err
 	})
 	return attachment, err

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -24,27 +25,21 @@ func NewService(db *gorm.DB) *Service { return &Service{db: db} }
 
 // Get returns one contact.
 func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Contact, error) {
-	db := s.db.WithContext(ctx)
-	contact, err := database.Find[model.Contact](db, caller.CompanyID, id)
+	return getContact(s.db.WithContext(ctx), caller, id)
+}
+
+func getContact(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Contact, error) {
+	contact, err := database.Find[model.Contact](tx, caller.CompanyID, id)
 	if err != nil {
 		return openapi.Contact{}, err
 	}
-	return ToResponse(contact), access.Contacts.RequireRead(db, caller, id)
+	return ToResponse(contact), access.Contacts.RequireRead(tx, caller, id)
 }
 
 // Create adds a contact.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewContact) (openapi.Contact, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Contact, error) {
-		isReplay, err := database.ClaimID[model.Contact](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertContact(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.Contact{}, err
-		}
-		contact, err := database.Find[model.Contact](tx, caller.CompanyID, body.ID)
-		return ToResponse(contact), err
-	})
+	insert := func(tx *gorm.DB) error { return insertContact(tx, caller, body) }
+	return idempotent.Create[model.Contact](ctx, s.db, caller, body.ID, insert, getContact)
 }
 
 func insertContact(tx *gorm.DB, caller access.Caller, body openapi.NewContact) error {

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -31,23 +32,18 @@ func (s *Service) ListRequirements(ctx context.Context, caller access.Caller, pa
 
 // GetRequirement returns one requirement.
 func (s *Service) GetRequirement(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Requirement, error) {
-	requirement, err := database.Find[model.Requirement](s.db.WithContext(ctx), caller.CompanyID, id)
+	return getRequirement(s.db.WithContext(ctx), caller, id)
+}
+
+func getRequirement(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Requirement, error) {
+	requirement, err := database.Find[model.Requirement](tx, caller.CompanyID, id)
 	return toRequirementResponse(requirement), err
 }
 
 // CreateRequirement adds a requirement. An archived contact takes one too, since it may have been recorded offline.
 func (s *Service) CreateRequirement(ctx context.Context, caller access.Caller, body openapi.NewRequirement) (openapi.Requirement, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Requirement, error) {
-		isReplay, err := database.ClaimID[model.Requirement](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertRequirement(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.Requirement{}, err
-		}
-		requirement, err := database.Find[model.Requirement](tx, caller.CompanyID, body.ID)
-		return toRequirementResponse(requirement), err
-	})
+	insert := func(tx *gorm.DB) error { return insertRequirement(tx, caller, body) }
+	return idempotent.Create[model.Requirement](ctx, s.db, caller, body.ID, insert, getRequirement)
 }
 
 func insertRequirement(tx *gorm.DB, caller access.Caller, body openapi.NewRequirement) error {

@@ -9,7 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
-	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
@@ -28,16 +28,8 @@ func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID
 
 // SendEmail queues an email with a signed document's PDF.
 func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Email, error) {
-		isReplay, err := database.ClaimID[model.Email](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = s.enqueueEmail(tx, caller, id, body)
-		}
-		if err != nil {
-			return openapi.Email{}, err
-		}
-		return mail.Get(tx, caller.CompanyID, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return s.enqueueEmail(tx, caller, id, body) }
+	return idempotent.Create[model.Email](ctx, s.db, caller, body.ID, insert, mail.Get)
 }
 
 func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, body openapi.NewEmail) error {

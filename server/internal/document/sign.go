@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/notification"
 	"crewsquare/internal/openapi"
@@ -28,17 +29,8 @@ func (s *Service) Sign(ctx context.Context, caller access.Caller, documentID uui
 	if err := validateStrokes(body.StrokesSvg); err != nil {
 		return openapi.Signature{}, err
 	}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Signature, error) {
-		isReplay, err := database.ClaimID[model.Signature](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertSignature(tx, caller, documentID, body)
-		}
-		if err != nil {
-			return openapi.Signature{}, err
-		}
-		row, err := database.Find[signatureRow](querySignatures(tx), caller.CompanyID, body.ID)
-		return toSignatureResponse(row), err
-	})
+	insert := func(tx *gorm.DB) error { return insertSignature(tx, caller, documentID, body) }
+	return idempotent.Create[model.Signature](ctx, s.db, caller, body.ID, insert, findSignature)
 }
 
 func validateStrokes(svg string) error {

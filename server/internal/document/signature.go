@@ -58,6 +58,12 @@ func (s *Service) GetSignature(ctx context.Context, caller access.Caller, id uui
 	return toSignatureResponse(row), access.Projects.RequireRead(db, caller, row.ProjectID)
 }
 
+// findSignature does not check the caller's assignments.
+func findSignature(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Signature, error) {
+	row, err := database.Find[signatureRow](querySignatures(tx), caller.CompanyID, id)
+	return toSignatureResponse(row), err
+}
+
 func toSignatureResponse(row signatureRow) openapi.Signature {
 	return openapi.Signature{
 		ID: row.ID, DocumentID: row.DocumentID, DocumentVersion: row.DocumentVersion,

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -31,26 +32,26 @@ func (s *Service) ListTemplates(ctx context.Context, caller access.Caller, param
 
 // GetTemplate returns one template.
 func (s *Service) GetTemplate(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DocumentTemplate, error) {
-	template, err := database.Find[model.DocumentTemplate](s.db.WithContext(ctx), caller.CompanyID, id)
+	return getTemplate(s.db.WithContext(ctx), caller, id)
+}
+
+func getTemplate(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.DocumentTemplate, error) {
+	template, err := database.Find[model.DocumentTemplate](tx, caller.CompanyID, id)
 	return toTemplateResponse(template), err
 }
 
 // CreateTemplate adds a template.
 func (s *Service) CreateTemplate(ctx context.Context, caller access.Caller, body openapi.NewDocumentTemplate) (openapi.DocumentTemplate, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DocumentTemplate, error) {
-		isReplay, err := database.ClaimID[model.DocumentTemplate](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = tx.Create(&model.DocumentTemplate{Record: model.NewRecord(body.ID, caller.CompanyID), Title: body.Title, Body: body.Body}).Error
-		}
-		if err != nil {
-			return openapi.DocumentTemplate{}, err
-		}
-		template, err := database.Find[model.DocumentTemplate](tx, caller.CompanyID, body.ID)
-		if err != nil {
-			return openapi.DocumentTemplate{}, err
-		}
-		return toTemplateResponse(template), live.PublishToOffice(tx, caller.CompanyID, live.Documents)
-	})
+	insert := func(tx *gorm.DB) error { return insertTemplate(tx, caller, body) }
+	return idempotent.Create[model.DocumentTemplate](ctx, s.db, caller, body.ID, insert, getTemplate)
+}
+
+func insertTemplate(tx *gorm.DB, caller access.Caller, body openapi.NewDocumentTemplate) error {
+	template := model.DocumentTemplate{Record: model.NewRecord(body.ID, caller.CompanyID), Title: body.Title, Body: body.Body}
+	if err := tx.Create(&template).Error; err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Documents)
 }
 
 // UpdateTemplate changes a template. The documents made from it stay as they are.

@@ -9,22 +9,15 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
 // Create adds a draft.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewDocument) (openapi.Document, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Document, error) {
-		isReplay, err := database.ClaimID[model.Document](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertDraft(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.Document{}, err
-		}
-		return getDocument(tx, caller, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return insertDraft(tx, caller, body) }
+	return idempotent.Create[model.Document](ctx, s.db, caller, body.ID, insert, getDocument)
 }
 
 func insertDraft(tx *gorm.DB, caller access.Caller, body openapi.NewDocument) error {

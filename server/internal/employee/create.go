@@ -14,6 +14,7 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/auth"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
@@ -32,16 +33,8 @@ If the app says "Account not linked to a company.", send the sign-in id that it 
 
 // Create adds an employee and, where email is set up, invites them.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewEmployee) (openapi.Employee, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
-		isReplay, err := database.ClaimID[model.Employee](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = s.insertEmployee(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.Employee{}, err
-		}
-		return getEmployee(tx, caller, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return s.insertEmployee(tx, caller, body) }
+	return idempotent.Create[model.Employee](ctx, s.db, caller, body.ID, insert, getEmployee)
 }
 
 func (s *Service) insertEmployee(tx *gorm.DB, caller access.Caller, body openapi.NewEmployee) error {

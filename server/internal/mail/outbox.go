@@ -40,8 +40,8 @@ func Enqueue(tx *gorm.DB, company model.Company, email model.Email) (openapi.Ema
 }
 
 // Get returns an email's delivery state.
-func Get(tx *gorm.DB, companyID, id uuid.UUID) (openapi.Email, error) {
-	email, err := database.Find[model.Email](tx.Omit("attachment"), companyID, id)
+func Get(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Email, error) {
+	email, err := database.Find[model.Email](tx.Omit("attachment"), caller.CompanyID, id)
 	return toResponse(email), err
 }
 

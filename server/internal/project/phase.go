@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
@@ -29,17 +30,8 @@ UPDATE plan_phases SET sort_order = ordered.sort_order FROM (
 
 // CreatePhase adds a phase at the end of a project's plan.
 func (s *Service) CreatePhase(ctx context.Context, caller access.Caller, body openapi.NewPlanPhase) (openapi.PlanPhase, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.PlanPhase, error) {
-		isReplay, err := database.ClaimID[model.PlanPhase](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertPhase(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.PlanPhase{}, err
-		}
-		phase, err := database.Find[model.PlanPhase](tx, caller.CompanyID, body.ID)
-		return toPhaseResponse(phase), err
-	})
+	insert := func(tx *gorm.DB) error { return insertPhase(tx, caller, body) }
+	return idempotent.Create[model.PlanPhase](ctx, s.db, caller, body.ID, insert, getPhase)
 }
 
 // UpdatePhase changes a phase.
@@ -130,6 +122,11 @@ func validateDates(start, end localdate.Date) error {
 		return apperror.Invalid("end", "before_start", "end (%s) is before start (%s)", end, start)
 	}
 	return nil
+}
+
+func getPhase(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.PlanPhase, error) {
+	phase, err := database.Find[model.PlanPhase](tx, caller.CompanyID, id)
+	return toPhaseResponse(phase), err
 }
 
 func loadPhases(tx *gorm.DB, projectID uuid.UUID) (phases []model.PlanPhase, err error) {

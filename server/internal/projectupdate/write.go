@@ -11,22 +11,15 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
 // Create posts an update. An archived project or a cancelled job takes one too, since it may have been written offline.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewUpdate) (openapi.Update, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Update, error) {
-		isReplay, err := database.ClaimID[model.Update](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertUpdate(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.Update{}, err
-		}
-		return findUpdate(tx, caller, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return insertUpdate(tx, caller, body) }
+	return idempotent.Create[model.Update](ctx, s.db, caller, body.ID, insert, findUpdate)
 }
 
 func insertUpdate(tx *gorm.DB, caller access.Caller, body openapi.NewUpdate) error {

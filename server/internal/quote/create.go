@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -25,7 +26,7 @@ type draft struct {
 
 // Create adds a draft.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewQuote) (openapi.Quote, error) {
-	return s.createOnce(ctx, caller, body.ID, func(tx *gorm.DB) error {
+	insert := func(tx *gorm.DB) error {
 		lines, err := parseLines(lo.FromPtr(body.Lines))
 		if err != nil {
 			return err
@@ -34,23 +35,25 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 			id: body.ID, contactID: body.ContactID, lines: lines,
 			notes: lo.FromPtr(body.Notes), terms: lo.FromPtrOr(body.Terms, caller.Company.QuoteTerms),
 		})
-	})
+	}
+	return idempotent.Create[model.Quote](ctx, s.db, caller, body.ID, insert, getQuote)
 }
 
 // Duplicate copies any quote into a new draft.
 func (s *Service) Duplicate(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.QuoteCopy) (openapi.Quote, error) {
-	return s.createOnce(ctx, caller, body.ID, func(tx *gorm.DB) error {
+	insert := func(tx *gorm.DB) error {
 		original, err := database.Find[model.Quote](tx, caller.CompanyID, id)
 		if err != nil {
 			return err
 		}
 		return insertCopy(tx, caller, original, body)
-	})
+	}
+	return idempotent.Create[model.Quote](ctx, s.db, caller, body.ID, insert, getQuote)
 }
 
 // Revise declines a sent quote and copies it into a new draft.
 func (s *Service) Revise(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.QuoteCopy) (openapi.Quote, error) {
-	return s.createOnce(ctx, caller, body.ID, func(tx *gorm.DB) error {
+	insert := func(tx *gorm.DB) error {
 		original, err := database.Lock[model.Quote](tx, caller.CompanyID, id)
 		if err != nil {
 			return err
@@ -62,21 +65,8 @@ func (s *Service) Revise(ctx context.Context, caller access.Caller, id uuid.UUID
 			return err
 		}
 		return saveQuote(tx, original, database.Changes{"status": model.QuoteDeclined, "answered_at": database.Now(tx), "revision_id": body.ID})
-	})
-}
-
-// createOnce runs insert unless the request is a replay, and returns the quote with id.
-func (s *Service) createOnce(ctx context.Context, caller access.Caller, id uuid.UUID, insert func(*gorm.DB) error) (openapi.Quote, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Quote, error) {
-		isReplay, err := database.ClaimID[model.Quote](tx, caller.CompanyID, caller.EmployeeID, id)
-		if err == nil && !isReplay {
-			err = insert(tx)
-		}
-		if err != nil {
-			return openapi.Quote{}, err
-		}
-		return getQuote(tx, caller, id)
-	})
+	}
+	return idempotent.Create[model.Quote](ctx, s.db, caller, body.ID, insert, getQuote)
 }
 
 func insertCopy(tx *gorm.DB, caller access.Caller, original model.Quote, body openapi.QuoteCopy) error {

@@ -10,6 +10,7 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
@@ -28,16 +29,8 @@ func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID
 
 // SendEmail queues an email with the quote's PDF, and marks a draft as sent.
 func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Email, error) {
-		isReplay, err := database.ClaimID[model.Email](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = s.enqueueEmail(tx, caller, id, body)
-		}
-		if err != nil {
-			return openapi.Email{}, err
-		}
-		return mail.Get(tx, caller.CompanyID, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return s.enqueueEmail(tx, caller, id, body) }
+	return idempotent.Create[model.Email](ctx, s.db, caller, body.ID, insert, mail.Get)
 }
 
 func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, body openapi.NewEmail) error {

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
@@ -32,16 +33,8 @@ func (s *Service) Cancel(ctx context.Context, caller access.Caller, id uuid.UUID
 
 // Reassign cancels an assignment and creates one for another employee.
 func (s *Service) Reassign(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.Reassignment) (openapi.Assignment, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Assignment, error) {
-		isReplay, err := database.ClaimID[model.Assignment](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = replaceAssignment(tx, caller, id, body)
-		}
-		if err != nil {
-			return openapi.Assignment{}, err
-		}
-		return getAssignment(tx, caller, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return replaceAssignment(tx, caller, id, body) }
+	return idempotent.Create[model.Assignment](ctx, s.db, caller, body.ID, insert, getAssignment)
 }
 
 func replaceAssignment(tx *gorm.DB, caller access.Caller, id uuid.UUID, body openapi.Reassignment) error {

@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
@@ -37,23 +38,18 @@ func (s *Service) ListTimeOff(ctx context.Context, caller access.Caller, params 
 
 // GetTimeOff returns one time off record.
 func (s *Service) GetTimeOff(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.TimeOff, error) {
-	timeOff, err := database.Find[model.TimeOff](s.db.WithContext(ctx), caller.CompanyID, id)
+	return getTimeOff(s.db.WithContext(ctx), caller, id)
+}
+
+func getTimeOff(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.TimeOff, error) {
+	timeOff, err := database.Find[model.TimeOff](tx, caller.CompanyID, id)
 	return toTimeOffResponse(timeOff), err
 }
 
 // CreateTimeOff records an employee's days off.
 func (s *Service) CreateTimeOff(ctx context.Context, caller access.Caller, body openapi.NewTimeOff) (openapi.TimeOff, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.TimeOff, error) {
-		isReplay, err := database.ClaimID[model.TimeOff](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertTimeOff(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.TimeOff{}, err
-		}
-		timeOff, err := database.Find[model.TimeOff](tx, caller.CompanyID, body.ID)
-		return toTimeOffResponse(timeOff), err
-	})
+	insert := func(tx *gorm.DB) error { return insertTimeOff(tx, caller, body) }
+	return idempotent.Create[model.TimeOff](ctx, s.db, caller, body.ID, insert, getTimeOff)
 }
 
 func insertTimeOff(tx *gorm.DB, caller access.Caller, body openapi.NewTimeOff) error {

@@ -12,22 +12,15 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/checklist"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
 // Create adds an open work order.
 func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi.NewWorkOrder) (openapi.WorkOrder, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
-		isReplay, err := database.ClaimID[model.WorkOrder](tx, caller.CompanyID, caller.EmployeeID, body.ID)
-		if err == nil && !isReplay {
-			err = insertWorkOrder(tx, caller, body)
-		}
-		if err != nil {
-			return openapi.WorkOrder{}, err
-		}
-		return getWorkOrder(tx, caller, body.ID)
-	})
+	insert := func(tx *gorm.DB) error { return insertWorkOrder(tx, caller, body) }
+	return idempotent.Create[model.WorkOrder](ctx, s.db, caller, body.ID, insert, getWorkOrder)
 }
 
 func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrder) error {

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"time"
 )
 
 // FieldError names an invalid input field, such as "lines.0.quantity".
@@ -61,6 +62,14 @@ func OverLimit(field, code string, limit int64) *Error {
 	return InvalidFields([]FieldError{{Field: field, Code: code, Limit: &limit}}, "%s exceeds the limit of %d", field, limit)
 }
 
+// RequireAfterStart refuses an end, the value of endField, that is not after start.
+func RequireAfterStart(endField string, start, end time.Time) error {
+	if end.After(start) {
+		return nil
+	}
+	return Invalid(endField, "before_start", "%s (%s) is not after the start (%s)", endField, end.Format(time.RFC3339), start.Format(time.RFC3339))
+}
+
 // Unauthenticated reports a missing, invalid or revoked token.
 func Unauthenticated(detail string) *Error {
 	return New(http.StatusUnauthorized, "unauthenticated", "%s", detail)
@@ -79,6 +88,11 @@ func NotFound(format string, args ...any) *Error {
 // Conflict reports a request that the record's state does not allow.
 func Conflict(code, format string, args ...any) *Error {
 	return New(http.StatusConflict, code, format, args...)
+}
+
+// FieldConflict is a Conflict that a form can show beside field.
+func FieldConflict(field, code, format string, args ...any) *Error {
+	return Conflict(code, format, args...).With("errors", []FieldError{{Field: field, Code: code}})
 }
 
 // Stale reports a write that named an outdated version, with the current record.

@@ -19,6 +19,7 @@ import (
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/overtime"
 	"crewsquare/internal/payperiod"
 )
 
@@ -75,8 +76,7 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, patch openap
 		if err := changes.Save(tx, &company); err != nil {
 			return openapi.Company{}, err
 		}
-		event := live.Event{CompanyID: company.ID, Topics: []live.Topic{live.Company}, Audience: live.Everyone}
-		return s.toResponse(company), live.Publish(tx, event)
+		return s.toResponse(company), live.PublishToEveryone(tx, company.ID, live.Company)
 	})
 }
 
@@ -95,18 +95,15 @@ func listChanges(company model.Company, patch openapi.CompanyPatch) database.Cha
 		database.SetChange(changes, "default_tax_rate", company.DefaultTaxRate, new(decimal.RequireFromString(*patch.DefaultTaxRate)))
 	}
 	if patch.OvertimeWeeklyHours != nil {
-		database.SetChange(changes, "overtime_weekly_hours", company.OvertimeWeeklyHours, toHours(*patch.OvertimeWeeklyHours))
+		database.SetChange(changes, "overtime_weekly_hours", company.OvertimeWeeklyHours, new(overtime.RoundHours(*patch.OvertimeWeeklyHours)))
 	}
 	if patch.OvertimeDailyHours.IsNull() {
 		database.SetNullableChange(changes, "overtime_daily_hours", company.OvertimeDailyHours, nil)
 	} else if patch.OvertimeDailyHours.IsSpecified() {
-		database.SetNullableChange(changes, "overtime_daily_hours", company.OvertimeDailyHours, toHours(patch.OvertimeDailyHours.MustGet()))
+		database.SetNullableChange(changes, "overtime_daily_hours", company.OvertimeDailyHours, new(overtime.RoundHours(patch.OvertimeDailyHours.MustGet())))
 	}
 	return changes
 }
-
-// toHours rounds to the column's scale, so that a replay equals the stored value.
-func toHours(hours float64) *decimal.Decimal { return new(decimal.NewFromFloat(hours).Round(2)) }
 
 func validateLocale(timeZone, currencyCode string) error {
 	if _, err := localdate.LoadLocation(timeZone); err != nil {

@@ -39,7 +39,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	db := s.db.WithContext(ctx)
 	query := db.Model(&model.Contact{}).Scopes(access.Contacts.Readable(caller, "id")).
 		Where(matchSearch(db, lo.FromPtr(params.Search))).
-		Where(lo.Ternary(lo.FromPtr(params.Archived), "archived_at IS NOT NULL", "archived_at IS NULL"))
+		Scopes(database.MatchArchived(params.Archived))
 	if params.Type != nil {
 		query = query.Where("type = ?", *params.Type)
 	}

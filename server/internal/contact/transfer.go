@@ -16,8 +16,6 @@ import (
 	"crewsquare/internal/openapi"
 )
 
-const insertBatchSize = 1000
-
 // Import adds the contacts of a CSV file that the company does not have yet. A dry run only reports them.
 func (s *Service) Import(ctx context.Context, caller access.Caller, content []byte, isDryRun bool) (openapi.ContactImport, error) {
 	file, err := importer.Parse(content)
@@ -78,7 +76,7 @@ func insertContacts(tx *gorm.DB, caller access.Caller, contacts []model.Contact)
 	if err := database.ClaimNewIDs[model.Contact](tx, caller.CompanyID, caller.EmployeeID, ids); err != nil {
 		return err
 	}
-	if err := tx.CreateInBatches(contacts, insertBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(contacts, database.BatchSize).Error; err != nil {
 		return err
 	}
 	return live.PublishToOffice(tx, caller.CompanyID, live.Contacts)

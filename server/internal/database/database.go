@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -77,14 +78,19 @@ func Now(db *gorm.DB) time.Time { return TruncateInstant(db.NowFunc()) }
 // TruncateInstant returns instant as it is stored: in UTC and in whole seconds.
 func TruncateInstant(instant time.Time) time.Time { return instant.UTC().Truncate(time.Second) }
 
-// Transact runs write in one transaction and returns its result.
-func Transact[Result any](ctx context.Context, db *gorm.DB, write func(tx *gorm.DB) (Result, error)) (Result, error) {
+// Transact calls run in one transaction and returns its result.
+func Transact[Result any](ctx context.Context, db *gorm.DB, run func(tx *gorm.DB) (Result, error), options ...*sql.TxOptions) (Result, error) {
 	var result Result
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result, err = write(tx)
+		result, err = run(tx)
 		return err
-	})
+	}, options...)
 	return result, err
+}
+
+// ReadSnapshot calls read on one snapshot of the database, so that its queries agree with each other.
+func ReadSnapshot[Result any](ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) (Result, error)) (Result, error) {
+	return Transact(ctx, db, read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
 // IsViolation reports whether err is a violation of the named constraint or unique index.

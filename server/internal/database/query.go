@@ -6,16 +6,29 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"crewsquare/internal/apperror"
 )
 
+// BatchSize is a number of rows whose insert stays below PostgreSQL's limit of 65,535 parameters.
+const BatchSize = 1000
+
 // InCompany is a scope that keeps the rows of one company.
 func InCompany(companyID uuid.UUID) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where(clause.Eq{Column: clause.Column{Table: clause.CurrentTable, Name: "company_id"}, Value: companyID})
+	}
+}
+
+// MatchArchived is a scope that keeps the archived rows if isArchived is true, and otherwise the others.
+// The condition is a literal, so that a prepared statement can use a partial index.
+func MatchArchived(isArchived *bool) func(*gorm.DB) *gorm.DB {
+	condition := lo.Ternary(lo.FromPtr(isArchived), "? IS NOT NULL", "? IS NULL")
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where(condition, clause.Column{Table: clause.CurrentTable, Name: "archived_at"})
 	}
 }
 

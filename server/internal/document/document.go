@@ -57,7 +57,7 @@ var newestFirst = pagination.Order[documentRow, time.Time]{
 func (s *Service) List(ctx context.Context, caller access.Caller, params openapi.ListDocumentsParams) (openapi.DocumentList, error) {
 	db := s.db.WithContext(ctx)
 	query := queryDocuments(db).Scopes(access.Projects.Readable(caller, "documents.project_id")).
-		Where("(documents.archived_at IS NOT NULL) = ?", lo.FromPtr(params.Archived))
+		Scopes(database.MatchArchived(params.Archived))
 	if caller.IsField() {
 		query = query.Where(sentCondition)
 	}

@@ -100,11 +100,9 @@ func toAuthSubject(text string) *string { return lo.EmptyableToPtr(strings.TrimS
 func explainDuplicate(err error) error {
 	switch {
 	case database.IsViolation(err, "employees_active_email"):
-		return apperror.Conflict("email_taken", "another active employee has this email").
-			With("errors", []apperror.FieldError{{Field: "email", Code: "email_taken"}})
+		return apperror.FieldConflict("email", "email_taken", "another active employee has this email")
 	case database.IsViolation(err, "employees_active_auth_subject"):
-		return apperror.Conflict("auth_subject_taken", "another active employee has this authSubject").
-			With("errors", []apperror.FieldError{{Field: "authSubject", Code: "auth_subject_taken"}})
+		return apperror.FieldConflict("authSubject", "auth_subject_taken", "another active employee has this authSubject")
 	}
 	return err
 }

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
 )
@@ -38,7 +39,8 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	query := db.Scopes(
 		database.InCompany(caller.CompanyID),
 		database.MatchWords("fold_text(name || ' ' || email)", lo.FromPtr(params.Search)),
-	).Where("(archived_at IS NOT NULL) = ?", lo.FromPtr(params.Archived))
+		database.MatchArchived(params.Archived),
+	)
 	if params.Active != nil {
 		query = query.Where("active = ?", *params.Active)
 	}
@@ -106,7 +108,7 @@ func toResponse(caller access.Caller, employee model.Employee, rates model.RateH
 	}
 	if isSelf || caller.IsAdmin() {
 		response.AuthSubject = employee.AuthSubject
-		response.HourlyRate = new(rates.GetRate(today).StringFixed(2))
+		response.HourlyRate = new(money.Format(rates.GetRate(today)))
 		response.Rates = new(pagination.MapRows(rates, toRateResponse))
 	}
 	return response

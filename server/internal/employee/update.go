@@ -136,8 +136,7 @@ func applyChanges(tx *gorm.DB, caller access.Caller, employee model.Employee, ch
 	if err := changes.Save(tx, &employee); err != nil {
 		return explainDuplicate(err)
 	}
-	topics := []live.Topic{live.Employees}
-	if err := live.Publish(tx, live.Event{CompanyID: caller.CompanyID, Topics: topics, Audience: live.Office, EmployeeIDs: []uuid.UUID{employee.ID}}); err != nil {
+	if err := live.PublishToOwners(tx, caller.CompanyID, live.Employees, employee.ID); err != nil {
 		return err
 	}
 	return auth.RecheckConnections(tx, caller.CompanyID, employee.ID)

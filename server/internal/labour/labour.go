@@ -12,6 +12,7 @@ import (
 
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 )
 
 // Interval is time that one employee worked on one work order.
@@ -81,7 +82,6 @@ func LoadWorkedIntervals(tx *gorm.DB, workOrderIDs any) ([]Interval, error) {
 // ComputeCost prices each second at the employee's rate on its local day, and rounds once.
 // It adds no overtime premium, which belongs to the employee's week and not to one job.
 func ComputeCost(intervals []Interval, ratesByEmployee map[uuid.UUID]model.RateHistory, location *time.Location) decimal.Decimal {
-	const secondsPerHour = 3600
 	rateSeconds := decimal.Zero
 	for _, interval := range intervals {
 		for start := interval.StartAt; start.Before(interval.EndAt); {
@@ -92,5 +92,5 @@ func ComputeCost(intervals []Interval, ratesByEmployee map[uuid.UUID]model.RateH
 			start = end
 		}
 	}
-	return rateSeconds.DivRound(decimal.NewFromInt(secondsPerHour), 2)
+	return money.RoundRateSeconds(rateSeconds)
 }

@@ -90,6 +90,16 @@ func PublishToOffice(tx *gorm.DB, companyID uuid.UUID, topics ...Topic) error {
 	return Publish(tx, Event{CompanyID: companyID, Topics: topics, Audience: Office})
 }
 
+// PublishToEveryone announces topics to all of the company's employees.
+func PublishToEveryone(tx *gorm.DB, companyID uuid.UUID, topics ...Topic) error {
+	return Publish(tx, Event{CompanyID: companyID, Topics: topics, Audience: Everyone})
+}
+
+// PublishToOwners announces topic to the office, and to the employees whose own records changed.
+func PublishToOwners(tx *gorm.DB, companyID uuid.UUID, topic Topic, employeeIDs ...uuid.UUID) error {
+	return Publish(tx, Event{CompanyID: companyID, Topics: []Topic{topic}, Audience: Office, EmployeeIDs: employeeIDs})
+}
+
 // PublishToCrew announces topics to the office, and topics with Jobs to the employees with
 // a recent or upcoming assignment to one of workOrderIDs, a slice of ids or a subquery.
 func PublishToCrew(tx *gorm.DB, companyID uuid.UUID, workOrderIDs any, topics ...Topic) error {

@@ -28,6 +28,9 @@ func ToSeconds(hours decimal.Decimal) int64 {
 	return hours.Mul(decimal.NewFromInt(SecondsPerHour)).IntPart()
 }
 
+// RoundHours rounds a request's hours to the 2 decimals that are stored, so that a replay equals the stored value.
+func RoundHours(hours float64) decimal.Decimal { return decimal.NewFromFloat(hours).Round(2) }
+
 // Split is worked time by the rule that it is paid under. No second is in two parts.
 type Split struct {
 	RegularSeconds        int64

@@ -3,7 +3,8 @@ package payperiod
 
 import "crewsquare/internal/localdate"
 
-const daysPerWeek = 7
+// DaysPerWeek is the length of a workweek.
+const DaysPerWeek = 7
 
 // GetPeriod returns the period of dayCount days that contains date, where
 // periods start at anchor plus or minus multiples of dayCount.
@@ -15,5 +16,5 @@ func GetPeriod(anchor localdate.Date, dayCount int, date localdate.Date) localda
 
 // GetWorkweek returns the week that contains date and starts on anchor's weekday.
 func GetWorkweek(anchor, date localdate.Date) localdate.Range {
-	return GetPeriod(anchor, daysPerWeek, date)
+	return GetPeriod(anchor, DaysPerWeek, date)
 }

@@ -16,7 +16,7 @@ import (
 
 const (
 	// leadDayCount is the most days of a workweek that can precede a range.
-	leadDayCount = 6
+	leadDayCount = payperiod.DaysPerWeek - 1
 	// zoneShiftDayCount is the most days by which a change of time zone can move a day's bounds.
 	zoneShiftDayCount = 2
 )

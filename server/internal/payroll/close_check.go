@@ -12,13 +12,14 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/payperiod"
 )
 
 // GetCloseCheck returns what closing the pay period that contains date would pay, and what to look at first.
 func (s *Service) GetCloseCheck(ctx context.Context, caller access.Caller, date localdate.Date) (openapi.CloseCheck, error) {
-	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.CloseCheck, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.CloseCheck, error) {
 		draft, err := draftClosing(tx, caller.Company, date)
 		if err != nil {
 			return openapi.CloseCheck{}, err
@@ -29,7 +30,7 @@ func (s *Service) GetCloseCheck(ctx context.Context, caller access.Caller, date 
 		check := openapi.CloseCheck{
 			From: ledger.dates.From, To: ledger.dates.To, Currency: ledger.calendar.getCurrency(),
 			Totals:      sumRows(rows, accounts, caller),
-			Payable:     formatMoney(sumPayments(draft.payments)),
+			Payable:     money.Format(sumPayments(draft.payments)),
 			Payments:    lo.FilterMap(draft.payments, toPayment),
 			Unready:     lo.Filter(rows, func(row openapi.ReportRow, _ int) bool { return row.UnapprovedEntryCount+row.RunningEntryCount > 0 }),
 			WithoutRate: lo.Filter(rows, func(_ openapi.ReportRow, index int) bool { return hasTimeWithoutRate(accounts[index]) }),
@@ -49,7 +50,7 @@ func toPayment(payment payment, _ int) (openapi.Payment, bool) {
 		Name:            payment.account.employee.Name,
 		RegularSeconds:  payment.totals.RegularSeconds,
 		OvertimeSeconds: payment.totals.GetOvertimeSeconds(),
-		TotalPay:        formatMoney(payment.totals.getTotalPay()),
+		TotalPay:        money.Format(payment.totals.getTotalPay()),
 	}, payment.totals.hasTimeOrPay()
 }
 

@@ -16,11 +16,9 @@ import (
 	"crewsquare/internal/live"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 )
-
-// A statement takes at most 65,535 parameters.
-const lineBatchSize = 1000
 
 // closingDraft is what closing a period now would store.
 type closingDraft struct {
@@ -79,7 +77,7 @@ func closePeriod(tx *gorm.DB, caller access.Caller, input openapi.NewClosing) er
 		line.ClosingID, line.CompanyID = closing.ID, company.ID
 		return line
 	})
-	if err := tx.CreateInBatches(lines, lineBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(lines, database.BatchSize).Error; err != nil {
 		return err
 	}
 	return publishChange(tx, company.ID)
@@ -114,7 +112,7 @@ func (d closingDraft) validate(input openapi.NewClosing, now time.Time) error {
 	dates := d.period.GetDates()
 	runningCount := lo.SumBy(d.ledger.accounts, func(account *account) int { return account.runningEntryCount })
 	unapprovedCount := lo.SumBy(d.ledger.accounts, func(account *account) int { return account.unapprovedEntryCount })
-	payable := formatMoney(sumPayments(d.payments))
+	payable := money.Format(sumPayments(d.payments))
 	switch {
 	case dates != localdate.Range{From: input.From, To: input.To}:
 		return apperror.Conflict("not_a_pay_period", "from (%s) is in the pay period from %s to %s", input.From, dates.From, dates.To)
@@ -176,5 +174,5 @@ func setStatus(tx *gorm.DB, period model.PayPeriod, status model.PayPeriodStatus
 
 // publishChange includes field users, whose own entries become locked or editable.
 func publishChange(tx *gorm.DB, companyID uuid.UUID) error {
-	return live.Publish(tx, live.Event{CompanyID: companyID, Topics: []live.Topic{live.PayPeriods}, Audience: live.Everyone})
+	return live.PublishToEveryone(tx, companyID, live.PayPeriods)
 }

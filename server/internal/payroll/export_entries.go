@@ -14,6 +14,7 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/overtime"
 )
 
@@ -64,7 +65,7 @@ func writeEntries(tx *gorm.DB, writer *csvfile.Writer, ledger *ledger, includesR
 		for dayIndex, part := range bounds.CutByDay(interval) {
 			row := entry.formatRow(account.employee, ledger.calendar.days[dayIndex], part, counted.Clip(part).GetSeconds())
 			if includesRate {
-				row = append(row, formatMoney(fromCents(account.line.RateCents[dayIndex])))
+				row = append(row, money.Format(money.FromCents(account.line.RateCents[dayIndex])))
 			}
 			if err := writer.WriteRow(row); err != nil {
 				return err

@@ -15,6 +15,7 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 )
 
 var (
@@ -111,9 +112,9 @@ func (t reportTable) formatRow(payment payment) []string {
 	if !t.includesPay {
 		return row
 	}
-	rates := lo.Map(listRateSpans(account.line), func(span rateSpan, _ int) string { return formatMoney(fromCents(span.rateCents)) })
+	rates := lo.Map(listRateSpans(account.line), func(span rateSpan, _ int) string { return money.Format(money.FromCents(span.rateCents)) })
 	return append(row,
 		strings.Join(rates, " / "),
-		formatMoney(totals.regularPay), formatMoney(totals.overtimePay), formatMoney(totals.getTotalPay()), t.currency,
+		money.Format(totals.regularPay), money.Format(totals.overtimePay), money.Format(totals.getTotalPay()), t.currency,
 	)
 }

@@ -16,7 +16,7 @@ import (
 
 // GetPeriod returns the pay period that contains date.
 func (s *Service) GetPeriod(ctx context.Context, caller access.Caller, date localdate.Date) (openapi.PayPeriod, error) {
-	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) { return getPeriod(tx, caller, date) })
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) { return getPeriod(tx, caller, date) })
 }
 
 // findPeriod returns the dates of the pay period that contains date, and its row if it has ever been

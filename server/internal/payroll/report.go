@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 )
 
@@ -89,7 +90,7 @@ func readRange[Result any](
 	if err != nil {
 		return result, err
 	}
-	return readSnapshot(ctx, db, func(tx *gorm.DB) (Result, error) {
+	return database.ReadSnapshot(ctx, db, func(tx *gorm.DB) (Result, error) {
 		return read(tx, selection{company: caller.Company, dates: dates})
 	})
 }
@@ -148,7 +149,7 @@ func formatPay(regularPay, overtimePay decimal.Decimal, caller access.Caller) (r
 	if !caller.IsAdmin() {
 		return nil, nil, nil
 	}
-	return new(formatMoney(regularPay)), new(formatMoney(overtimePay)), new(formatMoney(regularPay.Add(overtimePay)))
+	return new(money.Format(regularPay)), new(money.Format(overtimePay)), new(money.Format(regularPay.Add(overtimePay)))
 }
 
 func toDay(account *account, day payDay, dayIndex int) openapi.ReportDay {
@@ -171,7 +172,7 @@ func toRates(account *account, firstDate localdate.Date) []openapi.ReportRate {
 	return lo.Map(listRateSpans(account.line), func(span rateSpan, _ int) openapi.ReportRate {
 		return openapi.ReportRate{
 			From:            firstDate.AddDays(span.firstDayIndex),
-			HourlyRate:      formatMoney(fromCents(span.rateCents)),
+			HourlyRate:      money.Format(money.FromCents(span.rateCents)),
 			RegularSeconds:  span.regularSeconds,
 			OvertimeSeconds: span.overtimeSeconds,
 		}

@@ -14,9 +14,6 @@ import (
 	"crewsquare/internal/openapi"
 )
 
-// Keeps an insert below PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 1000
-
 // copyContents gives project the phases, work orders and checklists of another, with no progress.
 func copyContents(tx *gorm.DB, caller access.Caller, copyFrom openapi.ProjectCopy, project model.Project, contact model.Contact) error {
 	source, err := database.Find[model.Project](tx, caller.CompanyID, copyFrom.ProjectID)
@@ -53,10 +50,10 @@ func copyContents(tx *gorm.DB, caller access.Caller, copyFrom openapi.ProjectCop
 		workOrders[index], copyIDsBySourceID[workOrder.ID] = duplicate, duplicate.ID
 	}
 
-	if err := tx.CreateInBatches(phases, insertBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(phases, database.BatchSize).Error; err != nil {
 		return err
 	}
-	if err := tx.CreateInBatches(workOrders, insertBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(workOrders, database.BatchSize).Error; err != nil {
 		return err
 	}
 	return copyChecklists(tx, copyIDsBySourceID)
@@ -70,7 +67,7 @@ func copyChecklists(tx *gorm.DB, copyIDsBySourceID map[uuid.UUID]uuid.UUID) erro
 	for index, item := range items {
 		items[index].ID, items[index].WorkOrderID = uuid.New(), copyIDsBySourceID[item.WorkOrderID]
 	}
-	return tx.CreateInBatches(items, insertBatchSize).Error
+	return tx.CreateInBatches(items, database.BatchSize).Error
 }
 
 func findFirstDate(caller access.Caller, phases []model.PlanPhase, workOrders []model.WorkOrder) localdate.Date {

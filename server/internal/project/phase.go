@@ -118,10 +118,7 @@ func insertPhase(tx *gorm.DB, caller access.Caller, body openapi.NewPlanPhase) e
 }
 
 func validateDates(start, end localdate.Date) error {
-	if end.Before(start) {
-		return apperror.Invalid("end", "before_start", "end (%s) is before start (%s)", end, start)
-	}
-	return nil
+	return localdate.Range{From: start, To: end}.Validate("start", "end")
 }
 
 func getPhase(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.PlanPhase, error) {

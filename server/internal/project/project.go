@@ -61,7 +61,8 @@ func filterProjects(tx *gorm.DB, caller access.Caller, params openapi.ListProjec
 	query := tx.Model(&model.Project{}).Scopes(
 		access.Projects.Readable(caller, "projects.id"),
 		database.MatchWords("search_text", lo.FromPtr(params.Search)),
-	).Where(lo.Ternary(lo.FromPtr(params.Archived), "projects.archived_at IS NOT NULL", "projects.archived_at IS NULL"))
+		database.MatchArchived(params.Archived),
+	)
 	if params.ContactID != nil {
 		query = query.Where("contact_id = ?", *params.ContactID)
 	}

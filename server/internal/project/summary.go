@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/employee"
 	"crewsquare/internal/labour"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/workorder"
 )
@@ -49,7 +50,7 @@ func buildSummary(tx *gorm.DB, caller access.Caller, project model.Project) (sum
 		if err != nil {
 			return summary, err
 		}
-		summary.QuoteNumber, summary.QuoteSubtotal = &quote.Number, new(quote.Subtotal.StringFixed(2))
+		summary.QuoteNumber, summary.QuoteSubtotal = &quote.Number, new(money.Format(quote.Subtotal))
 	}
 	if caller.IsAdmin() {
 		summary.LabourCost, err = findLabourCost(tx, caller, project.ID)
@@ -67,5 +68,5 @@ func findLabourCost(tx *gorm.DB, caller access.Caller, projectID uuid.UUID) (*st
 	if err != nil {
 		return nil, err
 	}
-	return new(labour.ComputeCost(intervals, ratesByEmployee, caller.Location).StringFixed(2)), nil
+	return new(money.Format(labour.ComputeCost(intervals, ratesByEmployee, caller.Location))), nil
 }

@@ -10,19 +10,16 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/contact"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 )
 
-const (
-	moneyDecimalPlaces = 2
-	totalLimit         = 1_000_000_000_000
-)
+const totalLimit = 1_000_000_000_000
 
 type totals struct{ subtotal, taxTotal, total decimal.Decimal }
 
-// calculateLineTotal rounds half away from zero, as Round does.
 func calculateLineTotal(line model.QuoteLine) decimal.Decimal {
-	return line.Quantity.Mul(line.UnitPrice).Round(moneyDecimalPlaces)
+	return money.Round(line.Quantity.Mul(line.UnitPrice))
 }
 
 // calculateTotals adds the rounded line totals, and rounds their tax once.
@@ -33,7 +30,7 @@ func calculateTotals(lines []model.QuoteLine) (totals, error) {
 		subtotal = subtotal.Add(lineTotal)
 		exactTax = exactTax.Add(lineTotal.Mul(line.TaxRate))
 	}
-	taxTotal := exactTax.Round(moneyDecimalPlaces)
+	taxTotal := money.Round(exactTax)
 	total := subtotal.Add(taxTotal)
 	if total.GreaterThanOrEqual(decimal.NewFromInt(totalLimit)) {
 		return totals{}, apperror.OverLimit("total", "too_large", totalLimit)
@@ -86,9 +83,9 @@ func toLineResponse(line model.QuoteLine) openapi.QuoteLine {
 		ID:          line.ID,
 		Description: line.Description,
 		Quantity:    line.Quantity.String(),
-		UnitPrice:   line.UnitPrice.StringFixed(moneyDecimalPlaces),
+		UnitPrice:   money.Format(line.UnitPrice),
 		TaxRate:     line.TaxRate.String(),
-		LineTotal:   calculateLineTotal(line).StringFixed(moneyDecimalPlaces),
+		LineTotal:   money.Format(calculateLineTotal(line)),
 		SortOrder:   line.SortOrder,
 	}
 }

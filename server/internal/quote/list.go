@@ -9,6 +9,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
 )
@@ -60,9 +61,9 @@ func toSummary(row summaryRow) openapi.QuoteSummary {
 		Number:      row.Number,
 		Status:      openapi.QuoteStatus(row.Status),
 		Description: row.Description,
-		Subtotal:    row.Subtotal.StringFixed(moneyDecimalPlaces),
-		TaxTotal:    row.TaxTotal.StringFixed(moneyDecimalPlaces),
-		Total:       row.Total.StringFixed(moneyDecimalPlaces),
+		Subtotal:    money.Format(row.Subtotal),
+		TaxTotal:    money.Format(row.TaxTotal),
+		Total:       money.Format(row.Total),
 		ProjectID:   row.ProjectID,
 		SentAt:      row.SentAt,
 		CreatedAt:   database.TruncateInstant(row.CreatedAt),
@@ -81,7 +82,7 @@ func (s *Service) ListSuggestions(ctx context.Context, caller access.Caller, sea
 		) latest ORDER BY sequence DESC LIMIT ?`, recentLines, maxSuggestionCount).Scan(&lines).Error
 	return openapi.QuoteSuggestionList{Items: pagination.MapRows(lines, func(line model.QuoteLine) openapi.QuoteSuggestion {
 		return openapi.QuoteSuggestion{
-			Description: line.Description, UnitPrice: line.UnitPrice.StringFixed(moneyDecimalPlaces), TaxRate: line.TaxRate.String(),
+			Description: line.Description, UnitPrice: money.Format(line.UnitPrice), TaxRate: line.TaxRate.String(),
 		}
 	})}, err
 }

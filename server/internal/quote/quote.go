@@ -3,7 +3,6 @@ package quote
 
 import (
 	"context"
-	"database/sql"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,6 +12,7 @@ import (
 	"crewsquare/internal/contact"
 	"crewsquare/internal/database"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
 )
@@ -28,14 +28,9 @@ func NewService(db *gorm.DB, isEmailConfigured bool) *Service {
 	return &Service{db: db, isEmailConfigured: isEmailConfigured}
 }
 
-// Get returns one quote.
-func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (quote openapi.Quote, err error) {
-	// One snapshot, so that the totals are those of the lines even during an edit.
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		quote, err = getQuote(tx, caller, id)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return quote, err
+// Get returns one quote. It reads a snapshot, so that the totals are those of the lines even during an edit.
+func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Quote, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Quote, error) { return getQuote(tx, caller, id) })
 }
 
 func getQuote(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Quote, error) {
@@ -60,9 +55,9 @@ func getQuote(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Quote, e
 		Number:     quote.Number,
 		Status:     openapi.QuoteStatus(quote.Status),
 		Lines:      pagination.MapRows(lines, toLineResponse),
-		Subtotal:   quote.Subtotal.StringFixed(moneyDecimalPlaces),
-		TaxTotal:   quote.TaxTotal.StringFixed(moneyDecimalPlaces),
-		Total:      quote.Total.StringFixed(moneyDecimalPlaces),
+		Subtotal:   money.Format(quote.Subtotal),
+		TaxTotal:   money.Format(quote.TaxTotal),
+		Total:      money.Format(quote.Total),
 		Notes:      quote.Notes,
 		Terms:      quote.Terms,
 		ProjectID:  lo.EmptyableToPtr(lo.FirstOrEmpty(projectIDs)),

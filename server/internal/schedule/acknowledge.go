@@ -37,9 +37,6 @@ func (s *Service) Acknowledge(ctx context.Context, caller access.Caller, id uuid
 		if err != nil {
 			return err
 		}
-		return live.Publish(tx, live.Event{
-			CompanyID: caller.CompanyID, Topics: []live.Topic{live.Assignments},
-			Audience: live.Office, EmployeeIDs: []uuid.UUID{caller.EmployeeID},
-		})
+		return live.PublishToOwners(tx, caller.CompanyID, live.Assignments, caller.EmployeeID)
 	})
 }

@@ -13,6 +13,7 @@ import (
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/overtime"
 	"crewsquare/internal/pagination"
+	"crewsquare/internal/payperiod"
 )
 
 // GetAvailability says of each active employee what assigning them the windows would cause.
@@ -50,7 +51,7 @@ func (s *Service) GetAvailability(ctx context.Context, caller access.Caller, bod
 		return openapi.Availability{
 			EmployeeID: employee.ID, Name: employee.Name, Role: openapi.Role(employee.Role),
 			Status: getAvailabilityStatus(conflicts), Conflicts: conflicts,
-			WeekSeconds:          lo.SumBy(before[:daysPerWeek], overtime.Split.GetWorkedSeconds),
+			WeekSeconds:          lo.SumBy(before[:payperiod.DaysPerWeek], overtime.Split.GetWorkedSeconds),
 			AddedOvertimeSeconds: lo.SumBy(after, overtime.Split.GetOvertimeSeconds) - lo.SumBy(before, overtime.Split.GetOvertimeSeconds),
 		}
 	})

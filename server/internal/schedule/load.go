@@ -16,8 +16,6 @@ import (
 	"crewsquare/internal/payperiod"
 )
 
-const daysPerWeek = 7
-
 // projection estimates employees' daily time and overtime over whole workweeks.
 type projection struct {
 	dates            localdate.Range
@@ -70,7 +68,7 @@ func (p projection) splitDays(employeeID uuid.UUID, windows []window) []overtime
 		secondsByDay[dayIndex] = max(secondsByDay[dayIndex], assignedSeconds)
 	}
 	var splits []overtime.Split
-	for week := range slices.Chunk(secondsByDay, daysPerWeek) {
+	for week := range slices.Chunk(secondsByDay, payperiod.DaysPerWeek) {
 		splits = append(splits, p.thresholds.SplitWeek(week)...)
 	}
 	return splits

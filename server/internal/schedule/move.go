@@ -128,8 +128,5 @@ func requireCurrent(tx *gorm.DB, caller access.Caller, assignment model.Assignme
 // GORM's one statement that gives each row values of its own.
 func updateAssignments(tx *gorm.DB, assignments []model.Assignment, columns ...string) error {
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(columns)}
-	return tx.Clauses(upsert).CreateInBatches(&assignments, maxRowsPerStatement).Error
+	return tx.Clauses(upsert).CreateInBatches(&assignments, database.BatchSize).Error
 }
-
-// PostgreSQL accepts 65,535 parameters in a statement.
-const maxRowsPerStatement = 5000

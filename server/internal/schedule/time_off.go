@@ -123,8 +123,8 @@ func lockTimeOff(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.TimeOff
 
 func validateTimeOff(tx *gorm.DB, caller access.Caller, timeOff model.TimeOff) error {
 	dates := localdate.Range{From: timeOff.StartDate, To: timeOff.EndDate}
-	if dates.To.Before(dates.From) {
-		return apperror.Invalid("endDate", "before_start", "endDate (%s) is before startDate (%s)", dates.To, dates.From)
+	if err := dates.Validate("startDate", "endDate"); err != nil {
+		return err
 	}
 	if dates.CountDays() > localdate.MaxRangeDays {
 		return apperror.OverLimit("endDate", "range_too_long", localdate.MaxRangeDays)

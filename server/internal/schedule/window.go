@@ -18,9 +18,8 @@ type window struct{ start, end time.Time }
 
 func newWindow(caller access.Caller, start, end time.Time) (window, error) {
 	start, end = database.TruncateInstant(start), database.TruncateInstant(end)
-	if !end.After(start) {
-		return window{}, apperror.Invalid("end", "before_start",
-			"end (%s) is not after start (%s)", end.Format(time.RFC3339), start.Format(time.RFC3339))
+	if err := apperror.RequireAfterStart("end", start, end); err != nil {
+		return window{}, err
 	}
 	if midnight := caller.GetDate(start).EndIn(caller.Location); end.After(midnight) {
 		return window{}, apperror.Invalid("end", "crosses_midnight",

@@ -42,9 +42,10 @@ func (c *correction) splitEntry(body openapi.NewTimeEntryBreak) error {
 		return err
 	}
 	start, end := database.TruncateInstant(body.Start), database.TruncateInstant(body.End)
+	if err := apperror.RequireAfterStart("end", start, end); err != nil {
+		return err
+	}
 	switch {
-	case !end.After(start):
-		return apperror.Invalid("end", "before_start", "end (%s) is not after start (%s)", end, start)
 	case !start.After(c.entry.StartAt):
 		return apperror.Invalid("start", "outside_entry", "start (%s) is not after the entry's start (%s)", start, c.entry.StartAt)
 	case !end.Before(*c.entry.EndAt):

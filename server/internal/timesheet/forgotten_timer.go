@@ -40,10 +40,11 @@ func (c *correction) haltOwningTimerAt(end time.Time) error {
 		return err
 	case timer == nil:
 		return apperror.Conflict("timer_not_running", "entry %s has no running timer", c.entry.ID)
-	case !end.After(*timer.StartedAt):
-		return apperror.Invalid("end", "before_start", "end (%s) is not after the timer's start (%s)", end, timer.StartedAt)
 	case end.After(c.now):
 		return apperror.Invalid("end", "in_future", "end (%s) is after the server's time (%s)", end, c.now)
+	}
+	if err := apperror.RequireAfterStart("end", *timer.StartedAt, end); err != nil {
+		return err
 	}
 	if end.Before(*timer.SplitAt) {
 		// The first day's entry changes, and may have been paid.

@@ -2,7 +2,6 @@ package timesheet
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -40,21 +39,20 @@ func (s *Service) GetTimesheet(ctx context.Context, caller access.Caller, week *
 		dates = localdate.Range{From: currentWeek.From.AddDays(-earlierDayCount), To: currentWeek.To.AddDays(laterDayCount)}
 	}
 
-	timesheet := openapi.Timesheet{From: dates.From, To: dates.To, Timers: []openapi.Timer{}}
 	// The app compares the timers with their entries, so both come from one snapshot.
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (timesheet openapi.Timesheet, err error) {
+		timesheet = openapi.Timesheet{From: dates.From, To: dates.To, Timers: []openapi.Timer{}}
 		if week == nil {
 			if timesheet.Timers, err = listOwnTimers(tx, caller, dates); err != nil {
-				return fmt.Errorf("list the timers: %w", err)
+				return timesheet, fmt.Errorf("list the timers: %w", err)
 			}
 		}
 		if timesheet.Entries, err = listOwnEntries(tx, caller, dates); err != nil {
-			return fmt.Errorf("list the entries: %w", err)
+			return timesheet, fmt.Errorf("list the entries: %w", err)
 		}
 		timesheet.AssignedDays, err = listAssignedDays(tx, caller, dates)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return timesheet, err
+		return timesheet, err
+	})
 }
 
 func listOwnTimers(tx *gorm.DB, caller access.Caller, dates localdate.Range) ([]openapi.Timer, error) {

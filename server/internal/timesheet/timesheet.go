@@ -71,8 +71,7 @@ func (w writer) publishWorkOrder(workOrderID uuid.UUID) error {
 }
 
 func publishEntries(db *gorm.DB, companyID uuid.UUID, employeeIDs ...uuid.UUID) error {
-	topics := []live.Topic{live.TimeEntries}
-	return live.Publish(db, live.Event{CompanyID: companyID, Topics: topics, Audience: live.Office, EmployeeIDs: employeeIDs})
+	return live.PublishToOwners(db, companyID, live.TimeEntries, employeeIDs...)
 }
 
 // explainDuplicateID covers the ids that no request has claimed: those derived for a timer's second day.

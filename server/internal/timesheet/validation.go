@@ -10,12 +10,12 @@ import (
 // checkTimes validates the times that a person gave after, and flags those that an
 // offline action stores regardless. before is nil for a new entry.
 func (w writer) checkTimes(before, after *model.TimeEntry, cause edit) error {
-	duration := after.EndAt.Sub(after.StartAt)
+	if err := apperror.RequireAfterStart("end", after.StartAt, *after.EndAt); err != nil {
+		return err
+	}
 	isInFuture := after.EndAt.After(w.now) && (before == nil || after.EndAt.After(*before.EndAt))
 	switch {
-	case duration <= 0:
-		return apperror.Invalid("end", "before_start", "end (%s) is not after start (%s)", after.EndAt, after.StartAt)
-	case duration > model.MaxEntryDuration:
+	case after.EndAt.Sub(after.StartAt) > model.MaxEntryDuration:
 		return apperror.OverLimit("end", "entry_too_long", int64(model.MaxEntryDuration/time.Hour))
 	case isInFuture && !cause.isOffline:
 		return apperror.Invalid("end", "in_future", "end (%s) is after the server's time (%s)", after.EndAt, w.now)
@@ -39,8 +39,7 @@ func (w writer) requireNoNewOverlap(before *model.TimeEntry, after model.TimeEnt
 	}
 	for _, other := range entries {
 		if areOverlapping(after, other) && (before == nil || !areOverlapping(*before, other)) {
-			return apperror.Conflict("entry_overlap", "start and end overlap entry %s", other.ID).
-				With("errors", []apperror.FieldError{{Field: "end", Code: "entry_overlap"}})
+			return apperror.FieldConflict("end", "entry_overlap", "start and end overlap entry %s", other.ID)
 		}
 	}
 	return nil

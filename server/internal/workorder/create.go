@@ -2,10 +2,8 @@ package workorder
 
 import (
 	"context"
-	"time"
 
 	"github.com/samber/lo"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
@@ -15,6 +13,7 @@ import (
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/overtime"
 )
 
 // Create adds an open work order.
@@ -52,10 +51,10 @@ func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrde
 		Lng:            site.Lng,
 		PlannedStart:   database.TruncateInstant(body.PlannedStart),
 		PlannedEnd:     database.TruncateInstant(body.PlannedEnd),
-		EstimatedHours: roundHours(body.EstimatedHours),
+		EstimatedHours: overtime.RoundHours(body.EstimatedHours),
 		Status:         model.WorkOrderOpen,
 	}
-	if err := validateWindow(workOrder.PlannedStart, workOrder.PlannedEnd); err != nil {
+	if err := apperror.RequireAfterStart("plannedEnd", workOrder.PlannedStart, workOrder.PlannedEnd); err != nil {
 		return err
 	}
 	if err := tx.Create(&workOrder).Error; err != nil {
@@ -66,12 +65,3 @@ func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrde
 	}
 	return publishChange(tx, caller, workOrder.ID)
 }
-
-func validateWindow(plannedStart, plannedEnd time.Time) error {
-	if !plannedEnd.After(plannedStart) {
-		return apperror.Invalid("plannedEnd", "not_after_start", "plannedEnd (%s) is not after plannedStart (%s)", plannedEnd, plannedStart)
-	}
-	return nil
-}
-
-func roundHours(hours float64) decimal.Decimal { return decimal.NewFromFloat(hours).Round(2) }

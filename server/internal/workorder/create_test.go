@@ -37,7 +37,7 @@ func TestPlannedEndMustBeAfterPlannedStart(t *testing.T) {
 
 	for _, plannedEnd := range []string{pastEnd, futureStart, "2026-06-16T09:00:00.9-04:00"} {
 		body := buildBody(company.CreateProject().ID, testserver.JSON{"plannedEnd": plannedEnd})
-		company.Office.Post("/work-orders", body).RequireFieldError("plannedEnd", "not_after_start")
+		company.Office.Post("/work-orders", body).RequireFieldError("plannedEnd", "before_start")
 	}
 }
 

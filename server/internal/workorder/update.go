@@ -14,6 +14,7 @@ import (
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/overtime"
 	"crewsquare/internal/schedule"
 	"crewsquare/internal/workorderstatus"
 )
@@ -92,7 +93,7 @@ func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUI
 func listChanges(tx *gorm.DB, workOrder model.WorkOrder, patch openapi.WorkOrderPatch) (database.Changes, error) {
 	plannedStart := database.TruncateInstant(lo.FromPtrOr(patch.PlannedStart, workOrder.PlannedStart))
 	plannedEnd := database.TruncateInstant(lo.FromPtrOr(patch.PlannedEnd, workOrder.PlannedEnd))
-	if err := validateWindow(plannedStart, plannedEnd); err != nil {
+	if err := apperror.RequireAfterStart("plannedEnd", plannedStart, plannedEnd); err != nil {
 		return nil, err
 	}
 	lat, lng, err := mergeCoordinates(workOrder.Lat, workOrder.Lng, patch.Lat, patch.Lng)
@@ -112,7 +113,7 @@ func listChanges(tx *gorm.DB, workOrder model.WorkOrder, patch openapi.WorkOrder
 		changes["location_changed_at"] = database.Now(tx)
 	}
 	if patch.EstimatedHours != nil {
-		database.SetChange(changes, "estimated_hours", workOrder.EstimatedHours, new(roundHours(*patch.EstimatedHours)))
+		database.SetChange(changes, "estimated_hours", workOrder.EstimatedHours, new(overtime.RoundHours(*patch.EstimatedHours)))
 	}
 	if patch.Status != nil {
 		shouldBeDone := *patch.Status == openapi.WorkOrderStatusDone

@@ -66,7 +66,7 @@ func TestEditCannotMoveTheStartPastTheEnd(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 
 	company.Office.Patch(getPath(company.CreateWorkOrder().ID), testserver.JSON{"version": 1, "plannedStart": futureStart}).
-		RequireFieldError("plannedEnd", "not_after_start")
+		RequireFieldError("plannedEnd", "before_start")
 }
 
 func TestOfficeCanMarkAWorkOrderDone(t *testing.T) {

@@ -34,7 +34,8 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	query := db.Joins("JOIN projects ON projects.id = work_orders.project_id").Scopes(
 		access.WorkOrders.Readable(caller, "work_orders.id"),
 		database.MatchWords("work_orders.search_text", lo.FromPtr(params.Search)),
-	).Where(lo.Ternary(lo.FromPtr(params.Archived), "work_orders.archived_at IS NOT NULL", "work_orders.archived_at IS NULL"))
+		database.MatchArchived(params.Archived),
+	)
 	if params.ProjectID != nil {
 		query = query.Where("project_id = ?", *params.ProjectID)
 	} else {

@@ -10,6 +10,10 @@ const NATIVE_IMPORTS = {
   group: ['~native', '~native/**', '**/native/**', '../**/native', './native'],
   message: 'Only index.js imports src/native. Use the injected device.',
 };
+const SCREEN_IMPORTS = {
+  group: ['~screens/**'],
+  message: 'Only src/routes imports screens. Move shared code to ~components.',
+};
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/e2e/**', 'react-dom', 'react-native-web'],
   message: 'Release code imports nothing from dev/, e2e/ or the web platform.',
@@ -75,6 +79,17 @@ module.exports = {
       excludedFiles: ['src/native/**', ...TEST_FILES],
       rules: {
         'no-restricted-imports': restrictImports(DEV_IMPORTS, NATIVE_IMPORTS),
+      },
+    },
+    {
+      files: ['src/components/**', 'src/hooks/**', 'src/screens/**'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        'no-restricted-imports': restrictImports(
+          DEV_IMPORTS,
+          NATIVE_IMPORTS,
+          SCREEN_IMPORTS,
+        ),
       },
     },
     {

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Appearance, Platform, useColorScheme} from 'react-native';
-import useAppearance from '~hooks/useAppearance';
+import useAppearance from '~hooks/account/useAppearance';
 import {darkTheme, lightTheme, ThemeContext} from '~theme';
 
 const ThemeProvider = ({children}) => {

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
+import useSession from '~hooks/account/useSession';
 import useMe from '~hooks/useMe';
-import useSession from '~hooks/useSession';
 import {useDevice} from '~providers/DeviceProvider';
 import SignInScreen from '~screens/account/SignInScreen';
 import MainNavigator from './MainNavigator';

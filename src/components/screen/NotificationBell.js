@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import useUnreadCount from '~hooks/useUnreadCount';
+import useUnreadCount from '~hooks/notifications/useUnreadCount';
 import HeaderButton from './HeaderButton';
 
 const NotificationBell = () => {

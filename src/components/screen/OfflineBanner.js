@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import useSyncQueue from '~hooks/account/useSyncQueue';
 import useIsOffline from '~hooks/useIsOffline';
-import useSyncQueue from '~hooks/useSyncQueue';
 import {createStyles} from '~theme';
 import Banner from '../common/Banner';
 

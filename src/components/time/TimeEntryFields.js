@@ -15,7 +15,7 @@ import {alignStart, findTimesError} from '~domain/timeEntryRules';
 import {getTarget} from '~domain/timers';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
-import useTimeTargetPicker from '~hooks/useTimeTargetPicker';
+import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
 import useToday from '~hooks/useToday';
 import {getErrorMessage} from '~utils/errorMessages';
 import {formatDuration} from '~utils/numberFormat';

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import {View} from 'react-native';
 
 import {FadeIn, IconButton, Row, Stack, Text, Touchable} from '~components';
-import useTimer from '~hooks/useTimer';
+import useTimer from '~hooks/time/useTimer';
 import {createStyles} from '~theme';
 import {getTargetTitle} from '~utils/timeLabels';
 

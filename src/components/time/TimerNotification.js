@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 
-import useActiveTimer from '~hooks/useActiveTimer';
+import useActiveTimer from '~hooks/time/useActiveTimer';
 import {useDevice} from '~providers/DeviceProvider';
 import {getTargetTitle} from '~utils/timeLabels';
 

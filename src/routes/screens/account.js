@@ -1,5 +1,5 @@
 import {OFFICE_ROLES} from '~domain/roles';
-import useSyncQueue from '~hooks/useSyncQueue';
+import useSyncQueue from '~hooks/account/useSyncQueue';
 import MeScreen from '~screens/account/MeScreen';
 import MoreScreen from '~screens/account/MoreScreen';
 import NotificationsScreen from '~screens/notifications/NotificationsScreen';

@@ -1,4 +1,4 @@
-import useJobs from '~hooks/useJobs';
+import useJobs from '~hooks/jobs/useJobs';
 import EarlierJobsScreen from '~screens/jobs/EarlierJobsScreen';
 import JobDetailScreen from '~screens/jobs/JobDetailScreen';
 import JobEffects from '~screens/jobs/JobEffects';

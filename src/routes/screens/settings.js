@@ -1,5 +1,5 @@
 import {ADMIN_ROLES, OFFICE_ROLES} from '~domain/roles';
-import useAlerts from '~hooks/useAlerts';
+import useAlerts from '~hooks/alerts/useAlerts';
 import AlertsScreen, {describeAlertCount} from '~screens/alerts/AlertsScreen';
 import CompanyFormScreen from '~screens/settings/CompanyFormScreen';
 import EmployeeDetailScreen from '~screens/settings/EmployeeDetailScreen';

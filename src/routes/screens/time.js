@@ -1,6 +1,6 @@
 import TimerBar from '~components/time/TimerBar';
 import TimerNotification from '~components/time/TimerNotification';
-import useTimesheetWeek from '~hooks/useTimesheetWeek';
+import useTimesheetWeek from '~hooks/time/useTimesheetWeek';
 import OwnTimeEntryScreen from '~screens/time/OwnTimeEntryScreen';
 import TimeEntryFormScreen from '~screens/time/TimeEntryFormScreen';
 import TimeScreen from '~screens/time/TimeScreen';

@@ -7,19 +7,19 @@ import {
   SegmentedControl,
   Text,
 } from '~components';
+import ProfileCard from '~components/account/ProfileCard';
+import useAppearance from '~hooks/account/useAppearance';
+import useSession from '~hooks/account/useSession';
+import useSyncQueue from '~hooks/account/useSyncQueue';
 import useAction from '~hooks/useAction';
-import useAppearance from '~hooks/useAppearance';
 import useCompany from '~hooks/useCompany';
 import useConfirm from '~hooks/useConfirm';
 import useMe from '~hooks/useMe';
-import useSession from '~hooks/useSession';
-import useSyncQueue from '~hooks/useSyncQueue';
 import {useConfig} from '~providers/DeviceProvider';
 import {formatCount} from '~utils/numberFormat';
 import FailedActions from './components/FailedActions';
 import PendingActions from './components/PendingActions';
 import Permissions from './components/Permissions';
-import ProfileCard from './components/ProfileCard';
 
 const APPEARANCE_OPTIONS = [
   {value: 'system', label: 'System'},

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner, Button, Logo, Stack, Text} from '~components';
-import useSession from '~hooks/useSession';
+import useSession from '~hooks/account/useSession';
 import {isConnectionError} from '~services/apiError';
 import {createStyles} from '~theme';
 import {getErrorMessage} from '~utils/errorMessages';

@@ -1,10 +1,9 @@
 import groupBy from 'lodash-es/groupBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {EmptyState, ListRow, PagedList, Screen} from '~components';
-import useAlerts from '~hooks/useAlerts';
+import {CallButton, EmptyState, ListRow, PagedList, Screen} from '~components';
+import useAlerts from '~hooks/alerts/useAlerts';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
-import CallButton from '~screens/jobs/components/CallButton';
 import {formatCount} from '~utils/numberFormat';
 import {ALERT_TYPES} from './alertTypes';
 

@@ -1,5 +1,5 @@
-import BookUser from 'lucide-react-native/icons/book-user';
 import xor from 'lodash-es/xor';
+import BookUser from 'lucide-react-native/icons/book-user';
 import {useState} from 'react';
 import uuid from 'react-native-uuid';
 import {
@@ -17,8 +17,8 @@ import {
   formatContactsCsv,
   matchesContact,
 } from '~domain/contacts';
+import useAddressBook from '~hooks/contacts/useAddressBook';
 import useAction from '~hooks/useAction';
-import useAddressBook from '~hooks/useAddressBook';
 import {useDevice} from '~providers/DeviceProvider';
 import {DOWNLOAD_DIRECTORY} from '~redux/thunks/files';
 import {formatNumber} from '~utils/numberFormat';

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import {useState} from 'react';
 import {EmptyState, Screen, SearchField} from '~components';
-import useContacts from '~hooks/useContacts';
+import useContacts from '~hooks/contacts/useContacts';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import ContactList from './components/ContactList';
 

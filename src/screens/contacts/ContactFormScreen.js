@@ -1,7 +1,7 @@
 import {FormScreen} from '~components';
-import useContact from '~hooks/useContact';
-import useContactForm from '~hooks/useContactForm';
-import ContactFields from './components/ContactFields';
+import ContactFields from '~components/contacts/ContactFields';
+import useContact from '~hooks/contacts/useContact';
+import useContactForm from '~hooks/contacts/useContactForm';
 
 const ContactFormScreen = ({navigation, route}) => {
   const {contactId, initialValues} = route.params ?? {};

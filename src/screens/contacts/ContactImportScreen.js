@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 import {Button, EmptyState, HeaderButton, Screen} from '~components';
-import useContactImport from '~hooks/useContactImport';
+import useContactImport from '~hooks/contacts/useContactImport';
 import {getErrorMessage} from '~utils/errorMessages';
 import {formatCount} from '~utils/numberFormat';
 import ImportPreview from './components/ImportPreview';

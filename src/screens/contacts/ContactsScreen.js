@@ -16,8 +16,8 @@ import {
   Screen,
   SearchField,
 } from '~components';
+import useContacts from '~hooks/contacts/useContacts';
 import useAction from '~hooks/useAction';
-import useContacts from '~hooks/useContacts';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import {shareDownload} from '~redux/thunks/files';
 import {CONTACT_EXPORT} from '~services/contactService';

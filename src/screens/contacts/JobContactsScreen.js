@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
-import {Card, EmptyState, PagedList, Screen} from '~components';
-import useContacts from '~hooks/useContacts';
-import CallButton from '~screens/jobs/components/CallButton';
+import {CallButton, Card, EmptyState, PagedList, Screen} from '~components';
+import useContacts from '~hooks/contacts/useContacts';
 import ContactRow from './components/ContactRow';
 
 const renderContact = contact => (

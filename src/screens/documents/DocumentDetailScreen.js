@@ -8,12 +8,12 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import {Button, HeaderMenu, Row, Screen} from '~components';
 import {canSign} from '~domain/documents';
-import useDocument from '~hooks/useDocument';
-import useDocumentActions from '~hooks/useDocumentActions';
+import useDocument from '~hooks/documents/useDocument';
+import useDocumentActions from '~hooks/documents/useDocumentActions';
 import useMe from '~hooks/useMe';
 import useOverlay from '~hooks/useOverlay';
-import EmailSheet from '~screens/emails/EmailSheet';
-import EmailStatus from '~screens/emails/EmailStatus';
+import EmailSheet from '~components/emails/EmailSheet';
+import EmailStatus from '~components/emails/EmailStatus';
 import {useEmailDocumentMutation} from '~services/documentService';
 import {getQueryData} from '~utils/queryResult';
 

@@ -4,7 +4,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 
 import {EmptyState, FormScreen, Screen, TextField} from '~components';
 import {canSign} from '~domain/documents';
-import useSignatureForm from '~hooks/useSignatureForm';
+import useSignatureForm from '~hooks/documents/useSignatureForm';
 
 import DocumentText from './components/DocumentText';
 import SignatureField from './components/SignatureField';

@@ -7,7 +7,7 @@ import {buildDocument} from '../../../dev/fakeServer/documents';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton} from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
-import ProjectDocuments from './components/ProjectDocuments';
+import ProjectDocuments from '~screens/projects/components/ProjectDocuments';
 
 const SIGNED = {
   status: 'signed',

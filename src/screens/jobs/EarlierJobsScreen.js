@@ -3,7 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import {EmptyState, PagedList, Screen} from '~components';
 import {groupJobsByDay} from '~domain/jobs';
 import useCompany from '~hooks/useCompany';
-import useEarlierJobs from '~hooks/useEarlierJobs';
+import useEarlierJobs from '~hooks/jobs/useEarlierJobs';
 
 import useJobListProps from './useJobListProps';
 

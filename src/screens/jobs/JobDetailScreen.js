@@ -3,12 +3,12 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {Banner, Card, EmptyState, Screen, Text} from '~components';
 import {isDone} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
-import useJob from '~hooks/useJob';
-import JobDocumentList from '~screens/documents/components/JobDocumentList';
-import JobDocuments from '~screens/documents/components/JobDocuments';
-import JobUpdates from '~screens/updates/components/JobUpdates';
-import AttachmentList from '~screens/workOrders/components/AttachmentList';
-import Checklist from '~screens/workOrders/components/Checklist';
+import useJob from '~hooks/jobs/useJob';
+import JobDocumentList from './components/JobDocumentList';
+import JobActionTiles from './components/JobActionTiles';
+import JobUpdates from './components/JobUpdates';
+import AttachmentList from './components/AttachmentList';
+import Checklist from '~components/workOrders/Checklist';
 import {getQueryData} from '~utils/queryResult';
 
 import AcknowledgeBanner from './components/AcknowledgeBanner';
@@ -23,7 +23,7 @@ const renderBody = job => (
       <Banner tone="success" message="This job is marked done." />
     )}
     <SiteCard job={job} />
-    <JobDocuments job={job} />
+    <JobActionTiles job={job} />
     <Card>
       <Text role="heading" variant="subheading">
         Instructions

@@ -1,5 +1,5 @@
-import useAttachmentDownloads from '~hooks/useAttachmentDownloads';
-import useJobReminders from '~hooks/useJobReminders';
+import useAttachmentDownloads from '~hooks/jobs/useAttachmentDownloads';
+import useJobReminders from '~hooks/jobs/useJobReminders';
 
 /** Prepares the phone for the stored jobs, whichever screen is open. */
 const JobEffects = () => {

@@ -11,9 +11,9 @@ import {
 } from '~components';
 import {sumAssignedSeconds} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
-import useJobs from '~hooks/useJobs';
+import useJobs from '~hooks/jobs/useJobs';
 import useSelectedDetail from '~hooks/useSelectedDetail';
-import useSitePrompt from '~hooks/useSitePrompt';
+import useSitePrompt from '~hooks/jobs/useSitePrompt';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 

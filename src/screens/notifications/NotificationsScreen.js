@@ -13,8 +13,8 @@ import {
   PermissionBanner,
   Screen,
 } from '~components';
+import useNotifications from '~hooks/notifications/useNotifications';
 import useFormat from '~hooks/useFormat';
-import useNotifications from '~hooks/useNotifications';
 import useOpenLink from '~hooks/useOpenLink';
 import usePermissions from '~hooks/usePermissions';
 

@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import {useState} from 'react';
 import {Banner, Screen, SegmentedControl} from '~components';
+import useProjectActions from '~hooks/projects/useProjectActions';
 import useMe from '~hooks/useMe';
-import useProjectActions from '~hooks/useProjectActions';
 import {useGetProjectQuery} from '~services/projectService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import {joinDetails} from '~utils/textFormat';

@@ -1,8 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {DateField, FormScreen, SelectField, TextField} from '~components';
+import ContactPicker from '~components/contacts/ContactPicker';
+import useProjectForm from '~hooks/projects/useProjectForm';
 import useFormat from '~hooks/useFormat';
-import useProjectForm from '~hooks/useProjectForm';
-import ContactPicker from '~screens/contacts/components/ContactPicker';
 import {useGetProjectQuery} from '~services/projectService';
 import {useListContactQuotesQuery} from '~services/quoteService';
 import {formatCount} from '~utils/numberFormat';

@@ -11,13 +11,13 @@ import {
   Screen,
   SearchField,
 } from '~components';
+import ProjectRow from '~components/projects/ProjectRow';
 import {PROJECT_STATUSES} from '~domain/projects';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import usePagedQuery from '~hooks/usePagedQuery';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import {useListProjectsInfiniteQuery} from '~services/projectService';
 import {formatCount} from '~utils/numberFormat';
-import ProjectRow from './components/ProjectRow';
 
 const ALL = 'all';
 const ARCHIVED = 'archived';

@@ -1,5 +1,5 @@
 import {Button, Card, HeaderMenu, Row, Screen} from '~components';
-import EmailStatus from '~screens/emails/EmailStatus';
+import EmailStatus from '~components/emails/EmailStatus';
 import {useGetQuoteQuery} from '~services/quoteService';
 import QuoteLines from './components/QuoteLines';
 import QuoteSummary from './components/QuoteSummary';

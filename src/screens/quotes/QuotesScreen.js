@@ -9,15 +9,15 @@ import {
   Screen,
   SearchField,
 } from '~components';
+import useContactPickerProps from '~components/contacts/useContactPickerProps';
+import QuoteRow from '~components/quotes/QuoteRow';
 import {QUOTE_STATUSES} from '~domain/quotes';
+import useStartQuote from '~hooks/quotes/useStartQuote';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import usePagedQuery from '~hooks/usePagedQuery';
 import usePicker from '~hooks/usePicker';
 import useSelectedDetail from '~hooks/useSelectedDetail';
-import useStartQuote from '~hooks/useStartQuote';
-import useContactPickerProps from '~screens/contacts/components/useContactPickerProps';
 import {useListQuotesInfiniteQuery} from '~services/quoteService';
-import QuoteRow from './components/QuoteRow';
 
 const STATUS_FILTERS = [
   {value: undefined, label: 'All'},

@@ -7,11 +7,11 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
+import useContactPickerProps from '~components/contacts/useContactPickerProps';
+import EmailSheet from '~components/emails/EmailSheet';
+import useQuoteActions from '~hooks/quotes/useQuoteActions';
 import useOverlay from '~hooks/useOverlay';
 import usePicker from '~hooks/usePicker';
-import useQuoteActions from '~hooks/useQuoteActions';
-import useContactPickerProps from '~screens/contacts/components/useContactPickerProps';
-import EmailSheet from '~screens/emails/EmailSheet';
 import {useEmailQuoteMutation} from '~services/quoteService';
 import ConvertSheet from './components/ConvertSheet';
 

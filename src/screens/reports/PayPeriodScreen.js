@@ -1,6 +1,6 @@
 import {Screen} from '~components';
+import usePayPeriod from '~hooks/reports/usePayPeriod';
 import useFormat from '~hooks/useFormat';
-import usePayPeriod from '~hooks/usePayPeriod';
 import ClosedPeriodFooter from './components/ClosedPeriodFooter';
 import OpenPeriodFooter from './components/OpenPeriodFooter';
 import PayPeriodList from './components/PayPeriodList';

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Screen, SegmentedControl} from '~components';
+import useReportDates from '~hooks/reports/useReportDates';
 import useMe from '~hooks/useMe';
-import useReportDates from '~hooks/useReportDates';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import DatesStepper from './components/DatesStepper';
 import ExportButton from './components/ExportButton';

@@ -13,9 +13,9 @@ import {
 import TimeEntryHistory from '~components/time/TimeEntryHistory';
 import TimeEntrySummary from '~components/time/TimeEntrySummary';
 import {findLockCode} from '~domain/timeEntryRules';
-import useActiveTimer from '~hooks/useActiveTimer';
+import useActiveTimer from '~hooks/time/useActiveTimer';
 import useOverlay from '~hooks/useOverlay';
-import useOwnTimeEntry from '~hooks/useOwnTimeEntry';
+import useOwnTimeEntry from '~hooks/time/useOwnTimeEntry';
 import {getErrorMessage} from '~utils/errorMessages';
 import {getTargetTitle} from '~utils/timeLabels';
 

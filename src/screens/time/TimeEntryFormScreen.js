@@ -8,7 +8,7 @@ import TimeEntryFields, {
 } from '~components/time/TimeEntryFields';
 import {suggestTimes} from '~domain/timeEntryRules';
 import {getJobTarget} from '~domain/timers';
-import useOwnTimeEntry from '~hooks/useOwnTimeEntry';
+import useOwnTimeEntry from '~hooks/time/useOwnTimeEntry';
 import useSaveForm from '~hooks/useSaveForm';
 import {selectJobs} from '~redux/slices/jobsSlice';
 import {submitAction} from '~redux/thunks/queue';

@@ -6,7 +6,7 @@ import {EmptyState, HeaderButton, List, QueryState, Screen} from '~components';
 import TimeEntryRow from '~components/time/TimeEntryRow';
 import useFormat from '~hooks/useFormat';
 import useSelectedDetail from '~hooks/useSelectedDetail';
-import useTimesheetWeek from '~hooks/useTimesheetWeek';
+import useTimesheetWeek from '~hooks/time/useTimesheetWeek';
 import {selectUnsentTimeIds} from '~redux/slices/timesheetSlice';
 import {formatDuration} from '~utils/numberFormat';
 

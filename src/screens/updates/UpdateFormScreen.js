@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 
 import {FormScreen, TextField} from '~components';
-import useUpdateForm from '~hooks/useUpdateForm';
+import useUpdateForm from '~hooks/updates/useUpdateForm';
 
 import PhotosField from './components/PhotosField';
 

@@ -2,9 +2,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 
 import {EmptyState, HeaderButton, PagedList, Screen} from '~components';
-import useUpdates from '~hooks/useUpdates';
+import useUpdates from '~hooks/updates/useUpdates';
 
-import UpdateCard from './components/UpdateCard';
+import UpdateCard from '~components/updates/UpdateCard';
 
 const UpdatesScreen = ({navigation, route}) => {
   const feed = route.params;

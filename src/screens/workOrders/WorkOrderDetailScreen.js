@@ -14,19 +14,19 @@ import {
   Screen,
   Text,
 } from '~components';
+import HoursProgress from '~components/projects/HoursProgress';
+import UpdateFeed from '~components/updates/UpdateFeed';
+import Checklist from '~components/workOrders/Checklist';
 import {
   canSchedule,
   getEstimatedSeconds,
   getWorkOrderBadge,
 } from '~domain/projects';
-import useAssignSheet from '~hooks/useAssignSheet';
+import useAssignSheet from '~hooks/calendar/useAssignSheet';
 import useFormat from '~hooks/useFormat';
-import useWorkOrderActions from '~hooks/useWorkOrderActions';
-import HoursProgress from '~screens/projects/components/HoursProgress';
-import UpdateFeed from '~screens/updates/components/UpdateFeed';
+import useWorkOrderActions from '~hooks/workOrders/useWorkOrderActions';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
-import Checklist from './components/Checklist';
 import UpcomingAssignments from './components/UpcomingAssignments';
 import WorkOrderAttachments from './components/WorkOrderAttachments';
 import WorkOrderCrew from './components/WorkOrderCrew';

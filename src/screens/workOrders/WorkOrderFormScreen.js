@@ -7,7 +7,7 @@ import {
   TextField,
 } from '~components';
 import {addSeconds, countSecondsBetween} from '~domain/localDate';
-import useWorkOrderForm from '~hooks/useWorkOrderForm';
+import useWorkOrderForm from '~hooks/workOrders/useWorkOrderForm';
 import {useGetProjectQuery} from '~services/projectService';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {getErrorMessage} from '~utils/errorMessages';

@@ -1,8 +1,8 @@
 import {Button, Card, Row, SectionHeader, Stack, Text} from '~components';
+import useSyncQueue from '~hooks/account/useSyncQueue';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useFormat from '~hooks/useFormat';
-import useSyncQueue from '~hooks/useSyncQueue';
 import {getErrorMessage} from '~utils/errorMessages';
 import {showToast} from '~utils/toast';
 

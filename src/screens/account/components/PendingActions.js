@@ -1,8 +1,8 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {Group, ListRow, SectionHeader} from '~components';
+import useSyncQueue from '~hooks/account/useSyncQueue';
 import useFormat from '~hooks/useFormat';
-import useSyncQueue from '~hooks/useSyncQueue';
 import {formatCount} from '~utils/numberFormat';
 
 // A long time offline queues hundreds of actions.

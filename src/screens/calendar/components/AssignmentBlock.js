@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {Icon, Row} from '~components';
+import {ASSIGNMENT_STATES} from '~components/calendar/assignmentStates';
 import useFormat from '~hooks/useFormat';
 import {formatShortWindow} from '~utils/scheduleFormat';
 import {joinDetails} from '~utils/textFormat';
-import {ASSIGNMENT_STATES} from '../assignmentStates';
 import Draggable from '../drag/Draggable';
 import BlockFrame from './BlockFrame';
 import GridText from './GridText';

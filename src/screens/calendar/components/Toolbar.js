@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import {View} from 'react-native';
 import {Chip, CountBadge, IconButton, Row} from '~components';
-import useAlerts from '~hooks/useAlerts';
+import useAlerts from '~hooks/alerts/useAlerts';
 import {createStyles} from '~theme';
 
 /** The phone's row below the header. A tablet has these in its tray, header and sidebar. */

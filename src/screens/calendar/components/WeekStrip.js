@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
 import {IconButton} from '~components';
+import DayButton from '~components/calendar/DayButton';
 import {addDays} from '~domain/localDate';
 import useIsTablet from '~hooks/useIsTablet';
 import {createStyles} from '~theme';
-import DayButton from './DayButton';
 
 const SWIPE_DISTANCE = 40;
 const ARROW_HIT_SLOP = {left: 8, right: 8};

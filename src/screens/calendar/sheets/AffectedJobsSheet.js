@@ -9,17 +9,17 @@ import {
   Stack,
   Text,
 } from '~components';
+import MoveSheet from '~components/calendar/MoveSheet';
 import {isCancelled} from '~domain/assignments';
 import {hasEnded} from '~domain/jobs';
 import {getLocalDate} from '~domain/localDate';
-import useAssignmentActions from '~hooks/useAssignmentActions';
+import useAssignmentActions from '~hooks/calendar/useAssignmentActions';
+import useQueuedAssignments from '~hooks/calendar/useQueuedAssignments';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useNow from '~hooks/useNow';
 import useOverlay from '~hooks/useOverlay';
-import useQueuedAssignments from '~hooks/useQueuedAssignments';
 import {useListAssignmentsQuery} from '~services/scheduleService';
-import MoveSheet from './MoveSheet';
 
 /** Offers to reassign or cancel each unfinished assignment on the days off in `params`. */
 const AffectedJobsSheet = ({params, close}) => {

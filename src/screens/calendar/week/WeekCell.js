@@ -1,11 +1,11 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {View} from 'react-native';
 import {Icon, Touchable} from '~components';
+import {ASSIGNMENT_STATES} from '~components/calendar/assignmentStates';
 import useFormat from '~hooks/useFormat';
 import {createStyles, useTheme} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
 import {formatHours, TIME_OFF_LABELS} from '~utils/scheduleFormat';
-import {ASSIGNMENT_STATES} from '../assignmentStates';
 import GridText from '../components/GridText';
 
 const PROBLEM_STATES = ['dayOff', 'overlap', 'undelivered'];

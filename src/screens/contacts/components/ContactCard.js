@@ -12,12 +12,12 @@ import {
   Text,
 } from '~components';
 import {getContactTypeLabel} from '~domain/contacts';
-import useContactLinks from '~hooks/useContactLinks';
+import useSystemLinks from '~hooks/useSystemLinks';
 import {joinDetails} from '~utils/textFormat';
 
 const ContactCard = ({contact}) => {
   const {name, companyName, phone, email, address, type, isPending} = contact;
-  const {callNumber, composeEmail, openMap} = useContactLinks();
+  const {callNumber, composeEmail, openMap} = useSystemLinks();
   const details = [
     {label: 'Call', icon: Phone, text: phone, onPress: () => callNumber(phone)},
     {

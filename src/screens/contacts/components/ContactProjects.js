@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import ProjectRow from '~components/projects/ProjectRow';
 import usePagedQuery from '~hooks/usePagedQuery';
-import ProjectRow from '~screens/projects/components/ProjectRow';
 import {useListProjectsInfiniteQuery} from '~services/projectService';
 import ContactSection from './ContactSection';
 

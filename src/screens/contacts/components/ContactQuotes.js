@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import QuoteRow from '~components/quotes/QuoteRow';
+import useStartQuote from '~hooks/quotes/useStartQuote';
 import usePagedQuery from '~hooks/usePagedQuery';
-import useStartQuote from '~hooks/useStartQuote';
-import QuoteRow from '~screens/quotes/components/QuoteRow';
 import {useListQuotesInfiniteQuery} from '~services/quoteService';
 import ContactSection from './ContactSection';
 

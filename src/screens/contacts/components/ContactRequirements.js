@@ -1,7 +1,7 @@
 import {Badge, ListRow} from '~components';
+import useRequirements from '~hooks/contacts/useRequirements';
+import useStartQuote from '~hooks/quotes/useStartQuote';
 import useOverlay from '~hooks/useOverlay';
-import useRequirements from '~hooks/useRequirements';
-import useStartQuote from '~hooks/useStartQuote';
 import {formatNumber} from '~utils/numberFormat';
 import ContactSection from './ContactSection';
 import RequirementSheet from './RequirementSheet';

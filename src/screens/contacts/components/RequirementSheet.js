@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useDispatch} from 'react-redux';
 import {Button, FormSheet, TextField} from '~components';
+import QuantityField from '~components/quotes/QuantityField';
 import {MAX_TEXT_LENGTH} from '~domain/limits';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useQueuedForm from '~hooks/useQueuedForm';
 import {enqueueAction} from '~redux/thunks/queue';
-import QuantityField from '~screens/quotes/components/QuantityField';
 import {
   buildDeleteRequirementAction,
   buildSaveRequirementAction,

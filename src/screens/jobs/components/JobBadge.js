@@ -1,6 +1,6 @@
 import {Badge} from '~components';
 import {hasEnded, isDone, needsAcknowledgement, wasChanged} from '~domain/jobs';
-import useActiveTimer from '~hooks/useActiveTimer';
+import useActiveTimer from '~hooks/time/useActiveTimer';
 import useNow from '~hooks/useNow';
 import {STATUS_BADGES} from '~utils/timeLabels';
 

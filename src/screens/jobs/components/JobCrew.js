@@ -1,8 +1,6 @@
-import {Avatar, Group, ListRow, SectionHeader} from '~components';
+import {Avatar, CallButton, Group, ListRow, SectionHeader} from '~components';
 import useMe from '~hooks/useMe';
 import {formatList, getFirstName} from '~utils/textFormat';
-
-import CallButton from './CallButton';
 
 const JobCrew = ({crew}) => {
   const me = useMe();

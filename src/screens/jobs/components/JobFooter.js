@@ -2,7 +2,7 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 
 import {Banner} from '~components';
 import JobTimerControls from '~components/time/JobTimerControls';
-import useSitePrompt from '~hooks/useSitePrompt';
+import useSitePrompt from '~hooks/jobs/useSitePrompt';
 
 const JobFooter = ({job}) => {
   // Only this screen asks for the permission, with the site's map in view.

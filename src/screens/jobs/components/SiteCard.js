@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {
   Avatar,
+  CallButton,
   Group,
   IconButton,
   ListRow,
@@ -11,11 +12,9 @@ import {
 } from '~components';
 import {hasCoordinates, SITE_RADIUS_METERS} from '~domain/geofence';
 import useAction from '~hooks/useAction';
-import useSaveSiteLocation from '~hooks/useSaveSiteLocation';
+import useSaveSiteLocation from '~hooks/jobs/useSaveSiteLocation';
 import {useDevice} from '~providers/DeviceProvider';
 import {joinDetails} from '~utils/textFormat';
-
-import CallButton from './CallButton';
 
 /** The site's map and address, and the client. */
 const SiteCard = ({job: {workOrder, project, client}}) => {

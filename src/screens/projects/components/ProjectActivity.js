@@ -1,5 +1,5 @@
-import ProjectDocuments from '~screens/documents/components/ProjectDocuments';
-import UpdateFeed from '~screens/updates/components/UpdateFeed';
+import UpdateFeed from '~components/updates/UpdateFeed';
+import ProjectDocuments from './ProjectDocuments';
 
 const ProjectActivity = ({project, header}) => (
   <>

@@ -6,8 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import {HeaderMenu} from '~components';
+import useProjectActions from '~hooks/projects/useProjectActions';
 import useMe from '~hooks/useMe';
-import useProjectActions from '~hooks/useProjectActions';
 
 const ProjectMenu = ({project}) => {
   const {navigate} = useNavigation();

@@ -1,8 +1,8 @@
 import {Card, Row, Stack, Text} from '~components';
+import HoursProgress from '~components/projects/HoursProgress';
 import {getProjectBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
 import {formatCount, formatDuration} from '~utils/numberFormat';
-import HoursProgress from './HoursProgress';
 
 const ProjectSummary = ({project}) => {
   const {formatMoney} = useFormat();

@@ -8,14 +8,14 @@ import {
   StatTile,
   TextField,
 } from '~components';
+import QuantityField from '~components/quotes/QuantityField';
 import {MAX_TEXT_LENGTH} from '~domain/limits';
 import {MAX_UNIT_PRICE} from '~domain/quotes';
+import useQuoteLineForm from '~hooks/quotes/useQuoteLineForm';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useFormat from '~hooks/useFormat';
-import useQuoteLineForm from '~hooks/useQuoteLineForm';
 import LineSuggestions from './LineSuggestions';
-import QuantityField from './QuantityField';
 
 const LineSheet = ({quoteId, lineId, close}) => {
   const {formatMoney} = useFormat();

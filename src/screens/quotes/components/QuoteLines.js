@@ -14,11 +14,11 @@ import {
   listUnquotedRequirements,
   MAX_LINE_COUNT,
 } from '~domain/quotes';
+import useRequirements from '~hooks/contacts/useRequirements';
 import useAction from '~hooks/useAction';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useOverlay from '~hooks/useOverlay';
-import useRequirements from '~hooks/useRequirements';
 import {useUpdateQuoteMutation} from '~services/quoteService';
 import {formatCount, formatNumber, formatPercent} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';

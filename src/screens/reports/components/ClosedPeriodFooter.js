@@ -1,13 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
 import {Button, Row} from '~components';
 import useOverlay from '~hooks/useOverlay';
-import useShareExport from '~hooks/useShareExport';
+import useShareDownload from '~hooks/useShareDownload';
 import {buildClosingDownload} from '~services/reportService';
 import ReopenSheet from './ReopenSheet';
 
 const ClosedPeriodFooter = ({period}) => {
   const openOverlay = useOverlay();
-  const [shareExport, isExporting] = useShareExport();
+  const [shareExport, isExporting] = useShareDownload();
   const closing = period.closings.at(-1);
 
   return (

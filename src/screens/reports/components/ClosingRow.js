@@ -1,14 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import {IconButton, ListRow, Text} from '~components';
 import useFormat from '~hooks/useFormat';
-import useShareExport from '~hooks/useShareExport';
+import useShareDownload from '~hooks/useShareDownload';
 import {buildClosingDownload} from '~services/reportService';
 import {formatMoney} from '~utils/numberFormat';
 
 /** One closing in a period's history, with the reopening that ended it. */
 const ClosingRow = ({period, closing}) => {
   const {formatDate} = useFormat();
-  const [shareExport, isExporting] = useShareExport();
+  const [shareExport, isExporting] = useShareDownload();
   const name =
     closing.number === 1 ? 'Payroll' : `Difference ${closing.number - 1}`;
 

@@ -16,7 +16,7 @@ import {
 import TimeEntryHistory from '~components/time/TimeEntryHistory';
 import TimeEntrySummary from '~components/time/TimeEntrySummary';
 import {canApprove} from '~domain/employeePeriod';
-import useApproveTime from '~hooks/useApproveTime';
+import useApproveTime from '~hooks/reports/useApproveTime';
 import useMe from '~hooks/useMe';
 import useOverlay from '~hooks/useOverlay';
 import {useGetTimeEntryHistoryQuery} from '~services/timeEntryService';

@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import {HeaderButton} from '~components';
 import useActionMenu from '~hooks/useActionMenu';
 import useFormat from '~hooks/useFormat';
-import useShareExport from '~hooks/useShareExport';
+import useShareDownload from '~hooks/useShareDownload';
 import {
   buildClosingDownload,
   buildEntriesDownload,
@@ -16,7 +16,7 @@ import {
 const ExportButton = ({dates, payPeriod}) => {
   const {formatDateRange} = useFormat();
   const openActionMenu = useActionMenu();
-  const [shareExport, isExporting] = useShareExport();
+  const [shareExport, isExporting] = useShareDownload();
   const closings = payPeriod?.closings ?? [];
   const hasDifference = payPeriod?.status === 'closed' && closings.length > 1;
   const isPartlyPaid = hasDifference || payPeriod?.status === 'reopened';

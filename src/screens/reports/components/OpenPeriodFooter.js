@@ -1,8 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Lock from 'lucide-react-native/icons/lock';
 import {Button, Text} from '~components';
+import {showApprovalToast} from '~hooks/reports/useApproveTime';
 import useAction from '~hooks/useAction';
-import {showApprovalToast} from '~hooks/useApproveTime';
 import useConfirm from '~hooks/useConfirm';
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';

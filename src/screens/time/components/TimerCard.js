@@ -4,8 +4,8 @@ import Play from 'lucide-react-native/icons/play';
 import {Badge, Button, Card, IconButton, Row, Stack, Text} from '~components';
 import Clock from '~components/time/Clock';
 import TimerButtons from '~components/time/TimerButtons';
-import useTimer from '~hooks/useTimer';
-import useTimeTargetPicker from '~hooks/useTimeTargetPicker';
+import useTimer from '~hooks/time/useTimer';
+import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
 import {getTargetTitle, STATUS_BADGES} from '~utils/timeLabels';
 
 const TimerCard = () => {

@@ -16,7 +16,7 @@ import {MAX_PHOTO_COUNT} from '~domain/updates';
 import useAction from '~hooks/useAction';
 import {useDevice} from '~providers/DeviceProvider';
 
-import PhotoGrid from './PhotoGrid';
+import PhotoGrid from '~components/updates/PhotoGrid';
 
 const DENIAL_MESSAGES = {
   camera: 'To take a photo, allow Crewsquare to use the camera.',

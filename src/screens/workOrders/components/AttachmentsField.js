@@ -1,9 +1,9 @@
 import noop from 'lodash-es/noop';
 import X from 'lucide-react-native/icons/x';
 import {AddRow, Field, Group, IconButton, ListRow, useField} from '~components';
-import useAttachmentPicker from '~hooks/useAttachmentPicker';
+import getFileIcon from '~components/workOrders/getFileIcon';
+import useAttachmentPicker from '~hooks/workOrders/useAttachmentPicker';
 import {useDevice} from '~providers/DeviceProvider';
-import getFileIcon from './getFileIcon';
 import PickRefusal from './PickRefusal';
 
 const FileRow = ({name, mimeType, onRemove}) => (

@@ -1,13 +1,13 @@
 import sortBy from 'lodash-es/sortBy';
 import {useState} from 'react';
 import {Button, Group, ListRow, SectionHeader} from '~components';
+import AssignmentSheet from '~components/calendar/AssignmentSheet';
 import {isCancelled} from '~domain/assignments';
 import {hasEnded} from '~domain/jobs';
+import useQueuedAssignments from '~hooks/calendar/useQueuedAssignments';
 import useFormat from '~hooks/useFormat';
 import useNow from '~hooks/useNow';
 import useOverlay from '~hooks/useOverlay';
-import useQueuedAssignments from '~hooks/useQueuedAssignments';
-import AssignmentSheet from '~screens/calendar/sheets/AssignmentSheet';
 import {useListAssignmentsQuery} from '~services/scheduleService';
 
 const INITIAL_ROW_COUNT = 4;

@@ -1,13 +1,16 @@
 import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AddRow, Group, ListRow, ProgressBar, SectionHeader} from '~components';
-import useAttachmentPicker from '~hooks/useAttachmentPicker';
-import {usePendingUploads, useQueueUploads} from '~hooks/useAttachmentUploads';
+import getFileIcon from '~components/workOrders/getFileIcon';
 import useFormat from '~hooks/useFormat';
 import useIsOffline from '~hooks/useIsOffline';
-import useOpenAttachment from '~hooks/useOpenAttachment';
+import useAttachmentPicker from '~hooks/workOrders/useAttachmentPicker';
+import {
+  usePendingUploads,
+  useQueueUploads,
+} from '~hooks/workOrders/useAttachmentUploads';
+import useOpenAttachment from '~hooks/workOrders/useOpenAttachment';
 import {selectUploadProgress} from '~redux/slices/pendingActionsSlice';
-import getFileIcon from './getFileIcon';
 import PickRefusal from './PickRefusal';
 
 const AttachmentRow = ({attachment}) => {

@@ -6,14 +6,14 @@ import {StyleSheet} from 'react-native';
 import {Group, IconButton, ListRow} from '~components';
 import {hasCoordinates, SITE_RADIUS_METERS} from '~domain/geofence';
 import {PROJECT_STATUSES} from '~domain/projects';
-import useContactLinks from '~hooks/useContactLinks';
+import useSystemLinks from '~hooks/useSystemLinks';
 import {useDevice} from '~providers/DeviceProvider';
 
 /** The site's map and address, and the way to the project. */
 const WorkOrderSite = ({workOrder}) => {
   const {navigate} = useNavigation();
   const {WorkSiteMap} = useDevice();
-  const {openMap} = useContactLinks();
+  const {openMap} = useSystemLinks();
   const {address, lat, lng, projectId} = workOrder;
   const isLocated = hasCoordinates(workOrder);
 

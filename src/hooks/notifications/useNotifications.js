@@ -1,0 +1,24 @@
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkNotificationsReadMutation,
+} from '~services/notificationService';
+
+import usePagedQuery from '~hooks/usePagedQuery';
+
+const useNotifications = () => {
+  const query = usePagedQuery(useListNotificationsInfiniteQuery);
+  const [markRead] = useMarkNotificationsReadMutation();
+  const unreadCount = query.data?.pages[0].unreadCount ?? 0;
+  return {
+    ...query,
+    notifications: query.items,
+    unreadCount,
+    markAllRead: async () => {
+      if (unreadCount > 0) {
+        await markRead(query.items[0].sequence);
+      }
+    },
+  };
+};
+
+export default useNotifications;

@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import uuid from 'react-native-uuid';
+import {convertRequirementToLine} from '~domain/quotes';
+import useAction from '~hooks/useAction';
+import useCompany from '~hooks/useCompany';
+import {useCreateQuoteMutation} from '~services/quoteService';
+
+/** Returns [startQuote(contactId, requirements?), isStarting]. It creates a draft and opens it. */
+const useStartQuote = () => {
+  const navigation = useNavigation();
+  const {defaultTaxRate} = useCompany();
+  const [createQuote] = useCreateQuoteMutation();
+
+  return useAction(async (contactId, requirements = []) => {
+    const lines = requirements.map(requirement =>
+      convertRequirementToLine(requirement, defaultTaxRate),
+    );
+    const quote = await createQuote({id: uuid.v4(), contactId, lines}).unwrap();
+    navigation.navigate('QuoteDetail', {quoteId: quote.id});
+  });
+};
+
+export default useStartQuote;

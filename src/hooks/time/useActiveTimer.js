@@ -1,0 +1,17 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+
+import {toInstant} from '~domain/localDate';
+import {findActiveTimer} from '~domain/timers';
+import {selectTimers} from '~redux/slices/timesheetSlice';
+
+import useNow from '~hooks/useNow';
+
+/** Returns the `{id, state: 'running' | 'paused', workOrderId?, …}` of the employee's timer, or null. */
+const useActiveTimer = () => {
+  const timers = useSelector(selectTimers);
+  const now = useNow();
+  return useMemo(() => findActiveTimer(timers, toInstant(now)), [timers, now]);
+};
+
+export default useActiveTimer;

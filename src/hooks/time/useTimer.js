@@ -1,0 +1,55 @@
+import {useDispatch, useSelector} from 'react-redux';
+
+import FinishSheet from '~components/time/FinishSheet';
+import {isDone} from '~domain/jobs';
+import {getJobTarget, getTarget} from '~domain/timers';
+import {selectJobs} from '~redux/slices/jobsSlice';
+import {startTimer, stopTimer} from '~redux/thunks/timer';
+import {getTargetTitle} from '~utils/timeLabels';
+import {showToast} from '~utils/toast';
+
+import useAction from '~hooks/useAction';
+import useActiveTimer from './useActiveTimer';
+import useOverlay from '~hooks/useOverlay';
+
+/** Returns the active `timer` and its commands. Each shows its own failure, and none waits for the network. */
+const useTimer = () => {
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const timer = useActiveTimer();
+  const jobs = useSelector(selectJobs);
+
+  const [startTarget] = useAction(async target => {
+    const stoppedTimer = await dispatch(startTimer(target));
+    if (stoppedTimer) {
+      showToast(`Stopped the timer on ${getTargetTitle(stoppedTimer)}`, {
+        type: 'info',
+      });
+    }
+  });
+
+  const [pauseTimer] = useAction(() => dispatch(stopTimer('pause', timer)));
+
+  const [finishTimer] = useAction(async () => {
+    const job = jobs.find(({workOrder}) => workOrder.id === timer.workOrderId);
+    const canMarkDone = timer.workOrderId && !(job && isDone(job));
+    const choice = canMarkDone
+      ? await openOverlay(FinishSheet, {timer, checklist: job?.checklist})
+      : {markDone: false};
+    if (choice) {
+      await dispatch(stopTimer('finish', timer, choice));
+      showToast(choice.markDone ? 'Time saved, job marked done' : 'Time saved');
+    }
+  });
+
+  return {
+    timer,
+    startTarget,
+    startJob: job => startTarget(getJobTarget(job)),
+    resumeTimer: () => startTarget(getTarget(timer)),
+    pauseTimer,
+    finishTimer,
+  };
+};
+
+export default useTimer;

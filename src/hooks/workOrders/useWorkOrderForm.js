@@ -1,0 +1,120 @@
+import noop from 'lodash-es/noop';
+import {useEffect, useRef} from 'react';
+import {formatCoordinates, parseCoordinates} from '~domain/coordinates';
+import {combineDateAndTime} from '~domain/localDate';
+import {getNextWorkDate} from '~domain/projects';
+import useCompany from '~hooks/useCompany';
+import useSaveForm from '~hooks/useSaveForm';
+import useToday from '~hooks/useToday';
+import {useDevice} from '~providers/DeviceProvider';
+import {
+  useCreateWorkOrderMutation,
+  useDeleteAttachmentMutation,
+  useUpdateWorkOrderMutation,
+} from '~services/workOrderService';
+import {useQueueUploads} from './useAttachmentUploads';
+
+const buildDraft = (project, today, timeZone) => {
+  const date = getNextWorkDate(project.phases, today);
+  return {
+    title: '',
+    instructions: '',
+    ...project.defaultSite,
+    plannedStart: combineDateAndTime(date, '08:00', timeZone),
+    plannedEnd: combineDateAndTime(date, '16:00', timeZone),
+    estimatedHours: 8,
+    checklist: [],
+  };
+};
+
+const toFormValues = workOrder => ({
+  title: workOrder.title,
+  instructions: workOrder.instructions,
+  address: workOrder.address,
+  coordinates: formatCoordinates(workOrder),
+  plannedStart: workOrder.plannedStart,
+  plannedEnd: workOrder.plannedEnd,
+  estimatedHours: String(workOrder.estimatedHours),
+  checklist: workOrder.checklist.map(({id, text}) => ({id, text})),
+  // Only the changes, so that a file attached by someone else meanwhile stays.
+  addedFiles: [],
+  removedAttachmentIds: [],
+});
+
+const toRequestBody = ({
+  coordinates,
+  addedFiles,
+  removedAttachmentIds,
+  ...values
+}) => ({
+  ...values,
+  ...(parseCoordinates(coordinates) ?? {lat: null, lng: null}),
+  estimatedHours: Number(values.estimatedHours),
+  checklist: values.checklist
+    .map(({id, text}) => ({id, text: text.trim()}))
+    .filter(({text}) => text),
+});
+
+/** The form that edits `workOrder`, or adds one to `project`. */
+const useWorkOrderForm = ({project, workOrder}) => {
+  const {timeZone} = useCompany();
+  const {fileStore} = useDevice();
+  const today = useToday();
+  const queueUploads = useQueueUploads();
+  const [createWorkOrder] = useCreateWorkOrderMutation();
+  const [updateWorkOrder] = useUpdateWorkOrderMutation();
+  const [deleteAttachment] = useDeleteAttachmentMutation();
+  const areFilesQueuedRef = useRef(false);
+  const wasCreateSentRef = useRef(false);
+
+  // An earlier attempt may have arrived without an answer. The server then
+  // ignores the replay's values, so what was typed since follows as an edit.
+  const saveNewWorkOrder = async body => {
+    const isRetry = wasCreateSentRef.current;
+    wasCreateSentRef.current = true;
+    const created = await createWorkOrder({
+      ...body,
+      projectId: project.id,
+    }).unwrap();
+    return isRetry
+      ? updateWorkOrder({...body, version: created.version}).unwrap()
+      : created;
+  };
+
+  const form = useSaveForm({
+    record: workOrder,
+    toFormValues: record =>
+      toFormValues(record ?? buildDraft(project, today, timeZone)),
+    onSave: async (values, {id, version}) => {
+      const body = {id, ...toRequestBody(values)};
+      const saved = await (workOrder
+        ? updateWorkOrder({...body, version}).unwrap()
+        : saveNewWorkOrder(body));
+      await Promise.all(
+        values.removedAttachmentIds.map(attachmentId =>
+          deleteAttachment(attachmentId).unwrap(),
+        ),
+      );
+      await queueUploads(id, values.addedFiles);
+      areFilesQueuedRef.current = true;
+      return saved;
+    },
+  });
+
+  // The pickers copy files into the app's storage, where a discarded form would leave them.
+  const {getValues} = form;
+  useEffect(
+    () => () => {
+      if (!areFilesQueuedRef.current) {
+        getValues('addedFiles').forEach(({path}) =>
+          fileStore.remove(path).catch(noop),
+        );
+      }
+    },
+    [fileStore, getValues],
+  );
+
+  return form;
+};
+
+export default useWorkOrderForm;

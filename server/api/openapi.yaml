@@ -6515,6 +6515,7 @@ components:
       required:
         - id
         - projectId
+        - projectName
         - authorId
         - authorName
         - text
@@ -6527,6 +6528,8 @@ components:
           $ref: '#/components/schemas/Id'
         projectId:
           $ref: '#/components/schemas/Id'
+        projectName:
+          type: string
         workOrderId:
           $ref: '#/components/schemas/Id'
         workOrderTitle:

@@ -96,10 +96,11 @@ components:
   schemas:
     Update:
       type: object
-      required: [id, projectId, authorId, authorName, text, photoUrls, photoCount, version, createdAt]
+      required: [id, projectId, projectName, authorId, authorName, text, photoUrls, photoCount, version, createdAt]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         projectId: {$ref: '#/components/schemas/Id'}
+        projectName: {type: string}
         workOrderId: {$ref: '#/components/schemas/Id'}
         workOrderTitle: {type: string}
         authorId: {$ref: '#/components/schemas/Id'}

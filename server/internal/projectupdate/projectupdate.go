@@ -37,13 +37,15 @@ func NewService(db *gorm.DB, store *storage.Store) *Service { return &Service{db
 type updateRow struct {
 	model.Update
 	AuthorName     string
+	ProjectName    string
 	WorkOrderTitle *string
 }
 
 func queryUpdates(tx *gorm.DB) *gorm.DB {
 	return tx.Table("updates").
-		Select("updates.*, employees.name AS author_name, work_orders.title AS work_order_title").
+		Select("updates.*, employees.name AS author_name, projects.name AS project_name, work_orders.title AS work_order_title").
 		Joins("JOIN employees ON employees.id = updates.author_id").
+		Joins("JOIN projects ON projects.id = updates.project_id").
 		Joins("LEFT JOIN work_orders ON work_orders.id = updates.work_order_id")
 }
 
@@ -128,7 +130,8 @@ func buildUpdates(tx *gorm.DB, rows []updateRow) ([]openapi.Update, error) {
 	return pagination.MapRows(rows, func(row updateRow) openapi.Update {
 		photoURLs := pagination.MapRows(photosByUpdate[row.ID], func(photo model.UpdatePhoto) string { return getPhotoURL(photo.FileID) })
 		return openapi.Update{
-			ID: row.ID, ProjectID: row.ProjectID, WorkOrderID: row.WorkOrderID, WorkOrderTitle: row.WorkOrderTitle,
+			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName,
+			WorkOrderID: row.WorkOrderID, WorkOrderTitle: row.WorkOrderTitle,
 			AuthorID: row.AuthorID, AuthorName: row.AuthorName, Text: row.Text,
 			PhotoUrls: photoURLs, PhotoCount: max(row.PhotoCount, len(photoURLs)),
 			Version: row.Version, CreatedAt: database.TruncateInstant(row.CreatedAt),

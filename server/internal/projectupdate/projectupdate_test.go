@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/live"
+	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/projectupdate"
 	"crewsquare/internal/testserver"
@@ -75,6 +76,18 @@ func TestProjectFeedListsEveryWorkOrderNewestFirst(t *testing.T) {
 	f.createMixedFeed()
 
 	assert.Equal(t, []string{"project", "sibling", "own"}, listTexts(f.Office, "?projectId="+f.workOrder.ProjectID.String()))
+}
+
+func TestUnfilteredFeedNamesEachUpdatesProject(t *testing.T) {
+	f := newFixture(t)
+	f.createUpdate(f.Field, nil)
+	otherProject := f.CreateProject(func(row *model.Project) { row.Name = "Harbor Dental" })
+	f.createUpdate(f.Office, testserver.JSON{"projectId": otherProject.ID, "workOrderId": nil})
+
+	actual := testserver.Decode[openapi.UpdateList](f.Office.Get("/updates")).Items
+
+	require.Len(t, actual, 2)
+	assert.Equal(t, "Harbor Dental", actual[0].ProjectName)
 }
 
 func TestWorkOrderFeedIncludesUpdatesAboutTheWholeProject(t *testing.T) {

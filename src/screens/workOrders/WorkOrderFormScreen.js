@@ -19,7 +19,7 @@ const MAX_ESTIMATED_HOURS = 99999;
 
 const validateEnd = (plannedEnd, {plannedStart}) =>
   countSecondsBetween(plannedStart, plannedEnd) <= 0 &&
-  getErrorMessage({code: 'not_after_start'});
+  getErrorMessage({code: 'before_start'});
 
 const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
   const form = useWorkOrderForm({project, workOrder});

@@ -1,7 +1,6 @@
 export default {
   file_empty: 'This file is empty.',
   file_too_large: 'This file is over 25 MB.',
-  not_after_start: 'The end must be after the start.',
   project_archived: 'This project is archived. Restore it first.',
   project_has_quote: 'A project that came from a quote keeps its client.',
 };

@@ -957,7 +957,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
     post:
       operationId: createDocumentTemplate
       summary: Adds a template
@@ -982,7 +982,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
   /document-templates/{id}:
     parameters:
       - $ref: '#/components/parameters/PathId'
@@ -1002,7 +1002,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
     patch:
       operationId: updateDocumentTemplate
       summary: Changes a template
@@ -1025,7 +1025,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
     delete:
       operationId: deleteDocumentTemplate
       summary: Deletes a template
@@ -1038,7 +1038,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
   /document-templates/{id}/filled:
     parameters:
       - $ref: '#/components/parameters/PathId'
@@ -1066,7 +1066,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       tags:
-        - documentTemplates
+        - document-templates
   /documents:
     get:
       operationId: listDocuments
@@ -2768,6 +2768,118 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - time-entries
+  /time-off:
+    get:
+      operationId: listTimeOff
+      summary: Time off by last date
+      x-roles:
+        - admin
+        - office
+      parameters:
+        - name: from
+          in: query
+          description: Leaves out time off that ends earlier
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: employeeId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOffList'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-off
+    post:
+      operationId: createTimeOff
+      summary: Records days off, and leaves the assignments on them as they are
+      description: 409 time_off_overlap when the employee already has one of the days off.
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeOff'
+      responses:
+        '201':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        '204':
+          description: A replay whose record has been deleted since
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-off
+  /time-off/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getTimeOff
+      summary: One time off record
+      x-roles:
+        - admin
+        - office
+      responses:
+        '200':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-off
+    patch:
+      operationId: updateTimeOff
+      summary: Changes time off
+      x-roles:
+        - admin
+        - office
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeOffPatch'
+      responses:
+        '200':
+          description: The time off
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-off
+    delete:
+      operationId: deleteTimeOff
+      summary: Deletes time off
+      x-roles:
+        - admin
+        - office
+      responses:
+        '204':
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      tags:
+        - time-off
   /time-entries/approve:
     post:
       operationId: approveTimeEntries
@@ -2905,118 +3017,6 @@ paths:
           $ref: '#/components/responses/Problem'
       tags:
         - time-review
-  /time-off:
-    get:
-      operationId: listTimeOff
-      summary: Time off by last date
-      x-roles:
-        - admin
-        - office
-      parameters:
-        - name: from
-          in: query
-          description: Leaves out time off that ends earlier
-          schema:
-            $ref: '#/components/schemas/Date'
-        - name: employeeId
-          in: query
-          schema:
-            $ref: '#/components/schemas/Id'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: A page of time off
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/TimeOffList'
-        default:
-          $ref: '#/components/responses/Problem'
-      tags:
-        - timeOff
-    post:
-      operationId: createTimeOff
-      summary: Records days off, and leaves the assignments on them as they are
-      description: 409 time_off_overlap when the employee already has one of the days off.
-      x-roles:
-        - admin
-        - office
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/NewTimeOff'
-      responses:
-        '201':
-          description: The time off
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/TimeOff'
-        '204':
-          description: A replay whose record has been deleted since
-        default:
-          $ref: '#/components/responses/Problem'
-      tags:
-        - timeOff
-  /time-off/{id}:
-    parameters:
-      - $ref: '#/components/parameters/PathId'
-    get:
-      operationId: getTimeOff
-      summary: One time off record
-      x-roles:
-        - admin
-        - office
-      responses:
-        '200':
-          description: The time off
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/TimeOff'
-        default:
-          $ref: '#/components/responses/Problem'
-      tags:
-        - timeOff
-    patch:
-      operationId: updateTimeOff
-      summary: Changes time off
-      x-roles:
-        - admin
-        - office
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/TimeOffPatch'
-      responses:
-        '200':
-          description: The time off
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/TimeOff'
-        default:
-          $ref: '#/components/responses/Problem'
-      tags:
-        - timeOff
-    delete:
-      operationId: deleteTimeOff
-      summary: Deletes time off
-      x-roles:
-        - admin
-        - office
-      responses:
-        '204':
-          description: Deleted
-        default:
-          $ref: '#/components/responses/Problem'
-      tags:
-        - timeOff
   /time-entries/start:
     post:
       operationId: startTimer
@@ -6018,8 +6018,8 @@ components:
           $ref: '#/components/schemas/Name'
         strokesSvg:
           description: An `svg` root with only `path` children, which use the commands M,
-            L, H, V, C, Q and Z and draw at least one stroke. Attributes are
-            limited to size, color and line style.
+            L, H, V, C, S, Q, T and Z and draw at least one stroke. Attributes
+            are limited to size, color and line style.
           type: string
           minLength: 1
           maxLength: 200000
@@ -6250,67 +6250,6 @@ components:
           $ref: '#/components/schemas/TimeEntryStatus'
         note:
           type: string
-    TimeEntryReference:
-      type: object
-      required:
-        - id
-        - version
-      properties:
-        id:
-          $ref: '#/components/schemas/Id'
-        version:
-          $ref: '#/components/schemas/Version'
-    TimeApprovalRange:
-      type: object
-      description: Covers the whole company unless it has employeeId.
-      required:
-        - from
-        - to
-      properties:
-        from:
-          $ref: '#/components/schemas/Date'
-        to:
-          $ref: '#/components/schemas/Date'
-        employeeId:
-          $ref: '#/components/schemas/Id'
-    TimeApprovalResult:
-      type: object
-      required:
-        - approvedCount
-      properties:
-        approvedCount:
-          type: integer
-          format: int64
-    NewTimeEntryBreak:
-      type: object
-      description: id is that of the new entry, and version that of the entry to split.
-      required:
-        - id
-        - version
-        - start
-        - end
-        - editReason
-      properties:
-        id:
-          $ref: '#/components/schemas/Id'
-        version:
-          $ref: '#/components/schemas/Version'
-        start:
-          $ref: '#/components/schemas/Instant'
-        end:
-          $ref: '#/components/schemas/Instant'
-        editReason:
-          $ref: '#/components/schemas/RequiredLongText'
-    ForgottenTimerStop:
-      type: object
-      required:
-        - end
-        - editReason
-      properties:
-        end:
-          $ref: '#/components/schemas/Instant'
-        editReason:
-          $ref: '#/components/schemas/RequiredLongText'
     TimeOffType:
       type: string
       enum:
@@ -6391,6 +6330,67 @@ components:
           $ref: '#/components/schemas/TimeOffType'
         note:
           $ref: '#/components/schemas/ShortText'
+    TimeEntryReference:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+    TimeApprovalRange:
+      type: object
+      description: Covers the whole company unless it has employeeId.
+      required:
+        - from
+        - to
+      properties:
+        from:
+          $ref: '#/components/schemas/Date'
+        to:
+          $ref: '#/components/schemas/Date'
+        employeeId:
+          $ref: '#/components/schemas/Id'
+    TimeApprovalResult:
+      type: object
+      required:
+        - approvedCount
+      properties:
+        approvedCount:
+          type: integer
+          format: int64
+    NewTimeEntryBreak:
+      type: object
+      description: id is that of the new entry, and version that of the entry to split.
+      required:
+        - id
+        - version
+        - start
+        - end
+        - editReason
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        editReason:
+          $ref: '#/components/schemas/RequiredLongText'
+    ForgottenTimerStop:
+      type: object
+      required:
+        - end
+        - editReason
+      properties:
+        end:
+          $ref: '#/components/schemas/Instant'
+        editReason:
+          $ref: '#/components/schemas/RequiredLongText'
     TimerStart:
       type: object
       description: Has exactly one of workOrderId and activity. sentAt is the device's

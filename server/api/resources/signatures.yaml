@@ -78,7 +78,7 @@ components:
         signerName: {$ref: '#/components/schemas/Name'}
         strokesSvg:
           description: >-
-            An `svg` root with only `path` children, which use the commands M, L, H, V, C, Q and Z
+            An `svg` root with only `path` children, which use the commands M, L, H, V, C, S, Q, T and Z
             and draw at least one stroke. Attributes are limited to size, color and line style.
           type: string
           minLength: 1

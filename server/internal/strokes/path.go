@@ -34,12 +34,12 @@ type Segment struct {
 const numberExpression = `[-+]?(?:\d+\.?\d*|\.\d+)(?:[eE][-+]?\d+)?`
 
 var (
-	pathPattern    = regexp.MustCompile(`^\s*(?:[Mm](?:[MLHVCQZmlhvcqz\s,]|` + numberExpression + `)*)?$`)
-	commandPattern = regexp.MustCompile(`[MLHVCQZmlhvcqz][^MLHVCQZmlhvcqz]*`)
+	pathPattern    = regexp.MustCompile(`^\s*(?:[Mm](?:[MLHVCSQTZmlhvcsqtz\s,]|` + numberExpression + `)*)?$`)
+	commandPattern = regexp.MustCompile(`[MLHVCSQTZmlhvcsqtz][^MLHVCSQTZmlhvcsqtz]*`)
 	numberPattern  = regexp.MustCompile(numberExpression)
 
-	argumentCounts = map[rune]int{'M': 2, 'L': 2, 'H': 1, 'V': 1, 'Q': 4, 'C': 6}
-	segmentKinds   = map[rune]Kind{'M': Move, 'L': Line, 'H': Line, 'V': Line, 'Q': Quadratic, 'C': Cubic}
+	argumentCounts = map[rune]int{'M': 2, 'L': 2, 'H': 1, 'V': 1, 'Q': 4, 'T': 2, 'C': 6, 'S': 4}
+	segmentKinds   = map[rune]Kind{'M': Move, 'L': Line, 'H': Line, 'V': Line, 'Q': Quadratic, 'T': Quadratic, 'C': Cubic, 'S': Cubic}
 )
 
 type pathReader struct {
@@ -50,7 +50,7 @@ type pathReader struct {
 // parsePath converts a d attribute to segments with absolute points.
 func parsePath(data string) ([]Segment, error) {
 	if !pathPattern.MatchString(data) {
-		return nil, errors.New("d must start with M and hold only numbers and the commands M, L, H, V, C, Q and Z")
+		return nil, errors.New("d must start with M and hold only numbers and the commands M, L, H, V, C, S, Q, T and Z")
 	}
 	var reader pathReader
 	for _, command := range commandPattern.FindAllString(data, -1) {
@@ -118,10 +118,23 @@ func (r *pathReader) toPoints(command rune, arguments []float64, isRelative bool
 		return []Point{{r.current.X, origin.Y + arguments[0]}}
 	}
 	var points []Point
+	if command == 'S' || command == 'T' {
+		points = append(points, r.reflectControlPoint(segmentKinds[command]))
+	}
 	for index := 0; index < len(arguments); index += 2 {
 		points = append(points, Point{origin.X + arguments[index], origin.Y + arguments[index+1]})
 	}
 	return points
+}
+
+// reflectControlPoint returns the control point that S and T leave out, which continues a previous curve of kind.
+func (r *pathReader) reflectControlPoint(kind Kind) Point {
+	previous := r.segments[len(r.segments)-1]
+	if previous.Kind != kind {
+		return r.current
+	}
+	control := previous.Points[len(previous.Points)-2]
+	return Point{2*r.current.X - control.X, 2*r.current.Y - control.Y}
 }
 
 // GetBounds returns the corners of the smallest rectangle that holds every point of segments.

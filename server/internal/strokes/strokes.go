@@ -17,10 +17,10 @@ const svgNamespace = "http://www.w3.org/2000/svg"
 var ErrNoStroke = errors.New("no path draws a stroke")
 
 var (
-	styleAttributes = []string{"fill", "stroke", "stroke-width", "stroke-linecap", "stroke-linejoin"}
+	styleAttributes = []string{"fill", "stroke", "stroke-width", "stroke-linecap", "stroke-linejoin", "stroke-opacity"}
 	rootAttributes  = append([]string{"width", "height", "viewBox", "version"}, styleAttributes...)
-	// Without parentheses, colons and slashes, a value cannot refer to a resource or a script.
-	plainValuePattern = regexp.MustCompile(`^[\w#%., -]{0,100}$`)
+	// Without parentheses, colons and slashes, a value cannot refer to a resource or a script. Nor can an rgb() color.
+	plainValuePattern = regexp.MustCompile(`^([\w#%., -]{0,100}|rgba?\([\d%., ]{1,40}\))$`)
 )
 
 // Parse returns the segments of svg's paths. It refuses any other element, attribute or markup.

@@ -70,6 +70,22 @@ func TestParseReturnsAbsolutePoints(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestSmoothCurveReflectsThePreviousControlPoint(t *testing.T) {
+	actual, err := Parse(`<svg><path d="M0 0 Q1 2 2 0 t2 0 S5 1 6 0 s1 -1 2 0"/></svg>`)
+
+	require.NoError(t, err)
+	expected := []Segment{
+		{Quadratic, []Point{{3, -2}, {4, 0}}}, {Cubic, []Point{{4, 0}, {5, 1}, {6, 0}}}, {Cubic, []Point{{7, -1}, {7, -1}, {8, 0}}},
+	}
+	assert.Equal(t, expected, actual[2:])
+}
+
+func TestParseAcceptsAnRGBColor(t *testing.T) {
+	_, err := Parse(`<svg stroke="rgb(17, 53, 90)" stroke-opacity="0.9">` + line + `</svg>`)
+
+	assert.NoError(t, err)
+}
+
 func FuzzAcceptedSVGHoldsOnlyFiniteStrokes(f *testing.F) {
 	f.Add(`<svg xmlns="http://www.w3.org/2000/svg" width="3" stroke="currentColor"><path d="m1 2h3V4q1 1 2 0C0 0 1 1 9 9z"/></svg>`)
 	for _, svg := range refusedSVGs {

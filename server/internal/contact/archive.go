@@ -12,7 +12,7 @@ import (
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/project"
-	"crewsquare/internal/workorder"
+	"crewsquare/internal/schedule"
 )
 
 // GetDependents counts what deleting a contact would affect.
@@ -29,7 +29,7 @@ func (s *Service) GetDependents(ctx context.Context, caller access.Caller, id uu
 	if err != nil {
 		return dependents, err
 	}
-	dependents.FutureAssignmentCount, err = workorder.CountFutureAssignments(db, selectWorkOrderIDs(db, id))
+	dependents.FutureAssignmentCount, err = schedule.CountFutureForWorkOrders(db, selectWorkOrderIDs(db, id))
 	return dependents, err
 }
 

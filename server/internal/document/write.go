@@ -21,12 +21,9 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 }
 
 func insertDraft(tx *gorm.DB, caller access.Caller, body openapi.NewDocument) error {
-	project, err := database.Lock[model.Project](tx, caller.CompanyID, body.ProjectID)
+	project, err := access.LockUnarchivedProject(tx, caller, body.ProjectID)
 	if err != nil {
 		return err
-	}
-	if project.ArchivedAt != nil {
-		return apperror.Conflict("project_archived", "project %s is archived", project.ID)
 	}
 	document := model.Document{
 		Record: model.NewRecord(body.ID, caller.CompanyID), ProjectID: project.ID,

@@ -15,6 +15,7 @@ import (
 	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
+	"crewsquare/internal/schedule"
 )
 
 // Service serves employees.
@@ -71,11 +72,8 @@ func getEmployee(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Emplo
 	if err != nil {
 		return openapi.Employee{}, err
 	}
-	var assignmentCount int64
-	err = tx.Model(&model.Assignment{}).
-		Where("employee_id = ? AND status <> ? AND start_at > ?", id, model.AssignmentCancelled, database.Now(tx)).
-		Count(&assignmentCount).Error
-	responses[0].FutureAssignmentCount = new(int(assignmentCount))
+	assignmentCount, err := schedule.CountFutureForEmployee(tx, id)
+	responses[0].FutureAssignmentCount = &assignmentCount
 	return responses[0], err
 }
 

@@ -57,7 +57,7 @@ func lockQuote(tx *gorm.DB, caller access.Caller, quoteID, contactID uuid.UUID) 
 }
 
 func insertProject(tx *gorm.DB, caller access.Caller, body openapi.NewProject) error {
-	contact, err := findUnarchivedContact(tx, caller, body.ContactID)
+	contact, err := access.FindUnarchivedContact(tx, caller, body.ContactID)
 	if err != nil {
 		return err
 	}
@@ -77,12 +77,4 @@ func insertProject(tx *gorm.DB, caller access.Caller, body openapi.NewProject) e
 		}
 	}
 	return publishChange(tx, caller, []uuid.UUID{project.ID})
-}
-
-func findUnarchivedContact(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Contact, error) {
-	contact, err := database.Find[model.Contact](tx, caller.CompanyID, id)
-	if err == nil && contact.ArchivedAt != nil {
-		err = apperror.Conflict("contact_archived", "contact %s is archived", id)
-	}
-	return contact, err
 }

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/model"
 	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
+	"crewsquare/internal/schedule"
 	"crewsquare/internal/workorder"
 )
 
@@ -30,7 +31,7 @@ func addOfficeDetails(tx *gorm.DB, caller access.Caller, project model.Project, 
 	if err != nil {
 		return err
 	}
-	assignmentCount, err := workorder.CountFutureAssignments(tx, selectWorkOrderIDs(tx, []uuid.UUID{project.ID}))
+	assignmentCount, err := schedule.CountFutureForWorkOrders(tx, selectWorkOrderIDs(tx, []uuid.UUID{project.ID}))
 	response.Summary, response.DefaultSite, response.FutureAssignmentCount = &summary, &site, &assignmentCount
 	return err
 }

@@ -49,7 +49,7 @@ func applyChanges(tx *gorm.DB, caller access.Caller, project model.Project, chan
 		if project.QuoteID != nil {
 			return apperror.Conflict("project_has_quote", "project %s keeps the contact of its quote", project.ID)
 		}
-		if _, err := findUnarchivedContact(tx, caller, *patch.ContactID); err != nil {
+		if _, err := access.FindUnarchivedContact(tx, caller, *patch.ContactID); err != nil {
 			return err
 		}
 	}

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
-	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
@@ -88,12 +87,9 @@ func insertDraft(tx *gorm.DB, caller access.Caller, content draft) error {
 	if err != nil {
 		return err
 	}
-	client, err := database.Find[model.Contact](tx, caller.CompanyID, content.contactID)
+	client, err := access.FindUnarchivedContact(tx, caller, content.contactID)
 	if err != nil {
 		return err
-	}
-	if client.ArchivedAt != nil {
-		return apperror.Conflict("contact_archived", "contact %s is archived", client.ID)
 	}
 	number, err := allocateNumber(tx, caller.CompanyID)
 	if err != nil {

@@ -62,17 +62,6 @@ func replaceAssignment(tx *gorm.DB, caller access.Caller, id uuid.UUID, body ope
 	})
 }
 
-// CancelFutureForWorkOrders cancels the assignments that have not started, and notifies their
-// employees. workOrderIDs is a slice of ids or a subquery.
-func CancelFutureForWorkOrders(tx *gorm.DB, caller access.Caller, workOrderIDs any) error {
-	return cancelAssignments(tx, caller, tx.Where("work_order_id IN (?) AND start_at > ?", workOrderIDs, database.Now(tx)))
-}
-
-// CancelFutureForEmployee cancels the employee's assignments that have not started.
-func CancelFutureForEmployee(tx *gorm.DB, caller access.Caller, employeeID uuid.UUID) error {
-	return cancelAssignments(tx, caller, tx.Where("employee_id = ? AND start_at > ?", employeeID, database.Now(tx)))
-}
-
 // cancelAssignments cancels the active assignments that query selects.
 func cancelAssignments(tx *gorm.DB, caller access.Caller, query *gorm.DB) error {
 	var cancelled []model.Assignment

@@ -18,6 +18,7 @@ import (
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
+	"crewsquare/internal/schedule"
 )
 
 // Service serves work orders.
@@ -65,16 +66,6 @@ func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (
 	return getWorkOrder(s.db.WithContext(ctx), caller, id)
 }
 
-// CountFutureAssignments returns the number of assignments that archiving workOrderIDs,
-// a slice of ids or a subquery, would cancel.
-func CountFutureAssignments(tx *gorm.DB, workOrderIDs any) (int, error) {
-	var assignmentCount int64
-	err := tx.Model(&model.Assignment{}).
-		Where("work_order_id IN (?) AND status <> ? AND start_at > ?", workOrderIDs, model.AssignmentCancelled, database.Now(tx)).
-		Count(&assignmentCount).Error
-	return int(assignmentCount), err
-}
-
 func getWorkOrder(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.WorkOrder, error) {
 	workOrder, err := database.Find[model.WorkOrder](tx, caller.CompanyID, id)
 	if err == nil {
@@ -101,7 +92,7 @@ func getWorkOrder(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Work
 	if caller.IsField() {
 		return response, nil
 	}
-	assignmentCount, err := CountFutureAssignments(tx, ids)
+	assignmentCount, err := schedule.CountFutureForWorkOrders(tx, ids)
 	response.FutureAssignmentCount = &assignmentCount
 	return response, err
 }

@@ -23,7 +23,7 @@ func createSearchCompany(t *testing.T) (*testserver.Company, model.Contact) {
 	return company, zoe
 }
 
-func TestSearch(t *testing.T) {
+func TestSearchFindsAContactByAnyDetail(t *testing.T) {
 	company, _ := createSearchCompany(t)
 	zoe, glass := []string{"Zoë Müller"}, []string{"100% Glass"}
 
@@ -56,7 +56,7 @@ func TestListPagesInOrderOfNameIgnoringCaseAndAccents(t *testing.T) {
 	assert.Equal(t, []string{"Émile", "Fay"}, listNames(company.Office, "/contacts?cursor="+firstPage.NextCursor.MustGet()))
 }
 
-func TestDuplicates(t *testing.T) {
+func TestDuplicateSharesANamePhoneOrEmail(t *testing.T) {
 	company, zoe := createSearchCompany(t)
 	company.Server.CreateCompany().CreateContact(func(contact *model.Contact) { contact.Email = zoe.Email })
 	match := []string{zoe.Name}

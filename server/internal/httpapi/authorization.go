@@ -7,23 +7,13 @@ import (
 	"strings"
 
 	"github.com/gin-gonic/gin"
-	lru "github.com/hashicorp/golang-lru/v2"
-	"github.com/samber/lo"
-	"golang.org/x/time/rate"
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/auth"
 )
 
-const (
-	accountKey = "account"
-
-	// One sign-in is three requests, and a whole crew may share an address.
-	signInBurst             = 600
-	signInRequestsPerSecond = 5
-	maxTrackedAddressCount  = 10_000
-)
+const accountKey = "account"
 
 // authorize refuses every caller that the operation's x-roles does not list.
 func authorize(service *auth.Service) gin.HandlerFunc {
@@ -71,21 +61,3 @@ func newNotLinkedError(status int, account auth.Account) error {
 }
 
 func getAccount(ctx context.Context) auth.Account { return ctx.Value(accountKey).(auth.Account) }
-
-func limitSignInRate() gin.HandlerFunc {
-	limitersByAddress := lo.Must(lru.New[string, *rate.Limiter](maxTrackedAddressCount))
-	return func(c *gin.Context) {
-		if !strings.HasPrefix(c.FullPath(), "/auth/") {
-			return
-		}
-		limiter, ok := limitersByAddress.Get(c.ClientIP())
-		if !ok {
-			limiter = rate.NewLimiter(signInRequestsPerSecond, signInBurst)
-			limitersByAddress.Add(c.ClientIP(), limiter)
-		}
-		if !limiter.Allow() {
-			c.Header("Retry-After", "10")
-			abortWithError(c, apperror.New(http.StatusTooManyRequests, "rate_limited", "too many sign-in requests from this address"))
-		}
-	}
-}

@@ -23,7 +23,7 @@ type payCase struct {
 	Expected JSON
 }
 
-func TestPayCases(t *testing.T) {
+func TestReportMatchesEachPayCase(t *testing.T) {
 	content, err := os.ReadFile("testdata/cases.json")
 	require.NoError(t, err)
 	var cases []payCase

@@ -205,7 +205,7 @@ func TestClosedPeriodsEntriesAreEditableOnlyAfterReopening(t *testing.T) {
 	f.Admin.Patch(path, patch).RequireStatus(http.StatusOK)
 }
 
-func TestExampleInTheGuide(t *testing.T) {
+func TestReportMatchesTheExampleInTheGuide(t *testing.T) {
 	f := newFixture(t)
 	f.patchEmployee(f.Field, JSON{"hourlyRate": "22.00", "rateEffectiveDate": "2026-06-12"})
 	f.addApprovedDays("07:00", "17:00", 8)

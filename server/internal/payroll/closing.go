@@ -3,7 +3,6 @@ package payroll
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,29 +29,29 @@ type closingDraft struct {
 }
 
 // Close stores a pay period's report as paid and locks its entries.
-func (s *Service) Close(ctx context.Context, caller access.Caller, input openapi.NewClosing) (openapi.PayPeriod, error) {
+func (s *Service) Close(ctx context.Context, caller access.Caller, body openapi.NewClosing) (openapi.PayPeriod, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) {
-		isReplay, err := database.ClaimID[model.PayPeriodClosing](tx, caller.CompanyID, caller.EmployeeID, input.ID)
+		isReplay, err := database.ClaimID[model.PayPeriodClosing](tx, caller.CompanyID, caller.EmployeeID, body.ID)
 		if err == nil && !isReplay {
-			err = closePeriod(tx, caller, input)
+			err = closePeriod(tx, caller, body)
 		}
 		if err != nil {
 			return openapi.PayPeriod{}, err
 		}
-		return getPeriod(tx, caller, input.From)
+		return getPeriod(tx, caller, body.From)
 	})
 }
 
-func closePeriod(tx *gorm.DB, caller access.Caller, input openapi.NewClosing) error {
+func closePeriod(tx *gorm.DB, caller access.Caller, body openapi.NewClosing) error {
 	company, err := access.LockCompanyAndEmployees(tx, caller.CompanyID)
 	if err != nil {
 		return err
 	}
-	draft, err := draftClosing(tx, company, input.From)
+	draft, err := draftClosing(tx, company, body.From)
 	if err != nil {
 		return err
 	}
-	if err := draft.validate(input, database.Now(tx)); err != nil {
+	if err := draft.validate(body, database.Now(tx)); err != nil {
 		return err
 	}
 
@@ -65,7 +64,7 @@ func closePeriod(tx *gorm.DB, caller access.Caller, input openapi.NewClosing) er
 		return err
 	}
 	closing := model.PayPeriodClosing{
-		ID: input.ID, CompanyID: company.ID, PayPeriodID: draft.period.ID, Number: draft.previousNumber + 1,
+		ID: body.ID, CompanyID: company.ID, PayPeriodID: draft.period.ID, Number: draft.previousNumber + 1,
 		Payable: sumPayments(draft.payments), ClosedBy: caller.EmployeeID, ClosedAt: database.Now(tx),
 	}
 	if err := tx.Create(&closing).Error; err != nil {
@@ -108,14 +107,14 @@ func draftClosing(tx *gorm.DB, company model.Company, date localdate.Date) (clos
 	return draft, err
 }
 
-func (d closingDraft) validate(input openapi.NewClosing, now time.Time) error {
+func (d closingDraft) validate(body openapi.NewClosing, now time.Time) error {
 	dates := d.period.GetDates()
 	runningCount := lo.SumBy(d.ledger.accounts, func(account *account) int { return account.runningEntryCount })
 	unapprovedCount := lo.SumBy(d.ledger.accounts, func(account *account) int { return account.unapprovedEntryCount })
 	payable := money.Format(sumPayments(d.payments))
 	switch {
-	case dates != localdate.Range{From: input.From, To: input.To}:
-		return apperror.Conflict("not_a_pay_period", "from (%s) is in the pay period from %s to %s", input.From, dates.From, dates.To)
+	case dates != localdate.Range{From: body.From, To: body.To}:
+		return apperror.Conflict("not_a_pay_period", "from (%s) is in the pay period from %s to %s", body.From, dates.From, dates.To)
 	case d.previousNumber > 0 && d.period.Status == model.PayPeriodClosed:
 		return apperror.Conflict("period_already_closed", "the pay period from %s is closed", dates.From)
 	case now.Before(d.period.StartAt):
@@ -124,39 +123,10 @@ func (d closingDraft) validate(input openapi.NewClosing, now time.Time) error {
 		return apperror.Conflict("timers_running", "the pay period has %d running entries", runningCount)
 	case unapprovedCount > 0:
 		return apperror.Conflict("entries_unapproved", "the pay period has %d unapproved entries", unapprovedCount)
-	case input.ExpectedPayable != nil && *input.ExpectedPayable != payable:
-		return apperror.Conflict("pay_changed", "expectedPayable is %s, but the payable amount is %s", *input.ExpectedPayable, payable)
+	case body.ExpectedPayable != nil && *body.ExpectedPayable != payable:
+		return apperror.Conflict("pay_changed", "expectedPayable is %s, but the payable amount is %s", *body.ExpectedPayable, payable)
 	}
 	return nil
-}
-
-// Reopen unlocks the period of a closing. Naming the closing makes a late replay harmless:
-// it cannot reopen the period after it has been closed again.
-func (s *Service) Reopen(ctx context.Context, caller access.Caller, closingID uuid.UUID, reason string) (openapi.PayPeriod, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) {
-		if _, err := access.LockCompany(tx, caller.CompanyID); err != nil {
-			return openapi.PayPeriod{}, err
-		}
-		closing, period, err := findClosing(tx, caller.CompanyID, closingID)
-		if err == nil && closing.ReopenedAt == nil {
-			closing.ReopenedBy, closing.ReopenedAt, closing.ReopenReason = &caller.EmployeeID, new(database.Now(tx)), new(strings.TrimSpace(reason))
-			err = reopenPeriod(tx, closing, period)
-		}
-		if err != nil {
-			return openapi.PayPeriod{}, err
-		}
-		return getPeriod(tx, caller, period.StartDate)
-	})
-}
-
-func reopenPeriod(tx *gorm.DB, closing model.PayPeriodClosing, period model.PayPeriod) error {
-	if err := tx.Select("reopened_by", "reopened_at", "reopen_reason").Updates(&closing).Error; err != nil {
-		return err
-	}
-	if err := setStatus(tx, period, model.PayPeriodReopened); err != nil {
-		return err
-	}
-	return publishChange(tx, period.CompanyID)
 }
 
 func findClosing(tx *gorm.DB, companyID, closingID uuid.UUID) (model.PayPeriodClosing, model.PayPeriod, error) {

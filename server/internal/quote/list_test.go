@@ -10,7 +10,7 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-func TestListFilters(t *testing.T) {
+func TestListAppliesEachFilter(t *testing.T) {
 	server := testserver.New(t)
 	company := server.CreateCompany()
 	draft := createQuoteAfter(company)

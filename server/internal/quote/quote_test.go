@@ -68,7 +68,7 @@ func createQuoteAfter(company *testserver.Company, actions ...string) openapi.Qu
 	return quote
 }
 
-func TestTotals(t *testing.T) {
+func TestTotalsMatchEachSharedCase(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 
 	for _, testCase := range readTotalsCases(t) {

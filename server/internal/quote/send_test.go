@@ -25,7 +25,7 @@ func buildEmailBody() testserver.JSON {
 	return testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com", "message": "We can start in July."}
 }
 
-func TestPDFTotals(t *testing.T) {
+func TestPDFShowsTheTotalsOfEachSharedCase(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 
 	for _, testCase := range readTotalsCases(t) {

@@ -31,11 +31,11 @@ func (s *Service) GetAvailability(ctx context.Context, caller access.Caller, bod
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
-	loads, err := loadProjection(db, caller, dates)
+	workload, err := loadProjection(db, caller, dates)
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
-	agendas, err := loadAgendas(db, caller, loads.dates, nil)
+	agendas, err := loadAgendas(db, caller, workload.dates, nil)
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
@@ -45,8 +45,8 @@ func (s *Service) GetAvailability(ctx context.Context, caller access.Caller, bod
 		own := agendas[employee.ID]
 		own.assignments = lo.Reject(own.assignments, func(row openapi.Assignment, _ int) bool { return row.ID == lo.FromPtr(body.ReplacedAssignmentID) })
 		existing := listWindows(own.assignments)
-		before := loads.splitDays(employee.ID, existing)
-		after := loads.splitDays(employee.ID, append(existing, lo.Values(windowsByID)...))
+		before := workload.splitDays(employee.ID, existing)
+		after := workload.splitDays(employee.ID, append(existing, lo.Values(windowsByID)...))
 		conflicts := own.listConflicts(caller, employee, windowsByID)
 		return openapi.Availability{
 			EmployeeID: employee.ID, Name: employee.Name, Role: openapi.Role(employee.Role),

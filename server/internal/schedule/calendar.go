@@ -22,12 +22,12 @@ func (s *Service) GetCalendar(ctx context.Context, caller access.Caller, params 
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
-	loads, err := loadProjection(db, caller, dates)
+	workload, err := loadProjection(db, caller, dates)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
 	// Overtime depends on the whole workweek, which may be longer than dates.
-	assignments, err := findAssignments(db, caller, loads.dates, nil)
+	assignments, err := findAssignments(db, caller, workload.dates, nil)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
@@ -35,7 +35,7 @@ func (s *Service) GetCalendar(ctx context.Context, caller access.Caller, params 
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
-	employees, err := buildCalendarEmployees(db, caller, dates, loads, assignments)
+	employees, err := buildCalendarEmployees(db, caller, dates, workload, assignments)
 	return openapi.Calendar{
 		Employees:   employees,
 		Assignments: lo.Filter(assignments, func(row openapi.Assignment, _ int) bool { return dates.Contains(caller.GetDate(row.Start)) }),
@@ -43,7 +43,7 @@ func (s *Service) GetCalendar(ctx context.Context, caller access.Caller, params 
 	}, err
 }
 
-func buildCalendarEmployees(tx *gorm.DB, caller access.Caller, dates localdate.Range, loads projection, assignments []openapi.Assignment) ([]openapi.CalendarEmployee, error) {
+func buildCalendarEmployees(tx *gorm.DB, caller access.Caller, dates localdate.Range, workload projection, assignments []openapi.Assignment) ([]openapi.CalendarEmployee, error) {
 	assignmentsByEmployee := lo.GroupBy(assignments, func(row openapi.Assignment) uuid.UUID { return row.EmployeeID })
 	employees, err := findEmployees(tx.Where("active OR id IN ?", lo.Keys(assignmentsByEmployee)), caller)
 	if err != nil {
@@ -52,8 +52,8 @@ func buildCalendarEmployees(tx *gorm.DB, caller access.Caller, dates localdate.R
 	timers, err := findRunningTimers(tx, caller)
 	return pagination.MapRows(employees, func(employee model.Employee) openapi.CalendarEmployee {
 		days := []openapi.DayLoad{}
-		for dayIndex, split := range loads.splitDays(employee.ID, listWindows(assignmentsByEmployee[employee.ID])) {
-			if date := loads.dates.From.AddDays(dayIndex); dates.Contains(date) && split.GetWorkedSeconds() > 0 {
+		for dayIndex, split := range workload.splitDays(employee.ID, listWindows(assignmentsByEmployee[employee.ID])) {
+			if date := workload.dates.From.AddDays(dayIndex); dates.Contains(date) && split.GetWorkedSeconds() > 0 {
 				days = append(days, openapi.DayLoad{Date: date, LoadSeconds: split.GetWorkedSeconds(), OvertimeSeconds: split.GetOvertimeSeconds()})
 			}
 		}

@@ -67,7 +67,7 @@ func insertAssignments(tx *gorm.DB, caller access.Caller, body openapi.NewAssign
 			return err
 		}
 	}
-	if err := notify(tx, caller, noticeCreated, assignments); err != nil {
+	if err := notifyEmployees(tx, caller, noticeCreated, assignments); err != nil {
 		return err
 	}
 	return publishChange(tx, caller, assignments)
@@ -90,16 +90,6 @@ func requireAssignable(tx *gorm.DB, caller access.Caller, employees map[uuid.UUI
 	isClosed, err := database.Exists(tx, closedWorkOrders)
 	if err == nil && isClosed {
 		return apperror.Conflict("work_order_closed", "a work order of %v is archived, or its project is cancelled or archived", workOrderIDs)
-	}
-	return err
-}
-
-func lockWorkOrders(tx *gorm.DB, caller access.Caller, ids []uuid.UUID) error {
-	var lockedIDs []uuid.UUID
-	err := database.ForUpdate(tx).Model(&model.WorkOrder{}).Scopes(database.InCompany(caller.CompanyID)).
-		Where("id IN ?", ids).Order("id").Pluck("id", &lockedIDs).Error
-	if missingIDs := lo.Without(ids, lockedIDs...); err == nil && len(missingIDs) > 0 {
-		return apperror.NotFound("WorkOrder %s does not exist", missingIDs[0])
 	}
 	return err
 }

@@ -40,12 +40,12 @@ func NotifyUpcomingCrew(tx *gorm.DB, caller access.Caller, workOrder model.WorkO
 	if err != nil {
 		return err
 	}
-	return notify(tx, caller, noticeWorkOrderChanged, assignments)
+	return notifyEmployees(tx, caller, noticeWorkOrderChanged, assignments)
 }
 
-// notify sends one notice for each employee and work order among the locked
+// notifyEmployees sends one notice for each employee and work order among the locked
 // assignments, and stores it as the latest notice of those that it covers.
-func notify(tx *gorm.DB, caller access.Caller, noticeType string, assignments []model.Assignment) error {
+func notifyEmployees(tx *gorm.DB, caller access.Caller, noticeType string, assignments []model.Assignment) error {
 	if len(assignments) == 0 {
 		return nil
 	}

@@ -60,13 +60,13 @@ func (s *Service) ApproveUnflagged(ctx context.Context, caller access.Caller, bo
 		if err != nil {
 			return openapi.TimeApprovalResult{}, err
 		}
-		selection = selection.Scopes(database.InCompany(caller.CompanyID), touchingRange(caller, dates)).
+		selection = selection.Scopes(database.InCompany(caller.CompanyID), keepTouchingRange(caller, dates)).
 			Where("status = 'submitted' AND flags = '{}' AND NOT " + touchesClosedPeriod).Session(&gorm.Session{})
 		employeeIDs, err := lockOwners(tx, caller, selection)
 		if err != nil {
 			return openapi.TimeApprovalResult{}, err
 		}
-		return approve(tx, caller, selection.Where("employee_id IN ?", employeeIDs))
+		return approveSelection(tx, caller, selection.Where("employee_id IN ?", employeeIDs))
 	})
 }
 
@@ -88,7 +88,7 @@ func approveReviewed(tx *gorm.DB, caller access.Caller, versionsByID map[uuid.UU
 			return openapi.TimeApprovalResult{}, err
 		}
 	}
-	return approve(tx, caller, selection)
+	return approveSelection(tx, caller, selection)
 }
 
 func requireApprovable(row entryRow, version *int) error {
@@ -114,7 +114,7 @@ func lockOwners(tx *gorm.DB, caller access.Caller, selection *gorm.DB) (employee
 	return employeeIDs, err
 }
 
-func approve(tx *gorm.DB, caller access.Caller, selection *gorm.DB) (openapi.TimeApprovalResult, error) {
+func approveSelection(tx *gorm.DB, caller access.Caller, selection *gorm.DB) (openapi.TimeApprovalResult, error) {
 	var ownerIDs []uuid.UUID
 	if err := tx.Raw(approveSelected, selection.Select("id"), caller.EmployeeID, tx.NowFunc()).Scan(&ownerIDs).Error; err != nil {
 		return openapi.TimeApprovalResult{}, fmt.Errorf("approve entries: %w", err)

@@ -54,7 +54,7 @@ func setTimeZone(t require.TestingT, company *testserver.Company, timeZone strin
 	require.NoError(t, company.Server.DB.Model(&company.Company).Update("time_zone", timeZone).Error)
 }
 
-func TestSharedTimerCases(t *testing.T) {
+func TestEntriesMatchEachSharedTimerCase(t *testing.T) {
 	var cases []struct {
 		Name, TimeZone string
 		Actions        []timerAction

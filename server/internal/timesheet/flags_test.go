@@ -58,7 +58,7 @@ func TestOneActiveAssignmentIsEnough(t *testing.T) {
 	f.requireEntries("08:00-11:00 submitted")
 }
 
-func TestClockSkew(t *testing.T) {
+func TestSkewedClockFlagsTheTimer(t *testing.T) {
 	for name, testCase := range map[string]struct{ end, sentAt, expected string }{
 		"sent 5 min behind":        {"11:00", "11:55", "08:00-11:00 submitted"},
 		"sent 6 min behind":        {"11:00", "11:54", "08:00-11:00 submitted clock_skew"},

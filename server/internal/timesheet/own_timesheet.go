@@ -71,7 +71,7 @@ func listOwnTimers(tx *gorm.DB, caller access.Caller, dates localdate.Range) ([]
 
 func listOwnEntries(tx *gorm.DB, caller access.Caller, dates localdate.Range) ([]openapi.TimeEntry, error) {
 	var rows []entryRow
-	err := queryEntryRows(tx, caller).Scopes(touchingRange(caller, dates)).
+	err := queryEntryRows(tx, caller).Scopes(keepTouchingRange(caller, dates)).
 		Where("time_entries.employee_id = ?", caller.EmployeeID).Order("time_entries.start_at").Find(&rows).Error
 	return pagination.MapRows(rows, toEntryResponse), err
 }

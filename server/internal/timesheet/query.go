@@ -45,7 +45,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 		if err := dates.Validate("from", "to"); err != nil {
 			return openapi.TimeEntryList{}, err
 		}
-		query = query.Scopes(touchingRange(caller, dates))
+		query = query.Scopes(keepTouchingRange(caller, dates))
 	}
 	if params.WorkOrderID != nil {
 		query = query.Where("time_entries.work_order_id = ?", params.WorkOrderID)
@@ -107,8 +107,8 @@ func queryEntryRows(tx *gorm.DB, caller access.Caller) *gorm.DB {
 		Joins("LEFT JOIN projects ON projects.id = work_orders.project_id")
 }
 
-// touchingRange is a scope that keeps the entries that start in dates or reach into them.
-func touchingRange(caller access.Caller, dates localdate.Range) func(*gorm.DB) *gorm.DB {
+// keepTouchingRange is a scope that keeps the entries that start in dates or reach into them.
+func keepTouchingRange(caller access.Caller, dates localdate.Range) func(*gorm.DB) *gorm.DB {
 	start, end := dates.BoundsIn(caller.Location)
 	return func(query *gorm.DB) *gorm.DB {
 		return query.

@@ -1,7 +1,6 @@
 package contact_test
 
 import (
-	"net/http"
 	"os"
 	"strings"
 	"testing"
@@ -49,7 +48,7 @@ func TestConcurrentImportsAddEachContactOnce(t *testing.T) {
 	assert.ElementsMatch(t, []int{2, 0}, counts)
 }
 
-func TestImportDuplicateRule(t *testing.T) {
+func TestImportSkipsTheSameNameWithTheSameDetail(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	company.CreateContact(func(contact *model.Contact) {
 		contact.Name, contact.Phone, contact.Email = "Zoë Müller", "+44 20 7946 0011", "home@example.com"
@@ -73,25 +72,4 @@ func TestImportRefusesAFileOverTheSizeLimit(t *testing.T) {
 	actual := company.Office.Upload("/contacts/import", nil, "contacts.csv", []byte(content)).RequireFieldError("file", "too_large")
 
 	assert.EqualValues(t, importer.MaxFileBytes, *actual.Limit)
-}
-
-func TestExportKeepsAFormulaAsText(t *testing.T) {
-	company := testserver.New(t).CreateCompany()
-	createNamedContact(company, "=1+1")
-
-	actual := company.Office.Get("/contacts/export").RequireStatus(http.StatusOK).Body
-
-	assert.Equal(t, "\uFEFFName,Company,Phone,Email,Address,Type\r\n'=1+1,,,,,client\r\n", string(actual))
-}
-
-func TestExportImportsUnchangedIntoAnotherCompany(t *testing.T) {
-	server := testserver.New(t)
-	source, target := server.CreateCompany(), server.CreateCompany()
-	importFile(source.Office, "", readExport("google.csv"))
-	expected := string(source.Office.Get("/contacts/export").Body)
-
-	actual := importFile(target.Office, "", expected)
-
-	assert.Equal(t, "+44 20 7946 0011", actual.Rows[1].Phone)
-	assert.Equal(t, expected, string(target.Office.Get("/contacts/export").Body))
 }

@@ -36,6 +36,9 @@ const createFileStore = server => {
     files,
     getUri: path => `file:///documents/${path}`,
     hasFile: jest.fn(async path => files.has(path)),
+    listFiles: jest.fn(async directory =>
+      [...files.keys()].filter(path => path.startsWith(`${directory}/`)),
+    ),
     download: jest.fn(async ({url, headers, path}) => {
       files.set(path, await server.downloadFile({url, headers}));
     }),

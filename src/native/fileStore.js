@@ -2,6 +2,7 @@ import {
   downloadFile,
   exists,
   moveFile,
+  readdir,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {
@@ -63,9 +64,16 @@ const writeText = async (path, text) => {
   await writeFile(resolvePath(path), text, 'utf8');
 };
 
+const listFiles = async directory => {
+  const absolutePath = resolvePath(directory);
+  const names = (await exists(absolutePath)) ? await readdir(absolutePath) : [];
+  return names.map(name => `${directory}/${name}`);
+};
+
 export const fileStore = {
   getUri,
   hasFile: path => exists(resolvePath(path)),
+  listFiles,
   download,
   writeText,
   remove: path => removeIfPresent(resolvePath(path)),

@@ -88,3 +88,14 @@ test('builds a FormData file part', async () => {
     type: 'image/jpeg',
   });
 });
+
+describe('listFiles', () => {
+  test('returns relative paths', async () => {
+    await fileStore.writeText('outbox/a.jpg', 'content');
+    expect(await fileStore.listFiles('outbox')).toEqual(['outbox/a.jpg']);
+  });
+
+  test('returns none for a missing directory', async () => {
+    expect(await fileStore.listFiles('outbox')).toEqual([]);
+  });
+});

@@ -64,10 +64,34 @@ export const createPersistence = ({keyValueStore, crashReporter}) => {
       scheduleWrite(storageKey, () => chunkedStorage.removeItem(storageKey)),
   };
 
+  /**
+   * An irreplaceable value that cannot be parsed would lock its key for good.
+   * It moves to a key of its own instead, and the slice starts empty.
+   */
+  const readStoredState = async config => {
+    const text = await chunkedStorage.getItem(config.storageKey);
+    try {
+      return await getStoredState({
+        ...config,
+        storage: {getItem: async () => text},
+      });
+    } catch (error) {
+      if (!config.isIrreplaceable) {
+        throw error;
+      }
+      await chunkedStorage.setItem(
+        `${config.storageKey}:corrupt:${Date.now()}`,
+        text,
+      );
+      crashReporter.recordError(error);
+      return undefined;
+    }
+  };
+
   /** Returns `{state}`, or null when the read or the migration fails. */
   const readSlice = async config => {
     try {
-      const storedState = await getStoredState(config);
+      const storedState = await readStoredState(config);
       return {state: await config.convertState(storedState, config.version)};
     } catch (error) {
       crashReporter.recordError(error);

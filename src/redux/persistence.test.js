@@ -1,3 +1,4 @@
+import {addOutboxFile} from '../../dev/jest/fakeDevice';
 import {
   addNoteRoutes,
   buildNoteAction,
@@ -11,6 +12,7 @@ import {
 } from '../../dev/jest/testPhone';
 import {appearanceChanged, selectAppearance} from './slices/preferencesSlice';
 import {enqueueAction} from './thunks/queue';
+import {signOut} from './thunks/session';
 
 const QUEUE_KEY = 'crewsquare:pendingActions';
 const PREFERENCES_KEY = 'crewsquare:preferences';
@@ -100,6 +102,70 @@ describe('a failed read of the queue', () => {
     await phone.setOffline(false);
 
     expect(notes).toMatchObject([{id: 'a'}]);
+  });
+});
+
+describe('a corrupt queue', () => {
+  const CORRUPT_TEXT = '{"actions":"[{';
+
+  beforeEach(async () => {
+    await app.stop();
+    keyValueStore.rows.set(QUEUE_KEY, CORRUPT_TEXT);
+    app = await startStoreOn(phone);
+  });
+
+  it('does not block a new action', async () => {
+    await enqueueNote('a');
+    await advanceTime(5000);
+
+    expect(notes).toMatchObject([{id: 'a'}]);
+  });
+
+  it('is kept once, under another key', async () => {
+    await restartApp();
+
+    const keys = [...keyValueStore.rows.keys()].filter(
+      key => keyValueStore.rows.get(key) === CORRUPT_TEXT,
+    );
+    expect(keys).toEqual([expect.stringContaining(':corrupt:')]);
+  });
+
+  it('is reported', () => {
+    expect(phone.device.crashReporter.recordError).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the outbox at startup', () => {
+  let file;
+
+  beforeEach(async () => {
+    await phone.setOffline(true);
+    file = addOutboxFile(phone.device, 'queued.jpg');
+    await app.dispatch(enqueueAction(buildNoteAction('a', {photos: [file]})));
+  });
+
+  const listPaths = () => [...phone.device.fileStore.files.keys()];
+
+  it('loses the files that no action holds', async () => {
+    addOutboxFile(phone.device, 'abandoned.jpg');
+
+    await restartApp();
+
+    expect(listPaths()).toEqual([file.path]);
+  });
+
+  it('keeps the files of a signed-out account', async () => {
+    await app.dispatch(signOut());
+
+    await restartApp();
+
+    expect(listPaths()).toEqual([file.path]);
+  });
+
+  it('keeps every file while the queue is unreadable', async () => {
+    await restartApp({unreadableKey: QUEUE_KEY});
+
+    expect(listPaths()).toEqual([file.path]);
   });
 });
 

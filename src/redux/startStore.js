@@ -10,6 +10,7 @@ import {
 import {responsesCleared} from './slices/responseCacheSlice';
 import {selectEmployeeId, selectMe} from './slices/sessionSlice';
 import {startAccountSync} from './startAccountSync';
+import {removeOrphanedFiles} from './thunks/files';
 import {completeLogin, restoreSession} from './thunks/session';
 
 const PROBE_INTERVAL_MS = 10000;
@@ -105,9 +106,10 @@ export const startStore = (store, extra) => {
     }
   };
 
-  const restoration = persistence
-    .restoreSlices(store)
-    .then(() => dispatch(restoreSession()));
+  const restoration = persistence.restoreSlices(store).then(() => {
+    dispatch(removeOrphanedFiles()).catch(device.crashReporter.recordError);
+    return dispatch(restoreSession());
+  });
 
   const handleUrl = async url => {
     await restoration;

@@ -1,4 +1,5 @@
 import {api, definePagedQuery} from './api';
+import {defineSaveRecord} from './saveRecordAction';
 
 /** @typedef {import('./apiTypes').components['schemas']['Contact']} Contact */
 
@@ -60,16 +61,11 @@ export const contactApi = api.injectEndpoints({
 });
 
 /** Returns the action that creates the contact or, given its `version`, changes it. */
-export const buildSaveContactAction = (values, {id, version}) => ({
+export const buildSaveContactAction = (values, target) => ({
   type: SAVE_CONTACT,
   label: `Contact: ${values.name}`,
-  requests: [
-    version
-      ? {method: 'PATCH', url: `/contacts/${id}`, data: {...values, version}}
-      : {method: 'POST', url: '/contacts', data: {...values, id}},
-  ],
   topics: ['contacts'],
-  payload: {...values, id, version: (version ?? 0) + 1},
+  ...defineSaveRecord('/contacts', values, target),
 });
 
 export const {

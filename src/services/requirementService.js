@@ -1,5 +1,6 @@
 import truncate from 'lodash-es/truncate';
 import {api} from './api';
+import {defineSaveRecord} from './saveRecordAction';
 
 /** @typedef {import('./apiTypes').components['schemas']['Requirement']} Requirement */
 
@@ -25,27 +26,14 @@ const formatLabel = (prefix, description) =>
   truncate(`${prefix}: ${description}`, {length: MAX_LABEL_LENGTH});
 
 /** Returns the action that creates the requirement or, given its `version`, changes it. */
-export const buildSaveRequirementAction = (
-  values,
-  {id, version, contactId},
-) => ({
+export const buildSaveRequirementAction = (values, {contactId, ...target}) => ({
   type: SAVE_REQUIREMENT,
   label: formatLabel('Requirement', values.description),
-  requests: [
-    version
-      ? {
-          method: 'PATCH',
-          url: `/requirements/${id}`,
-          data: {...values, version},
-        }
-      : {
-          method: 'POST',
-          url: '/requirements',
-          data: {...values, id, contactId},
-        },
-  ],
   topics: ['requirements'],
-  payload: {...values, id, contactId, version: (version ?? 0) + 1},
+  ...defineSaveRecord('/requirements', values, {
+    ...target,
+    parent: {contactId},
+  }),
 });
 
 /** @param {Requirement} requirement */

@@ -51,6 +51,7 @@ export const buildPostUpdateAction = (input, {photos, author, subject}) => {
   return {
     type: POST_UPDATE,
     label: `Update on ${subject}`,
+    text: input.text,
     requests: [
       {method: 'POST', url: '/updates', data: update},
       ...photos.map(({id, file}) => ({

@@ -40,6 +40,8 @@ export async function createFileStore() {
   const fileStore = {
     getUri: path => filesByPath.get(path)?.uri,
     hasFile: async path => filesByPath.has(path),
+    listFiles: async directory =>
+      [...filesByPath.keys()].filter(path => path.startsWith(`${directory}/`)),
     download,
     writeText: (path, text) => writeBlob(path, new Blob([text])),
     remove,

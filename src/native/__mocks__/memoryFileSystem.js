@@ -19,6 +19,15 @@ const listPaths = path =>
 
 export const exists = async path => listPaths(path).length > 0;
 
+export const readdir = async path => {
+  if (!directories.has(path)) {
+    throw new Error(`ENOENT: ${path}`);
+  }
+  return listPaths(path)
+    .filter(child => child !== path)
+    .map(child => child.slice(path.length + 1));
+};
+
 export const stat = async path => ({size: files.get(path).length});
 
 export const mkdir = async path => {

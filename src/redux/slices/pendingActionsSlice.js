@@ -14,6 +14,8 @@ import {selectEmployeeId} from './sessionSlice';
  * @property {QueuedRequest[]} requests Sent in order; each must be safe to replay.
  * @property {string[]} topics Refetched once the server has answered.
  * @property {object} [payload] What the overlay needs to show the action.
+ * @property {string} [text] What the user typed, shown if the action fails.
+ * @property {boolean} [canOverwrite] After `stale_version`, Retry sends its one request with the server's version.
  * @property {'main' | 'uploads'} [lane] Defaults to `uploads` if a request has a `file`.
  *
  * @typedef {import('../../services/httpClient').ApiRequest & {
@@ -39,6 +41,16 @@ const omitIds = (draftList, ids) => {
   return original(draftList).filter(action => !idSet.has(action.id));
 };
 
+/** Reports whether Retry would replace someone else's change. */
+export const willOverwrite = ({canOverwrite, error}) =>
+  Boolean(canOverwrite) && error.code === 'stale_version';
+
+const adoptServerVersion = action => {
+  const {version} = action.error.current;
+  action.requests[0].data.version = version;
+  action.payload.version = version + 1;
+};
+
 const slice = createSlice({
   name: 'pendingActions',
   initialState: {actions: [], failedActions: [], upload: null},
@@ -62,6 +74,9 @@ const slice = createSlice({
       const index = findIndexById(state.failedActions, id);
       if (index >= 0) {
         const [action] = state.failedActions.splice(index, 1);
+        if (willOverwrite(action)) {
+          adoptServerVersion(action);
+        }
         state.actions.push({...action, error: undefined});
       }
     },
@@ -115,6 +130,16 @@ export const selectFailedActions = createSelector(
 export const selectUnsentActions = createSelector([selectOwnActions], actions =>
   actions.filter(action => !action.isAccepted),
 );
+
+/** Returns the paths of the outbox files that `actions` upload. */
+export const listFilePaths = actions =>
+  actions
+    .flatMap(action => action.requests)
+    .flatMap(request => request.file?.path ?? []);
+
+/** Returns the paths that the actions of every account on this phone hold. */
+export const selectQueuedFilePaths = ({pendingActions}) =>
+  listFilePaths([...pendingActions.actions, ...pendingActions.failedActions]);
 
 /** Counts the unsent and failed actions of every account on this phone. */
 export const selectDeviceUnsentCount = ({pendingActions}) =>

@@ -1,8 +1,14 @@
+import difference from 'lodash-es/difference';
 import uuid from 'react-native-uuid';
+import {
+  pendingActionsSlice,
+  selectQueuedFilePaths,
+} from '../slices/pendingActionsSlice';
 
 /** Erased at sign-out. */
 export const DOWNLOAD_DIRECTORY = 'downloads';
 
+const OUTBOX_DIRECTORY = 'outbox';
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
 const MAX_FILE_NAME_LENGTH = 100;
 
@@ -45,4 +51,23 @@ export const shareDownload =
       // The sharer works on a copy of its own.
       await device.fileStore.remove(path);
     }
+  };
+
+/**
+ * Deletes the picked files that no action holds, which a killed form leaves
+ * behind. Call it only at startup, when no form holds any.
+ */
+export const removeOrphanedFiles =
+  () =>
+  async (_dispatch, getState, {device, persistence}) => {
+    // An unread queue may hold any of them.
+    if (persistence.isLocked(pendingActionsSlice.name)) {
+      return;
+    }
+    const paths = await device.fileStore.listFiles(OUTBOX_DIRECTORY);
+    await Promise.all(
+      difference(paths, selectQueuedFilePaths(getState())).map(path =>
+        device.fileStore.remove(path),
+      ),
+    );
   };

@@ -3,6 +3,7 @@ import {isRetryableError} from '~services/apiError';
 
 import {
   actionsRemoved,
+  listFilePaths,
   pendingActionsSlice,
   selectOwnActions,
 } from '../slices/pendingActionsSlice';
@@ -15,11 +16,8 @@ export const removeActions =
   async (dispatch, _getState, {device, persistence}) => {
     dispatch(actionsRemoved(actions.map(action => action.id)));
     await persistence.saveSlices([pendingActionsSlice.name]);
-    const files = actions
-      .flatMap(action => action.requests)
-      .flatMap(request => request.file ?? []);
     await Promise.allSettled(
-      files.map(file => device.fileStore.remove(file.path)),
+      listFilePaths(actions).map(path => device.fileStore.remove(path)),
     );
   };
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildContact, buildRequirement} from '../../../dev/fakeServer/contacts';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
@@ -88,6 +88,34 @@ describe('Contacts', () => {
     expect(device.fileSharer.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({name: 'contacts.csv'}),
     );
+  });
+});
+
+describe('an offline edit of a contact that someone else changed', () => {
+  let stored;
+
+  beforeEach(async () => {
+    const phone = await openApp('contacts/dana');
+    await phone.setOffline(true);
+    await pressButton('Edit contact');
+    await enterText('Phone', '555 0149');
+    await pressButton('Save');
+    [stored] = phone.server.db.contacts;
+    Object.assign(stored, {address: '9 Birch Rd', version: 2});
+    await phone.setOffline(false);
+    await act(async () =>
+      phone.device.systemBrowser.emitUrl('crewsquare://me'),
+    );
+  });
+
+  it('shows what was typed', async () => {
+    expect(await screen.findByText('Phone: 555 0149')).toBeOnTheScreen();
+  });
+
+  it('is saved by Retry, with their other changes kept', async () => {
+    await pressButton('Retry Contact: Dana Whitfield');
+
+    expect(stored).toMatchObject({phone: '555 0149', address: '9 Birch Rd'});
   });
 });
 

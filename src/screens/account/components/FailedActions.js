@@ -3,8 +3,12 @@ import useSyncQueue from '~hooks/account/useSyncQueue';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useFormat from '~hooks/useFormat';
+import {willOverwrite} from '~redux/slices/pendingActionsSlice';
 import {getErrorMessage} from '~utils/errorMessages';
 import {showToast} from '~utils/toast';
+
+const OVERWRITE_MESSAGE =
+  'Someone else changed this first. Retry saves these fields over theirs and keeps the rest.';
 
 const FailedActionCard = ({action}) => {
   const {retryAction, discardAction} = useSyncQueue();
@@ -31,8 +35,11 @@ const FailedActionCard = ({action}) => {
         <Text variant="subheading">{action.label}</Text>
         <Text variant="caption">{formatDateTime(action.createdAt)}</Text>
       </Stack>
+      {Boolean(action.text) && <Text selectable>{action.text}</Text>}
       <Text variant="caption" color="danger">
-        {getErrorMessage(action.error)}
+        {willOverwrite(action)
+          ? OVERWRITE_MESSAGE
+          : getErrorMessage(action.error)}
       </Text>
       <Row>
         <Button

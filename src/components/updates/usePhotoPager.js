@@ -83,6 +83,7 @@ const usePhotoPager = ({pageCount, initialIndex, width, height}) => {
   });
 
   const pinchGesture = usePinchGesture({
+    testID: 'photo-pinch',
     onUpdate: ({scaleChange, focalX, focalY}) => {
       const previousScale = scale.value;
       scale.value = clamp(previousScale * scaleChange, 1, MAX_SCALE);

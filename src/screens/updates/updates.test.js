@@ -1,5 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildUpdate} from '../../../dev/fakeServer/updates';
@@ -187,6 +192,24 @@ describe('the feed', () => {
     await pressButton('Previous photo');
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
+
+  it('zooms the viewer with a pinch', async () => {
+    await openJob([buildUpdate({photoUrls: PHOTO_URLS})]);
+    await pressButton('Photo 1 of 2');
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('photo-pinch'), [
+        {state: State.BEGAN},
+        {state: State.ACTIVE, scale: 1},
+        {state: State.ACTIVE, scale: 2},
+        {state: State.END, scale: 2},
+      ]),
+    );
+
+    expect(
+      await screen.findByRole('button', {name: 'Zoom out'}),
+    ).toBeOnTheScreen();
   });
 
   it('lets the author edit the text', async () => {

@@ -3,10 +3,10 @@ import isEmpty from 'lodash-es/isEmpty';
 import mapValues from 'lodash-es/mapValues';
 import {useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import uuid from 'react-native-uuid';
 import {isConnectionError} from '~services/apiError';
 import {getErrorMessage, getFieldErrorMessage} from '~utils/errorMessages';
 import useExclusiveTask from './useExclusiveTask';
+import useSaveAttempts from './useSaveAttempts';
 
 const MESSAGES = {
   invalidFields: 'Check the marked fields.',
@@ -37,16 +37,30 @@ const listFieldErrors = (error, values, fieldNames) => {
  * @param {object} options
  * @param {object} [options.record] The record to edit, once loaded; none for a new one.
  * @param {(record?: object) => object} options.toFormValues
+ * @param {(values: object, id: string) => Promise<object>} [options.onCreate]
+ *   Creates the record when there is none, and resolves with it.
  * @param {(values: object, target: {id: string, version?: number}) => Promise} options.onSave
- *   Throws an ApiError on failure, or returns false to stay on the form. `id` is
- *   the record's, or a new one that stays the same across retries.
+ *   Updates the record. With no record and no `onCreate` it sends a command, whose
+ *   `id` stays the same when the same values are retried. Throws an ApiError on
+ *   failure, or returns false to stay on the form.
+ * @param {(result: object, values: object) => Promise} [options.afterSave] Work that is part of the save, after either.
  * @param {Record<string, string>} [options.fieldNames] Form fields by server field or error code.
  */
-const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
+const useSaveForm = ({
+  record,
+  toFormValues,
+  onCreate,
+  onSave,
+  afterSave,
+  fieldNames = {},
+}) => {
   const form = useForm({defaultValues: toFormValues(record)});
   const {dirtyFields, errors, isDirty, isSubmitted} = form.formState;
-  const [newId] = useState(() => uuid.v4());
-  const recordId = record?.id ?? newId;
+  const {saveValues, recordId, mayBeCreated} = useSaveAttempts({
+    record,
+    onCreate,
+    onSave,
+  });
   const [failureMessage, setFailureMessage] = useState(null);
   // The version that the user's edits started from, not the latest one loaded.
   const versionRef = useRef(record?.version);
@@ -95,9 +109,11 @@ const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
     setFailureMessage(null);
     let outcome;
     await form.handleSubmit(async values => {
-      const target = {id: recordId, version: versionRef.current};
-      const result = await onSave(trimStrings(values), target);
-      outcome = result === false ? undefined : {result};
+      const result = await saveValues(trimStrings(values), versionRef.current);
+      if (result !== false) {
+        await afterSave?.(result, values);
+        outcome = {result};
+      }
     })();
     if (outcome) {
       versionRef.current = outcome.result?.version ?? versionRef.current;
@@ -110,6 +126,8 @@ const useSaveForm = ({record, toFormValues, onSave, fieldNames = {}}) => {
   return {
     ...form,
     recordId,
+    /** Disables the fields that `onSave` could not change in the new record. */
+    mayBeCreated,
     isDirty,
     isSaving,
     /** Resolves to {result} once saved, and otherwise to undefined. */

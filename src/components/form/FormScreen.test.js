@@ -6,7 +6,12 @@ import {pressButton, renderScreen} from '../../../dev/jest/renderScreen';
 
 const RECORD = {id: 'contact', version: 1, name: 'Dana', phone: '555-0100'};
 
-const renderForm = async ({record, onSave = jest.fn(), fieldNames} = {}) => {
+const renderForm = async ({
+  record,
+  onCreate,
+  onSave = jest.fn(),
+  fieldNames,
+} = {}) => {
   let setRecord;
   await renderScreen(function TestForm() {
     const [currentRecord, setCurrentRecord] = useState(record);
@@ -14,6 +19,7 @@ const renderForm = async ({record, onSave = jest.fn(), fieldNames} = {}) => {
     const form = useSaveForm({
       record: currentRecord,
       toFormValues: ({name = '', phone = ''} = {}) => ({name, phone}),
+      onCreate,
       onSave,
       fieldNames,
     });
@@ -98,18 +104,6 @@ describe('a failed save', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dana');
   });
 
-  test('is retried with the same new id', async () => {
-    const {onSave} = await renderForm({onSave: failOnce({code: 'timeout'})});
-    await typeText('Name', 'Dana');
-
-    await pressButton('Save');
-    await pressButton('Save');
-
-    const [[, first], [, second]] = onSave.mock.calls;
-    expect(first.id).toEqual(expect.any(String));
-    expect(second.id).toBe(first.id);
-  });
-
   test('shows a server field error under the mapped field', async () => {
     const errors = [{field: 'mobile', code: 'too_long', limit: 30}];
     await renderForm({
@@ -133,6 +127,53 @@ describe('a failed save', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Contact: This is required.')).toBeOnTheScreen();
+  });
+});
+
+describe('a save whose response was lost', () => {
+  const saveTwice = async secondName => {
+    await typeText('Name', 'Dana');
+    await pressButton('Save');
+    await typeText('Name', secondName);
+    await pressButton('Save');
+  };
+  const loseFirstResponse = () =>
+    failOnce({code: 'timeout'}).mockResolvedValue({version: 1});
+
+  test('repeats a create with its id', async () => {
+    const onCreate = loseFirstResponse();
+    const {onSave} = await renderForm({onCreate});
+
+    await saveTwice('Dana');
+
+    expect(onCreate.mock.calls[1]).toEqual(onCreate.mock.calls[0]);
+    expect(onSave).not.toHaveBeenCalled();
+  });
+
+  test('follows a create with an update when the values changed', async () => {
+    const onCreate = loseFirstResponse();
+    const {onSave} = await renderForm({onCreate});
+
+    await saveTwice('Dana W');
+
+    const [, id] = onCreate.mock.calls[0];
+    expect(onSave).toHaveBeenCalledWith(
+      {name: 'Dana W', phone: ''},
+      {id, version: 1},
+    );
+  });
+
+  test.each([
+    ['keeps the id of a repeated command', 'Dana', 1],
+    ['gives a changed command a new id', 'Dana W', 2],
+  ])('%s', async (_, secondName, expectedIdCount) => {
+    const {onSave} = await renderForm({onSave: loseFirstResponse()});
+
+    await saveTwice(secondName);
+
+    const ids = onSave.mock.calls.map(([, {id}]) => id);
+    expect(ids).toHaveLength(2);
+    expect(new Set(ids).size).toBe(expectedIdCount);
   });
 });
 

@@ -43,7 +43,7 @@ const PickerField = ({
   return (
     <Field
       label={label}
-      action={isClearable && hasValue && clearAction}
+      action={isClearable && hasValue && !buttonProps.disabled && clearAction}
       hint={hint}
       error={error}
       fill={fill}>

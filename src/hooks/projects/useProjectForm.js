@@ -21,17 +21,16 @@ const useProjectForm = (project, defaults) => {
       startDate: today,
     }),
     fieldNames: {contact_archived: 'contactId'},
-    onSave: ({name, contactId, quoteId, sourceId, startDate}, {id, version}) =>
-      (project
-        ? updateProject({id, version, name, contactId})
-        : createProject({
-            id,
-            name,
-            contactId,
-            quoteId: quoteId || undefined,
-            copyFrom: sourceId ? {projectId: sourceId, startDate} : undefined,
-          })
-      ).unwrap(),
+    onCreate: ({name, contactId, quoteId, sourceId, startDate}, id) =>
+      createProject({
+        id,
+        name,
+        contactId,
+        quoteId: quoteId || undefined,
+        copyFrom: sourceId ? {projectId: sourceId, startDate} : undefined,
+      }).unwrap(),
+    onSave: ({name, contactId}, target) =>
+      updateProject({...target, name, contactId}).unwrap(),
   });
 };
 

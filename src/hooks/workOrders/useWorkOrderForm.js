@@ -65,31 +65,20 @@ const useWorkOrderForm = ({project, workOrder}) => {
   const [updateWorkOrder] = useUpdateWorkOrderMutation();
   const [deleteAttachment] = useDeleteAttachmentMutation();
   const areFilesQueuedRef = useRef(false);
-  const wasCreateSentRef = useRef(false);
-
-  // An earlier attempt may have arrived without an answer. The server then
-  // ignores the replay's values, so what was typed since follows as an edit.
-  const saveNewWorkOrder = async body => {
-    const isRetry = wasCreateSentRef.current;
-    wasCreateSentRef.current = true;
-    const created = await createWorkOrder({
-      ...body,
-      projectId: project.id,
-    }).unwrap();
-    return isRetry
-      ? updateWorkOrder({...body, version: created.version}).unwrap()
-      : created;
-  };
 
   const form = useSaveForm({
     record: workOrder,
     toFormValues: record =>
       toFormValues(record ?? buildDraft(project, today, timeZone)),
-    onSave: async (values, {id, version}) => {
-      const body = {id, ...toRequestBody(values)};
-      const saved = await (workOrder
-        ? updateWorkOrder({...body, version}).unwrap()
-        : saveNewWorkOrder(body));
+    onCreate: (values, id) =>
+      createWorkOrder({
+        ...toRequestBody(values),
+        id,
+        projectId: project.id,
+      }).unwrap(),
+    onSave: (values, target) =>
+      updateWorkOrder({...toRequestBody(values), ...target}).unwrap(),
+    afterSave: async ({id}, values) => {
       await Promise.all(
         values.removedAttachmentIds.map(attachmentId =>
           deleteAttachment(attachmentId).unwrap(),
@@ -97,7 +86,6 @@ const useWorkOrderForm = ({project, workOrder}) => {
       );
       await queueUploads(id, values.addedFiles);
       areFilesQueuedRef.current = true;
-      return saved;
     },
   });
 

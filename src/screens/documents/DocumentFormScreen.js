@@ -29,11 +29,9 @@ const DocumentFormScreen = ({navigation, route}) => {
       title: text?.title ?? '',
       body: text?.body ?? '',
     }),
-    onSave: (values, {id, version}) =>
-      (documentId
-        ? updateDocument({id, version, ...values})
-        : createDocument({id, projectId, ...values})
-      ).unwrap(),
+    onCreate: (values, id) =>
+      createDocument({id, projectId, ...values}).unwrap(),
+    onSave: (values, target) => updateDocument({...target, ...values}).unwrap(),
   });
 
   const leaveForm = () =>

@@ -24,11 +24,8 @@ const TemplateFormScreen = ({route}) => {
       title: template?.title ?? '',
       body: template?.body ?? '',
     }),
-    onSave: (values, {id, version}) =>
-      (templateId
-        ? updateTemplate({id, version, ...values})
-        : createTemplate({id, ...values})
-      ).unwrap(),
+    onCreate: (values, id) => createTemplate({id, ...values}).unwrap(),
+    onSave: (values, target) => updateTemplate({...target, ...values}).unwrap(),
   });
 
   const insertPlaceholder = placeholder => {

@@ -10,7 +10,7 @@ import {joinDetails} from '~utils/textFormat';
 import {PROJECT_PICKER} from './projectPicker';
 
 /** Shown only when the client has an accepted quote with no project. */
-const QuoteField = ({contactId}) => {
+const QuoteField = ({contactId, disabled}) => {
   const {formatMoney} = useFormat();
   const quotes =
     useListContactQuotesQuery(contactId || skipToken).currentData?.items ?? [];
@@ -30,12 +30,13 @@ const QuoteField = ({contactId}) => {
         label="Accepted quote"
         placeholder="No quote"
         options={options}
+        disabled={disabled}
       />
     )
   );
 };
 
-const CopyFields = ({sourceId}) => {
+const CopyFields = ({sourceId, disabled}) => {
   const source = useGetProjectQuery(sourceId || skipToken).currentData;
 
   return (
@@ -46,6 +47,7 @@ const CopyFields = ({sourceId}) => {
         label="Start from an earlier project"
         placeholder="No, start empty"
         picker={PROJECT_PICKER}
+        disabled={disabled}
         selectedLabel={source?.name}
         hint={
           source
@@ -63,6 +65,7 @@ const CopyFields = ({sourceId}) => {
         <DateField
           name="startDate"
           label="Start date"
+          disabled={disabled}
           hint="Every copied date moves with it."
         />
       )}
@@ -96,8 +99,12 @@ const ProjectFormScreen = ({navigation, route: {params = {}}}) => {
         hint={hasQuote && 'A project that came from a quote keeps its client.'}
         onChange={() => form.setValue('quoteId', '')}
       />
-      {!projectId && <QuoteField contactId={contactId} />}
-      {!projectId && <CopyFields sourceId={sourceId} />}
+      {!projectId && (
+        <QuoteField contactId={contactId} disabled={form.mayBeCreated} />
+      )}
+      {!projectId && (
+        <CopyFields sourceId={sourceId} disabled={form.mayBeCreated} />
+      )}
     </FormScreen>
   );
 };

@@ -59,14 +59,10 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
       endDate: record?.endDate ?? date,
       note: record?.note ?? '',
     }),
-    onSave: async ({employeeId, ...fields}, {id, version}) => {
-      const request = timeOff
-        ? updateTimeOff({id, version, ...fields})
-        : createTimeOff({id, employeeId, ...fields});
-      const saved = await request.unwrap();
-      await reportSavedTimeOff(saved);
-      return saved;
-    },
+    onCreate: (values, id) => createTimeOff({id, ...values}).unwrap(),
+    onSave: ({employeeId, ...fields}, target) =>
+      updateTimeOff({...target, ...fields}).unwrap(),
+    afterSave: reportSavedTimeOff,
   });
   const {startDate, endDate} = form.watch();
 
@@ -101,6 +97,7 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
           label="Person"
           required
           options={employeeOptions}
+          disabled={form.mayBeCreated}
         />
       )}
       <SegmentedField name="type" label="Reason" options={TYPES} />

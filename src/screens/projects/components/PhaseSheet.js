@@ -30,11 +30,9 @@ const PhaseSheet = ({project, phase, close}) => {
       start,
       end,
     }),
-    onSave: (values, {id, version}) =>
-      (phase
-        ? updatePhase({id, version, ...values})
-        : createPhase({id, projectId: project.id, ...values})
-      ).unwrap(),
+    onCreate: (values, id) =>
+      createPhase({id, projectId: project.id, ...values}).unwrap(),
+    onSave: (values, target) => updatePhase({...target, ...values}).unwrap(),
   });
 
   const keepEndAfter = start => {

@@ -1,6 +1,7 @@
 import truncate from 'lodash-es/truncate';
 import {FormSheet, TextField} from '~components';
 import useSaveForm from '~hooks/useSaveForm';
+import {useUpdateProjectMutation} from '~services/projectService';
 import {useConvertQuoteMutation} from '~services/quoteService';
 
 const MAX_DEFAULT_NAME_LENGTH = 60;
@@ -8,6 +9,7 @@ const MAX_DEFAULT_NAME_LENGTH = 60;
 /** Names the project of an accepted quote, and closes with it. */
 const ConvertSheet = ({quote}) => {
   const [convertQuote] = useConvertQuoteMutation();
+  const [updateProject] = useUpdateProjectMutation();
   const form = useSaveForm({
     toFormValues: () => ({
       name: truncate(quote.lines[0].description, {
@@ -16,8 +18,9 @@ const ConvertSheet = ({quote}) => {
         omission: '',
       }),
     }),
-    onSave: ({name}, {id}) =>
+    onCreate: ({name}, id) =>
       convertQuote({quoteId: quote.id, id, name}).unwrap(),
+    onSave: ({name}, target) => updateProject({...target, name}).unwrap(),
   });
 
   return (

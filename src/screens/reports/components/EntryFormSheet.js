@@ -12,6 +12,8 @@ import {
 } from '~services/timeReviewService';
 import ReasonField from './ReasonField';
 
+const toRequest = values => toEntryRequest(toEntryFields(values));
+
 /** Corrects `entry`, or adds one to `employee` starting from `draft`. `entries` are their others. */
 const EntryFormSheet = ({entry, employee, draft, entries}) => {
   const [addEmployeeTime] = useAddEmployeeTimeMutation();
@@ -20,13 +22,14 @@ const EntryFormSheet = ({entry, employee, draft, entries}) => {
     record: entry,
     toFormValues: record => toEntryFormValues(record ?? draft),
     fieldNames: ENTRY_FIELD_NAMES,
-    onSave: (values, {id, version}) => {
-      const fields = {id, ...toEntryRequest(toEntryFields(values))};
-      const request = entry
-        ? correctTimeEntry({...fields, version})
-        : addEmployeeTime({...fields, employeeId: employee.employeeId});
-      return request.unwrap();
-    },
+    onCreate: (values, id) =>
+      addEmployeeTime({
+        ...toRequest(values),
+        id,
+        employeeId: employee.employeeId,
+      }).unwrap(),
+    onSave: (values, target) =>
+      correctTimeEntry({...toRequest(values), ...target}).unwrap(),
   });
 
   return (

@@ -110,6 +110,10 @@ func TestSingleKnownColumnKeepsItsSeparator(t *testing.T) {
 	assert.Equal(t, []person{{Name: "Lee, Ann"}}, parsePeople(t, "Name;;\nLee, Ann;;"))
 }
 
+func TestRowWithAHeadersWordIsNotTheHeader(t *testing.T) {
+	assert.Len(t, parseRows(t, "Name,Category\nAnn,Client\nBen,Client,call back"), 2)
+}
+
 func TestCompanyWithoutAPersonIsTheName(t *testing.T) {
 	actual := parseRows(t, "First Name,Company,Type\n,Cascade Glass,Vendor")[0].Contact
 

@@ -96,12 +96,13 @@ func checkQuotes(text string, separator rune) error {
 	}
 }
 
-// findHeader returns the separator and the record, by index, that give the most known headers and then the most columns.
+// findHeader returns the separator and the record, by index, that give the most known headers.
+// Of equals, it takes the earliest row, and then the separator that gives it the most columns.
 func findHeader(text string) (separator rune, headerIndex int, err error) {
 	var bestScore []int
 	for _, candidate := range separators {
 		for index, record := range readRecords(text[:min(len(text), maxPreambleBytes)], candidate, maxPreambleRowCount) {
-			score := []int{lo.CountBy(record.cells, isKnownHeader), record.columnCount}
+			score := []int{lo.CountBy(record.cells, isKnownHeader), -record.number, record.columnCount}
 			if slices.Compare(score, bestScore) > 0 && parseHeader(record).hasNameColumn() {
 				bestScore, separator, headerIndex = score, candidate, index
 			}

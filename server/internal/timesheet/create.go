@@ -43,7 +43,8 @@ func (w writer) createEntry(caller access.Caller, body openapi.NewTimeEntry) err
 	}
 
 	start := database.TruncateInstant(body.Start)
-	target, err := findTarget(w.tx, caller, body.WorkOrderID, body.Activity, start)
+	findEntryTarget := lo.Ternary(cause.isOffline, findRecordedTarget, findTarget)
+	target, err := findEntryTarget(w.tx, caller, body.WorkOrderID, body.Activity, start)
 	if err != nil {
 		return err
 	}

@@ -5,8 +5,10 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 
 	"crewsquare/internal/model"
+	"crewsquare/internal/openapi"
 	"crewsquare/internal/testserver"
 )
 
@@ -56,6 +58,35 @@ func TestOneActiveAssignmentIsEnough(t *testing.T) {
 	f.recordTimer("08:00", "11:00")
 
 	f.requireEntries("08:00-11:00 submitted")
+}
+
+// deleteNewWorkOrder returns the id of a work order that nothing depended on, so that it is gone.
+func (f *fixture) deleteNewWorkOrder() uuid.UUID {
+	id := uuid.New()
+	f.Office.Post("/work-orders", JSON{
+		"id": id, "projectId": f.workOrder.ProjectID, "title": "Survey",
+		"plannedStart": toInstant("08:00"), "plannedEnd": toInstant("09:00"), "estimatedHours": 1,
+	}).RequireStatus(http.StatusCreated)
+	f.Office.Delete("/work-orders/" + id.String()).RequireStatus(http.StatusOK)
+	return id
+}
+
+func TestTimerOnADeletedWorkOrderIsKeptAsOtherTime(t *testing.T) {
+	f := newFixture(t)
+	body := JSON{"id": uuid.New(), "workOrderId": f.deleteNewWorkOrder(), "occurredAt": toInstant("08:00")}
+
+	actual := testserver.Decode[openapi.Timer](f.Office.Post("/time-entries/start", body))
+
+	assert.Equal(t, new(openapi.ActivityOther), actual.Activity)
+	assert.Equal(t, []openapi.TimeEntryFlag{model.FlagUnassigned}, actual.Flags)
+}
+
+func TestEntryOnADeletedWorkOrderIsKeptOnlyIfMadeOffline(t *testing.T) {
+	f := newFixture(t)
+	deletedTarget := JSON{"workOrderId": f.deleteNewWorkOrder()}
+
+	f.postEntry(f.Office, "08:00", "09:00", deletedTarget).RequireProblem(http.StatusNotFound, "not_found")
+	f.postEntry(f.Office, "08:00", "09:00", deletedTarget, JSON{"isOffline": true}).RequireStatus(http.StatusCreated)
 }
 
 func TestSkewedClockFlagsTheTimer(t *testing.T) {

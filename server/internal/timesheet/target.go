@@ -9,6 +9,7 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
@@ -17,7 +18,7 @@ import (
 type target struct {
 	workOrderID *uuid.UUID
 	activity    *model.Activity
-	// isUnassigned is true if every assignment of the caller to the work order had been cancelled.
+	// isUnassigned is true if every assignment of the caller to the work order had been cancelled, or the work order deleted.
 	isUnassigned bool
 	// isInProgress is true if a new entry cannot change the status of the work order or its project.
 	isInProgress bool
@@ -55,4 +56,15 @@ func findTarget(tx *gorm.DB, caller access.Caller, workOrderID *uuid.UUID, activ
 		return target{}, apperror.Forbidden("the caller was never assigned to work order %s", workOrderID)
 	}
 	return target{workOrderID: workOrderID, isUnassigned: row.IsUnassigned, isInProgress: row.IsInProgress}, nil
+}
+
+// findRecordedTarget is findTarget for time that a device has already recorded, which is never refused.
+// An office user needs no assignment, so their work order may have been deleted in the meantime.
+func findRecordedTarget(tx *gorm.DB, caller access.Caller, workOrderID *uuid.UUID, activity *openapi.Activity, start time.Time) (target, error) {
+	found, err := findTarget(tx, caller, workOrderID, activity, start)
+	if !apperror.HasCode(err, "not_found") {
+		return found, err
+	}
+	otherTime := target{activity: new(model.Activity(openapi.ActivityOther)), isUnassigned: true}
+	return otherTime, database.IgnoreDeleted[model.WorkOrder](tx, caller.CompanyID, *workOrderID, err)
 }

@@ -40,7 +40,7 @@ func (s *Service) Start(ctx context.Context, caller access.Caller, body openapi.
 // startTimer takes a new timer, or a stored one that has only stops.
 func (w writer) startTimer(caller access.Caller, timer *model.Timer, body openapi.TimerStart) error {
 	start := database.TruncateInstant(body.OccurredAt)
-	target, err := findTarget(w.tx, caller, body.WorkOrderID, body.Activity, start)
+	target, err := findRecordedTarget(w.tx, caller, body.WorkOrderID, body.Activity, start)
 	if err != nil {
 		return err
 	}

@@ -28,10 +28,11 @@ func LoadRates(tx *gorm.DB, employeeIDs any) (map[uuid.UUID]model.RateHistory, e
 	return ratesByEmployee, nil
 }
 
-// LoadRatesFrom is LoadRates without the rates that had been replaced by firstDate.
-func LoadRatesFrom(tx *gorm.DB, employeeIDs any, firstDate localdate.Date) (map[uuid.UUID]model.RateHistory, error) {
-	return LoadRates(tx.Where(`NOT EXISTS (SELECT 1 FROM employee_rates later WHERE later.employee_id = employee_rates.employee_id
-		AND later.effective_date > employee_rates.effective_date AND later.effective_date <= ?)`, firstDate), employeeIDs)
+// LoadRatesInRange is LoadRates with only the rates that apply on one of dates.
+func LoadRatesInRange(tx *gorm.DB, employeeIDs any, dates localdate.Range) (map[uuid.UUID]model.RateHistory, error) {
+	const wasReplaced = `EXISTS (SELECT 1 FROM employee_rates later WHERE later.employee_id = employee_rates.employee_id
+		AND later.effective_date > employee_rates.effective_date AND later.effective_date <= ?)`
+	return LoadRates(tx.Where("effective_date <= ? AND NOT "+wasReplaced, dates.To, dates.From), employeeIDs)
 }
 
 // rateChange is a rate that replaces those with an effective date from its own to lastReplacedDate.

@@ -48,7 +48,7 @@ func (l *ledger) listReported() []*account {
 }
 
 func (l *ledger) loadAccounts(tx *gorm.DB) error {
-	ratesByEmployee, err := employee.LoadRatesFrom(tx, l.queryTable(tx, "employees", "id").Select("id"), l.dates.From)
+	ratesByEmployee, err := employee.LoadRatesInRange(tx, l.queryTable(tx, "employees", "id").Select("id"), l.dates)
 	if err != nil {
 		return err
 	}

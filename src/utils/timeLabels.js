@@ -43,7 +43,8 @@ export const FLAGS = {
   },
   unassigned: {
     label: 'Job was cancelled',
-    description: 'The assignment was cancelled before this time began.',
+    description:
+      'The job was cancelled before this time began, or has been deleted.',
   },
   clock_skew: {
     label: 'Phone clock was off',

@@ -50,6 +50,13 @@ func copyContents(tx *gorm.DB, caller access.Caller, copyFrom openapi.ProjectCop
 		workOrders[index], copyIDsBySourceID[workOrder.ID] = duplicate, duplicate.ID
 	}
 
+	phaseIDs := lo.Map(phases, func(phase model.PlanPhase, _ int) uuid.UUID { return phase.ID })
+	if err := database.ClaimNewIDs[model.PlanPhase](tx, caller.CompanyID, caller.EmployeeID, phaseIDs); err != nil {
+		return err
+	}
+	if err := database.ClaimNewIDs[model.WorkOrder](tx, caller.CompanyID, caller.EmployeeID, lo.Values(copyIDsBySourceID)); err != nil {
+		return err
+	}
 	if err := tx.CreateInBatches(phases, database.BatchSize).Error; err != nil {
 		return err
 	}

@@ -52,6 +52,19 @@ func TestCopyShiftsPhasesToTheStartDate(t *testing.T) {
 	assert.Equal(t, []string{"2026-12-06", "2026-12-08"}, []string{actual.Start.String(), actual.End.String()})
 }
 
+func TestReplayedDeleteOfACopiedRecordSucceeds(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	source := createSource(company)
+	project := copyProject(company, source, source.ContactID)
+	phasePath := "/plan-phases/" + (*project.Phases)[0].ID.String()
+	workOrderPath := "/work-orders/" + getOnlyWorkOrder(t, company, project).ID.String()
+
+	for range 2 {
+		company.Office.Delete(phasePath).RequireStatus(http.StatusNoContent)
+		company.Office.Delete(workOrderPath).RequireStatus(http.StatusOK)
+	}
+}
+
 func TestCopyKeepsLocalTimesAcrossAClockChange(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	source := createSource(company)

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/payperiod"
 )
@@ -85,7 +86,7 @@ func saveRate(tx *gorm.DB, change rateChange) error {
 }
 
 func toRateResponse(rate model.EmployeeRate) openapi.EmployeeRate {
-	response := openapi.EmployeeRate{HourlyRate: rate.HourlyRate.StringFixed(2)}
+	response := openapi.EmployeeRate{HourlyRate: money.Format(rate.HourlyRate)}
 	if rate.EffectiveDate != localdate.Earliest {
 		response.EffectiveDate = &rate.EffectiveDate
 	}

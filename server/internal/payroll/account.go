@@ -3,6 +3,7 @@ package payroll
 import (
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/overtime"
 )
 
@@ -37,7 +38,7 @@ func newAccount(employee model.Employee, rates model.RateHistory, dates localdat
 		WeeklyOvertimeSeconds: make([]int64, dayCount),
 	}
 	for _, rate := range rates {
-		cents := toCents(rate.HourlyRate)
+		cents := money.ToCents(rate.HourlyRate)
 		for dayIndex := max(rate.EffectiveDate.DaysSince(dates.From), 0); dayIndex < dayCount; dayIndex++ {
 			line.RateCents[dayIndex] = cents
 		}

@@ -5,15 +5,11 @@ import (
 	"github.com/shopspring/decimal"
 
 	"crewsquare/internal/model"
+	"crewsquare/internal/money"
 	"crewsquare/internal/overtime"
 )
 
-const moneyDecimalCount = 2
-
-var (
-	overtimeMultiplier = decimal.RequireFromString("1.5")
-	secondsPerHour     = decimal.NewFromInt(overtime.SecondsPerHour)
-)
+var overtimeMultiplier = decimal.RequireFromString("1.5")
 
 // rateSpan is the time of consecutive days that have one hourly rate.
 type rateSpan struct {
@@ -38,12 +34,11 @@ func listRateSpans(line model.PayPeriodLine) []rateSpan {
 // calculatePay multiplies exact seconds by rates, and rounds each of the two sums once, half away from zero.
 func calculatePay(spans []rateSpan) (regularPay, overtimePay decimal.Decimal) {
 	for _, span := range spans {
-		rate := fromCents(span.rateCents)
+		rate := money.FromCents(span.rateCents)
 		regularPay = regularPay.Add(rate.Mul(decimal.NewFromInt(span.regularSeconds)))
 		overtimePay = overtimePay.Add(rate.Mul(decimal.NewFromInt(span.overtimeSeconds)))
 	}
-	return regularPay.DivRound(secondsPerHour, moneyDecimalCount),
-		overtimePay.Mul(overtimeMultiplier).DivRound(secondsPerHour, moneyDecimalCount)
+	return money.RoundRateSeconds(regularPay), money.RoundRateSeconds(overtimePay.Mul(overtimeMultiplier))
 }
 
 // payTotals is a line summed over its days, or the difference between two such sums.
@@ -83,9 +78,3 @@ func (t payTotals) getTotalPay() decimal.Decimal { return t.regularPay.Add(t.ove
 func (t payTotals) hasTimeOrPay() bool {
 	return t.Split != overtime.Split{} || !t.regularPay.IsZero() || !t.overtimePay.IsZero()
 }
-
-func toCents(amount decimal.Decimal) int64 { return amount.Shift(moneyDecimalCount).IntPart() }
-
-func fromCents(cents int64) decimal.Decimal { return decimal.New(cents, -moneyDecimalCount) }
-
-func formatMoney(amount decimal.Decimal) string { return amount.StringFixed(moneyDecimalCount) }

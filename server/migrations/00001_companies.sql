@@ -3,10 +3,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- Removes case and accents. Naming the dictionary makes the result immutable,
--- which generated columns and indexes require.
+-- which generated columns and indexes require. Greek has two lower-case sigmas.
 CREATE FUNCTION fold_text(text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-AS $$ SELECT lower(public.unaccent('public.unaccent', $1)) $$;
+AS $$ SELECT replace(lower(public.unaccent('public.unaccent', $1)), 'ς', 'σ') $$;
 
 -- Returns the LIKE pattern that finds the argument as literal text in a folded
 -- column. Folding comes first because it can produce LIKE's wildcards.

@@ -37,6 +37,15 @@ func TestSearchFindsAContactByAnyDetail(t *testing.T) {
 	}
 }
 
+func TestSearchInCapitalsFindsAFinalSigma(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	company.CreateContact(func(contact *model.Contact) { contact.Name = "Νίκος Παππάς" })
+
+	actual := testserver.Decode[openapi.ContactList](company.Office.Get("/contacts?search=" + url.QueryEscape("ΠΑΠΠΑΣ")))
+
+	assert.Len(t, actual.Items, 1)
+}
+
 func TestListFiltersByType(t *testing.T) {
 	company, _ := createSearchCompany(t)
 

@@ -13,7 +13,8 @@ func FuzzEscapedCellIsNoFormulaAndIsRestored(f *testing.F) {
 	f.Fuzz(func(t *testing.T, cell string) {
 		escaped := escapeCell(cell)
 
-		require.NotEqual(t, 0, strings.IndexAny(strings.TrimLeft(escaped, " "), "=+@\t\r"), "cell %q", escaped)
+		require.NotZero(t, strings.IndexAny(escaped, "\t\r"), "cell %q", escaped)
+		require.NotZero(t, strings.IndexAny(strings.TrimLeft(escaped, " \t\r\n"), "=+@"), "cell %q", escaped)
 		require.Equal(t, cell, UnescapeCell(escaped))
 	})
 }

@@ -119,9 +119,10 @@ func validateResponse(request *http.Request, response Response) error {
 		Body:                   io.NopCloser(bytes.NewReader(response.Body)),
 		Options: &openapi3filter.Options{
 			ExcludeResponseBody: !strings.Contains(response.Header.Get("Content-Type"), "json"),
-			// Only requests are limited to the years 1900 to 2199: the period around such a date can pass them.
+			// Only requests are limited to the years 1900 to 2199: the end of a day or a period can pass them.
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{
 				openapi3.WithStringFormatValidator("date", openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringDate)),
+				openapi3.WithStringFormatValidator("date-time", openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringDateTime)),
 			},
 		},
 	})

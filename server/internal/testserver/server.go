@@ -82,7 +82,6 @@ func New(t *testing.T, configure ...func(*config.Config)) *Server {
 func (s *Server) Attach(url string) *Server {
 	attached := &Server{t: s.t, URL: url, DB: s.DB, Config: s.Config}
 	attached.now.Store(s.now.Load())
-	attached.listenOnce.Do(func() {}) // That process runs its own hub.
 	return attached
 }
 

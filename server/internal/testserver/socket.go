@@ -50,7 +50,9 @@ func (s *Server) OpenSocket(firstFrame JSON) Socket {
 
 // startListening is deferred to the first socket, which saves other tests a connection.
 func (s *Server) startListening() {
-	go s.hub.Listen(s.t.Context(), s.Config.DatabaseURL)
+	if s.hub != nil { // An attached process runs its own.
+		go s.hub.Listen(s.t.Context(), s.Config.DatabaseURL)
+	}
 	require.Eventually(s.t, func() bool {
 		var isListening bool
 		s.DB.Raw(`SELECT EXISTS (SELECT 1 FROM pg_stat_activity

@@ -32,7 +32,7 @@ func (d *deployment) storeRecords(client *testserver.Client) (paths []string) {
 	workOrder := d.CreateWorkOrder()
 	d.CreateContact(func(row *model.Contact) { row.Name = "Zoë Müller" })
 	d.CreateTimeEntry(d.Field, workOrder, "2026-06-15T08:00:00Z", "2026-06-15T18:00:00Z")
-	d.assignJob(client, "Fit worktops")
+	d.assignJob(client)
 	documentID, fileID := uuid.NewString(), uuid.NewString()
 	client.Post("/documents", testserver.JSON{"id": documentID, "projectId": workOrder.ProjectID, "title": "Handover", "body": "Done"}).
 		RequireStatus(http.StatusCreated)

@@ -69,7 +69,7 @@ func newDeployment(t *testing.T) *deployment {
 func routeThrough(p *proxy, rawURL string) string {
 	address := lo.Must(url.Parse(rawURL))
 	address.Host = p.address
-	address.RawQuery = url.Values(lo.OmitByKeys(address.Query(), []string{"host", "port"})).Encode()
+	address.RawQuery = lo.OmitByKeys(address.Query(), []string{"host", "port"}).Encode()
 	return address.String()
 }
 
@@ -113,9 +113,11 @@ func (d *deployment) deleteTaskQueue(settings map[string]string) {
 	_ = inspector.DeleteQueue("crewsquare:"+lo.Must(pgconn.ParseConfig(settings["DATABASE_URL"])).Database, true)
 }
 
+const jobTitle = "Fit worktops"
+
 // assignJob creates tomorrow's assignment for the field user through client, which sends them a notice.
-func (d *deployment) assignJob(client *testserver.Client, title string) {
-	workOrder := d.CreateWorkOrder(func(row *model.WorkOrder) { row.Title = title })
+func (d *deployment) assignJob(client *testserver.Client) {
+	workOrder := d.CreateWorkOrder(func(row *model.WorkOrder) { row.Title = jobTitle })
 	client.Post("/assignments", testserver.JSON{
 		"id": uuid.New(), "workOrderId": workOrder.ID, "employeeId": d.Field.ID, "confirmOverlap": true,
 		"start": d.getInstant(1, 9*time.Hour), "end": d.getInstant(1, 12*time.Hour),

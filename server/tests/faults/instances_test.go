@@ -102,9 +102,9 @@ func TestNoticeReachesASocketOnAnotherInstance(t *testing.T) {
 	d := newDeployment(t)
 	socket := d.startInstance().getClient(d.Field).Connect()
 
-	d.assignJob(d.startInstance().getClient(d.Office), "Fit worktops")
+	d.assignJob(d.startInstance().getClient(d.Office))
 
-	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, "Fit worktops")
+	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, jobTitle)
 }
 
 func TestShutdownClosesSocketsAndFinishesTheRequestInProgress(t *testing.T) {

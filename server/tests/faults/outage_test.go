@@ -31,6 +31,17 @@ func TestRequestsGet503WhilePostgresIsDownAndSucceedAfterwards(t *testing.T) {
 	testserver.WaitUntil(t, "a request succeeds", func() bool { return admin.Get("/me").Status == http.StatusOK })
 }
 
+func TestServerExitsIfPostgresIsDownAtTheStart(t *testing.T) {
+	d := newDeployment(t)
+	d.postgres.disconnect()
+	d.settings["PUBLIC_URL"] = "http://127.0.0.1"
+
+	output, err := newCommand(t, d.settings, getBinaryPath(t), "serve").CombinedOutput()
+
+	require.Error(t, err)
+	assert.Contains(t, string(output), "connect to PostgreSQL")
+}
+
 func TestNoticeSentWhileAnInstanceIsCutFromPostgresArrivesAfterwards(t *testing.T) {
 	d := newDeployment(t)
 	socket := d.startInstance().getClient(d.Field).Connect()
@@ -38,10 +49,10 @@ func TestNoticeSentWhileAnInstanceIsCutFromPostgresArrivesAfterwards(t *testing.
 	socket.WaitForFrame("pong") // The socket's first queries have finished.
 
 	d.postgres.disconnect()
-	d.assignJob(d.Office.Client, "Fit worktops")
+	d.assignJob(d.Office.Client)
 	d.postgres.reconnect()
 
-	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, "Fit worktops")
+	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, jobTitle)
 }
 
 func TestRequestsAndNoticesWorkWithRedisDownFromTheStart(t *testing.T) {
@@ -50,9 +61,9 @@ func TestRequestsAndNoticesWorkWithRedisDownFromTheStart(t *testing.T) {
 	server := d.startInstance()
 	socket := server.getClient(d.Field).Connect()
 
-	d.assignJob(server.getClient(d.Office), "Fit worktops")
+	d.assignJob(server.getClient(d.Office))
 
-	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, "Fit worktops")
+	assert.Contains(t, socket.WaitForFrame("notification").Notification.Text, jobTitle)
 	server.requestShutdown()
 	server.requireCleanExit()
 }
@@ -115,6 +126,17 @@ func TestUploadGets503WhileStorageIsUnwritableAndItsRetryIsStored(t *testing.T) 
 	assert.Equal(t, "plan", string(office.Get("/files/"+fields["id"]).Body))
 }
 
+func TestDownloadGets503WhileStorageIsUnreadable(t *testing.T) {
+	d := newDeployment(t)
+	office := d.startInstance().getClient(d.Office)
+	fields := map[string]string{"id": uuid.NewString(), "workOrderId": d.CreateWorkOrder().ID.String()}
+	office.Upload("/attachments", fields, "plan.txt", []byte("plan")).RequireStatus(http.StatusCreated)
+
+	require.NoError(t, os.RemoveAll(d.settings["STORAGE_DIRECTORY"]))
+
+	office.Get("/files/"+fields["id"]).RequireProblem(http.StatusServiceUnavailable, "unavailable")
+}
+
 const codeVerifier = "the-code-verifier-that-only-the-phone-knows-0123456789"
 
 var loginPath = "/auth/login?redirectUri=crewsquare://auth/callback&state=state&codeChallenge=" + oauth2.S256ChallengeFromVerifier(codeVerifier)
@@ -170,9 +192,9 @@ func TestSocketThatStopsReadingDelaysNobodyAndIsClosed(t *testing.T) {
 	})
 	lo.Must(notification.Create(d.Server.DB, d.ID, backlog...))
 	stalledSocket.WaitForFrame("notification")
-	d.assignJob(server.getClient(d.Admin), "Fit worktops")
+	d.assignJob(server.getClient(d.Admin))
 
-	assert.Contains(t, fieldSocket.WaitForFrame("notification").Notification.Text, "Fit worktops")
+	assert.Contains(t, fieldSocket.WaitForFrame("notification").Notification.Text, jobTitle)
 	testserver.WaitUntil(t, "the server closes the stalled socket", func() bool {
 		return stalledSocket.WriteJSON(testserver.JSON{"type": "ping"}) != nil
 	})

@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {BottomSheet, QueryState, SelectField} from '~components';
 import {
@@ -12,6 +13,7 @@ import useWorkOrdersToAssign from '~hooks/calendar/useWorkOrdersToAssign';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
+import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
 import {buildAssignAction} from '~services/scheduleService';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {describeWorkOrder, formatFirstNames} from '~utils/scheduleFormat';
@@ -27,6 +29,7 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
   const {timeZone} = useCompany();
   const format = useFormat();
   const today = useToday();
+  const addWorkOrder = useAddWorkOrder();
   const [workOrder, setWorkOrder] = useState(firstWorkOrder);
 
   const getDefaults = (chosenWorkOrder, chosen) =>
@@ -69,6 +72,13 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
     form.setValue('extraDates', values.extraDates.filter(isOffered));
   };
 
+  // The new work order's screen has Schedule, which reopens this sheet.
+  const leaveForNewWorkOrder = picker => {
+    picker.close();
+    close();
+    addWorkOrder();
+  };
+
   return (
     <ScheduleSheet
       title={TITLE}
@@ -100,7 +110,12 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
           }),
           emptyState: {
             title: 'No work orders to assign',
-            message: 'Add one to a project first.',
+            message: 'Add the first one below.',
+          },
+          action: {
+            label: 'New work order',
+            icon: Plus,
+            onPress: leaveForNewWorkOrder,
           },
         }}
       />

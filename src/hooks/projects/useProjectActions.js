@@ -55,27 +55,31 @@ const useProjectActions = () => {
     return option && {cancelFutureAssignments: option.value};
   };
 
+  const saveStatus = async (project, status) => {
+    const jobChoice = await askAboutJobs(project, status);
+    if (jobChoice) {
+      const {id, name, version} = project;
+      await updateProject({id, version, status, ...jobChoice}).unwrap();
+      showToast(
+        `${name} is now ${PROJECT_STATUSES[status].label.toLowerCase()}`,
+      );
+    }
+  };
+
   const [changeStatus] = useAction(async project => {
     const option = await openPicker({
       title: 'Project status',
       options: STATUS_OPTIONS,
       value: project.status,
     });
-    if (!option || option.value === project.status) {
-      return;
-    }
-    const jobChoice = await askAboutJobs(project, option.value);
-    if (jobChoice) {
-      const {id, version} = project;
-      await updateProject({
-        id,
-        version,
-        status: option.value,
-        ...jobChoice,
-      }).unwrap();
-      showToast(`${project.name} is now ${option.label.toLowerCase()}`);
+    if (option && option.value !== project.status) {
+      await saveStatus(project, option.value);
     }
   });
+
+  const [completeProject] = useAction(project =>
+    saveStatus(project, 'completed'),
+  );
 
   const deleteProject = useDeleteOrArchive(
     requestDeletion,
@@ -87,7 +91,7 @@ const useProjectActions = () => {
     showToast(`${project.name} restored`);
   });
 
-  return {changeStatus, deleteProject, restoreProject};
+  return {changeStatus, completeProject, deleteProject, restoreProject};
 };
 
 export default useProjectActions;

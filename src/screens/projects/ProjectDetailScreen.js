@@ -6,6 +6,7 @@ import useMe from '~hooks/useMe';
 import {useGetProjectQuery} from '~services/projectService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import {joinDetails} from '~utils/textFormat';
+import NextStepBanner from './components/NextStepBanner';
 import ProjectActivity from './components/ProjectActivity';
 import ProjectMenu from './components/ProjectMenu';
 import ProjectPlan from './components/ProjectPlan';
@@ -23,6 +24,12 @@ const PARTS = [
   },
   {value: 'activity', label: 'Docs & updates', Content: ProjectActivity},
 ];
+
+// A project that is run without a plan starts on its work orders.
+const getDefaultPart = project =>
+  project?.phases.length === 0 && project.workOrderCount > 0
+    ? 'workOrders'
+    : 'plan';
 
 const ArchivedBanner = ({project}) => {
   const {restoreProject} = useProjectActions();
@@ -49,13 +56,18 @@ const ProjectDetailScreen = ({route: {params}}) => {
   const query = withCurrentData(useGetProjectQuery(params.projectId));
   const [part, setPart] = useState(params.part);
   const project = getQueryData(query);
-  const {value, Content, isList} =
-    PARTS.find(option => option.value === part) ?? PARTS[0];
+  const {value, Content, isList} = PARTS.find(
+    option => option.value === (part ?? getDefaultPart(project)),
+  );
 
   const renderHeader = () => (
     <>
       {project.archivedAt && <ArchivedBanner project={project} />}
       <ProjectSummary project={project} />
+      <NextStepBanner
+        project={project}
+        isWorkOrderListShown={value === 'workOrders'}
+      />
       <SegmentedControl
         label="Part of the project"
         options={PARTS}

@@ -52,6 +52,36 @@ describe('summary', () => {
   });
 });
 
+describe('next step', () => {
+  it('leads from the plan to the first work order', async () => {
+    await openProject();
+
+    await pressButton('Add a work order to book a crew');
+
+    expect(await screen.findByText('New work order')).toBeVisible();
+  });
+
+  it('completes a project whose work orders are all done', async () => {
+    const server = await openProject({
+      workOrderCount: 2,
+      doneWorkOrderCount: 2,
+    });
+
+    await pressButton('Complete project');
+
+    expect(server.db.projects[0].status).toBe('completed');
+  });
+
+  it('starts on the work orders of a project with no plan', async () => {
+    const phone = createTestPhone();
+    phone.server.db.projects.push(buildProject({workOrderCount: 1}));
+
+    await renderApp(phone, {signInAs: 'office', link: 'projects/project'});
+
+    expect(screen.getByRole('radio', {name: 'Work orders'})).toBeChecked();
+  });
+});
+
 describe('plan', () => {
   it('adds a phase after the last one', async () => {
     const server = await openProject();

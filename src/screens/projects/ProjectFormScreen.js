@@ -1,13 +1,13 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {DateField, FormScreen, SelectField, TextField} from '~components';
 import ContactPicker from '~components/contacts/ContactPicker';
+import {PROJECT_PICKER} from '~components/projects/projectPicker';
 import useProjectForm from '~hooks/projects/useProjectForm';
 import useFormat from '~hooks/useFormat';
 import {useGetProjectQuery} from '~services/projectService';
 import {useListContactQuotesQuery} from '~services/quoteService';
 import {formatCount} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-import {PROJECT_PICKER} from './projectPicker';
 
 /** Shown only when the client has an accepted quote with no project. */
 const QuoteField = ({contactId, disabled}) => {

@@ -1,44 +1,33 @@
-import {useNavigation} from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import {ScrollView} from 'react-native';
-import {Button, EmptyState} from '~components';
-import useMe from '~hooks/useMe';
+import {EmptyState, QueryState} from '~components';
+import usePagedQuery from '~hooks/usePagedQuery';
+import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
+import {useListProjectsInfiniteQuery} from '~services/projectService';
 import {createStyles} from '~theme';
+import FirstSteps from './FirstSteps';
 
 /** The next step for a company with no work to schedule. */
 const EmptyCalendar = ({employees}) => {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const needsCrew = useMe().role === 'admin' && employees.length === 1;
-  const projectAction = {
-    label: 'Create a project',
-    onPress: () => navigation.navigate('ProjectForm'),
-  };
+  const query = usePagedQuery(useListProjectsInfiniteQuery, {});
+  const addWorkOrder = useAddWorkOrder();
+  const hasWorkOrders = query.items.some(project => project.workOrderCount > 0);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {needsCrew ? (
-        <>
+      <QueryState query={query} skeleton="rows">
+        {hasWorkOrders ? (
           <EmptyState
-            icon={UserPlus}
-            title="Start with your crew"
-            message="Add the people you send to jobs, then a project with work orders. You assign them here."
-            action={{
-              label: 'Add an employee',
-              onPress: () => navigation.navigate('EmployeeForm'),
-            }}
+            icon={CalendarPlus}
+            title="Nothing to schedule"
+            message="No running project has unfinished work orders."
+            action={{label: 'Add a work order', onPress: addWorkOrder}}
           />
-          <Button variant="secondary" {...projectAction} />
-        </>
-      ) : (
-        <EmptyState
-          icon={CalendarPlus}
-          title="Nothing to schedule yet"
-          message="Create a project and add its work orders. You assign them to your crew here."
-          action={projectAction}
-        />
-      )}
+        ) : (
+          <FirstSteps employees={employees} projects={query.items} />
+        )}
+      </QueryState>
     </ScrollView>
   );
 };

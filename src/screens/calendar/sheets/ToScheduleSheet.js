@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {BottomSheet, EmptyState, List, ListRow, QueryState} from '~components';
 import useFormat from '~hooks/useFormat';
+import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
 import {useListWorkOrdersToScheduleQuery} from '~services/scheduleService';
 import {createStyles} from '~theme';
 import {describeWorkOrder} from '~utils/scheduleFormat';
@@ -9,6 +10,7 @@ import {describeWorkOrder} from '~utils/scheduleFormat';
 const ToScheduleSheet = ({close}) => {
   const styles = useStyles();
   const format = useFormat();
+  const addWorkOrder = useAddWorkOrder();
   const query = useListWorkOrdersToScheduleQuery();
 
   return (
@@ -34,8 +36,15 @@ const ToScheduleSheet = ({close}) => {
                 isCompact
                 icon={CircleCheck}
                 tone="success"
-                title="Every work order has a crew"
+                title="Nothing is waiting for a crew"
                 message="New work orders wait here until you assign them."
+                action={{
+                  label: 'Add a work order',
+                  onPress: () => {
+                    close();
+                    addWorkOrder();
+                  },
+                }}
               />
             }
           />

@@ -10,6 +10,7 @@ import {
 export const buildUpdate = fields => ({
   id: 'update',
   projectId: 'project',
+  projectName: 'Alder Street kitchen',
   authorId: 'office',
   authorName: 'Olive Park',
   text: 'The worktop arrives at 8.',

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Menu from 'lucide-react-native/icons/menu';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
@@ -17,6 +18,7 @@ const TABS = [
   {name: 'Contacts', icon: Users},
   {name: 'Reports', icon: ChartColumn},
   {name: 'Quotes', icon: FileText},
+  {name: 'LatestUpdates', label: 'Updates', icon: MessageSquareText},
   {
     name: 'Alerts',
     label: 'Needs attention',
@@ -32,7 +34,10 @@ const TABS = [
 /** On a phone, a role that has More finds these tabs there. */
 export const MORE_SECTIONS = [
   {title: 'My work', tabNames: ['Jobs', 'Time', 'Me']},
-  {title: 'Office', tabNames: ['Alerts', 'Quotes', 'Settings']},
+  {
+    title: 'Office',
+    tabNames: ['Alerts', 'LatestUpdates', 'Quotes', 'Settings'],
+  },
 ];
 
 const isInMore = tab =>

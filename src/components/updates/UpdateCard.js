@@ -1,7 +1,16 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 
-import {Avatar, Card, IconText, Row, Stack, Text} from '~components';
+import {
+  Avatar,
+  Card,
+  IconText,
+  LinkButton,
+  Row,
+  Stack,
+  Text,
+} from '~components';
 import {listPhotos} from '~domain/updates';
 import useFormat from '~hooks/useFormat';
 import {formatCount} from '~utils/numberFormat';
@@ -11,8 +20,8 @@ import PhotoGrid from './PhotoGrid';
 import UpdateMenu from './UpdateMenu';
 import UploadStatus from './UploadStatus';
 
-/** `feed` is the list's `{workOrderId?}`; a project's feed names each update's work order. */
-const UpdateCard = ({update, feed}) => {
+/** `feed` is the list's `{workOrderId?}`; a project's feed names each update's work order. `onOpenProject` adds a link to its project. */
+const UpdateCard = ({update, feed, onOpenProject}) => {
   const {formatDateTime} = useFormat();
   const {authorName, text, actionId} = update;
   const photos = listPhotos(update);
@@ -33,6 +42,13 @@ const UpdateCard = ({update, feed}) => {
         </Stack>
         {!actionId && <UpdateMenu update={update} />}
       </Row>
+      {onOpenProject && (
+        <LinkButton
+          icon={FolderKanban}
+          label={update.projectName}
+          onPress={onOpenProject}
+        />
+      )}
       {!feed.workOrderId && update.workOrderTitle && (
         <IconText icon={Briefcase}>{update.workOrderTitle}</IconText>
       )}

@@ -4,6 +4,7 @@ import DocumentFormScreen from '~screens/documents/DocumentFormScreen';
 import SignatureScreen from '~screens/documents/SignatureScreen';
 import TemplateFormScreen from '~screens/documents/TemplateFormScreen';
 import TemplatesScreen from '~screens/documents/TemplatesScreen';
+import LatestUpdatesScreen from '~screens/updates/LatestUpdatesScreen';
 import UpdateFormScreen from '~screens/updates/UpdateFormScreen';
 import UpdatesScreen from '~screens/updates/UpdatesScreen';
 
@@ -30,6 +31,13 @@ export default [
     name: 'DocumentTemplateForm',
     component: TemplateFormScreen,
     roles: OFFICE_ROLES,
+  },
+  {
+    name: 'LatestUpdates',
+    component: LatestUpdatesScreen,
+    roles: OFFICE_ROLES,
+    path: 'updates',
+    useSubtitle: () => 'Notes and photos from every project',
   },
   {name: 'Updates', component: UpdatesScreen, keepsTabBar: true},
   {name: 'UpdateForm', component: UpdateFormScreen},

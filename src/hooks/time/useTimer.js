@@ -1,10 +1,12 @@
 import {useDispatch, useSelector} from 'react-redux';
 
 import FinishSheet from '~components/time/FinishSheet';
-import {isDone} from '~domain/jobs';
+import {isDone, needsAcknowledgement} from '~domain/jobs';
 import {getJobTarget, getTarget} from '~domain/timers';
 import {selectJobs} from '~redux/slices/jobsSlice';
+import {enqueueAction} from '~redux/thunks/queue';
 import {startTimer, stopTimer} from '~redux/thunks/timer';
+import {buildAcknowledgeAction} from '~services/jobService';
 import {getTargetTitle} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
 
@@ -19,12 +21,22 @@ const useTimer = () => {
   const timer = useActiveTimer();
   const jobs = useSelector(selectJobs);
 
-  const [startTarget] = useAction(async target => {
+  const switchTimer = async target => {
     const stoppedTimer = await dispatch(startTimer(target));
     if (stoppedTimer) {
       showToast(`Stopped the timer on ${getTargetTitle(stoppedTimer)}`, {
         type: 'info',
       });
+    }
+  };
+
+  const [startTarget] = useAction(switchTimer);
+
+  // An employee who starts a job has seen it.
+  const [startJob] = useAction(async job => {
+    await switchTimer(getJobTarget(job));
+    if (needsAcknowledgement(job, Date.now())) {
+      await dispatch(enqueueAction(buildAcknowledgeAction(job)));
     }
   });
 
@@ -45,7 +57,7 @@ const useTimer = () => {
   return {
     timer,
     startTarget,
-    startJob: job => startTarget(getJobTarget(job)),
+    startJob,
     resumeTimer: () => startTarget(getTarget(timer)),
     pauseTimer,
     finishTimer,

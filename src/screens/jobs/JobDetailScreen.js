@@ -3,6 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {Banner, Card, EmptyState, Screen, Text} from '~components';
 import {isDone} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
+import useOpenLink from '~hooks/useOpenLink';
 import useJob from '~hooks/jobs/useJob';
 import JobDocumentList from './components/JobDocumentList';
 import JobActionTiles from './components/JobActionTiles';
@@ -43,6 +44,7 @@ const renderBody = job => (
 const renderFooter = job => <JobFooter job={job} />;
 
 const JobDetailScreen = ({route}) => {
+  const openLink = useOpenLink();
   const query = useJob(route.params.assignmentId);
   const {formatDateTimeRange} = useFormat();
   const job = getQueryData(query);
@@ -55,6 +57,7 @@ const JobDetailScreen = ({route}) => {
           tone="warning"
           title="This job was cancelled"
           message="You’re no longer needed on it. Any time that you recorded still counts."
+          action={{label: 'See my jobs', onPress: () => openLink('jobs')}}
         />
       </Screen>
     );

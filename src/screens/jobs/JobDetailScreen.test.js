@@ -172,6 +172,22 @@ it('says so when the open job is cancelled', async () => {
   expect(await screen.findByText('This job was cancelled')).toBeVisible();
 });
 
+it('leads from a cancelled job to the other jobs', async () => {
+  await openJob({status: 'cancelled'});
+
+  await pressButton('See my jobs');
+
+  expect(screen.getByText('No jobs assigned.')).toBeVisible();
+});
+
+it('acknowledges a new job when its timer starts', async () => {
+  await openJob({status: 'assigned'});
+
+  await pressButton('Start');
+
+  expect(server.getRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1);
+});
+
 it('opens from a notification that starts the app', async () => {
   server.db.jobs.push(buildJob());
   device.notifier.getInitialLink.mockResolvedValue('jobs/job');

@@ -13,3 +13,5 @@ export const showErrorToast = error =>
     text1: getErrorMessage(error),
     visibilityTime: ERROR_VISIBILITY_MS,
   });
+
+export const hideToast = () => Toast.hide();

@@ -1,6 +1,7 @@
 import uniqueId from 'lodash-es/uniqueId';
 import {useCallback, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {hideToast} from '~utils/toast';
 import {OverlayHostContext} from './overlayContexts';
 import OverlayLayer from './OverlayLayer';
 
@@ -39,6 +40,8 @@ const OverlayHost = ({children}) => {
           setOverlays(current => current.filter(item => item.id !== id));
 
         Keyboard.dismiss();
+        // An earlier action's toast would cover the overlay's controls.
+        hideToast();
         setOverlays(current => [...current, {...overlay, id, close, remove}]);
       }),
     [],

@@ -5,6 +5,7 @@ import useConfirm from '~hooks/useConfirm';
 import useDateTimePicker from '~hooks/useDateTimePicker';
 import useOverlay from '~hooks/useOverlay';
 import useSaveForm from '~hooks/useSaveForm';
+import {showToast} from '~utils/toast';
 import {pressButton, renderScreen} from '../../../dev/jest/renderScreen';
 import {advanceTime} from '../../../dev/jest/testPhone';
 
@@ -49,6 +50,16 @@ const typeNote = text =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Note'), text));
 
 afterEach(() => jest.restoreAllMocks());
+
+test('opening a sheet hides the toast', async () => {
+  const {open} = await renderHost();
+  act(() => showToast('Saved'));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await open('openOverlay', NoteSheet);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
 
 test.each([
   ['Delete', true],

@@ -8,17 +8,28 @@ import {
   selectWasShown,
 } from '../slices/notificationsSlice';
 
+/** Uses a system notification, or a toast where that is not allowed or fails. */
+const showNotification = async ({id, text, link}, device) => {
+  const {notifier, crashReporter} = device;
+  try {
+    if ((await notifier.getPermission()) === 'granted') {
+      await notifier.display({id, title: 'Crewsquare', body: text, link});
+      return;
+    }
+  } catch (error) {
+    crashReporter.recordError(error);
+  }
+  showToast(text, {type: 'info'});
+};
+
 /** Shows a pushed notification once, and confirms every delivery of it. */
 export const receiveNotification =
   notification =>
   async (dispatch, getState, {device, persistence}) => {
-    const {id, text, link} = notification;
+    const {id} = notification;
     if (!selectWasShown(getState(), id)) {
       dispatch(notificationShown(notification));
-      showToast(text, {type: 'info'});
-      await device.notifier
-        .display({id, title: 'Crewsquare', body: text, link})
-        .catch(device.crashReporter.recordError);
+      await showNotification(notification, device);
       await persistence.saveSlices([notificationsSlice.name]).catch(noop);
     }
     await device.pushGateway.confirm([id]);

@@ -1,3 +1,4 @@
+import Toast from 'react-native-toast-message';
 import {
   createTestPhone,
   flushPromises,
@@ -46,6 +47,22 @@ it('displays a notification with its link, and confirms it', async () => {
   );
   expect(pushGateway.confirm).toHaveBeenCalledWith([id]);
 });
+
+it.each([
+  ['granted', 0],
+  ['denied', 1],
+])(
+  'with the permission %s, shows %i toasts',
+  async (permission, expectedCount) => {
+    const showToast = jest.spyOn(Toast, 'show').mockClear();
+    notifier.getPermission.mockResolvedValue(permission);
+    await startSignedInStore(phone);
+
+    await pushNotification();
+
+    expect(showToast).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('confirms a repeated delivery without displaying it, after a restart too', async () => {
   const app = await startSignedInStore(phone);

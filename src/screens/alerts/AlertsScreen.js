@@ -4,6 +4,7 @@ import {CallButton, EmptyState, ListRow, PagedList, Screen} from '~components';
 import useAlerts from '~hooks/alerts/useAlerts';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
+import useMe from '~hooks/useMe';
 import {formatCount} from '~utils/numberFormat';
 import {ALERT_TYPES} from './alertTypes';
 
@@ -26,6 +27,7 @@ const AlertsScreen = ({navigation}) => {
   const query = useAlerts();
   const format = useFormat();
   const {timeZone} = useCompany();
+  const isAdmin = useMe().role === 'admin';
 
   const renderAlert = alert => {
     const {icon, tone, getTitle, describe, getRoute} = ALERT_TYPES[alert.type];
@@ -42,7 +44,9 @@ const AlertsScreen = ({navigation}) => {
             <CallButton label={`Call ${alert.subject}`} phone={alert.phone} />
           )
         }
-        onPress={() => navigation.navigate(...getRoute(alert, timeZone))}
+        onPress={() =>
+          navigation.navigate(...getRoute(alert, {timeZone, isAdmin}))
+        }
       />
     );
   };

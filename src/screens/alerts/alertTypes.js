@@ -11,7 +11,7 @@ import {getLocalDate} from '~domain/localDate';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
-const getCalendarRoute = ({at, employeeId}, timeZone) => [
+const getCalendarRoute = ({at, employeeId}, {timeZone}) => [
   'Calendar',
   {date: getLocalDate(at, timeZone), employeeId},
 ];
@@ -63,7 +63,8 @@ export const ALERT_TYPES = {
     tone: 'warning',
     getTitle: ({from, to}, format) => format.formatDateRange(from, to),
     describe: () => 'Close it again to pay the difference',
-    getRoute: ({from, to}) => ['Reports', {from, to}],
+    getRoute: ({from, to}, {isAdmin}) =>
+      isAdmin ? ['PayPeriod', {date: from}] : ['Reports', {from, to}],
   },
   flagged_time: {
     heading: 'Time to review',

@@ -1,8 +1,16 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import {Button, HeaderButton, HeaderMenu, Screen} from '~components';
+import {
+  Button,
+  Group,
+  HeaderButton,
+  HeaderMenu,
+  ListRow,
+  Screen,
+} from '~components';
 import ProfileCard from '~components/account/ProfileCard';
 import useEmployeeActions from '~hooks/settings/useEmployeeActions';
 import {useGetEmployeeQuery} from '~services/employeeService';
@@ -46,6 +54,16 @@ const EmployeeDetailScreen = ({navigation, route}) => {
       {employee => (
         <>
           <ProfileCard employee={employee} />
+          <Group>
+            <ListRow
+              icon={ChartColumn}
+              title="Hours and pay"
+              hasChevron
+              onPress={() =>
+                navigation.navigate('EmployeePeriod', {employeeId})
+              }
+            />
+          </Group>
           <AccessStatus employee={employee} />
           {!employee.active && (
             <Button

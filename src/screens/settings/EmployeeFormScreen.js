@@ -71,21 +71,20 @@ const EmployeeFormScreen = ({route}) => {
         options={ROLE_OPTIONS}
         hint={ROLE_HINTS[form.watch('role')]}
       />
-      {isNew ? (
+      {isNew && (
         <MoneyField
           name="hourlyRate"
           label="Hourly rate"
           max={MAX_HOURLY_RATE}
           required
         />
-      ) : (
-        <TextField
-          name="authSubject"
-          label="Sign-in id"
-          type="code"
-          hint="Filled in at their first sign-in. If their app says “Account not linked to a company.”, enter the id that it shows."
-        />
       )}
+      <TextField
+        name="authSubject"
+        label="Sign-in id"
+        type="code"
+        hint="Optional: their first sign-in fills it in. If their app says “Account not linked to a company.”, enter the id that it shows."
+      />
     </FormScreen>
   );
 };

@@ -123,3 +123,25 @@ describe('Employees', () => {
     expect(screen.getByText(/Felix Grant was archived/)).toBeOnTheScreen();
   });
 });
+
+it('links a new employee to the sign-in id that their app shows', async () => {
+  const server = await openAsAdmin('employees');
+  await pressButton('Add employee');
+
+  await enterText('Name', 'Jess Tran');
+  await enterText('Email', 'jess@example.com');
+  await enterText('Hourly rate', '30');
+  await enterText('Sign-in id', 'entra-42');
+  await pressButton('Add and invite');
+
+  expect(server.db.employees.at(-1).authSubject).toBe('entra-42');
+});
+
+it('leads from an employee to their hours', async () => {
+  const server = await openAsAdmin('employees/field');
+
+  await pressButton('Hours and pay');
+
+  const [request] = server.getRequests('GET /time-entries');
+  expect(request.query.employeeId).toBe('field');
+});

@@ -21,7 +21,11 @@ const describeStatus = (status, totals) => {
     return {icon: Clock, message: pendingText, detail: 'Review'};
   }
   return totals.workedSeconds > 0
-    ? {icon: CircleCheck, message: 'All time is approved', detail: 'Close'}
+    ? {
+        icon: CircleCheck,
+        message: 'All time is approved',
+        detail: 'Close period',
+      }
     : null;
 };
 

@@ -1,19 +1,17 @@
-const fs = require('node:fs');
-const path = require('node:path');
 const {createLocalTime, findZoneAtHour} = require('../api/localTime');
 const {seedCompany} = require('./company');
 
 const COMPANY_TIME_ZONE = 'America/Los_Angeles';
 const MID_MORNING_HOUR = 10;
 // Each seed can use the records that the earlier ones returned.
-const FEATURES = [
-  'sales',
-  'projects',
-  'calendar',
-  'time',
-  'projectProgress',
-  'documents',
-  'payroll',
+const FEATURE_SEEDS = [
+  require('./sales'),
+  require('./projects'),
+  require('./calendar'),
+  require('./time'),
+  require('./projectProgress'),
+  require('./documents'),
+  require('./payroll'),
 ];
 
 /** Fills an empty database through the API, with dates relative to today. */
@@ -23,9 +21,8 @@ async function seedDatabase(stack, {isMidMorning}) {
     : COMPANY_TIME_ZONE;
   const context = {stack, ...createLocalTime(timeZone)};
   Object.assign(context, await seedCompany(context));
-  const seedPaths = FEATURES.map(name => path.join(__dirname, `${name}.js`));
-  for (const seedPath of seedPaths.filter(fs.existsSync)) {
-    Object.assign(context, await require(seedPath)(context));
+  for (const seedFeature of FEATURE_SEEDS) {
+    Object.assign(context, await seedFeature(context));
   }
 }
 

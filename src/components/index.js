@@ -1,4 +1,5 @@
 export {default as ActionTile} from './common/ActionTile';
+export {default as ArchivedBanner} from './common/ArchivedBanner';
 export {default as Avatar} from './common/Avatar';
 export {default as AvatarStack} from './common/AvatarStack';
 export {default as Badge} from './common/Badge';

@@ -28,7 +28,7 @@ export const isCancelled = assignment => assignment.status === 'cancelled';
 export const findTimeOff = (timeOff, date) =>
   timeOff.find(({startDate, endDate}) => startDate <= date && date <= endDate);
 
-export const isUndelivered = ({delivery}) =>
+const isUndelivered = ({delivery}) =>
   delivery === 'undelivered' || delivery === 'emailed';
 
 /** Returns the one state that a calendar block shows, the most urgent first. */

@@ -5,12 +5,12 @@ import {
   countSecondsBetween,
   getEndOfDay,
   getStartOfDay,
+  SECONDS_PER_HOUR,
 } from './localDate';
 
 // The day view measures elapsed hours from the day's start, not wall-clock
 // hours, so that a block's length is its duration on days of 23 and 25 hours.
 
-const SECONDS_PER_HOUR = 3600;
 const SNAP_SECONDS = 15 * 60;
 
 /** Returns the day's `start`, its length in `hours`, and the instant at which each hour starts. */

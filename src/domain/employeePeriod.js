@@ -2,6 +2,7 @@ import {
   addSeconds,
   combineDateAndTime,
   getLocalDate,
+  SECONDS_PER_HOUR,
   toInstant,
 } from './localDate';
 
@@ -56,7 +57,7 @@ export const suggestBreak = ({start, end}) => {
 };
 
 const SHIFT_START_TIME = '08:00';
-const DEFAULT_SHIFT_SECONDS = 8 * 3600;
+const DEFAULT_SHIFT_SECONDS = 8 * SECONDS_PER_HOUR;
 
 /**
  * Suggests the times of a new entry on one of the open `days` up to `now`: the

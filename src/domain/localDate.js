@@ -4,7 +4,8 @@ import moment from 'moment-timezone';
 // string (inputs also take a Date or epoch milliseconds). Date arithmetic runs
 // in UTC, where every day has 24 hours.
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
+export const SECONDS_PER_HOUR = 3600;
 
 /** Returns `value` as an instant in UTC, truncated to whole seconds. */
 export const toInstant = value => moment.utc(value).format();

@@ -12,7 +12,7 @@ export const applyRecordActions = (records, actions) => {
       recordsById.set(payload.id, {
         ...record,
         ...payload,
-        isPending: !isAccepted,
+        isUnsent: !isAccepted,
       });
     }
   }

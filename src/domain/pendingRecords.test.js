@@ -10,7 +10,7 @@ describe('applyRecordActions', () => {
     );
 
     expect(actual).toEqual([
-      {id: 'a', name: 'Edited', version: 2, isPending: true},
+      {id: 'a', name: 'Edited', version: 2, isUnsent: true},
     ]);
   });
 

@@ -1,6 +1,6 @@
 import max from 'lodash-es/max';
 import min from 'lodash-es/min';
-import {addDays, countDaysBetween} from './localDate';
+import {addDays, countDaysBetween, SECONDS_PER_HOUR} from './localDate';
 
 /** The label and tone of each status, in the order of the filter. */
 export const PROJECT_STATUSES = {
@@ -33,7 +33,7 @@ export const canSchedule = workOrder =>
   workOrder.status !== 'done';
 
 export const getEstimatedSeconds = workOrder =>
-  Math.round(workOrder.estimatedHours * 3600);
+  Math.round(workOrder.estimatedHours * SECONDS_PER_HOUR);
 
 /** Returns where `phase` starts and ends within the whole plan, from 0 to 1. */
 export const getTimelineSpan = (phase, phases) => {

@@ -2,12 +2,12 @@ import max from 'lodash-es/max';
 import min from 'lodash-es/min';
 import sortBy from 'lodash-es/sortBy';
 
-import {addSeconds, countSecondsBetween} from './localDate';
+import {addSeconds, countSecondsBetween, SECONDS_PER_HOUR} from './localDate';
 
-const MAX_ENTRY_SECONDS = 24 * 3600;
-const DEFAULT_ENTRY_SECONDS = 3600;
+const MAX_ENTRY_SECONDS = 24 * SECONDS_PER_HOUR;
+const DEFAULT_ENTRY_SECONDS = SECONDS_PER_HOUR;
 const MIN_GAP_SECONDS = 5 * 60;
-const MAX_GAP_SECONDS = 8 * 3600;
+const MAX_GAP_SECONDS = 8 * SECONDS_PER_HOUR;
 
 const truncateToMinute = instant =>
   addSeconds(instant, -new Date(instant).getUTCSeconds());

@@ -12,13 +12,14 @@ import {
   countSecondsBetween,
   getEndOfDay,
   getLocalDate,
+  SECONDS_PER_HOUR,
 } from './localDate';
 
 // The server's timer rules, for actions that it has not received yet. Every
 // instant here is in UTC and whole seconds, so instants compare as strings.
 
-export const MAX_TIMER_SECONDS = 16 * 3600;
-const LONG_TIMER_SECONDS = 12 * 3600;
+export const MAX_TIMER_SECONDS = 16 * SECONDS_PER_HOUR;
+const LONG_TIMER_SECONDS = 12 * SECONDS_PER_HOUR;
 const MAX_CLOCK_SKEW_SECONDS = 5 * 60;
 const LENGTH_FLAGS = ['auto_stopped', 'long_duration'];
 

@@ -7,6 +7,14 @@ import useConfirm from './useConfirm';
 export const describeCancelledJobs = count =>
   `This cancels ${formatCount(count, 'upcoming job')} and tells the crew.`;
 
+/** Says what the server did. `possessive` is "its" or "their". */
+export const showDeletionToast = (name, outcome, possessive) =>
+  showToast(
+    outcome === 'archived'
+      ? `${name} was archived, because ${possessive} records are kept`
+      : `${name} deleted`,
+  );
+
 /**
  * Returns `deleteRecord({id, name, futureAssignmentCount})`, which asks first and
  * says what the server did. `message` explains when it archives instead.
@@ -32,10 +40,8 @@ const useDeleteOrArchive = (requestDeletion, message) => {
         return;
       }
       const {outcome} = await requestDeletion(id).unwrap();
-      if (outcome === 'archived') {
-        showToast(`${name} was archived, because its records are kept`);
-      } else {
-        showToast(`${name} deleted`);
+      showDeletionToast(name, outcome, 'its');
+      if (outcome !== 'archived') {
         navigation.goBack();
       }
     },

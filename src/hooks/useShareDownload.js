@@ -2,7 +2,7 @@ import {useDispatch} from 'react-redux';
 import {shareDownload} from '~redux/thunks/files';
 import useAction from './useAction';
 
-/** Returns [shareExport(download), isExporting], for the downloads that reportService builds. */
+/** Returns [shareFile(download), isSharing], for the PDF and CSV downloads that the services build. */
 const useShareDownload = () => {
   const dispatch = useDispatch();
   return useAction(download => dispatch(shareDownload(download)));

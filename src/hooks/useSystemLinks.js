@@ -1,7 +1,7 @@
 import {useDevice} from '~providers/DeviceProvider';
 import useAction from './useAction';
 
-/** Returns the functions that hand a phone number, email address or place to the system's apps. */
+/** Returns the functions that hand a phone number, email address or site to the system's apps. */
 const useSystemLinks = () => {
   const {systemBrowser} = useDevice();
   const [callNumber] = useAction(phone =>
@@ -12,7 +12,7 @@ const useSystemLinks = () => {
       `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
     ),
   );
-  const [openMap] = useAction(place => systemBrowser.openMap(place));
+  const [openMap] = useAction(site => systemBrowser.openMap(site));
   return {callNumber, composeEmail, openMap};
 };
 

@@ -1,6 +1,8 @@
 import {api} from './api';
 
-/** Loads the caller's Employee and Company. */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/** @returns {Promise<{me: Schemas['Employee'], company: Schemas['Company']}>} */
 export const fetchAccount = async http => {
   // In sequence: only `/me` answers 404 for an account with no employee.
   const me = await http.request({url: '/me'});

@@ -20,6 +20,8 @@ export const TOPICS = [
   'notifications',
 ];
 
+export const MAX_PAGE_SIZE = 200;
+
 /** Follows `nextCursor` and returns the first page with every page's items. */
 const requestAllPages = async (http, request) => {
   const firstPage = await http.request(request);

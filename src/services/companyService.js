@@ -1,9 +1,11 @@
 import {api} from './api';
 
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
 export const {useUpdateCompanyMutation} = api.injectEndpoints({
   endpoints: builder => ({
+    /** @param {Schemas['CompanyPatch']} data */
     updateCompany: builder.mutation({
-      /** @param {import('./apiTypes').components['schemas']['CompanyPatch']} data */
       query: data => ({method: 'PATCH', url: '/company', data}),
       // The zone and the overtime rules change what reports and the calendar show.
       invalidatesTags: ['company', 'payPeriods', 'timeEntries', 'assignments'],

@@ -1,12 +1,10 @@
-import {api, definePagedQuery} from './api';
+import {api, definePagedQuery, MAX_PAGE_SIZE} from './api';
 import {defineSaveRecord} from './saveRecordAction';
 
-/** @typedef {import('./apiTypes').components['schemas']['Contact']} Contact */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const SAVE_CONTACT = 'contact/save';
 
-// The largest page, so that most companies' whole list can be searched offline.
-const PAGE_SIZE = 200;
 const ARCHIVE_TOPICS = ['contacts', 'quotes', 'projects', 'assignments'];
 
 export const CONTACT_EXPORT = {
@@ -17,20 +15,24 @@ export const CONTACT_EXPORT = {
 
 export const contactApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['ContactList']} */
     listContacts: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({
           url: '/contacts',
-          params: {...params, limit: PAGE_SIZE},
+          // So that most companies' whole list can be searched offline.
+          params: {...params, limit: MAX_PAGE_SIZE},
         }),
         // A field user's list follows their jobs.
         providesTags: ['contacts', 'jobs'],
       }),
     ),
+    /** @returns {Schemas['Contact']} */
     getContact: builder.query({
       query: id => `/contacts/${encodeURIComponent(id)}`,
       providesTags: ['contacts'],
     }),
+    /** @returns {Schemas['ContactList']} */
     listDuplicateContacts: builder.query({
       query: params => ({url: '/contacts/duplicates', params}),
       providesTags: ['contacts'],

@@ -2,8 +2,7 @@ import truncate from 'lodash-es/truncate';
 
 import {api} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Document']} Document */
-/** @typedef {import('./apiTypes').components['schemas']['Signature']} Signature */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const SIGN_DOCUMENT = 'document/sign';
 
@@ -18,17 +17,21 @@ const defineWrite = query => ({query, invalidatesTags: ['documents']});
 
 export const documentApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['DocumentList']} */
     listDocuments: builder.query({
       query: params => ({url: '/documents', params, allPages: true}),
       providesTags: DOCUMENT_TOPICS,
     }),
+    /** @returns {Schemas['Document']} */
     getDocument: builder.query({
       query: getDocumentUrl,
       providesTags: DOCUMENT_TOPICS,
     }),
+    /** @param {Schemas['NewDocument']} data */
     createDocument: builder.mutation(
       defineWrite(data => ({method: 'POST', url: '/documents', data})),
     ),
+    /** @param {Schemas['DocumentTextPatch']} data */
     updateDocument: builder.mutation(
       defineWrite(({id, ...data}) => ({
         method: 'PATCH',
@@ -51,6 +54,7 @@ export const documentApi = api.injectEndpoints({
         url: `${getDocumentUrl(id)}/request-signature`,
       })),
     ),
+    /** @param {Schemas['NewEmail']} data */
     emailDocument: builder.mutation({
       query: ({documentId, ...data}) => ({
         method: 'POST',
@@ -70,8 +74,8 @@ export const buildPdfDownload = ({id, title}) => ({
 });
 
 /**
- * @param {Document} document As the signer saw it.
- * @param {Pick<Signature, 'id' | 'signerName' | 'strokesSvg'>} input
+ * @param {Schemas['Document']} document As the signer saw it.
+ * @param {Pick<Schemas['Signature'], 'id' | 'signerName' | 'strokesSvg'>} input
  * @param {{name: string}} collector
  */
 export const buildSignAction = (document, input, collector) => {

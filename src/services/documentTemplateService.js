@@ -1,6 +1,6 @@
 import {api} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['DocumentTemplate']} DocumentTemplate */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 const TEMPLATES_URL = '/document-templates';
 
@@ -8,10 +8,12 @@ const getTemplateUrl = id => `${TEMPLATES_URL}/${encodeURIComponent(id)}`;
 
 const documentTemplateApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['DocumentTemplateList']} */
     listDocumentTemplates: builder.query({
       query: () => ({url: TEMPLATES_URL, allPages: true}),
       providesTags: ['documents'],
     }),
+    /** @returns {Schemas['DocumentTemplate']} */
     getDocumentTemplate: builder.query({
       query: getTemplateUrl,
       providesTags: ['documents'],
@@ -23,10 +25,12 @@ const documentTemplateApi = api.injectEndpoints({
         params: {projectId},
       }),
     }),
+    /** @param {Schemas['NewDocumentTemplate']} data */
     createDocumentTemplate: builder.mutation({
       query: data => ({method: 'POST', url: TEMPLATES_URL, data}),
       invalidatesTags: ['documents'],
     }),
+    /** @param {Schemas['DocumentTextPatch']} data */
     updateDocumentTemplate: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',

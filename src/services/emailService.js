@@ -1,11 +1,12 @@
 import {api} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Email']} Email */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 const RECENT_EMAIL_COUNT = 3;
 
 export const {useListRecentEmailsQuery} = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['EmailList']} */
     listRecentEmails: builder.query({
       query: referenceId => ({
         url: '/emails',

@@ -1,6 +1,6 @@
 import {api, definePagedQuery} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Employee']} Employee */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 // Deactivating someone also cancels their assignments and stops their timer.
 const WRITE_TOPICS = ['employees', 'assignments', 'timeEntries'];
@@ -14,20 +14,24 @@ export const {
   useRestoreEmployeeMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['EmployeeList']} */
     listEmployees: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({url: '/employees', params}),
         providesTags: ['employees'],
       }),
     ),
+    /** @returns {Schemas['Employee']} */
     getEmployee: builder.query({
       query: id => `/employees/${id}`,
       providesTags: ['employees', 'assignments'],
     }),
+    /** @param {Schemas['NewEmployee']} data */
     createEmployee: builder.mutation({
       query: data => ({method: 'POST', url: '/employees', data}),
       invalidatesTags: ['employees'],
     }),
+    /** @param {Schemas['EmployeePatch']} data */
     updateEmployee: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',

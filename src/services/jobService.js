@@ -1,11 +1,10 @@
-import {api, definePagedQuery} from './api';
+import {api, definePagedQuery, MAX_PAGE_SIZE} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Job']} Job */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const ACKNOWLEDGE_JOB = 'job/acknowledge';
 export const SAVE_SITE_LOCATION = 'job/saveSiteLocation';
 
-const MAX_PAGE_SIZE = 200;
 const EARLIER_PAGE_SIZE = 20;
 const JOB_TOPICS = [
   'jobs',
@@ -19,6 +18,7 @@ const JOB_TOPICS = [
 
 export const jobApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['JobList']} */
     listJobs: builder.query({
       query: () => ({
         url: '/jobs',
@@ -27,6 +27,7 @@ export const jobApi = api.injectEndpoints({
       }),
       providesTags: JOB_TOPICS,
     }),
+    /** @returns {Schemas['JobList']} */
     listEarlierJobs: builder.infiniteQuery(
       definePagedQuery({
         query: () => ({
@@ -36,6 +37,7 @@ export const jobApi = api.injectEndpoints({
         providesTags: JOB_TOPICS,
       }),
     ),
+    /** @returns {Schemas['Job']} */
     getJob: builder.query({
       query: id => `/jobs/${encodeURIComponent(id)}`,
       providesTags: JOB_TOPICS,
@@ -43,7 +45,7 @@ export const jobApi = api.injectEndpoints({
   }),
 });
 
-/** @param {Job} job */
+/** @param {Schemas['Job']} job */
 export const buildAcknowledgeAction = ({id, version, workOrder}) => ({
   type: ACKNOWLEDGE_JOB,
   label: `Acknowledge ${workOrder.title}`,

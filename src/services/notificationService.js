@@ -1,7 +1,10 @@
 import {api, definePagedQuery} from './api';
 
-export const notificationApi = api.injectEndpoints({
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+const notificationApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['NotificationList']} */
     listNotifications: builder.infiniteQuery(
       definePagedQuery({
         query: () => ({url: '/notifications'}),

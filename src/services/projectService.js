@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import {api, definePagedQuery} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Project']} Project */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 const LIST_TOPICS = ['projects', 'workOrders', 'contacts'];
 const DETAIL_TOPICS = [
@@ -41,17 +41,21 @@ export const {
   useDeletePhaseMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['ProjectList']} */
     listProjects: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({url: '/projects', params}),
         providesTags: LIST_TOPICS,
       }),
     ),
+    /** @returns {Schemas['Project']} */
     getProject: builder.query({query: getUrl, providesTags: DETAIL_TOPICS}),
+    /** @param {Schemas['NewProject']} data */
     createProject: builder.mutation({
       query: data => ({method: 'POST', url: '/projects', data}),
       invalidatesTags: WRITE_TOPICS,
     }),
+    /** @param {Schemas['ProjectPatch']} data */
     updateProject: builder.mutation({
       query: ({id, ...data}) => ({method: 'PATCH', url: getUrl(id), data}),
       invalidatesTags: WRITE_TOPICS,
@@ -64,10 +68,12 @@ export const {
       query: id => ({method: 'POST', url: `${getUrl(id)}/restore`}),
       invalidatesTags: WRITE_TOPICS,
     }),
+    /** @param {Schemas['NewPlanPhase']} data */
     createPhase: builder.mutation({
       query: data => ({method: 'POST', url: '/plan-phases', data}),
       invalidatesTags: ['projects'],
     }),
+    /** @param {Schemas['PlanPhasePatch']} data */
     updatePhase: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',

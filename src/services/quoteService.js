@@ -1,7 +1,7 @@
 import pick from 'lodash-es/pick';
 import {api, definePagedQuery} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Quote']} Quote */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 const READ_TOPICS = ['quotes', 'contacts', 'projects'];
 
@@ -42,12 +42,14 @@ export const {
   useEmailQuoteMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['QuoteList']} */
     listQuotes: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({url: '/quotes', params}),
         providesTags: READ_TOPICS,
       }),
     ),
+    /** @returns {Schemas['QuoteList']} */
     listContactQuotes: builder.query({
       query: contactId => ({
         url: '/quotes',
@@ -56,17 +58,21 @@ export const {
       }),
       providesTags: READ_TOPICS,
     }),
+    /** @returns {Schemas['QuoteSuggestionList']} */
     listQuoteSuggestions: builder.query({
       query: search => ({url: '/quotes/suggestions', params: {search}}),
       providesTags: ['quotes'],
     }),
+    /** @returns {Schemas['Quote']} */
     getQuote: builder.query({
       query: id => `/quotes/${encodeURIComponent(id)}`,
       providesTags: READ_TOPICS,
     }),
+    /** @param {Schemas['NewQuote']} data */
     createQuote: builder.mutation(
       defineQuoteWrite(data => ({method: 'POST', url: '/quotes', data})),
     ),
+    /** @param {Schemas['QuotePatch']} data */
     updateQuote: builder.mutation(
       defineQuoteWrite(({id, lines, ...data}) => ({
         method: 'PATCH',
@@ -86,6 +92,7 @@ export const {
       query: id => ({method: 'DELETE', url: `/quotes/${id}`}),
       invalidatesTags: ['quotes'],
     }),
+    /** @param {Schemas['QuoteConversion']} data */
     convertQuote: builder.mutation({
       query: ({quoteId, ...data}) => ({
         method: 'POST',
@@ -94,6 +101,7 @@ export const {
       }),
       invalidatesTags: ['quotes', 'projects'],
     }),
+    /** @param {Schemas['NewEmail']} data */
     emailQuote: builder.mutation({
       query: ({quoteId, ...data}) => ({
         method: 'POST',
@@ -105,7 +113,7 @@ export const {
   }),
 });
 
-/** @param {Quote} quote */
+/** @param {Schemas['Quote']} quote */
 export const buildQuoteDownload = ({id, number}) => ({
   url: `/quotes/${id}/pdf`,
   name: `Quote ${number}.pdf`,

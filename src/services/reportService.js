@@ -1,7 +1,6 @@
 import {api} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Report']} Report */
-/** @typedef {import('./apiTypes').components['schemas']['PeriodDates']} PeriodDates */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const REPORT_TOPICS = [
   'assignments',
@@ -13,18 +12,22 @@ export const REPORT_TOPICS = [
 
 const reportApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['Report']} */
     getReport: builder.query({
       query: dates => ({url: '/reports', params: dates}),
       providesTags: REPORT_TOPICS,
     }),
+    /** @returns {Schemas['OvertimeReport']} */
     getOvertimeReport: builder.query({
       query: dates => ({url: '/reports/overtime', params: dates}),
       providesTags: REPORT_TOPICS,
     }),
+    /** @returns {Schemas['ProjectReport']} */
     getProjectReport: builder.query({
       query: dates => ({url: '/reports/projects', params: dates}),
       providesTags: [...REPORT_TOPICS, 'projects', 'workOrders'],
     }),
+    /** @returns {Schemas['EmployeeReport']} */
     getEmployeeReport: builder.query({
       query: ({employeeId, ...dates}) => ({
         url: `/reports/employees/${employeeId}`,
@@ -47,7 +50,7 @@ const describeCsv = (name, {from, to}) => ({
   type: 'text/csv',
 });
 
-/** @param {PeriodDates} dates */
+/** @param {Schemas['PeriodDates']} dates */
 export const buildReportDownload = dates => ({
   url: '/reports/export',
   params: dates,

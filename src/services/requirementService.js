@@ -2,7 +2,7 @@ import truncate from 'lodash-es/truncate';
 import {api} from './api';
 import {defineSaveRecord} from './saveRecordAction';
 
-/** @typedef {import('./apiTypes').components['schemas']['Requirement']} Requirement */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const SAVE_REQUIREMENT = 'requirement/save';
 export const DELETE_REQUIREMENT = 'requirement/delete';
@@ -11,6 +11,7 @@ const MAX_LABEL_LENGTH = 80;
 
 export const {useListRequirementsQuery} = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['RequirementList']} */
     listRequirements: builder.query({
       query: contactId => ({
         url: '/requirements',
@@ -36,7 +37,7 @@ export const buildSaveRequirementAction = (values, {contactId, ...target}) => ({
   }),
 });
 
-/** @param {Requirement} requirement */
+/** @param {Schemas['Requirement']} requirement */
 export const buildDeleteRequirementAction = ({id, contactId, description}) => ({
   type: DELETE_REQUIREMENT,
   label: formatLabel('Remove requirement', description),

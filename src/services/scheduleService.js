@@ -1,11 +1,10 @@
 import uuid from 'react-native-uuid';
-import {api} from './api';
+import {api, MAX_PAGE_SIZE} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Assignment']} Assignment */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const CHANGE_ASSIGNMENTS = 'assignments/change';
 
-const MAX_PAGE_SIZE = 200;
 const ASSIGNMENT_TOPICS = [
   'assignments',
   'workOrders',
@@ -16,14 +15,17 @@ const LOAD_TOPICS = [...ASSIGNMENT_TOPICS, 'timeOff', 'timeEntries', 'company'];
 
 export const scheduleApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['Calendar']} */
     getCalendar: builder.query({
       query: params => ({url: '/calendar', params}),
       providesTags: LOAD_TOPICS,
     }),
+    /** @param {Schemas['AvailabilityQuery']} data */
     getAvailability: builder.query({
       query: data => ({method: 'POST', url: '/availability', data}),
       providesTags: LOAD_TOPICS,
     }),
+    /** @returns {Schemas['AssignmentList']} */
     listAssignments: builder.query({
       query: params => ({
         url: '/assignments',
@@ -32,6 +34,7 @@ export const scheduleApi = api.injectEndpoints({
       }),
       providesTags: ASSIGNMENT_TOPICS,
     }),
+    /** @returns {Schemas['WorkOrderList']} */
     listWorkOrdersToSchedule: builder.query({
       query: () => ({
         url: '/work-orders',
@@ -44,10 +47,12 @@ export const scheduleApi = api.injectEndpoints({
       }),
       providesTags: ['workOrders', 'projects'],
     }),
+    /** @param {Schemas['NewTimeOff']} data */
     createTimeOff: builder.mutation({
       query: data => ({method: 'POST', url: '/time-off', data}),
       invalidatesTags: ['timeOff'],
     }),
+    /** @param {Schemas['TimeOffPatch']} data */
     updateTimeOff: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',
@@ -83,7 +88,7 @@ const buildAction = (label, request, assignments) => ({
   payload: {assignments},
 });
 
-/** @param {Assignment} assignment */
+/** @param {Schemas['Assignment']} assignment */
 const getPrecondition = ({version, start, end}) => ({
   version,
   previousStart: start,

@@ -8,7 +8,7 @@ import {getTargetTitle} from '~utils/timeLabels';
 
 import {api} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['TimeEntry']} TimeEntry */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const CHANGE_TIMER = 'timer/change';
 export const CHANGE_TIME_ENTRY = 'timeEntry/change';
@@ -22,14 +22,17 @@ const ENTRY_FIELDS = [...TARGET_FIELDS, 'start', 'end', 'note', 'editReason'];
 
 export const timeEntryApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['Timesheet']} */
     getTimesheet: builder.query({
       query: () => '/timesheet',
       providesTags: TIMESHEET_TOPICS,
     }),
+    /** @returns {Schemas['Timesheet']} */
     getEarlierTimesheet: builder.query({
       query: week => ({url: '/timesheet', params: {week}}),
       providesTags: TIMESHEET_TOPICS,
     }),
+    /** @returns {Schemas['TimeEntryHistory']} */
     getTimeEntryHistory: builder.query({
       query: id => `/time-entries/${encodeURIComponent(id)}/history`,
       providesTags: ENTRY_TOPICS,
@@ -101,7 +104,7 @@ export const buildUpdateEntryAction = ({id, version}, fields) =>
     {type: 'update', id, fields: omit(fields, 'editReason')},
   );
 
-/** @param {TimeEntry} entry */
+/** @param {Schemas['TimeEntry']} entry */
 export const buildDeleteEntryAction = (entry, {editReason, isOffline}) =>
   buildEntryAction(
     'Delete',

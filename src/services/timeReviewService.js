@@ -1,6 +1,6 @@
-import {api} from './api';
+import {api, MAX_PAGE_SIZE} from './api';
 
-const MAX_PAGE_SIZE = 200;
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 // An admin's approvals and corrections need a connection; an employee's own are queued.
 const defineReview = (builder, query) =>
@@ -24,12 +24,15 @@ const timeReviewApi = api.injectEndpoints({
         entries: entries.map(({id, version}) => ({id, version})),
       }),
     ),
+    /** @param {Schemas['TimeApprovalRange']} data */
     approveUnflaggedTime: defineReview(builder, dates =>
       buildPost('/time-entries/approve-unflagged', dates),
     ),
+    /** @param {Schemas['NewTimeEntry']} data */
     addEmployeeTime: defineReview(builder, entry =>
       buildPost('/time-entries', entry),
     ),
+    /** @param {Schemas['TimeEntryPatch']} data */
     correctTimeEntry: defineReview(builder, ({id, ...data}) => ({
       method: 'PATCH',
       url: `/time-entries/${id}`,
@@ -40,9 +43,11 @@ const timeReviewApi = api.injectEndpoints({
       url: `/time-entries/${id}`,
       params: {editReason},
     })),
+    /** @param {Schemas['NewTimeEntryBreak']} data */
     insertBreak: defineReview(builder, ({entryId, ...data}) =>
       buildPost(`/time-entries/${entryId}/breaks`, data),
     ),
+    /** @param {Schemas['ForgottenTimerStop']} data */
     stopForgottenTimer: defineReview(builder, ({entryId, ...data}) =>
       buildPost(`/time-entries/${entryId}/stop`, data),
     ),

@@ -1,6 +1,6 @@
 import {api, definePagedQuery} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['Update']} Update */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const POST_UPDATE = 'update/post';
 
@@ -8,6 +8,7 @@ const PAGE_SIZE = 20;
 
 const updateApi = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['UpdateList']} */
     listUpdates: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({
@@ -17,6 +18,7 @@ const updateApi = api.injectEndpoints({
         providesTags: ['updates'],
       }),
     ),
+    /** @param {Schemas['UpdatePatch']} data */
     editUpdate: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',
@@ -36,7 +38,7 @@ const updateApi = api.injectEndpoints({
  * Sends the text first and then each photo, so that a lost connection repeats
  * at most one photo.
  *
- * @param {Pick<Update, 'id' | 'projectId' | 'workOrderId' | 'text'>} input
+ * @param {Pick<Schemas['Update'], 'id' | 'projectId' | 'workOrderId' | 'text'>} input
  * @param {object} details
  * @param {{id: string, file: object}[]} details.photos Each with its LocalFile.
  * @param {{id: string, name: string}} details.author

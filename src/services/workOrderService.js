@@ -2,8 +2,7 @@ import uuid from 'react-native-uuid';
 import {toInstant} from '~domain/localDate';
 import {api, definePagedQuery} from './api';
 
-/** @typedef {import('./apiTypes').components['schemas']['WorkOrder']} WorkOrder */
-/** @typedef {import('./apiTypes').components['schemas']['Attachment']} Attachment */
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 export const TICK_STEP = 'checklist/tick';
 export const UPLOAD_ATTACHMENT = 'attachment/upload';
@@ -29,17 +28,21 @@ export const {
   useDeleteAttachmentMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
+    /** @returns {Schemas['WorkOrderList']} */
     listWorkOrders: builder.infiniteQuery(
       definePagedQuery({
         query: params => ({url: '/work-orders', params}),
         providesTags: READ_TOPICS,
       }),
     ),
+    /** @returns {Schemas['WorkOrder']} */
     getWorkOrder: builder.query({query: getUrl, providesTags: READ_TOPICS}),
+    /** @param {Schemas['NewWorkOrder']} data */
     createWorkOrder: builder.mutation({
       query: data => ({method: 'POST', url: '/work-orders', data}),
       invalidatesTags: ['workOrders'],
     }),
+    /** @param {Schemas['WorkOrderPatch']} data */
     updateWorkOrder: builder.mutation({
       query: ({id, ...data}) => ({method: 'PATCH', url: getUrl(id), data}),
       invalidatesTags: WRITE_TOPICS,
@@ -90,7 +93,7 @@ export const buildUploadAction = (workOrderId, {id, ...file}) => {
 
 /**
  * Returns the argument of `fetchCachedFile`.
- * @param {Attachment} attachment
+ * @param {Schemas['Attachment']} attachment
  */
 export const toCachedFile = ({id, fileUrl, fileName, mimeType}) => ({
   id,

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import memoize from 'lodash-es/memoize';
-
-const SECONDS_PER_HOUR = 3600;
+import {SECONDS_PER_HOUR} from '~domain/localDate';
 
 const padTwoDigits = number => String(number).padStart(2, '0');
 

@@ -1,6 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
 import moment from 'moment-timezone';
 import {isCancelled} from '~domain/assignments';
+import {getEstimatedSeconds} from '~domain/projects';
 import {formatCount, formatDuration} from './numberFormat';
 import {formatList, getFirstName, joinDetails} from './textFormat';
 
@@ -79,7 +80,8 @@ export const describeStaleAssignment = (current, format) => {
 };
 
 /** Formats seconds as hours with at most one decimal and no unit: "7.5". */
-export const formatHours = seconds => String(Math.round(seconds / 360) / 10);
+export const formatDecimalHours = seconds =>
+  String(Math.round(seconds / 360) / 10);
 
 /** Describes a work order below its title: "Harbor Dental · Jan 15 · 6h". */
 export const describeWorkOrder = (workOrder, format) =>
@@ -87,11 +89,11 @@ export const describeWorkOrder = (workOrder, format) =>
     workOrder.projectName,
     format.formatDate(workOrder.plannedStart),
     workOrder.estimatedHours > 0 &&
-      formatDuration(workOrder.estimatedHours * 3600),
+      formatDuration(getEstimatedSeconds(workOrder)),
   );
 
 /** `overtimes` are items of POST /availability. */
-export const describeOvertime = overtimes => {
+export const describeAddedOvertime = overtimes => {
   const amounts = overtimes
     .slice(0, MAX_NAMED_COUNT)
     .map(

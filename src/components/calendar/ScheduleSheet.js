@@ -6,7 +6,7 @@ import {isOvernight} from '~domain/assignmentWindows';
 import useConfirmDiscard from '~hooks/useConfirmDiscard';
 import useDateTimePicker from '~hooks/useDateTimePicker';
 import useFormat from '~hooks/useFormat';
-import {describeConflicts, describeOvertime} from '~utils/scheduleFormat';
+import {describeConflicts, describeAddedOvertime} from '~utils/scheduleFormat';
 import {changeStartTime} from './WindowFields';
 
 // Leaves room for the form under many warnings, or large text.
@@ -68,7 +68,7 @@ const ScheduleSheet = ({
     overtimes.length > 0 && {
       tone: 'warning',
       icon: TrendingUp,
-      message: describeOvertime(overtimes),
+      message: describeAddedOvertime(overtimes),
     },
     isSplit && {icon: Moon, message: OVERNIGHT_MESSAGE},
   ].filter(Boolean);

@@ -1,6 +1,5 @@
-import {useState} from 'react';
 import {View} from 'react-native';
-import useDebouncedValue from '~hooks/useDebouncedValue';
+import useSearch from '~hooks/useSearch';
 import {createStyles} from '~theme';
 import Button from '../common/Button';
 import SearchField from '../common/SearchField';
@@ -21,8 +20,7 @@ const SearchPickerSheet = ({
   close,
 }) => {
   const styles = useStyles();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchFieldProps] = useSearch();
   const query = useSearchQuery(search);
 
   const renderOption = item => {
@@ -45,16 +43,14 @@ const SearchPickerSheet = ({
           <Button
             variant="secondary"
             {...action}
-            onPress={() => action.onPress({search: searchText.trim(), close})}
+            onPress={() =>
+              action.onPress({search: searchFieldProps.value.trim(), close})
+            }
           />
         )
       }>
       <View style={styles.search}>
-        <SearchField
-          label={searchLabel}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label={searchLabel} {...searchFieldProps} />
       </View>
       <PagedList
         query={query}

@@ -8,7 +8,6 @@ const POLLING_INTERVAL_MS = 60_000;
 const useAlerts = () => {
   const query = usePagedQuery(useListAlertsInfiniteQuery, undefined, {
     pollingInterval: POLLING_INTERVAL_MS,
-    skipPollingIfUnfocused: true,
   });
   return {...query, totalCount: query.data?.pages[0].totalCount};
 };

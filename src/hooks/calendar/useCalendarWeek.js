@@ -26,7 +26,6 @@ const useCalendarWeek = (date, {skip = false} = {}) => {
     {
       skip,
       pollingInterval: isPolling ? DELIVERY_POLLING_INTERVAL_MS : 0,
-      skipPollingIfUnfocused: true,
     },
   );
   const calendar = getQueryData({data: currentData, error});

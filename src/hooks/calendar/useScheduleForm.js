@@ -41,12 +41,12 @@ const useScheduleForm = ({
   const chosen = (availability.data ?? []).filter(({employeeId}) =>
     values.employeeIds.includes(employeeId),
   );
-  const outlooks = availability.isCurrent ? chosen : [];
+  const currentAvailabilities = availability.isCurrent ? chosen : [];
   const choiceKey = JSON.stringify([windows, values.employeeIds]);
   const conflicts =
     refusal?.choiceKey === choiceKey
       ? refusal.conflicts
-      : outlooks.flatMap(item => item.conflicts);
+      : currentAvailabilities.flatMap(item => item.conflicts);
   const employees = chosen.map(item => ({
     id: item.employeeId,
     name: item.name,
@@ -77,7 +77,9 @@ const useScheduleForm = ({
     windows,
     availability,
     conflicts,
-    overtimes: outlooks.filter(item => item.addedOvertimeSeconds > 0),
+    overtimes: currentAvailabilities.filter(
+      item => item.addedOvertimeSeconds > 0,
+    ),
   };
 };
 

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
+import {showDeletionToast} from '~hooks/useDeleteOrArchive';
 import {
   useCountContactDependentsMutation,
   useDeleteContactMutation,
@@ -79,11 +80,7 @@ const useContactActions = () => {
     const dependents = await countDependents(id).unwrap();
     if (await askConfirmation(buildConfirmation(name, dependents))) {
       const {outcome} = await requestDeletion(id).unwrap();
-      showToast(
-        outcome === 'archived'
-          ? `${name} was archived, because their records are kept`
-          : `${name} deleted`,
-      );
+      showDeletionToast(name, outcome, 'their');
       navigation.goBack();
     }
   });

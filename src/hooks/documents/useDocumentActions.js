@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDispatch} from 'react-redux';
 
-import {shareDownload} from '~redux/thunks/files';
+import useAction from '~hooks/useAction';
+import useConfirm from '~hooks/useConfirm';
+import useShareDownload from '~hooks/useShareDownload';
 import {
   buildPdfDownload,
   useDeleteDocumentMutation,
@@ -10,11 +11,7 @@ import {
 } from '~services/documentService';
 import {showToast} from '~utils/toast';
 
-import useAction from '~hooks/useAction';
-import useConfirm from '~hooks/useConfirm';
-
 const useDocumentActions = document => {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
   const [deleteDocument] = useDeleteDocumentMutation();
@@ -52,9 +49,8 @@ const useDocumentActions = document => {
     showToast('Document restored');
   });
 
-  const [sharePdf, isSharing] = useAction(() =>
-    dispatch(shareDownload(buildPdfDownload(document))),
-  );
+  const [shareFile, isSharing] = useShareDownload();
+  const sharePdf = () => shareFile(buildPdfDownload(document));
 
   return {
     sendForSignature,

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import uuid from 'react-native-uuid';
-import {useDispatch} from 'react-redux';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
-import {shareDownload} from '~redux/thunks/files';
+import useShareDownload from '~hooks/useShareDownload';
 import {
   buildQuoteDownload,
   useDeleteQuoteMutation,
@@ -33,7 +32,6 @@ const STATUS_CHANGES = {
 
 /** Returns the functions that move `quote` on, copy, share and delete it. */
 const useQuoteActions = quote => {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
   const [runQuoteAction] = useRunQuoteActionMutation();
@@ -78,9 +76,8 @@ const useQuoteActions = quote => {
     }
   });
 
-  const [shareQuote] = useAction(() =>
-    dispatch(shareDownload(buildQuoteDownload(quote))),
-  );
+  const [shareFile] = useShareDownload();
+  const shareQuote = () => shareFile(buildQuoteDownload(quote));
 
   const [deleteQuote] = useAction(async () => {
     const isConfirmed = await askConfirmation({

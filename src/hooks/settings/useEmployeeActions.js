@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
+import {showDeletionToast} from '~hooks/useDeleteOrArchive';
 import {
   useDeleteEmployeeMutation,
   useRestoreEmployeeMutation,
@@ -62,11 +63,7 @@ const useEmployeeActions = () => {
       return;
     }
     const {outcome} = await requestDeletion(employee.id).unwrap();
-    showToast(
-      outcome === 'archived'
-        ? `${employee.name} was archived, because their records are kept`
-        : `${employee.name} deleted`,
-    );
+    showDeletionToast(employee.name, outcome, 'their');
     navigation.goBack();
   });
 

@@ -4,18 +4,16 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import {useSelector} from 'react-redux';
 
 import {getLocalDate} from '~domain/localDate';
-import {OFFICE_ROLES} from '~domain/roles';
 import {getJobTarget, getTargetKey} from '~domain/timers';
+import useCompany from '~hooks/useCompany';
+import usePagedQuery from '~hooks/usePagedQuery';
+import usePicker from '~hooks/usePicker';
+import useRole from '~hooks/useRole';
+import useToday from '~hooks/useToday';
 import {selectJobs} from '~redux/slices/jobsSlice';
 import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 import {joinDetails, matchesSearch} from '~utils/textFormat';
 import {ACTIVITIES, getTargetTitle} from '~utils/timeLabels';
-
-import useCompany from '~hooks/useCompany';
-import useMe from '~hooks/useMe';
-import usePagedQuery from '~hooks/usePagedQuery';
-import usePicker from '~hooks/usePicker';
-import useToday from '~hooks/useToday';
 
 const ACTIVITY_TARGETS = Object.keys(ACTIVITIES).map(activity => ({activity}));
 
@@ -51,7 +49,7 @@ const useOwnTargets = () => {
 };
 
 const useTargetSearch = search => {
-  const canTrackAny = OFFICE_ROLES.includes(useMe().role);
+  const canTrackAny = useRole().isOffice;
   const {items, currentData, loadMore, isLoadingMore} = usePagedQuery(
     useListWorkOrdersInfiniteQuery,
     {search, latestFirst: true},

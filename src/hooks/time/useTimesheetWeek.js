@@ -3,15 +3,18 @@ import sumBy from 'lodash-es/sumBy';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {addDays, getLocalDate, listWeekDates} from '~domain/localDate';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  listWeekDates,
+} from '~domain/localDate';
 import {applyEntryChanges, summarizeDay} from '~domain/timesheet';
+import useCompany from '~hooks/useCompany';
 import {selectEntryChanges} from '~redux/slices/timesheetSlice';
 import {useGetEarlierTimesheetQuery} from '~services/timeEntryService';
 
-import useCompany from '~hooks/useCompany';
 import useTimesheet from './useTimesheet';
-
-const DAYS_PER_WEEK = 7;
 
 const summarizeWeek = (dates, entries, assignedDays, clock) => {
   const days = dates.map(date => ({

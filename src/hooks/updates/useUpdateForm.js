@@ -1,49 +1,29 @@
-import {useEffect, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {useDevice} from '~providers/DeviceProvider';
+import useMe from '~hooks/useMe';
+import usePickedFiles from '~hooks/usePickedFiles';
+import useSaveForm from '~hooks/useSaveForm';
 import {enqueueAction} from '~redux/thunks/queue';
 import {buildPostUpdateAction} from '~services/updateService';
 
-import useMe from '~hooks/useMe';
-import useSaveForm from '~hooks/useSaveForm';
-
-/** The form of a new update. Closing it unsaved deletes its photos from the outbox. */
+/** The form of a new update. */
 const useUpdateForm = ({projectId, workOrderId, subject}) => {
   const dispatch = useDispatch();
-  const {fileStore} = useDevice();
   const author = useMe();
-  const isQueuedRef = useRef(false);
+  const queueFiles = usePickedFiles(() =>
+    form.getValues('photos').map(({file}) => file),
+  );
 
   const form = useSaveForm({
     toFormValues: () => ({text: '', photos: []}),
-    onSave: async ({text, photos}, {id}) => {
+    onSave: ({text, photos}, {id}) => {
       const action = buildPostUpdateAction(
         {id, projectId, workOrderId, text},
         {photos, author, subject},
       );
-      // Set first: the screen can close while the queue is being written.
-      isQueuedRef.current = true;
-      try {
-        return await dispatch(enqueueAction(action));
-      } catch (error) {
-        isQueuedRef.current = false;
-        throw error;
-      }
+      return queueFiles(() => dispatch(enqueueAction(action)));
     },
   });
-
-  const {getValues} = form;
-  useEffect(
-    () => () => {
-      if (!isQueuedRef.current) {
-        Promise.allSettled(
-          getValues('photos').map(({file}) => fileStore.remove(file.path)),
-        );
-      }
-    },
-    [fileStore, getValues],
-  );
 
   return form;
 };

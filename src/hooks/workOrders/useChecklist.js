@@ -2,7 +2,10 @@ import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {applyTicks} from '~domain/checklist';
 import useMe from '~hooks/useMe';
-import {createActionsSelector} from '~redux/slices/pendingActionsSlice';
+import {
+  createActionsSelector,
+  listPayloads,
+} from '~redux/slices/pendingActionsSlice';
 import {enqueueAction} from '~redux/thunks/queue';
 import {buildTickAction, TICK_STEP} from '~services/workOrderService';
 import {showErrorToast} from '~utils/toast';
@@ -15,12 +18,7 @@ const useChecklist = (workOrderId, storedItems) => {
   const me = useMe();
   const actions = useSelector(selectTickActions);
   const items = useMemo(
-    () =>
-      applyTicks(
-        storedItems,
-        actions.map(({payload}) => payload),
-        me,
-      ),
+    () => applyTicks(storedItems, listPayloads(actions), me),
     [storedItems, actions, me],
   );
 

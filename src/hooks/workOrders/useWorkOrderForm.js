@@ -1,12 +1,10 @@
-import noop from 'lodash-es/noop';
-import {useEffect, useRef} from 'react';
 import {formatCoordinates, parseCoordinates} from '~domain/coordinates';
 import {combineDateAndTime} from '~domain/localDate';
 import {getNextWorkDate} from '~domain/projects';
 import useCompany from '~hooks/useCompany';
+import usePickedFiles from '~hooks/usePickedFiles';
 import useSaveForm from '~hooks/useSaveForm';
 import useToday from '~hooks/useToday';
-import {useDevice} from '~providers/DeviceProvider';
 import {
   useCreateWorkOrderMutation,
   useDeleteAttachmentMutation,
@@ -58,13 +56,12 @@ const toRequestBody = ({
 /** The form that edits `workOrder`, or adds one to `project`. */
 const useWorkOrderForm = ({project, workOrder}) => {
   const {timeZone} = useCompany();
-  const {fileStore} = useDevice();
   const today = useToday();
   const queueUploads = useQueueUploads();
   const [createWorkOrder] = useCreateWorkOrderMutation();
   const [updateWorkOrder] = useUpdateWorkOrderMutation();
   const [deleteAttachment] = useDeleteAttachmentMutation();
-  const areFilesQueuedRef = useRef(false);
+  const queueFiles = usePickedFiles(() => form.getValues('addedFiles'));
 
   const form = useSaveForm({
     record: workOrder,
@@ -84,23 +81,9 @@ const useWorkOrderForm = ({project, workOrder}) => {
           deleteAttachment(attachmentId).unwrap(),
         ),
       );
-      await queueUploads(id, values.addedFiles);
-      areFilesQueuedRef.current = true;
+      await queueFiles(() => queueUploads(id, values.addedFiles));
     },
   });
-
-  // The pickers copy files into the app's storage, where a discarded form would leave them.
-  const {getValues} = form;
-  useEffect(
-    () => () => {
-      if (!areFilesQueuedRef.current) {
-        getValues('addedFiles').forEach(({path}) =>
-          fileStore.remove(path).catch(noop),
-        );
-      }
-    },
-    [fileStore, getValues],
-  );
 
   return form;
 };

@@ -14,7 +14,7 @@ import {
 } from '~services/jobService';
 
 import {createSyncedSlice} from '../createSyncedSlice';
-import {createActionsSelector} from './pendingActionsSlice';
+import {createActionsSelector, listPayloads} from './pendingActionsSlice';
 import {selectDoneWorkOrderIds, selectTimers} from './timesheetSlice';
 
 export const jobsSlice = createSyncedSlice({
@@ -22,8 +22,6 @@ export const jobsSlice = createSyncedSlice({
   version: 1,
   endpoint: jobApi.endpoints.listJobs,
 });
-
-const getPayloads = actions => actions.map(action => action.payload);
 
 /** Returns the function that lays the pending actions over a job. */
 export const selectJobOverlay = createSelector(
@@ -35,8 +33,8 @@ export const selectJobOverlay = createSelector(
   ],
   (acknowledgements, siteLocations, timers, doneWorkOrderIds) =>
     flow(
-      job => applyAcknowledgements(job, getPayloads(acknowledgements)),
-      job => applySiteLocations(job, getPayloads(siteLocations)),
+      job => applyAcknowledgements(job, listPayloads(acknowledgements)),
+      job => applySiteLocations(job, listPayloads(siteLocations)),
       job => applyProgress(job, {timers, doneWorkOrderIds}),
     ),
 );

@@ -131,6 +131,9 @@ export const selectUnsentActions = createSelector([selectOwnActions], actions =>
   actions.filter(action => !action.isAccepted),
 );
 
+export const listPayloads = actions =>
+  actions.flatMap(action => action.payload);
+
 /** Returns the paths of the outbox files that `actions` upload. */
 export const listFilePaths = actions =>
   actions

@@ -10,6 +10,7 @@ import {
 import {createSyncedSlice} from '../createSyncedSlice';
 import {
   createActionsSelector,
+  listPayloads,
   selectUnsentActions,
 } from './pendingActionsSlice';
 import {selectCompany} from './sessionSlice';
@@ -20,16 +21,14 @@ export const timesheetSlice = createSyncedSlice({
   endpoint: timeEntryApi.endpoints.getTimesheet,
 });
 
-const getPayloads = actions => actions.flatMap(action => action.payload);
-
 const selectTimerEvents = createSelector(
   [createActionsSelector(CHANGE_TIMER)],
-  getPayloads,
+  listPayloads,
 );
 
 export const selectEntryChanges = createSelector(
   [createActionsSelector(CHANGE_TIME_ENTRY)],
-  getPayloads,
+  listPayloads,
 );
 
 /** Returns the employee's recent timers, queued actions included, in start order. */
@@ -50,7 +49,7 @@ export const selectDoneWorkOrderIds = createSelector(
 export const selectUnsentTimeIds = createSelector(
   [selectUnsentActions],
   actions =>
-    getPayloads(
+    listPayloads(
       actions.filter(({type}) =>
         [CHANGE_TIMER, CHANGE_TIME_ENTRY].includes(type),
       ),

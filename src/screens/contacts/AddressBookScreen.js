@@ -1,7 +1,6 @@
 import xor from 'lodash-es/xor';
 import BookUser from 'lucide-react-native/icons/book-user';
 import {useState} from 'react';
-import uuid from 'react-native-uuid';
 import {
   Avatar,
   Button,
@@ -12,38 +11,19 @@ import {
   Screen,
   SearchField,
 } from '~components';
-import {
-  describeContact,
-  formatContactsCsv,
-  matchesContact,
-} from '~domain/contacts';
+import {describeContact, matchesContact} from '~domain/contacts';
 import useAddressBook from '~hooks/contacts/useAddressBook';
-import useAction from '~hooks/useAction';
-import {useDevice} from '~providers/DeviceProvider';
-import {DOWNLOAD_DIRECTORY} from '~redux/thunks/files';
+import useAddressBookImport from '~hooks/contacts/useAddressBookImport';
 import {formatNumber} from '~utils/numberFormat';
 
 const AddressBookScreen = ({navigation}) => {
-  const {fileStore} = useDevice();
   const addressBook = useAddressBook();
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
 
-  // One contact goes to the form, which works offline. Several go through the importer, which skips duplicates.
-  const [reviewSelection] = useAction(async () => {
-    const contacts = addressBook.data.filter(({id}) =>
-      selectedIds.includes(id),
-    );
-    if (contacts.length === 1) {
-      navigation.replace('ContactForm', {initialValues: contacts[0]});
-      return;
-    }
-    const path = `${DOWNLOAD_DIRECTORY}/${uuid.v4()}.csv`;
-    await fileStore.writeText(path, formatContactsCsv(contacts));
-    navigation.replace('ContactImport', {
-      file: {path, name: 'Address book', type: 'text/csv'},
-    });
-  });
+  const importContacts = useAddressBookImport();
+  const reviewSelection = () =>
+    importContacts(addressBook.data.filter(({id}) => selectedIds.includes(id)));
 
   if (addressBook.isDenied) {
     return (

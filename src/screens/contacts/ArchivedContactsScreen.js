@@ -1,24 +1,18 @@
 import Archive from 'lucide-react-native/icons/archive';
-import {useState} from 'react';
 import {EmptyState, Screen, SearchField} from '~components';
 import useContacts from '~hooks/contacts/useContacts';
-import useDebouncedValue from '~hooks/useDebouncedValue';
+import useSearch from '~hooks/useSearch';
 import ContactList from './components/ContactList';
 
 const ArchivedContactsScreen = () => {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchFieldProps] = useSearch();
   const query = useContacts({search, archived: true});
 
   return (
     <Screen
       title="Archived contacts"
       headerContent={
-        <SearchField
-          label="Search the archive"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label="Search the archive" {...searchFieldProps} />
       }
       isScrollable={false}>
       <ContactList

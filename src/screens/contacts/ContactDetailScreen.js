@@ -1,11 +1,10 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useDispatch} from 'react-redux';
-import {Banner, HeaderButton, HeaderMenu, Screen} from '~components';
+import {ArchivedBanner, HeaderButton, HeaderMenu, Screen} from '~components';
 import useContact from '~hooks/contacts/useContact';
 import useContactActions from '~hooks/contacts/useContactActions';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import {api} from '~services/api';
 import ContactCard from './components/ContactCard';
 import ContactProjects from './components/ContactProjects';
@@ -18,7 +17,7 @@ const ContactDetailScreen = ({navigation, route}) => {
   const {contactId} = route.params;
   const dispatch = useDispatch();
   const query = useContact(contactId);
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const {deleteContact, restoreContact} = useContactActions();
 
   const refreshAll = () => {
@@ -57,20 +56,9 @@ const ContactDetailScreen = ({navigation, route}) => {
       {contact => (
         <>
           {Boolean(contact.archivedAt) && (
-            <Banner
-              tone="warning"
-              icon={Archive}
-              message={
-                isAdmin
-                  ? 'This contact is archived.'
-                  : 'This contact is archived. An admin can restore it.'
-              }
-              action={
-                isAdmin && {
-                  label: 'Restore',
-                  onPress: () => restoreContact(contact),
-                }
-              }
+            <ArchivedBanner
+              noun="contact"
+              onRestore={isAdmin && (() => restoreContact(contact))}
             />
           )}
           <ContactCard contact={contact} />

@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
-import {useDispatch} from 'react-redux';
 import {
   EmptyState,
   FilterChips,
@@ -17,9 +16,8 @@ import {
   SearchField,
 } from '~components';
 import useContacts from '~hooks/contacts/useContacts';
-import useAction from '~hooks/useAction';
-import useDebouncedValue from '~hooks/useDebouncedValue';
-import {shareDownload} from '~redux/thunks/files';
+import useSearch from '~hooks/useSearch';
+import useShareDownload from '~hooks/useShareDownload';
 import {CONTACT_EXPORT} from '~services/contactService';
 import {formatCount} from '~utils/numberFormat';
 import ContactList from './components/ContactList';
@@ -41,14 +39,10 @@ const formatSubtitle = (count, isFiltered) => {
 };
 
 const ContactsScreen = ({navigation}) => {
-  const dispatch = useDispatch();
-  const [searchText, setSearchText] = useState('');
+  const [search, searchFieldProps] = useSearch();
   const [type, setType] = useState();
-  const search = useDebouncedValue(searchText.trim());
   const query = useContacts({search, type});
-  const [exportContacts] = useAction(() =>
-    dispatch(shareDownload(CONTACT_EXPORT)),
-  );
+  const [shareFile] = useShareDownload();
 
   const isFiltered = Boolean(search || type);
   const hasNoContacts = query.totalCount === 0 && !isFiltered;
@@ -68,7 +62,11 @@ const ContactsScreen = ({navigation}) => {
   ];
   const menuActions = [
     ...importActions,
-    {label: 'Export as CSV', icon: Share, onPress: exportContacts},
+    {
+      label: 'Export as CSV',
+      icon: Share,
+      onPress: () => shareFile(CONTACT_EXPORT),
+    },
     {
       label: 'Archived contacts',
       icon: Archive,
@@ -96,8 +94,7 @@ const ContactsScreen = ({navigation}) => {
         <SearchField
           label="Search contacts"
           placeholder="Name, company, phone or email"
-          value={searchText}
-          onChange={setSearchText}
+          {...searchFieldProps}
         />
       }
       isScrollable={false}>

@@ -7,13 +7,13 @@ import Signature from 'lucide-react-native/icons/signature';
 import Trash from 'lucide-react-native/icons/trash';
 
 import {Button, HeaderMenu, Row, Screen} from '~components';
+import EmailSheet from '~components/emails/EmailSheet';
+import EmailStatus from '~components/emails/EmailStatus';
 import {canSign} from '~domain/documents';
 import useDocument from '~hooks/documents/useDocument';
 import useDocumentActions from '~hooks/documents/useDocumentActions';
-import useMe from '~hooks/useMe';
 import useOverlay from '~hooks/useOverlay';
-import EmailSheet from '~components/emails/EmailSheet';
-import EmailStatus from '~components/emails/EmailStatus';
+import useRole from '~hooks/useRole';
 import {useEmailDocumentMutation} from '~services/documentService';
 import {getQueryData} from '~utils/queryResult';
 
@@ -26,7 +26,7 @@ const DocumentDetailScreen = ({navigation, route}) => {
   const query = useDocument(documentId);
   const document = getQueryData(query);
   const actions = useDocumentActions(document);
-  const isOffice = useMe().role !== 'field';
+  const {isOffice} = useRole();
   const openOverlay = useOverlay();
   const [emailDocument] = useEmailDocumentMutation();
 

@@ -13,8 +13,8 @@ import {
 } from '~components';
 import ProjectRow from '~components/projects/ProjectRow';
 import {PROJECT_STATUSES} from '~domain/projects';
-import useDebouncedValue from '~hooks/useDebouncedValue';
 import usePagedQuery from '~hooks/usePagedQuery';
+import useSearch from '~hooks/useSearch';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import {useListProjectsInfiniteQuery} from '~services/projectService';
 import {formatCount} from '~utils/numberFormat';
@@ -33,18 +33,17 @@ const listFilters = counts => [
 ];
 
 const ProjectsScreen = ({navigation}) => {
-  const [searchText, setSearchText] = useState('');
+  const [search, searchFieldProps] = useSearch();
   const [filter, setFilter] = useState(ALL);
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const selected = useSelectedDetail();
   const query = usePagedQuery(useListProjectsInfiniteQuery, {
-    search,
+    search: search || undefined,
     status: filter in PROJECT_STATUSES ? filter : undefined,
     archived: filter === ARCHIVED || undefined,
   });
   // The chips keep the counts of the unarchived projects under every filter.
-  const counts = useListProjectsInfiniteQuery({search}).data?.pages[0]
-    .countsByStatus;
+  const counts = useListProjectsInfiniteQuery({search: search || undefined})
+    .data?.pages[0].countsByStatus;
   const projectCount = sum(Object.values(counts ?? {}));
   const addProject = () => navigation.navigate('ProjectForm');
 
@@ -90,11 +89,7 @@ const ProjectsScreen = ({navigation}) => {
         />
       }
       headerContent={
-        <SearchField
-          label="Project or client"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label="Project or client" {...searchFieldProps} />
       }
       isScrollable={false}>
       <PagedList

@@ -13,9 +13,9 @@ import useContactPickerProps from '~components/contacts/useContactPickerProps';
 import QuoteRow from '~components/quotes/QuoteRow';
 import {QUOTE_STATUSES} from '~domain/quotes';
 import useStartQuote from '~hooks/quotes/useStartQuote';
-import useDebouncedValue from '~hooks/useDebouncedValue';
 import usePagedQuery from '~hooks/usePagedQuery';
 import usePicker from '~hooks/usePicker';
+import useSearch from '~hooks/useSearch';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import {useListQuotesInfiniteQuery} from '~services/quoteService';
 
@@ -25,9 +25,8 @@ const STATUS_FILTERS = [
 ];
 
 const QuotesScreen = ({navigation}) => {
-  const [searchText, setSearchText] = useState('');
+  const [search, searchFieldProps] = useSearch();
   const [status, setStatus] = useState();
-  const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(useListQuotesInfiniteQuery, {search, status});
   const selected = useSelectedDetail();
   const openPicker = usePicker();
@@ -60,8 +59,7 @@ const QuotesScreen = ({navigation}) => {
         <SearchField
           label="Search quotes"
           placeholder="Client or number"
-          value={searchText}
-          onChange={setSearchText}
+          {...searchFieldProps}
         />
       }
       isScrollable={false}>

@@ -7,8 +7,8 @@ import useApproveTime from '~hooks/reports/useApproveTime';
 import useEmployeePeriod from '~hooks/reports/useEmployeePeriod';
 import useReportDates from '~hooks/reports/useReportDates';
 import useCompany from '~hooks/useCompany';
-import useMe from '~hooks/useMe';
 import useOverlay from '~hooks/useOverlay';
+import useRole from '~hooks/useRole';
 import DatesStepper from './components/DatesStepper';
 import EmployeeDays from './components/EmployeeDays';
 import EntryFormSheet from './components/EntryFormSheet';
@@ -16,7 +16,7 @@ import EntryFormSheet from './components/EntryFormSheet';
 const EmployeePeriodScreen = ({route}) => {
   const {employeeId} = route.params;
   const {timeZone} = useCompany();
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const openOverlay = useOverlay();
   const reportDates = useReportDates(route.params);
   const query = useEmployeePeriod(employeeId, reportDates.dates);

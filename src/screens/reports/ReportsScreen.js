@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Screen, SegmentedControl} from '~components';
 import useReportDates from '~hooks/reports/useReportDates';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import DatesStepper from './components/DatesStepper';
 import ExportButton from './components/ExportButton';
@@ -16,7 +16,7 @@ const VIEWS = [
 ];
 
 const ReportsScreen = ({navigation, route}) => {
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const reportDates = useReportDates(route.params);
   const {dates, payPeriod} = reportDates;
   const [view, setView] = useState(VIEWS[0].value);

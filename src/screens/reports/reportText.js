@@ -1,7 +1,6 @@
+import {SECONDS_PER_HOUR} from '~domain/localDate';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-
-const SECONDS_PER_HOUR = 3600;
 
 /** Reports show "0h" where a single duration would show "0m". */
 export const formatHours = seconds =>

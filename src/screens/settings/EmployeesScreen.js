@@ -13,9 +13,9 @@ import {
   SearchField,
 } from '~components';
 import {ROLE_LABELS} from '~domain/roles';
-import useDebouncedValue from '~hooks/useDebouncedValue';
 import useFormat from '~hooks/useFormat';
 import usePagedQuery from '~hooks/usePagedQuery';
+import useSearch from '~hooks/useSearch';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import {useListEmployeesInfiniteQuery} from '~services/employeeService';
 import {joinDetails} from '~utils/textFormat';
@@ -40,8 +40,7 @@ const EmployeesScreen = ({navigation}) => {
   const {formatMoney} = useFormat();
   const selected = useSelectedDetail();
   const [filterValue, setFilterValue] = useState('active');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText);
+  const [search, searchFieldProps] = useSearch();
   const filter = FILTERS.find(({value}) => value === filterValue);
   const query = usePagedQuery(useListEmployeesInfiniteQuery, {
     search,
@@ -83,11 +82,7 @@ const EmployeesScreen = ({navigation}) => {
         />
       }
       headerContent={
-        <SearchField
-          label="Name or email"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label="Name or email" {...searchFieldProps} />
       }
       isScrollable={false}>
       <PagedList

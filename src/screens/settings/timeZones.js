@@ -2,9 +2,9 @@ import moment from 'moment-timezone';
 
 /** Formats "America/Los_Angeles" as "Los Angeles (America)". */
 export const formatTimeZone = name => {
-  const [region, ...places] = name.replace(/_/g, ' ').split('/');
-  return places.length > 0
-    ? `${places.reverse().join(', ')} (${region})`
+  const [region, ...locations] = name.replace(/_/g, ' ').split('/');
+  return locations.length > 0
+    ? `${locations.reverse().join(', ')} (${region})`
     : region;
 };
 

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -6,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import {
-  Banner,
+  ArchivedBanner,
   Button,
   Card,
   HeaderMenu,
@@ -97,14 +96,9 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
   const renderBody = () => (
     <>
       {workOrder.archivedAt && (
-        <Banner
-          tone="warning"
-          icon={Archive}
-          message="This work order is archived."
-          action={{
-            label: 'Restore',
-            onPress: () => restoreWorkOrder(workOrder),
-          }}
+        <ArchivedBanner
+          noun="work order"
+          onRestore={() => restoreWorkOrder(workOrder)}
         />
       )}
       <Card>

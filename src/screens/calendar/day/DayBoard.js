@@ -1,7 +1,7 @@
 import {FlatList, ScrollView, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {findSpan, getHourOffset, snapWindow} from '~domain/calendarLayout';
-import {countSecondsBetween} from '~domain/localDate';
+import {countSecondsBetween, SECONDS_PER_HOUR} from '~domain/localDate';
 import useFormat from '~hooks/useFormat';
 import useRefreshControl from '~hooks/useRefreshControl';
 import {createStyles} from '~theme';
@@ -15,7 +15,6 @@ import HourGutter from './HourGutter';
 import useDayLayout from './useDayLayout';
 import useDayScrolling from './useDayScrolling';
 
-const SECONDS_PER_HOUR = 3600;
 const INITIAL_COLUMN_COUNT = 8;
 
 /** One day on a time axis, with a column for each employee. `tray` goes below it. */

@@ -18,8 +18,8 @@ export const getEdgeOffset = (drag, {axis, position, start, end, offset}) => {
   const isNearStart = position < start + EDGE_SIZE;
   const isNearEnd = position > end - EDGE_SIZE && position <= end;
   const nextOffset = Math.max(0, offset + (isNearStart ? -STEP : STEP));
-  const isInReach =
+  const isWithinLimit =
     Math.abs(nextOffset - drag.firstOffsets[axis]) <
     MAX_SCROLLED_SCREENS * (end - start);
-  return (isNearStart || isNearEnd) && isInReach ? nextOffset : undefined;
+  return (isNearStart || isNearEnd) && isWithinLimit ? nextOffset : undefined;
 };

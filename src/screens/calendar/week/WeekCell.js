@@ -5,7 +5,7 @@ import {ASSIGNMENT_STATES} from '~components/calendar/assignmentStates';
 import useFormat from '~hooks/useFormat';
 import {createStyles, useTheme} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
-import {formatHours, TIME_OFF_LABELS} from '~utils/scheduleFormat';
+import {formatDecimalHours, TIME_OFF_LABELS} from '~utils/scheduleFormat';
 import GridText from '../components/GridText';
 
 const PROBLEM_STATES = ['dayOff', 'overlap', 'undelivered'];
@@ -22,7 +22,7 @@ const describeCell = (employee, day, actions) => {
   if (day.blocks.length > 0 || day.loadSeconds > 0) {
     const problem = findProblem(day);
     return {
-      text: formatHours(day.loadSeconds),
+      text: formatDecimalHours(day.loadSeconds),
       details: [formatDuration(day.loadSeconds), problem?.label],
       tone: problem?.tone ?? (day.blocks.length > 0 ? 'info' : 'neutral'),
       icon: problem?.icon,

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Badge, List, Row, Text, Touchable} from '~components';
 import {createStyles} from '~theme';
-import {formatHours} from '~utils/scheduleFormat';
+import {formatDecimalHours} from '~utils/scheduleFormat';
 import EmployeeAvatar, {describeEmployee} from '../components/EmployeeAvatar';
 import {MAX_GRID_SCALE} from '../useGridScale';
 import useWeeklyLoad from './useWeeklyLoad';
@@ -32,7 +32,7 @@ const WeekRow = ({row, date, actions}) => {
         {load.overtimeText ? (
           <Badge
             tone="warning"
-            label={`${formatHours(row.loadSeconds)}h · overtime`}
+            label={`${formatDecimalHours(row.loadSeconds)}h · overtime`}
           />
         ) : (
           <Text variant="caption" maxFontSizeMultiplier={MAX_GRID_SCALE}>

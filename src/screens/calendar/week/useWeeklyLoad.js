@@ -1,13 +1,16 @@
+import {SECONDS_PER_HOUR} from '~domain/localDate';
 import useCompany from '~hooks/useCompany';
 import {formatDuration} from '~utils/numberFormat';
-import {formatHours} from '~utils/scheduleFormat';
+import {formatDecimalHours} from '~utils/scheduleFormat';
 
 /** Describes a row's load against the weekly overtime threshold. */
 const useWeeklyLoad = ({loadSeconds, overtimeSeconds}) => {
-  const thresholdSeconds = useCompany().overtimeWeeklyHours * 3600;
+  const thresholdSeconds = useCompany().overtimeWeeklyHours * SECONDS_PER_HOUR;
   return {
     fraction: loadSeconds / thresholdSeconds,
-    text: `${formatHours(loadSeconds)}h of ${formatHours(thresholdSeconds)}h`,
+    text: `${formatDecimalHours(loadSeconds)}h of ${formatDecimalHours(
+      thresholdSeconds,
+    )}h`,
     overtimeText:
       overtimeSeconds > 0 && `${formatDuration(overtimeSeconds)} overtime`,
   };

@@ -4,7 +4,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import {
   ActionTile,
   Avatar,
-  Badge,
   Card,
   IconText,
   Row,
@@ -14,9 +13,10 @@ import {
 import {getContactTypeLabel} from '~domain/contacts';
 import useSystemLinks from '~hooks/useSystemLinks';
 import {joinDetails} from '~utils/textFormat';
+import UnsentBadge from './UnsentBadge';
 
 const ContactCard = ({contact}) => {
-  const {name, companyName, phone, email, address, type, isPending} = contact;
+  const {name, companyName, phone, email, address, type, isUnsent} = contact;
   const {callNumber, composeEmail, openMap} = useSystemLinks();
   const details = [
     {label: 'Call', icon: Phone, text: phone, onPress: () => callNumber(phone)},
@@ -47,7 +47,7 @@ const ContactCard = ({contact}) => {
               {joinDetails(getContactTypeLabel(type), companyName)}
             </Text>
           </Stack>
-          {isPending && <Badge label="Not synced" tone="warning" />}
+          {isUnsent && <UnsentBadge />}
         </Row>
         {details.length > 0 && (
           <Stack gap="xs">

@@ -1,10 +1,11 @@
-import {Badge, ListRow} from '~components';
+import {ListRow} from '~components';
 import useRequirements from '~hooks/contacts/useRequirements';
 import useStartQuote from '~hooks/quotes/useStartQuote';
 import useOverlay from '~hooks/useOverlay';
 import {formatNumber} from '~utils/numberFormat';
 import ContactSection from './ContactSection';
 import RequirementSheet from './RequirementSheet';
+import UnsentBadge from './UnsentBadge';
 
 const ContactRequirements = ({contact}) => {
   const openOverlay = useOverlay();
@@ -31,9 +32,7 @@ const ContactRequirements = ({contact}) => {
           subtitle={requirement.notes}
           subtitleLines={2}
           value={`× ${formatNumber(requirement.quantity)}`}
-          trailing={
-            requirement.isPending && <Badge label="Not synced" tone="warning" />
-          }
+          trailing={requirement.isUnsent && <UnsentBadge />}
           onPress={() => openSheet(requirement)}
         />
       )}

@@ -1,9 +1,10 @@
 import {Avatar, Badge, ListRow} from '~components';
 import {describeContact, getContactTypeLabel} from '~domain/contacts';
+import UnsentBadge from './UnsentBadge';
 
-const renderBadge = ({isPending, type}) => {
-  if (isPending) {
-    return <Badge label="Not synced" tone="warning" />;
+const renderBadge = ({isUnsent, type}) => {
+  if (isUnsent) {
+    return <UnsentBadge />;
   }
   return type !== 'client' && <Badge label={getContactTypeLabel(type)} />;
 };

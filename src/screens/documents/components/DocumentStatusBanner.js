@@ -5,7 +5,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Signature from 'lucide-react-native/icons/signature';
 
 import {Banner} from '~components';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 
 const COPY_MESSAGES = {
   edited:
@@ -31,7 +31,7 @@ const BANNERS_BY_STATUS = {
 
 const DocumentStatusBanner = ({document}) => {
   const navigation = useNavigation();
-  const isOffice = useMe().role !== 'field';
+  const {isOffice} = useRole();
   const {status, archivedAt, isUnsent, copyReason, originalId} = document;
 
   if (archivedAt) {

@@ -9,12 +9,12 @@ import {
   Text,
 } from '~components';
 import useCompany from '~hooks/useCompany';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 
 const NothingToSignSheet = ({projectId, close}) => {
   const navigation = useNavigation();
   const {phone} = useCompany();
-  const isField = useMe().role === 'field';
+  const {isOffice} = useRole();
 
   const openProject = () => {
     close();
@@ -25,14 +25,14 @@ const NothingToSignSheet = ({projectId, close}) => {
     <BottomSheet
       title="Nothing to sign"
       footer={
-        !isField && <Button label="Open project" onPress={openProject} />
+        isOffice && <Button label="Open project" onPress={openProject} />
       }>
       <Text color="textSecondary">
-        {isField
-          ? 'Ask the office to send a document for signature. It shows here as soon as your phone is online.'
-          : 'Add a document to the project and send it for signature.'}
+        {isOffice
+          ? 'Add a document to the project and send it for signature.'
+          : 'Ask the office to send a document for signature. It shows here as soon as your phone is online.'}
       </Text>
-      {isField && Boolean(phone) && (
+      {!isOffice && Boolean(phone) && (
         <Group>
           <ListRow
             title="The office"

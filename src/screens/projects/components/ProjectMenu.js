@@ -7,13 +7,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import {HeaderMenu} from '~components';
 import useProjectActions from '~hooks/projects/useProjectActions';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 
 const ProjectMenu = ({project}) => {
   const {navigate} = useNavigation();
   const {changeStatus, deleteProject} = useProjectActions();
   const {id, contactId, quoteId, archivedAt} = project;
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
 
   return (
     <HeaderMenu

@@ -47,9 +47,9 @@ const WorkOrderRow = ({workOrder, onPress}) => {
 
 const ProjectWorkOrders = ({project, header}) => {
   const {navigate} = useNavigation();
-  const [wantsArchived, setWantsArchived] = useState(false);
+  const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const archivedCount = project.summary.archivedWorkOrderCount;
-  const showsArchived = wantsArchived && archivedCount > 0;
+  const showsArchived = isArchiveSelected && archivedCount > 0;
   const query = usePagedQuery(useListWorkOrdersInfiniteQuery, {
     projectId: project.id,
     archived: showsArchived,
@@ -105,7 +105,7 @@ const ProjectWorkOrders = ({project, header}) => {
                 ? 'Show current work orders'
                 : `Show ${archivedCount} archived`
             }
-            onPress={() => setWantsArchived(!showsArchived)}
+            onPress={() => setIsArchiveSelected(!showsArchived)}
           />
         )
       }

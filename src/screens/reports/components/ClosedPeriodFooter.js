@@ -7,7 +7,7 @@ import ReopenSheet from './ReopenSheet';
 
 const ClosedPeriodFooter = ({period}) => {
   const openOverlay = useOverlay();
-  const [shareExport, isExporting] = useShareDownload();
+  const [shareFile, isExporting] = useShareDownload();
   const closing = period.closings.at(-1);
 
   return (
@@ -22,7 +22,7 @@ const ClosedPeriodFooter = ({period}) => {
         icon={Share}
         label={closing.number > 1 ? 'Export difference' : 'Export payroll'}
         isLoading={isExporting}
-        onPress={() => shareExport(buildClosingDownload(period, closing))}
+        onPress={() => shareFile(buildClosingDownload(period, closing))}
       />
     </Row>
   );

@@ -8,7 +8,7 @@ import {formatMoney} from '~utils/numberFormat';
 /** One closing in a period's history, with the reopening that ended it. */
 const ClosingRow = ({period, closing}) => {
   const {formatDate} = useFormat();
-  const [shareExport, isExporting] = useShareDownload();
+  const [shareFile, isExporting] = useShareDownload();
   const name =
     closing.number === 1 ? 'Payroll' : `Difference ${closing.number - 1}`;
 
@@ -25,7 +25,7 @@ const ClosingRow = ({period, closing}) => {
           icon={Share}
           label={`Export ${name} as CSV`}
           disabled={isExporting}
-          onPress={() => shareExport(buildClosingDownload(period, closing))}
+          onPress={() => shareFile(buildClosingDownload(period, closing))}
         />
       }>
       {closing.reopenedAt && (

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import {Banner} from '~components';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import {describeEmployeeStatus, describeLateChange} from '../reportText';
 
 const describeClosedDays = ({summary, days}) => {
@@ -18,7 +18,7 @@ const describeClosedDays = ({summary, days}) => {
 
 const EmployeeBanners = ({report, onOpenFlagged}) => {
   const navigation = useNavigation();
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const {summary, days} = report;
   const closedDay =
     days.find(day => day.lateSeconds !== 0) ?? days.find(day => day.isClosed);

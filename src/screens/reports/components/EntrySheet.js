@@ -17,8 +17,8 @@ import TimeEntryHistory from '~components/time/TimeEntryHistory';
 import TimeEntrySummary from '~components/time/TimeEntrySummary';
 import {canApprove} from '~domain/employeePeriod';
 import useApproveTime from '~hooks/reports/useApproveTime';
-import useMe from '~hooks/useMe';
 import useOverlay from '~hooks/useOverlay';
+import useRole from '~hooks/useRole';
 import {useGetTimeEntryHistoryQuery} from '~services/timeEntryService';
 import {getErrorMessage} from '~utils/errorMessages';
 import {joinDetails} from '~utils/textFormat';
@@ -36,7 +36,7 @@ const CORRECTIONS = [
 
 /** One entry with its history and, for an admin, its approval and corrections. */
 const EntrySheet = ({entry: listedEntry, entries, close}) => {
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const openOverlay = useOverlay();
   const historyQuery = useGetTimeEntryHistoryQuery(listedEntry.id);
   const [approveEntries, isApproving] = useApproveTime();

@@ -16,7 +16,7 @@ import {
 const ExportButton = ({dates, payPeriod}) => {
   const {formatDateRange} = useFormat();
   const openActionMenu = useActionMenu();
-  const [shareExport, isExporting] = useShareDownload();
+  const [shareFile, isExporting] = useShareDownload();
   const closings = payPeriod?.closings ?? [];
   const hasDifference = payPeriod?.status === 'closed' && closings.length > 1;
   const isPartlyPaid = hasDifference || payPeriod?.status === 'reopened';
@@ -31,7 +31,7 @@ const ExportButton = ({dates, payPeriod}) => {
           description: 'Only what changed since the closing before',
           icon: FileDiff,
           onPress: () =>
-            shareExport(buildClosingDownload(dates, closings.at(-1))),
+            shareFile(buildClosingDownload(dates, closings.at(-1))),
         },
         {
           label: 'Report',
@@ -39,13 +39,13 @@ const ExportButton = ({dates, payPeriod}) => {
             ? 'The whole period, including what you already paid'
             : 'One row for each employee',
           icon: FileSpreadsheet,
-          onPress: () => shareExport(buildReportDownload(dates)),
+          onPress: () => shareFile(buildReportDownload(dates)),
         },
         {
           label: 'Time entries',
           description: 'One row for each entry and day',
           icon: ListIcon,
-          onPress: () => shareExport(buildEntriesDownload(dates)),
+          onPress: () => shareFile(buildEntriesDownload(dates)),
         },
       ],
     });

@@ -1,14 +1,14 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {Banner} from '~components';
-import useMe from '~hooks/useMe';
 import usePicker from '~hooks/usePicker';
+import useRole from '~hooks/useRole';
 import {describeLateChange, formatEntryCount} from '../reportText';
 import PeriodStatusBanner from './PeriodStatusBanner';
 import PreviousPeriodBanner from './PreviousPeriodBanner';
 
 /** What in a report is late, flagged, unapproved or still to be closed. */
 const ReportBanners = ({report, payPeriod, onOpenEmployee}) => {
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const openPicker = usePicker();
   const {totals} = report;
 

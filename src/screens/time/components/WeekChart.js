@@ -2,6 +2,7 @@ import compact from 'lodash-es/compact';
 import {View} from 'react-native';
 
 import {Text} from '~components';
+import {SECONDS_PER_HOUR} from '~domain/localDate';
 import useFormat from '~hooks/useFormat';
 import {createStyles} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
@@ -9,7 +10,7 @@ import {formatDuration} from '~utils/numberFormat';
 const PLOT_HEIGHT = 48;
 const MIN_BAR_HEIGHT = 2;
 // A week with little time keeps short bars.
-const MIN_SCALE_SECONDS = 8 * 3600;
+const MIN_SCALE_SECONDS = 8 * SECONDS_PER_HOUR;
 
 /** A pair of bars for each day: assigned, then worked. A day that has not loaded has neither. */
 const WeekChart = ({days, today}) => {

@@ -1,0 +1,5 @@
+import {Badge} from '~components';
+
+const UnsentBadge = () => <Badge label="Not synced" tone="warning" />;
+
+export default UnsentBadge;

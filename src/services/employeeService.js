@@ -5,6 +5,8 @@ import {api, definePagedQuery} from './api';
 // Deactivating someone also cancels their assignments and stops their timer.
 const WRITE_TOPICS = ['employees', 'assignments', 'timeEntries'];
 
+const getUrl = id => `/employees/${encodeURIComponent(id)}`;
+
 export const {
   useListEmployeesInfiniteQuery,
   useGetEmployeeQuery,
@@ -23,7 +25,7 @@ export const {
     ),
     /** @returns {Schemas['Employee']} */
     getEmployee: builder.query({
-      query: id => `/employees/${id}`,
+      query: getUrl,
       providesTags: ['employees', 'assignments'],
     }),
     /** @param {Schemas['NewEmployee']} data */
@@ -35,17 +37,17 @@ export const {
     updateEmployee: builder.mutation({
       query: ({id, ...data}) => ({
         method: 'PATCH',
-        url: `/employees/${id}`,
+        url: getUrl(id),
         data,
       }),
       invalidatesTags: WRITE_TOPICS,
     }),
     deleteEmployee: builder.mutation({
-      query: id => ({method: 'DELETE', url: `/employees/${id}`}),
+      query: id => ({method: 'DELETE', url: getUrl(id)}),
       invalidatesTags: WRITE_TOPICS,
     }),
     restoreEmployee: builder.mutation({
-      query: id => ({method: 'POST', url: `/employees/${id}/restore`}),
+      query: id => ({method: 'POST', url: `${getUrl(id)}/restore`}),
       invalidatesTags: ['employees'],
     }),
   }),

@@ -30,7 +30,7 @@ const reportApi = api.injectEndpoints({
     /** @returns {Schemas['EmployeeReport']} */
     getEmployeeReport: builder.query({
       query: ({employeeId, ...dates}) => ({
-        url: `/reports/employees/${employeeId}`,
+        url: `/reports/employees/${encodeURIComponent(employeeId)}`,
         params: dates,
       }),
       providesTags: [...REPORT_TOPICS, 'timeOff'],

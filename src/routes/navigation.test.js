@@ -18,6 +18,10 @@ const defineScreen = (name, options) => ({
         label={`Open from ${name}`}
         onPress={() => navigation.navigate('Detail', {id: '7'})}
       />
+      <Button
+        label={`Time from ${name}`}
+        onPress={() => navigation.navigate('Time')}
+      />
       <Button label={`Leave ${name}`} onPress={navigation.goBack} />
     </Screen>
   ),
@@ -82,6 +86,16 @@ describe('tabs', () => {
 
     await pressButton('Back');
     expect(getTabLabels()).toHaveLength(3);
+  });
+
+  test('another tab’s screen opens in the current tab, and Back returns', async () => {
+    await startApp({signInAs: 'field'});
+
+    await pressButton('Time from Jobs');
+    expect(screen.getByText('Time content')).toBeVisible();
+
+    await pressButton('Back');
+    expect(screen.getByText('Jobs content')).toBeVisible();
   });
 
   test('an accessory shows on every tab but its own', async () => {

@@ -12,23 +12,26 @@ import useSaveForm from './useSaveForm';
 const useQueuedForm = ({record, toFormValues, buildAction}) => {
   const dispatch = useDispatch();
 
+  const saveValues = async (values, target) => {
+    const {defaultValues} = form.formState;
+    const changes = pickBy(
+      values,
+      (value, name) => value !== defaultValues[name],
+    );
+    // The server would keep the version, and the next queued edit would name a wrong one.
+    if (record && isEmpty(changes)) {
+      return record;
+    }
+    const action = buildAction(values, {...target, changes});
+    const {data} = await dispatch(submitAction(action));
+    return data || action.payload;
+  };
+
   const form = useSaveForm({
     record,
     toFormValues,
-    onSave: async (values, target) => {
-      const {defaultValues} = form.formState;
-      const changes = pickBy(
-        values,
-        (value, name) => value !== defaultValues[name],
-      );
-      // The server would keep the version, and the next queued edit would name a wrong one.
-      if (record && isEmpty(changes)) {
-        return record;
-      }
-      const action = buildAction(values, {...target, changes});
-      const {data} = await dispatch(submitAction(action));
-      return data || action.payload;
-    },
+    onCreate: (values, id) => saveValues(values, {id}),
+    onSave: saveValues,
   });
 
   return form;

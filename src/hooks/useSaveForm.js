@@ -5,8 +5,9 @@ import {useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {isConnectionError} from '~services/apiError';
 import {getErrorMessage, getFieldErrorMessage} from '~utils/errorMessages';
+import useCommandId from './useCommandId';
+import useCreateAttempts from './useCreateAttempts';
 import useExclusiveTask from './useExclusiveTask';
-import useSaveAttempts from './useSaveAttempts';
 
 const MESSAGES = {
   invalidFields: 'Check the marked fields.',
@@ -56,11 +57,11 @@ const useSaveForm = ({
 }) => {
   const form = useForm({defaultValues: toFormValues(record)});
   const {dirtyFields, errors, isDirty, isSubmitted} = form.formState;
-  const {saveValues, recordId, mayBeCreated} = useSaveAttempts({
-    record,
+  const {newId, createRecord, mayBeCreated} = useCreateAttempts(
     onCreate,
     onSave,
-  });
+  );
+  const sendWithId = useCommandId();
   const [failureMessage, setFailureMessage] = useState(null);
   // The version that the user's edits started from, not the latest one loaded.
   const versionRef = useRef(record?.version);
@@ -105,11 +106,20 @@ const useSaveForm = ({
     }
   };
 
+  const saveValues = values => {
+    if (record) {
+      return onSave(values, {id: record.id, version: versionRef.current});
+    }
+    return onCreate
+      ? createRecord(values)
+      : sendWithId(values, id => onSave(values, {id}));
+  };
+
   const [saveForm, isSaving] = useExclusiveTask(async () => {
     setFailureMessage(null);
     let outcome;
     await form.handleSubmit(async values => {
-      const result = await saveValues(trimStrings(values), versionRef.current);
+      const result = await saveValues(trimStrings(values));
       if (result !== false) {
         await afterSave?.(result, values);
         outcome = {result};
@@ -125,7 +135,7 @@ const useSaveForm = ({
   const hasInvalidFields = isSubmitted && !isEmpty(errors);
   return {
     ...form,
-    recordId,
+    recordId: record?.id ?? newId,
     /** Disables the fields that `onSave` could not change in the new record. */
     mayBeCreated,
     isDirty,

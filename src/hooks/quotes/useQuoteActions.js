@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import uuid from 'react-native-uuid';
 import useAction from '~hooks/useAction';
+import useCommandId from '~hooks/useCommandId';
 import useConfirm from '~hooks/useConfirm';
 import useShareDownload from '~hooks/useShareDownload';
 import {
@@ -36,6 +36,7 @@ const useQuoteActions = quote => {
   const askConfirmation = useConfirm();
   const [runQuoteAction] = useRunQuoteActionMutation();
   const [requestDeletion] = useDeleteQuoteMutation();
+  const sendWithId = useCommandId();
 
   const [changeStatus] = useAction(async action => {
     const {result, ...confirmation} = STATUS_CHANGES[action];
@@ -51,11 +52,13 @@ const useQuoteActions = quote => {
   });
 
   const openCopy = async (action, contactId) => {
-    const draft = await runQuoteAction({
-      quoteId: quote.id,
-      action,
-      data: {id: uuid.v4(), contactId},
-    }).unwrap();
+    const draft = await sendWithId([quote.id, action, contactId], id =>
+      runQuoteAction({
+        quoteId: quote.id,
+        action,
+        data: {id, contactId},
+      }).unwrap(),
+    );
     showToast(`${draft.number} is a new draft`);
     navigation.replace('QuoteDetail', {quoteId: draft.id});
   };

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import uuid from 'react-native-uuid';
 import {convertRequirementToLine} from '~domain/quotes';
 import useAction from '~hooks/useAction';
+import useCommandId from '~hooks/useCommandId';
 import useCompany from '~hooks/useCompany';
 import {useCreateQuoteMutation} from '~services/quoteService';
 
@@ -10,12 +10,15 @@ const useStartQuote = () => {
   const navigation = useNavigation();
   const {defaultTaxRate} = useCompany();
   const [createQuote] = useCreateQuoteMutation();
+  const sendWithId = useCommandId();
 
   return useAction(async (contactId, requirements = []) => {
     const lines = requirements.map(requirement =>
       convertRequirementToLine(requirement, defaultTaxRate),
     );
-    const quote = await createQuote({id: uuid.v4(), contactId, lines}).unwrap();
+    const quote = await sendWithId({contactId, lines}, id =>
+      createQuote({id, contactId, lines}).unwrap(),
+    );
     navigation.navigate('QuoteDetail', {quoteId: quote.id});
   });
 };

@@ -186,6 +186,17 @@ describe('Contact detail', () => {
     expect(phone.server.db.requirements).toEqual([]);
   });
 
+  it('makes one draft when New quote is repeated after a lost response', async () => {
+    const {server} = await openApp('contacts/dana');
+    server.dropNextResponse('POST /quotes');
+    await pressButton('New quote');
+
+    await pressButton('New quote');
+
+    expect(server.getRequests('POST /quotes')).toHaveLength(2);
+    expect(server.db.quotes).toHaveLength(1);
+  });
+
   it('starts a quote from the requirements, at the default tax rate', async () => {
     const {server} = await openApp('contacts/dana');
 

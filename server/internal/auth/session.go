@@ -66,7 +66,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Account, erro
 		Role         model.Role
 		Company      model.Company `gorm:"embedded"`
 	}
-	query := s.db.WithContext(ctx).Raw(selectAccount, sessionID).Scan(&row)
+	// Scan would also format the statement for a log, on every request.
+	query := s.db.WithContext(ctx).Raw(selectAccount, sessionID).Find(&row)
 	if query.Error != nil {
 		return Account{}, fmt.Errorf("read the session: %w", query.Error)
 	}

@@ -90,7 +90,7 @@ func Transact[Result any](ctx context.Context, db *gorm.DB, run func(tx *gorm.DB
 
 // ReadSnapshot calls read on one snapshot of the database, so that its queries agree with each other.
 func ReadSnapshot[Result any](ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) (Result, error)) (Result, error) {
-	return Transact(ctx, db, read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return TransactWithScans(ctx, db, read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
 // IsViolation reports whether err is a violation of the named constraint or unique index.

@@ -60,25 +60,6 @@ func Exists(tx, query *gorm.DB) (bool, error) {
 	return exists, err
 }
 
-// ScanRows scans each row of query into destinations and then calls handleRow.
-// Unlike Find, it neither keeps the rows nor uses reflection on each one.
-func ScanRows(query *gorm.DB, destinations []any, handleRow func() error) error {
-	rows, err := query.Rows()
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		if err := rows.Scan(destinations...); err != nil {
-			return err
-		}
-		if err := handleRow(); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
-}
-
 // DeleteUnlessReferenced deletes row with the rows that cascade from it, and reports false,
 // having changed nothing, if a foreign key without ON DELETE CASCADE refers to any of them.
 // The schema thereby decides which records are archived instead.

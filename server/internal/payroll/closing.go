@@ -30,7 +30,7 @@ type closingDraft struct {
 
 // Close stores a pay period's report as paid and locks its entries.
 func (s *Service) Close(ctx context.Context, caller access.Caller, body openapi.NewClosing) (openapi.PayPeriod, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) {
+	return database.TransactWithScans(ctx, s.db, func(tx *gorm.DB) (openapi.PayPeriod, error) {
 		isReplay, err := database.ClaimID[model.PayPeriodClosing](tx, caller.CompanyID, caller.EmployeeID, body.ID)
 		if err == nil && !isReplay {
 			err = closePeriod(tx, caller, body)

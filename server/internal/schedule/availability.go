@@ -7,8 +7,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
+	"crewsquare/internal/database"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/overtime"
@@ -18,7 +20,10 @@ import (
 
 // GetAvailability says of each active employee what assigning them the windows would cause.
 func (s *Service) GetAvailability(ctx context.Context, caller access.Caller, body openapi.AvailabilityQuery) (openapi.AvailabilityList, error) {
-	db := s.db.WithContext(ctx)
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.AvailabilityList, error) { return buildAvailability(tx, caller, body) })
+}
+
+func buildAvailability(tx *gorm.DB, caller access.Caller, body openapi.AvailabilityQuery) (openapi.AvailabilityList, error) {
 	windowsByID := map[uuid.UUID]window{}
 	for _, item := range body.Windows {
 		proposed, err := newWindow(caller, item.Start, item.End)
@@ -31,15 +36,15 @@ func (s *Service) GetAvailability(ctx context.Context, caller access.Caller, bod
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
-	workload, err := loadProjection(db, caller, dates)
+	workload, err := loadProjection(tx, caller, dates)
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
-	agendas, err := loadAgendas(db, caller, workload.dates, nil)
+	agendas, err := loadAgendas(tx, caller, workload.dates, nil)
 	if err != nil {
 		return openapi.AvailabilityList{}, err
 	}
-	employees, err := findEmployees(db.Where("active"), caller)
+	employees, err := findEmployees(tx.Where("active"), caller)
 
 	items := pagination.MapRows(employees, func(employee model.Employee) openapi.Availability {
 		own := agendas[employee.ID]

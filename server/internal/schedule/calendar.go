@@ -17,25 +17,28 @@ import (
 
 // GetCalendar returns the employees, assignments and time off of a date range.
 func (s *Service) GetCalendar(ctx context.Context, caller access.Caller, params openapi.GetCalendarParams) (openapi.Calendar, error) {
-	db := s.db.WithContext(ctx)
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Calendar, error) { return buildCalendar(tx, caller, params) })
+}
+
+func buildCalendar(tx *gorm.DB, caller access.Caller, params openapi.GetCalendarParams) (openapi.Calendar, error) {
 	dates, err := localdate.NewRange(params.From, params.To)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
-	workload, err := loadProjection(db, caller, dates)
+	workload, err := loadProjection(tx, caller, dates)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
 	// Overtime depends on the whole workweek, which may be longer than dates.
-	assignments, err := findAssignments(db, caller, workload.dates, nil)
+	assignments, err := findAssignments(tx, caller, workload.dates, nil)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
-	timeOff, err := findTimeOff(db, caller, dates)
+	timeOff, err := findTimeOff(tx, caller, dates)
 	if err != nil {
 		return openapi.Calendar{}, err
 	}
-	employees, err := buildCalendarEmployees(db, caller, dates, workload, assignments)
+	employees, err := buildCalendarEmployees(tx, caller, dates, workload, assignments)
 	return openapi.Calendar{
 		Employees:   employees,
 		Assignments: lo.Filter(assignments, func(row openapi.Assignment, _ int) bool { return dates.Contains(caller.GetDate(row.Start)) }),

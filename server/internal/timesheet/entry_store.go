@@ -33,7 +33,7 @@ func (w writer) inspectSurroundings(entry model.TimeEntry) (found surroundings, 
 	err = w.tx.Raw(selectSurroundings,
 		entry.EmployeeID, entry.StartAt.Add(-model.MaxEntryDuration), entry.StartAt.Add(model.MaxEntryDuration),
 		entry.CompanyID, entry.StartAt, entry.EndAt,
-	).Scan(&found).Error
+	).Find(&found).Error
 	return found, err
 }
 

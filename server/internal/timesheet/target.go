@@ -46,7 +46,7 @@ func findTarget(tx *gorm.DB, caller access.Caller, workOrderID *uuid.UUID, activ
 	}
 
 	var row struct{ IsInProgress, WasAssigned, IsUnassigned bool }
-	query := tx.Raw(selectTarget, start, caller.EmployeeID, workOrderID, caller.CompanyID).Scan(&row)
+	query := tx.Raw(selectTarget, start, caller.EmployeeID, workOrderID, caller.CompanyID).Find(&row)
 	switch {
 	case query.Error != nil:
 		return target{}, fmt.Errorf("read work order %s: %w", workOrderID, query.Error)

@@ -72,7 +72,7 @@ func (w writer) startTimer(caller access.Caller, timer *model.Timer, body openap
 func (w writer) orderAmongNeighbors(timer *model.Timer) error {
 	start := *timer.StartedAt
 	var neighbors []model.Timer
-	err := w.tx.Raw(selectNeighbors, map[string]any{"employeeID": w.employee.ID, "start": start}).Scan(&neighbors).Error
+	err := w.tx.Raw(selectNeighbors, map[string]any{"employeeID": w.employee.ID, "start": start}).Find(&neighbors).Error
 	if err != nil {
 		return fmt.Errorf("find the timers around %s: %w", start, err)
 	}

@@ -2,6 +2,7 @@ const moment = require('moment-timezone');
 const {
   test,
   expect,
+  findButton,
   getButton,
   getSystemBanner,
   getVisibleText,
@@ -9,13 +10,8 @@ const {
   goOnline,
   pickTime,
 } = require('./support');
-const {
-  assignAsPlanned,
-  createWorkOrder,
-  findButton,
-  listAssignments,
-  listNoticeTexts,
-} = require('./support/schedule');
+const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
+const {listAssignments, listNoticeTexts} = require('./support/schedule');
 
 const MAX_TAP_COUNT = 10;
 
@@ -33,7 +29,7 @@ async function openMoveSheet(page, startTime) {
   await pickTime(page, startTime);
 }
 
-test('acceptance 4: an assignment reaches the installer as a notice and a job', async ({
+test('acceptance check 4: an assignment reaches the installer as a notice and a job', async ({
   company,
   openApp,
 }) => {
@@ -55,14 +51,17 @@ test('acceptance 4: an assignment reaches the installer as a notice and a job', 
   await expect(findButton(office, /^Fit units, .*Delivered$/)).toBeVisible();
 });
 
-test('acceptance 5: an overlap is saved only after confirmation', async ({
+test('acceptance check 5: an overlap is saved only after confirmation', async ({
   company,
   openApp,
 }) => {
   const installer = await company.addEmployee();
-  const first = await createWorkOrder(company, 'Hang doors', '09:00', '12:00');
+  const first = await createWorkOrder(company, 'Hang doors', {
+    from: '09:00',
+    to: '12:00',
+  });
   await assignAsPlanned(company, first, installer);
-  await createWorkOrder(company, 'Fit units', '11:00', '13:00');
+  await createWorkOrder(company, 'Fit units', {from: '11:00', to: '13:00'});
   const page = await openApp(company.admin);
 
   await fillAssignSheet(page, 'Fit units', 'Marco Ortiz');

@@ -1,12 +1,7 @@
 const {holdOver} = require('../dev/browser/drag');
-const {test, expect, getButton, VIEWPORTS} = require('./support');
-const {
-  assignAsPlanned,
-  createWorkOrder,
-  findButton,
-  listAssignments,
-  listNoticeTexts,
-} = require('./support/schedule');
+const {test, expect, VIEWPORTS, findButton, getButton} = require('./support');
+const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
+const {listAssignments, listNoticeTexts} = require('./support/schedule');
 
 test('a drag to another person sends both notices', async ({
   company,

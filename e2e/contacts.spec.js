@@ -8,12 +8,12 @@ const {
   goOnline,
   openTab,
   pickFiles,
+  pressMenuItem,
 } = require('./support');
 const {
   buildLine,
   createContact,
   createQuote,
-  pressMenuItem,
   submitSheet,
 } = require('./support/sales');
 

@@ -10,7 +10,7 @@ const {
   goOffline,
   goOnline,
 } = require('./support');
-const {createJob} = require('./support/siteVisit');
+const {createJob} = require('./support/jobs');
 
 const BODY = 'The units were installed as quoted.';
 
@@ -45,7 +45,7 @@ async function listDocuments(company) {
   return (await company.admin.api.get('/documents')).items;
 }
 
-test('acceptance 9: a signed document has no Edit or Delete', async ({
+test('acceptance check 9: a signed document has no Edit or Delete', async ({
   company,
   openApp,
 }) => {

@@ -8,41 +8,9 @@ const {
   goOffline,
   goOnline,
 } = require('./support');
+const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
 
 const SITE = {lat: 45.5202, lng: -122.6742};
-
-/** Creates a work order, in a project of its own, for a day from 13:00 to 16:00. */
-async function createWorkOrder(company, {title, dayOffset = 0, ...fields}) {
-  const {api} = company.admin;
-  const contact = await api.create('/contacts', {
-    name: `Client of ${title}`,
-    phone: '503-555-0142',
-    type: 'client',
-  });
-  const project = await api.create('/projects', {
-    contactId: contact.id,
-    name: 'Alder Street kitchen',
-  });
-  return api.create('/work-orders', {
-    projectId: project.id,
-    title,
-    instructions: `Instructions for ${title}`,
-    address: '418 Alder St, Portland',
-    plannedStart: company.getInstant(dayOffset, '13:00'),
-    plannedEnd: company.getInstant(dayOffset, '16:00'),
-    estimatedHours: 3,
-    ...fields,
-  });
-}
-
-function assignWorkOrder(company, workOrder, employee) {
-  return company.admin.api.create('/assignments', {
-    workOrderId: workOrder.id,
-    employeeId: employee.id,
-    start: workOrder.plannedStart,
-    end: workOrder.plannedEnd,
-  });
-}
 
 async function addPaperwork(company, {id, projectId, title}) {
   const {api} = company.admin;
@@ -71,11 +39,11 @@ test('announces a new job, which then appears on Jobs', async ({
   openApp,
 }) => {
   const installer = await company.addEmployee();
-  const workOrder = await createWorkOrder(company, {title: 'Fit units'});
+  const workOrder = await createWorkOrder(company, 'Fit units');
   const page = await openApp(installer);
   await expect(getVisibleText(page, 'No jobs assigned.')).toBeVisible();
 
-  await assignWorkOrder(company, workOrder, installer);
+  await assignAsPlanned(company, workOrder, installer);
 
   await expect(getSystemBanner(page)).toContainText('New job: Fit units');
   await expect(getButton(page, /New.*Fit units.*418 Alder St/)).toBeVisible();
@@ -83,8 +51,8 @@ test('announces a new job, which then appears on Jobs', async ({
 
 test('sends an acknowledgement made offline', async ({company, openApp}) => {
   const installer = await company.addEmployee();
-  const workOrder = await createWorkOrder(company, {title: 'Fit units'});
-  const {id} = await assignWorkOrder(company, workOrder, installer);
+  const workOrder = await createWorkOrder(company, 'Fit units');
+  const {id} = await assignAsPlanned(company, workOrder, installer);
   const page = await openApp(installer);
   await getButton(page, /Fit units.*418 Alder St/).click();
   await goOffline(page);
@@ -106,10 +74,10 @@ test('opens every listed job offline the next day, never having opened it online
   const titles = ['Worktop', 'Tiling'];
   for (const [index, title] of titles.entries()) {
     const dayOffset = index + 1;
-    const workOrder = await createWorkOrder(company, {title, dayOffset});
+    const workOrder = await createWorkOrder(company, title, {dayOffset});
     await addPaperwork(company, workOrder);
-    await assignWorkOrder(company, workOrder, installer);
-    await assignWorkOrder(company, workOrder, coworker);
+    await assignAsPlanned(company, workOrder, installer);
+    await assignAsPlanned(company, workOrder, coworker);
   }
   const page = await openApp(installer);
   await expect(getButton(page, /Tiling.*418 Alder St/)).toBeVisible();
@@ -124,7 +92,7 @@ test('opens every listed job offline the next day, never having opened it online
     await getButton(page, new RegExp(`${title}.*418 Alder St`)).click();
     for (const text of [
       `Instructions for ${title}`,
-      `Client of ${title}`,
+      'Dana Whitfield',
       'Jess Tran',
       `Handover of ${title}`,
     ]) {
@@ -144,8 +112,8 @@ test('saves the site location, and then offers to start time there', async ({
   openApp,
 }) => {
   const installer = await company.addEmployee();
-  const workOrder = await createWorkOrder(company, {title: 'Fit units'});
-  const {id} = await assignWorkOrder(company, workOrder, installer);
+  const workOrder = await createWorkOrder(company, 'Fit units');
+  const {id} = await assignAsPlanned(company, workOrder, installer);
   const page = await openApp(installer, {
     link: `jobs/${id}`,
     geolocation: {latitude: SITE.lat, longitude: SITE.lng},

@@ -8,7 +8,8 @@ const {
   goOffline,
   goOnline,
 } = require('./support');
-const {PHOTO_PATH, createJob, postPhotoUpdate} = require('./support/siteVisit');
+const {createJob} = require('./support/jobs');
+const {PHOTO_PATH, postPhotoUpdate} = require('./support/siteVisit');
 
 const MINUTE_FORMAT = 'YYYY-MM-DD HH:mm';
 

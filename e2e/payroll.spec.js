@@ -9,10 +9,10 @@ const {
   VIEWPORTS,
 } = require('./support');
 
-const findButton = (page, name) =>
+const findVisibleButton = (page, name) =>
   page.getByRole('button', {name}).filter({visible: true});
 
-const getInstallerRow = page => findButton(page, /Marco Ortiz.*Worked/);
+const getInstallerRow = page => findVisibleButton(page, /Marco Ortiz.*Worked/);
 
 const getLastWeek = company => {
   const mondayOffset = company.getMondayOffset(-1);
@@ -71,7 +71,7 @@ async function closePeriod(page) {
   await expect(getVisibleText(page, 'Closed period')).toBeVisible();
 }
 
-test('acceptance 8: four 10-hour days are 32 regular and 8 overtime hours', async ({
+test('acceptance check 8: four 10-hour days are 32 regular and 8 overtime hours', async ({
   company,
   openApp,
 }) => {
@@ -84,7 +84,7 @@ test('acceptance 8: four 10-hour days are 32 regular and 8 overtime hours', asyn
   );
 });
 
-test('acceptance 10: an admin’s correction needs a reason and shows as an admin edit', async ({
+test('acceptance check 10: an admin’s correction needs a reason and shows as an admin edit', async ({
   company,
   openApp,
 }) => {
@@ -97,9 +97,9 @@ test('acceptance 10: an admin’s correction needs a reason and shows as an admi
   const getEntry = () => company.admin.api.get(`/time-entries/${entry.id}`);
   const page = await openLastWeek(openApp, company.admin);
   await getInstallerRow(page).click();
-  await findButton(page, /Workshop/).click();
+  await findVisibleButton(page, /Workshop/).click();
   await getButton(page, 'Edit').click();
-  await findButton(page, /^End time/).click();
+  await findVisibleButton(page, /^End time/).click();
   await pickTime(page, '13:30');
 
   await getButton(page, 'Save').click();
@@ -125,7 +125,7 @@ test('an unpaid break splits an entry, and deleting a part leaves the other', as
   });
   const page = await openLastWeek(openApp, company.admin);
   await getInstallerRow(page).click();
-  await findButton(page, /Workshop/).click();
+  await findVisibleButton(page, /Workshop/).click();
 
   await getButton(page, 'Unpaid break').click();
   await page.getByLabel('Reason').fill('Lunch');
@@ -148,9 +148,9 @@ test('an admin stops a forgotten timer', async ({company, openApp}) => {
   const link = `reports/employees/${installer.id}`;
   const page = await openApp(company.admin, {link});
 
-  await findButton(page, /Travel/).click();
+  await findVisibleButton(page, /Travel/).click();
   await getButton(page, 'Stop timer').click();
-  await findButton(page, /^End time/).click();
+  await findVisibleButton(page, /^End time/).click();
   await pickTime(page, '09:00');
   await page.getByLabel('Reason').fill('Left at nine');
   await getButton(page, 'Stop timer').last().click();
@@ -164,7 +164,7 @@ test('late time is paid once, as the difference of a second closing', async ({
 }) => {
   const installer = await addInstallerWithTenHourDays(company);
   const page = await openLastWeek(openApp, company.admin);
-  await findButton(page, /^40h unapproved/).click();
+  await findVisibleButton(page, /^40h unapproved/).click();
   await getButton(page, 'Approve 4 unflagged').click();
   await getButton(page, 'Approve').click();
   await closePeriod(page);
@@ -188,8 +188,8 @@ test('late time is paid once, as the difference of a second closing', async ({
   await page.getByLabel('Reason').fill('Marco’s phone synced late');
   await getButton(page, 'Reopen period').click();
   await expect(getVisibleText(page, 'Reopened period')).toBeVisible();
-  await findButton(page, /1 flagged/).click();
-  await findButton(page, /Arrived after closing/).click();
+  await findVisibleButton(page, /1 flagged/).click();
+  await findVisibleButton(page, /Arrived after closing/).click();
   await getButton(page, 'Approve').click();
   await getButton(page, 'Back').click();
   await closePeriod(page);
@@ -230,7 +230,7 @@ test('on a tablet, the open employee follows the report’s dates', async ({
     link: 'reports',
     viewport: VIEWPORTS.tablet,
   });
-  await findButton(page, /Marco Ortiz/).click();
+  await findVisibleButton(page, /Marco Ortiz/).click();
   await expect(getVisibleText(page, 'No time on these dates')).toBeVisible();
 
   await getButton(page, 'Previous pay period').first().click();

@@ -9,7 +9,9 @@ const {
   goOnline,
   pickDate,
   pickFiles,
+  pressMenuItem,
 } = require('./support');
+const {assignAsPlanned} = require('./support/jobs');
 
 const DRAWING_PATH = path.join(
   __dirname,
@@ -19,11 +21,6 @@ const DRAWING_PATH = path.join(
 const chooseOption = (page, name) => page.getByRole('radio', {name}).click();
 const fillField = (page, name, text) =>
   page.getByRole('textbox', {name, exact: true}).fill(text);
-
-async function chooseAction(page, label) {
-  await getButton(page, 'More actions').click();
-  await getButton(page, label).click();
-}
 
 const createClient = (
   company,
@@ -52,14 +49,6 @@ async function createKitchen(company) {
     checklist: [{id: randomUUID(), text: 'Level the units'}],
   });
 }
-
-const assignWorkOrder = (company, workOrder, employee) =>
-  company.admin.api.create('/assignments', {
-    workOrderId: workOrder.id,
-    employeeId: employee.id,
-    start: workOrder.plannedStart,
-    end: workOrder.plannedEnd,
-  });
 
 test('creates a project with a plan and a work order with an attachment', async ({
   company,
@@ -122,7 +111,7 @@ test('starts a project from an earlier one', async ({company, openApp}) => {
   await createClient(company, 'Mei Chen', '19 Laurel Way');
   const page = await openApp(company.admin, {link: `projects/${projectId}`});
 
-  await chooseAction(page, 'Start a new project from this');
+  await pressMenuItem(page, 'Start a new project from this');
   await fillField(page, 'Project name', 'Laurel Way kitchen');
   await page.getByRole('button', {name: /^Client/}).click();
   await chooseOption(page, /Mei Chen/);
@@ -148,7 +137,7 @@ test('shows the office a step that was ticked offline', async ({
 }) => {
   const installer = await company.addEmployee({name: 'Jess Tran'});
   const workOrder = await createKitchen(company);
-  const job = await assignWorkOrder(company, workOrder, installer);
+  const job = await assignAsPlanned(company, workOrder, installer);
   const officePage = await openApp(company.admin, {
     link: `work-orders/${workOrder.id}`,
   });
@@ -171,12 +160,12 @@ test('archives a project that has a job instead of deleting it', async ({
 }) => {
   const installer = await company.addEmployee();
   const workOrder = await createKitchen(company);
-  await assignWorkOrder(company, workOrder, installer);
+  await assignAsPlanned(company, workOrder, installer);
   const page = await openApp(company.admin, {
     link: `projects/${workOrder.projectId}`,
   });
 
-  await chooseAction(page, 'Delete project');
+  await pressMenuItem(page, 'Delete project');
   await expect(getVisibleText(page, /cancels 1 upcoming job/)).toBeVisible();
   await getButton(page, 'Delete').click();
 

@@ -5,13 +5,9 @@ const {
   getButton,
   getSharedFile,
   getVisibleText,
-} = require('./support');
-const {
-  buildLine,
-  createQuote,
   pressMenuItem,
-  submitSheet,
-} = require('./support/sales');
+} = require('./support');
+const {buildLine, createQuote, submitSheet} = require('./support/sales');
 
 test('acceptance check 2: a quote adds up its lines', async ({
   company,

@@ -8,40 +8,18 @@ const {
   openTab,
   pickTime,
 } = require('./support');
+const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
 
 /** Adds an installer with one job this afternoon for each of `titles`. */
 async function assignJobs(company, titles) {
-  const {api} = company.admin;
   const installer = await company.addEmployee();
-  const contact = await api.create('/contacts', {
-    name: 'Dana Whitfield',
-    type: 'client',
-  });
-  const project = await api.create('/projects', {
-    contactId: contact.id,
-    name: 'Alder Street kitchen',
-  });
   const assignments = [];
   for (const [index, title] of titles.entries()) {
-    const start = company.getInstant(0, `${14 + index}:00`);
-    const end = company.getInstant(0, `${15 + index}:00`);
-    const workOrder = await api.create('/work-orders', {
-      projectId: project.id,
-      title,
-      instructions: '',
-      address: '418 Alder St',
-      plannedStart: start,
-      plannedEnd: end,
-      estimatedHours: 1,
+    const workOrder = await createWorkOrder(company, title, {
+      from: `${14 + index}:00`,
+      to: `${15 + index}:00`,
     });
-    assignments.push(
-      await api.create('/assignments', {
-        workOrderId: workOrder.id,
-        employeeId: installer.id,
-        start,
-        end,
-      }),
-    );
+    assignments.push(await assignAsPlanned(company, workOrder, installer));
   }
   return {installer, assignments};
 }

@@ -6,7 +6,8 @@ const {
   goOffline,
   pickFiles,
 } = require('./support');
-const {PHOTO_PATH, createJob, postPhotoUpdate} = require('./support/siteVisit');
+const {createJob} = require('./support/jobs');
+const {PHOTO_PATH, postPhotoUpdate} = require('./support/siteVisit');
 
 const PHOTO_WIDTH = 960;
 

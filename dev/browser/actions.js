@@ -3,6 +3,9 @@ const moment = require('moment-timezone');
 const getButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 
+/** Like `getButton`, for a part of the name. */
+const findButton = (scope, name) => scope.getByRole('button', {name});
+
 /** Like `getByText`, without the screens that navigation keeps hidden. */
 const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({visible: true});
@@ -69,13 +72,20 @@ function openTab(page, name) {
   return page.getByRole('tab', {name: new RegExp(`^${name}\\b`)}).click();
 }
 
+async function pressMenuItem(page, name) {
+  await getButton(page, 'More actions').click();
+  await getButton(page.getByRole('dialog'), name).click();
+}
+
 module.exports = {
+  findButton,
   getButton,
-  getVisibleText,
+  getSharedFile,
   getSystemBanner,
+  getVisibleText,
   openTab,
   pickDate,
-  pickTime,
   pickFiles,
-  getSharedFile,
+  pickTime,
+  pressMenuItem,
 };

@@ -30,15 +30,10 @@ async function submitSheet(page, values, buttonName = 'Save') {
   await sheet.waitFor({state: 'detached'});
 }
 
-async function pressMenuItem(page, name) {
-  await getButton(page, 'More actions').click();
-  await getButton(page.getByRole('dialog'), name).click();
-}
-
 module.exports = {
   buildLine,
   createContact,
   createQuote,
-  pressMenuItem,
+
   submitSheet,
 };

@@ -51,6 +51,11 @@ function failRequests(page, pattern, {status = 500, code = 'internal'} = {}) {
   );
 }
 
+/** Fails matching requests as a lost connection does, until `restoreRequests`. */
+function abortRequests(page, pattern) {
+  return page.route(matchApiPath(pattern), route => route.abort());
+}
+
 function restoreRequests(page) {
   return page.unrouteAll({behavior: 'ignoreErrors'});
 }
@@ -62,6 +67,7 @@ module.exports = {
   goOnline,
   stallRequests,
   failRequests,
+  abortRequests,
   restoreRequests,
   isStalled,
 };

@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {SCREENSHOTS_DIRECTORY} = require('./selectShots');
 
-const SHEET_WIDTH = 1680;
+const SHEET_WIDTH = 2100;
 const GAP = 24;
 const SHEET_STYLE = `body {display: flex; align-items: start; gap: ${GAP}px; width: max-content;
   margin: 0; padding: ${GAP}px; background: #dce2eb; font: 15px sans-serif}
@@ -39,8 +39,9 @@ async function writeContactSheets(browser, feature, shots) {
   const page = await browser.newPage({
     viewport: {width: SHEET_WIDTH, height: 1000},
   });
+  const savedShots = shots.filter(shot => fs.existsSync(shot.filePath));
   const sheetPaths = [];
-  for (const [index, sheetShots] of groupIntoSheets(shots).entries()) {
+  for (const [index, sheetShots] of groupIntoSheets(savedShots).entries()) {
     const sheetPath = path.join(directory, `${index + 1}.png`);
     const figures = sheetShots.map(renderFigure).join('');
     await page.setContent(

@@ -7,7 +7,7 @@ const {ACCOUNTS} = require('../seed/company');
 const {seedDatabase} = require('../seed/seedDatabase');
 const {exitOnSignal, exitWithError} = require('../stack/exit');
 const {attachToDevStack, startTemporaryStack} = require('../stack/stack');
-const {captureShot} = require('./captureShot');
+const {capturePage} = require('./capturePage');
 const {writeContactSheets} = require('./contactSheets');
 const {selectShots} = require('./selectShots');
 
@@ -17,6 +17,8 @@ const OPTIONS = {
   variant: {type: 'string'},
   running: {type: 'boolean'},
 };
+// A page spends most of its time waiting to become idle.
+const WORKER_COUNT = 3;
 
 async function startSeededStack() {
   const temporaryStack = await startTemporaryStack('scenes');
@@ -24,27 +26,35 @@ async function startSeededStack() {
   return temporaryStack;
 }
 
-/** Captures and reports the shots, and returns how many of them failed. */
+/** Groups the shots that one page load can show. */
+function groupByPage(shots) {
+  const groups = new Map();
+  for (const shot of shots) {
+    const key = `${shot.scene.feature}/${shot.scene.name}.${shot.variant.pageKey}`;
+    groups.set(key, [...(groups.get(key) ?? []), shot]);
+  }
+  return groups;
+}
+
+/** Captures and reports the shots, and returns how many pages failed. */
 async function captureShots(browser, stack, shots) {
   const {api: adminApi} = await signIn(stack, ACCOUNTS.admin.email);
   const {timeZone} = await adminApi.get('/company');
+  const sceneContext = {stack, adminApi, ...createLocalTime(timeZone)};
+  // The workers share one iterator, so each group goes to exactly one of them.
+  const groups = groupByPage(shots).entries();
   let failureCount = 0;
-  for (const shot of shots) {
-    const {feature, login} = shot.scene;
-    // Each shot has its own session, since a scene may sign out.
-    const session = login && (await signIn(stack, ACCOUNTS[login].email));
-    const problems = await captureShot(browser, shot, {
-      stack,
-      adminApi,
-      session,
-      api: session?.api,
-      ...createLocalTime(timeZone),
-    });
-    const hasFailed = problems.length > 0;
-    console.log(`${hasFailed ? 'FAIL' : 'ok  '} ${feature}/${shot.label}`);
-    new Set(problems).forEach(problem => console.log(`     ${problem}`));
-    failureCount += Number(hasFailed);
+
+  async function runWorker() {
+    for (const [key, pageShots] of groups) {
+      const problems = await capturePage(browser, pageShots, sceneContext);
+      const hasFailed = problems.length > 0;
+      console.log(`${hasFailed ? 'FAIL' : 'ok  '} ${key}`);
+      new Set(problems).forEach(problem => console.log(`     ${problem}`));
+      failureCount += Number(hasFailed);
+    }
   }
+  await Promise.all(Array.from({length: WORKER_COUNT}, runWorker));
   return failureCount;
 }
 
@@ -63,7 +73,7 @@ async function takeScreenshots() {
     const paths = await writeContactSheets(browser, feature, featureShots);
     console.log(paths.join('\n'));
   }
-  console.log(`${shots.length - failureCount} passed, ${failureCount} failed`);
+  console.log(`${shots.length} pictures, ${failureCount} failed pages`);
 
   await browser.close();
   await stopStack();

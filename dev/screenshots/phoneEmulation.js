@@ -1,13 +1,8 @@
 const moment = require('moment-timezone');
 
-async function setSafeAreaInsets(page, insets) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-}
-
-/** Imitates the system's text size, which react-native-web does not follow. */
-function scaleText(page, textScale) {
-  return page.evaluate(scale => {
+/** Imitates the system's text size, which react-native-web does not follow. Returns the function that undoes it. */
+async function scaleText(page, textScale) {
+  const restoreHandle = await page.evaluateHandle(scale => {
     // The prop never reaches the DOM, so it is read from React's fibers.
     function getMaxScale(element) {
       const key = Object.keys(element).find(name =>
@@ -27,14 +22,17 @@ function scaleText(page, textScale) {
     // Read every size first: scaling a parent changes what its children inherit.
     const sizes = [...elements].map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
-      return {element, fontSize, lineHeight};
+      return {element, fontSize, lineHeight, cssText: element.style.cssText};
     });
     for (const {element, fontSize, lineHeight} of sizes) {
       const factor = Math.min(scale, getMaxScale(element));
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
+    return () =>
+      sizes.forEach(({element, cssText}) => (element.style.cssText = cssText));
   }, textScale);
+  return () => restoreHandle.evaluate(restore => restore());
 }
 
 const STATUS_ICONS = `<svg width="58" height="13" fill="currentColor">
@@ -45,14 +43,30 @@ const STATUS_ICONS = `<svg width="58" height="13" fill="currentColor">
 
 /** Draws a phone's status bar, so that content under it shows as a fault. */
 function drawStatusBar(page, {height, timeZone}) {
-  const html = `<div style="position: fixed; inset: 0 0 auto; z-index: 9999;
+  const html = `<div id="status-bar" style="position: fixed; inset: 0 0 auto; z-index: 9999; pointer-events: none;
     height: ${height}px; padding: 0 28px; display: flex; align-items: center;
     justify-content: space-between; color: #fff; font: 15px Poppins-SemiBold">
     ${moment.tz(timeZone).format('h:mm')}${STATUS_ICONS}</div>`;
-  return page.evaluate(
-    markup => document.body.insertAdjacentHTML('beforeend', markup),
-    html,
-  );
+  return page.evaluate(markup => {
+    document.getElementById('status-bar')?.remove();
+    document.body.insertAdjacentHTML('beforeend', markup);
+  }, html);
 }
 
-module.exports = {setSafeAreaInsets, scaleText, drawStatusBar};
+/** Returns the functions that show `page` on a variant's device, and that capture it. */
+async function createDisplay(page, timeZone) {
+  const session = await page.context().newCDPSession(page);
+  return {
+    async setVariant({viewport, insets, colorScheme = 'light'}) {
+      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({colorScheme});
+    },
+    async saveScreenshot({insets}, filePath) {
+      await drawStatusBar(page, {height: insets.top, timeZone});
+      await page.screenshot({path: filePath, scale: 'css'});
+    },
+  };
+}
+
+module.exports = {createDisplay, scaleText};

@@ -56,10 +56,10 @@ function selectShots(options) {
   return scenes
     .filter(scene => sceneNames.includes(scene.name))
     .flatMap(scene =>
-      (variantNames ?? getVariantNames(scene)).map(variantName =>
-        describeShot(scene, variantName),
-      ),
+      getVariantNames(scene)
+        .filter(name => variantNames?.includes(name) ?? true)
+        .map(name => describeShot(scene, name)),
     );
 }
 
-module.exports = {SCREENSHOTS_DIRECTORY, selectShots};
+module.exports = {SCREENSHOTS_DIRECTORY, loadScenes, selectShots};

@@ -1,9 +1,6 @@
 const {getButton, openTab} = require('../../browser/actions');
-const {
-  failRequests,
-  goOffline,
-  stallRequests,
-} = require('../../browser/network');
+const {goOffline, stallRequests} = require('../../browser/network');
+const {LIST_STATES} = require('../states');
 
 /** Stores a waiting and a refused action, in the format of src/redux/slices/pendingActionsSlice.js. */
 async function storeUnsentActions({page, api}) {
@@ -40,10 +37,9 @@ const unsentScene = {
   link: 'me',
   beforeOpen: storeUnsentActions,
 };
-const noticesScene = {login: 'marco', link: 'notifications'};
 
 module.exports = [
-  {name: 'me', login: 'marco', link: 'me', isMain: true},
+  {name: 'me', screen: 'Me', login: 'marco', link: 'me'},
   {
     name: 'me-unsent',
     ...unsentScene,
@@ -57,21 +53,18 @@ module.exports = [
   },
   {
     name: 'more',
+    screen: 'More',
     login: 'admin',
-    variants: ['phone', 'small', 'dark', 'large-text'],
+    // A tablet has the sidebar instead.
+    variants: ['phone', 'small', 'dark', 'long-names', 'large-text'],
     steps: ({page}) => openTab(page, 'More'),
   },
-  {name: 'notices', ...noticesScene, isMain: true},
-  {name: 'notices-empty', ...noticesScene, login: 'emptyAdmin'},
   {
-    name: 'notices-loading',
-    ...noticesScene,
-    beforeOpen: ({page}) => stallRequests(page, '/notifications'),
-  },
-  {
-    name: 'notices-error',
-    ...noticesScene,
-    beforeOpen: ({page}) => failRequests(page, '/notifications'),
+    name: 'notifications',
+    screen: 'Notifications',
+    login: 'marco',
+    link: 'notifications',
+    extraVariants: LIST_STATES,
   },
   {name: 'access-denied', login: 'marco', link: 'settings'},
 ];

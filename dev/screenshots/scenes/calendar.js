@@ -1,10 +1,7 @@
 const {getButton, pickTime} = require('../../browser/actions');
 const {holdOver} = require('../../browser/drag');
-const {
-  failRequests,
-  goOffline,
-  stallRequests,
-} = require('../../browser/network');
+const {chooseOption, pressButtons} = require('../sceneSteps');
+const {LIST_STATES} = require('../states');
 
 const findButton = (page, name) => page.getByRole('button', {name}).first();
 
@@ -19,25 +16,29 @@ async function showView(page, name) {
 async function chooseWorkOrder(page, title) {
   await getButton(page, 'Assign a job').click();
   await findButton(page, /^Work order, /).click();
-  await page.getByRole('radio', {name: title}).click();
+  await chooseOption(page, title);
 }
 
 async function openAssignment(page, name) {
   await findButton(page, name).click();
 }
 
-async function chooseOption(page, name) {
+async function chooseAction(page, name) {
   await getButton(page, 'Calendar options').click();
   await findButton(page, name).click();
 }
 
 const scenes = [
-  {name: 'day', isMain: true, steps: ({page}) => showView(page, 'Day')},
-  {name: 'week', isMain: true, steps: ({page}) => showView(page, 'Week')},
   {
-    name: 'week-portrait',
-    variants: ['tablet'],
-    steps: ({page}) => page.setViewportSize({width: 768, height: 1024}),
+    name: 'calendar',
+    screen: 'Calendar',
+    extraVariants: [...LIST_STATES, 'portrait'],
+  },
+  {name: 'day', variants: ['tablet'], steps: ({page}) => showView(page, 'Day')},
+  {
+    name: 'week',
+    variants: ['phone', 'small', 'dark', 'long-names', 'large-text'],
+    steps: ({page}) => showView(page, 'Week'),
   },
   {
     name: 'last-week',
@@ -48,7 +49,8 @@ const scenes = [
   },
   {
     name: 'assign',
-    isMain: true,
+    sheet: 'AssignSheet',
+    extraVariants: ['dark', 'tablet'],
     async steps({page}) {
       await chooseWorkOrder(page, 'Hang doors');
       await page.getByRole('checkbox', {name: 'Priya Nair'}).click();
@@ -72,11 +74,12 @@ const scenes = [
   },
   {
     name: 'to-schedule',
+    sheet: 'ToScheduleSheet',
     steps: ({page}) => findButton(page, /^To schedule/).click(),
   },
   {
     name: 'assignment',
-    variants: ['phone', 'dark', 'large-text'],
+    sheet: 'AssignmentSheet',
     steps: ({page}) => openAssignment(page, /^Fit base and wall units, Jess/),
   },
   {
@@ -90,6 +93,7 @@ const scenes = [
   },
   {
     name: 'move',
+    sheet: 'MoveSheet',
     async steps({page}) {
       await openAssignment(page, /^Site survey/);
       await getButton(page, 'Move or reassign').click();
@@ -97,6 +101,7 @@ const scenes = [
   },
   {
     name: 'move-remaining',
+    sheet: 'ShiftSheet',
     async steps({page}) {
       await openAssignment(page, /^Reception desk, Theo/);
       await findButton(page, /^Move remaining days/).click();
@@ -119,22 +124,35 @@ const scenes = [
         findButton(page, /^Assign Luis Barrera on Mon/),
       ),
   },
-  {name: 'time-off', steps: ({page}) => chooseOption(page, 'Record time off')},
+  {
+    name: 'time-off',
+    sheet: 'TimeOffSheet',
+    extraVariants: ['field-errors'],
+    steps: ({page}) => chooseAction(page, 'Record time off'),
+  },
+  {
+    name: 'affected-jobs',
+    sheet: 'AffectedJobsSheet',
+    // Echoes the time off instead of storing it.
+    beforeOpen: ({page}) =>
+      page.route('**/api/time-off', route =>
+        route.fulfill({status: 201, json: route.request().postDataJSON()}),
+      ),
+    async steps({page}) {
+      await chooseAction(page, 'Record time off');
+      await findButton(page, /^Person/).click();
+      await chooseOption(page, 'Priya Nair');
+      await pressButtons('Save')({page});
+    },
+  },
   {
     name: 'filtered',
     async steps({page}) {
-      await chooseOption(page, 'Filter by project');
-      await page.getByRole('radio', {name: 'Harbor Dental fit-out'}).click();
+      await chooseAction(page, 'Filter by project');
+      await chooseOption(page, 'Harbor Dental fit-out');
     },
   },
-  {name: 'offline', steps: ({page}) => goOffline(page)},
-  {name: 'loading', beforeOpen: ({page}) => stallRequests(page, '/calendar')},
-  {
-    name: 'error',
-    beforeOpen: ({page}) =>
-      failRequests(page, '/calendar', {status: 500, code: 'internal'}),
-  },
-  {name: 'empty', login: 'emptyAdmin', variants: ['phone', 'tablet']},
+  {name: 'first-steps', login: 'emptyAdmin', variants: ['tablet']},
 ];
 
 module.exports = scenes.map(scene => ({login: 'office', ...scene}));

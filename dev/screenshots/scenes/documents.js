@@ -2,23 +2,19 @@ const path = require('node:path');
 const {getButton, pickFiles} = require('../../browser/actions');
 const {failRequests, goOffline} = require('../../browser/network');
 const {fillSignature} = require('../../browser/signature');
+const {
+  chooseOption,
+  editResponses,
+  linkToJob,
+  linkToRecord,
+  pressButtons,
+} = require('../sceneSteps');
+const {DETAIL_STATES, FORM_STATES, LIST_STATES} = require('../states');
 
 const PROJECT_NAME = 'Alder Street kitchen';
 const PHOTO_PATHS = ['baseUnits', 'wallUnits'].map(name =>
   path.join(__dirname, '../../seed/photos', `${name}.jpg`),
 );
-
-const linkToProject =
-  name =>
-  async ({api}) =>
-    `projects/${(await api.get('/projects', {search: name})).items[0].id}`;
-
-const linkToJob =
-  title =>
-  async ({api}) => {
-    const {items} = await api.get('/jobs');
-    return `jobs/${items.find(job => job.workOrder.title === title).id}`;
-  };
 
 const linkToDocument =
   (status, suffix = '') =>
@@ -30,18 +26,12 @@ const linkToDocument =
     return `documents/${id}${suffix}`;
   };
 
-const pressButtons =
-  (...names) =>
+const openActivity =
+  (...buttonNames) =>
   async ({page}) => {
-    for (const name of names) {
-      await getButton(page, name).first().click();
-    }
+    await chooseOption(page, 'Docs & updates');
+    await pressButtons(...buttonNames)({page});
   };
-
-const openActivity = async (context, ...buttonNames) => {
-  await context.page.getByText('Docs & updates').click();
-  await pressButtons(...buttonNames)(context);
-};
 
 async function composeUpdate({page}) {
   await getButton(page, 'Add update').click();
@@ -52,43 +42,42 @@ async function composeUpdate({page}) {
   await getButton(page, 'Photo 2 of 2').waitFor();
 }
 
-const project = {login: 'office', link: linkToProject(PROJECT_NAME)};
+const project = {login: 'office', link: linkToRecord('projects', PROJECT_NAME)};
 const job = {login: 'marco', link: linkToJob('Fit base and wall units')};
-const signature = {
-  login: 'marco',
-  link: linkToDocument('awaiting_signature', '/signature'),
-};
+const signed = {login: 'office', link: linkToDocument('signed')};
 const templates = {login: 'office', link: 'document-templates'};
 
 module.exports = [
   {
     ...project,
     name: 'project-activity',
-    variants: ['phone', 'tall', 'dark', 'large-text', 'tablet'],
-    steps: context => openActivity(context),
+    variants: ['phone', 'tall', 'dark', 'long-names', 'large-text', 'tablet'],
+    steps: openActivity(),
   },
   {
     name: 'project-activity-empty',
     login: 'office',
-    link: linkToProject('Ridgeway unit 4B'),
-    steps: context => openActivity(context),
+    link: linkToRecord('projects', 'Ridgeway unit 4B'),
+    steps: openActivity(),
   },
   {
     ...project,
     name: 'project-activity-error',
     beforeOpen: ({page}) => failRequests(page, /^\/(documents|updates)/),
-    steps: context => openActivity(context),
+    steps: openActivity(),
   },
   {
     ...project,
     name: 'new-document',
-    steps: context => openActivity(context, 'Add document'),
+    sheet: 'NewDocumentSheet',
+    steps: openActivity('Add document'),
   },
   {
     ...project,
     name: 'document-form',
-    steps: context =>
-      openActivity(context, 'Add document', 'Agreement to start work'),
+    screen: 'DocumentForm',
+    extraVariants: FORM_STATES,
+    steps: openActivity('Add document', /^Agreement to start work/),
   },
   {name: 'document-draft', login: 'office', link: linkToDocument('draft')},
   {
@@ -97,21 +86,29 @@ module.exports = [
     link: linkToDocument('awaiting_signature'),
   },
   {
-    name: 'document-signed',
-    login: 'office',
-    isMain: true,
-    link: linkToDocument('signed'),
+    ...signed,
+    name: 'document',
+    screen: 'DocumentDetail',
+    extraVariants: DETAIL_STATES,
   },
   {
-    ...signature,
+    ...signed,
+    name: 'document-copy',
+    variants: ['phone', 'large-text'],
+    beforeOpen: ({page}) =>
+      editResponses(page, '**/api/documents/*', body => ({
+        ...body,
+        copyReason: 'edited',
+        originalId: body.id,
+      })),
+  },
+  {
     name: 'signature',
-    isMain: true,
+    screen: 'Signature',
+    login: 'marco',
+    link: linkToDocument('awaiting_signature', '/signature'),
+    extraVariants: ['field-errors'],
     steps: ({page}) => fillSignature(page, 'Dana Whitfield'),
-  },
-  {
-    ...signature,
-    name: 'signature-errors',
-    steps: pressButtons('Save signature'),
   },
   {
     name: 'signature-already-signed',
@@ -120,23 +117,48 @@ module.exports = [
   },
   {
     name: 'nothing-to-sign',
+    sheet: 'NothingToSignSheet',
     login: 'marco',
     link: linkToJob('Install shower screen'),
     steps: pressButtons('Collect signature'),
   },
-  {...templates, name: 'templates'},
-  {...templates, name: 'templates-empty', login: 'emptyAdmin'},
+  {
+    ...templates,
+    name: 'templates',
+    screen: 'DocumentTemplates',
+    extraVariants: LIST_STATES,
+  },
   {
     ...templates,
     name: 'template-form',
-    steps: ({page}) => page.getByText('Completion sign-off').click(),
+    screen: 'DocumentTemplateForm',
+    extraVariants: FORM_STATES,
+    steps: pressButtons(/^Completion sign-off/),
   },
-  {...job, name: 'update-form', isMain: true, steps: composeUpdate},
+  {
+    ...project,
+    name: 'updates',
+    screen: 'Updates',
+    steps: openActivity('See all updates'),
+  },
+  {...job, name: 'update-form', screen: 'UpdateForm', steps: composeUpdate},
+  {
+    ...job,
+    name: 'update-form-empty',
+    variants: ['field-errors'],
+    steps: pressButtons('Add update'),
+  },
   {
     ...job,
     name: 'update-form-denied',
     options: {permissions: {camera: 'denied'}},
     steps: pressButtons('Add update', 'Take photo'),
+  },
+  {
+    ...job,
+    name: 'update-edit',
+    sheet: 'EditUpdateSheet',
+    steps: pressButtons(/^Actions for Marco/, 'Edit text'),
   },
   {
     ...job,

@@ -1,5 +1,5 @@
-const {getButton} = require('../../browser/actions');
-const {failRequests, stallRequests} = require('../../browser/network');
+const {chooseOption, pressButtons} = require('../sceneSteps');
+const {DETAIL_STATES, LIST_STATES, QUERY_STATES} = require('../states');
 
 const getWeek = ({getDate, getMondayOffset}, weekOffset) => ({
   from: getDate(getMondayOffset(weekOffset)),
@@ -26,78 +26,105 @@ async function linkToFlaggedEmployee(context) {
   throw new Error('the seed has no flagged entry in this week or the last');
 }
 
-/** Returns steps that press the first visible button matching each of `names`. */
-const pressButtons =
-  (...names) =>
-  async ({page}) => {
-    for (const name of names) {
-      const buttons = page.getByRole('button', {name}).filter({visible: true});
-      await buttons.first().click();
-    }
-  };
+async function linkToMarcosWeek(context) {
+  const {items} = await context.api.get('/employees', {search: 'marco'});
+  return `reports/employees/${items[0].id}?${new URLSearchParams(
+    getWeek(context, 0),
+  )}`;
+}
 
 const selectView =
   name =>
   ({page}) =>
-    page.getByRole('radio', {name}).click();
+    chooseOption(page, name);
 
-const reports = {login: 'admin', link: linkToLastWeek};
-const employee = {login: 'admin', link: linkToFlaggedEmployee};
+const reports = {link: linkToLastWeek};
+const employee = {link: linkToFlaggedEmployee};
 const FLAGGED_ENTRY = /\d flagged/;
 
 module.exports = [
-  {name: 'reports', ...reports, isMain: true},
-  {name: 'reports-whole', ...reports, variants: ['tall']},
-  {name: 'reports-current', login: 'admin', link: 'reports'},
+  {
+    name: 'reports',
+    screen: 'Reports',
+    ...reports,
+    extraVariants: [...LIST_STATES, 'tall'],
+  },
+  {name: 'reports-current', link: 'reports'},
   {name: 'reports-office', ...reports, login: 'office'},
-  {name: 'reports-empty', login: 'emptyAdmin', link: 'reports'},
-  {
-    name: 'reports-loading',
-    ...reports,
-    beforeOpen: ({page}) => stallRequests(page, '/reports'),
-  },
-  {
-    name: 'reports-error',
-    ...reports,
-    beforeOpen: ({page}) =>
-      failRequests(page, '/reports', {status: 500, code: 'internal'}),
-  },
   {
     name: 'reports-split',
     ...reports,
-    variants: ['tablet'],
+    variants: ['tablet', 'portrait'],
     steps: pressButtons(/Jess Tran/),
   },
-  {name: 'overtime', ...reports, steps: selectView('Overtime')},
-  {name: 'projects', ...reports, steps: selectView('Projects')},
-  {name: 'dates', ...reports, steps: pressButtons(/, \d{4}$/)},
   {
-    name: 'export',
+    name: 'overtime',
     ...reports,
-    steps: ({page}) => getButton(page, 'Export').click(),
+    variants: ['phone', 'long-names', 'large-text'],
+    steps: selectView('Overtime'),
   },
-  {name: 'employee', ...employee, isMain: true},
-  {name: 'employee-whole', ...employee, variants: ['tall']},
-  {name: 'entry', ...employee, steps: pressButtons(FLAGGED_ENTRY)},
-  {name: 'entry-edit', ...employee, steps: pressButtons(FLAGGED_ENTRY, 'Edit')},
+  {
+    name: 'projects',
+    ...reports,
+    variants: ['phone', 'long-names', 'large-text'],
+    steps: selectView('Projects'),
+  },
+  {
+    name: 'dates',
+    sheet: 'DatesSheet',
+    ...reports,
+    steps: pressButtons(/, \d{4}$/),
+  },
+  {name: 'export', ...reports, steps: pressButtons('Export')},
+  {
+    name: 'employee',
+    screen: 'EmployeePeriod',
+    ...employee,
+    extraVariants: [...DETAIL_STATES, 'tall'],
+  },
+  {
+    name: 'entry',
+    sheet: 'EntrySheet',
+    ...employee,
+    steps: pressButtons(FLAGGED_ENTRY),
+  },
+  {
+    name: 'entry-edit',
+    sheet: 'EntryFormSheet',
+    ...employee,
+    extraVariants: ['field-errors'],
+    steps: pressButtons(FLAGGED_ENTRY, 'Edit'),
+  },
   {
     name: 'entry-break',
+    sheet: 'BreakSheet',
     ...employee,
     steps: pressButtons(FLAGGED_ENTRY, 'Unpaid break'),
   },
-  {name: 'period', login: 'admin', link: linkToPeriod(-1), isMain: true},
   {
-    name: 'period-whole',
-    login: 'admin',
-    link: linkToPeriod(-1),
-    variants: ['tall'],
+    name: 'entry-delete',
+    sheet: 'DeleteEntrySheet',
+    ...employee,
+    steps: pressButtons(FLAGGED_ENTRY, 'Delete'),
   },
-  {name: 'period-current', login: 'admin', link: linkToPeriod(0)},
-  {name: 'period-closed', login: 'admin', link: linkToPeriod(-2)},
+  {
+    name: 'stop-timer',
+    sheet: 'StopTimerSheet',
+    link: linkToMarcosWeek,
+    steps: pressButtons(/Running/, 'Stop timer'),
+  },
+  {
+    name: 'period',
+    screen: 'PayPeriod',
+    link: linkToPeriod(-1),
+    extraVariants: [...QUERY_STATES, 'tall'],
+  },
+  {name: 'period-current', link: linkToPeriod(0)},
+  {name: 'period-closed', link: linkToPeriod(-2)},
   {
     name: 'period-reopen',
-    login: 'admin',
+    sheet: 'ReopenSheet',
     link: linkToPeriod(-2),
-    steps: pressButtons(/^Reopen$/),
+    steps: pressButtons('Reopen'),
   },
-];
+].map(scene => ({login: 'admin', ...scene}));

@@ -1,107 +1,99 @@
-const {getButton} = require('../../browser/actions');
-const {failRequests, stallRequests} = require('../../browser/network');
+const {chooseOption, linkToRecord, pressButtons} = require('../sceneSteps');
+const {DETAIL_STATES, FORM_STATES, SEARCH_STATES} = require('../states');
 
-const linkTo =
-  (path, search) =>
-  async ({api}) =>
-    `${path}/${(await api.get(`/${path}`, {search})).items[0].id}`;
+const kitchen = {link: linkToRecord('projects', 'Alder Street')};
+const ridgeway = {link: linkToRecord('projects', 'Ridgeway')};
+const fitUnits = {link: linkToRecord('work-orders', 'Fit base')};
 
-const kitchenLink = linkTo('projects', 'Alder Street');
-const fitUnitsLink = linkTo('work-orders', 'Fit base');
-
-const chooseOption = (page, name) => page.getByRole('radio', {name}).click();
-
-async function chooseAction(page, label) {
-  await getButton(page, 'More actions').click();
-  await getButton(page, label).click();
-}
+const chooseAction = label => pressButtons('More actions', label);
 
 async function openNewWorkOrder({page}) {
   await chooseOption(page, 'Work orders');
-  await getButton(page, 'Add work order').click();
+  await pressButtons('Add work order')({page});
 }
 
 module.exports = [
-  {name: 'projects', link: 'projects', isMain: true},
-  {name: 'projects-empty', login: 'emptyAdmin', link: 'projects'},
   {
-    name: 'projects-loading',
+    name: 'projects',
+    screen: 'Projects',
     link: 'projects',
-    beforeOpen: ({page}) => stallRequests(page, '/projects'),
-  },
-  {
-    name: 'projects-error',
-    link: 'projects',
-    beforeOpen: ({page}) =>
-      failRequests(page, '/projects', {status: 500, code: 'internal'}),
+    extraVariants: SEARCH_STATES,
   },
   {
     name: 'project',
+    screen: 'ProjectDetail',
+    ...kitchen,
+    extraVariants: DETAIL_STATES,
+  },
+  {
+    name: 'project-beside-list',
     link: 'projects',
-    isMain: true,
-    steps: ({page}) =>
-      page.getByRole('button', {name: /^Alder Street/}).click(),
+    variants: ['tablet', 'portrait'],
+    steps: pressButtons(/^Alder Street/),
   },
   {
     name: 'project-work-orders',
-    link: kitchenLink,
-    isMain: true,
+    ...kitchen,
+    variants: ['phone', 'long-names', 'large-text'],
     steps: ({page}) => chooseOption(page, 'Work orders'),
   },
-  {name: 'project-without-plan', link: linkTo('projects', 'Orchard')},
-  {
-    name: 'project-menu',
-    link: kitchenLink,
-    steps: ({page}) => getButton(page, 'More actions').click(),
-  },
+  {name: 'project-without-plan', link: linkToRecord('projects', 'Orchard')},
+  {name: 'project-menu', ...kitchen, steps: pressButtons('More actions')},
   {
     name: 'project-on-hold',
-    link: kitchenLink,
-    steps: async ({page}) => {
-      await chooseAction(page, 'Change status');
+    ...kitchen,
+    async steps({page}) {
+      await chooseAction('Change status')({page});
       await chooseOption(page, 'On hold');
     },
   },
   {
     name: 'project-delete',
-    link: kitchenLink,
-    steps: ({page}) => chooseAction(page, 'Delete project'),
+    ...kitchen,
+    variants: ['phone', 'large-text'],
+    steps: chooseAction('Delete project'),
+  },
+  {name: 'project-new', link: 'projects', steps: pressButtons('Add project')},
+  {
+    name: 'project-form',
+    screen: 'ProjectForm',
+    ...kitchen,
+    extraVariants: FORM_STATES,
+    steps: chooseAction('Start a new project from this'),
   },
   {
-    name: 'project-copy',
-    link: kitchenLink,
-    steps: ({page}) => chooseAction(page, 'Start a new project from this'),
-  },
-  {
-    name: 'phase-form',
-    link: kitchenLink,
-    variants: ['phone', 'small'],
-    steps: ({page}) => page.getByRole('button', {name: /^Strip out/}).click(),
+    name: 'phase',
+    sheet: 'PhaseSheet',
+    ...kitchen,
+    extraVariants: FORM_STATES,
+    steps: pressButtons(/^Strip out/),
   },
   {
     name: 'work-order',
-    link: fitUnitsLink,
-    variants: ['tall', 'dark', 'small', 'large-text', 'tablet'],
+    screen: 'WorkOrderDetail',
+    ...fitUnits,
+    extraVariants: [...DETAIL_STATES, 'tall'],
   },
-  {name: 'work-order-to-schedule', link: linkTo('work-orders', 'Fit mirrors')},
-  {name: 'work-order-done', link: linkTo('work-orders', 'Strip out')},
+  {
+    name: 'work-order-to-schedule',
+    link: linkToRecord('work-orders', 'Fit mirrors'),
+  },
+  {name: 'work-order-done', link: linkToRecord('work-orders', 'Strip out')},
   {
     name: 'work-order-form',
-    link: fitUnitsLink,
-    variants: ['tall', 'dark', 'tablet'],
-    steps: ({page}) => chooseAction(page, 'Edit work order'),
+    screen: 'WorkOrderForm',
+    ...fitUnits,
+    extraVariants: [...FORM_STATES, 'tall'],
+    steps: chooseAction('Edit work order'),
   },
-  {
-    name: 'work-order-new',
-    link: linkTo('projects', 'Ridgeway'),
-    steps: openNewWorkOrder,
-  },
+  {name: 'work-order-new', ...ridgeway, steps: openNewWorkOrder},
   {
     name: 'work-order-pin',
-    link: linkTo('projects', 'Ridgeway'),
-    steps: async ({page}) => {
+    sheet: 'MapPinSheet',
+    ...ridgeway,
+    async steps({page}) {
       await openNewWorkOrder({page});
-      await getButton(page, 'Pin on map').click();
+      await pressButtons('Pin on map')({page});
       await page.getByTestId('work-site-map').click();
     },
   },

@@ -1,5 +1,11 @@
 const {getButton, pickFiles} = require('../../browser/actions');
-const {goOffline, stallRequests} = require('../../browser/network');
+const {linkToRecord, pressButtons} = require('../sceneSteps');
+const {
+  DETAIL_STATES,
+  FORM_STATES,
+  QUERY_STATES,
+  SEARCH_STATES,
+} = require('../states');
 
 const CLIENT_LIST = `Name,Company,Phone,Email,Notes
 Amara Osei,,(503) 555-0161,amara.osei@mail.example,Prefers mornings
@@ -8,116 +14,139 @@ Eli Rosen,Rosen Property Care,(503) 555-0165,eli at rosen,
 Hana Sato,Sato Ceramics,(971) 555-0166,hana@satoceramics.example,
 `;
 
-const linkToRecord =
-  (resource, search) =>
-  async ({api}) =>
-    `${resource}/${(await api.get(`/${resource}`, {search})).items[0].id}`;
+const chooseAction = label => pressButtons('More actions', label);
 
-const pressButtons =
-  (...names) =>
-  async ({page}) => {
-    for (const name of names) {
-      await page.getByRole('button', {name}).last().click();
-    }
-  };
+async function importClientList({page}) {
+  await chooseAction('Import a CSV file')({page});
+  await pickFiles(getButton(page, 'Choose a file'), {
+    name: 'clients.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(CLIENT_LIST),
+  });
+}
 
-const importFile =
-  content =>
-  async ({page}) => {
-    await pressButtons('More actions', 'Import a CSV file')({page});
-    await pickFiles(getButton(page, 'Choose a file'), {
-      name: 'clients.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    });
-  };
-
-const contacts = {login: 'admin', link: 'contacts'};
-const ridgeway = {login: 'admin', link: linkToRecord('contacts', 'ridgeway')};
-const draftQuote = {login: 'office', link: linkToRecord('quotes', 'ridgeway')};
+const contacts = {link: 'contacts'};
+const ridgeway = {link: linkToRecord('contacts', 'ridgeway')};
+const draftQuote = {link: linkToRecord('quotes', 'ridgeway')};
 
 module.exports = [
-  {name: 'contacts', ...contacts, isMain: true},
-  {name: 'contacts-empty', login: 'emptyAdmin', link: 'contacts'},
   {
-    name: 'contacts-loading',
+    name: 'contacts',
+    screen: 'Contacts',
     ...contacts,
-    beforeOpen: ({page}) => stallRequests(page, '/contacts'),
+    extraVariants: SEARCH_STATES,
   },
-  {name: 'contacts-denied', login: 'marco', link: 'contacts'},
-  {name: 'contacts-archived', login: 'admin', link: 'contacts/archived'},
+  {name: 'contacts-denied', login: 'marco', ...contacts},
+  {
+    name: 'contacts-archived',
+    screen: 'ArchivedContacts',
+    link: 'contacts/archived',
+    extraVariants: [...QUERY_STATES, 'empty'],
+  },
+  {
+    name: 'contact',
+    screen: 'ContactDetail',
+    ...ridgeway,
+    extraVariants: DETAIL_STATES,
+  },
   {
     name: 'contact-beside-list',
     ...contacts,
-    variants: ['tablet'],
-    steps: pressButtons('Dana Whitfield'),
-  },
-  {name: 'contact', ...ridgeway, variants: ['phone', 'dark', 'large-text']},
-  {
-    name: 'contact-offline',
-    ...contacts,
-    async steps({page, waitUntilIdle}) {
-      await waitUntilIdle();
-      await goOffline(page);
-      await pressButtons('Dana Whitfield')({page});
-    },
+    variants: ['tablet', 'portrait'],
+    steps: pressButtons(/Dana Whitfield/),
   },
   {
     name: 'contact-delete',
-    login: 'admin',
     link: linkToRecord('contacts', 'whitfield'),
-    steps: pressButtons('More actions', 'Delete or archive'),
+    steps: chooseAction(/^Delete/),
   },
   {
-    name: 'contact-form-duplicate',
+    name: 'contact-form',
+    screen: 'ContactForm',
     ...contacts,
+    extraVariants: ['field-errors'],
     async steps({page}) {
       await getButton(page, 'Add contact').click();
       await page.getByLabel('Name', {exact: true}).fill('Dana Whitfield');
       await page.getByText('You may already have').waitFor();
     },
   },
-  {name: 'requirement', ...ridgeway, steps: pressButtons('Shower door')},
+  {
+    name: 'requirement',
+    sheet: 'RequirementSheet',
+    ...ridgeway,
+    extraVariants: ['field-errors'],
+    steps: pressButtons(/Shower door/),
+  },
   {
     name: 'address-book',
+    screen: 'AddressBook',
     ...contacts,
-    steps: pressButtons('More actions', 'Import from address book'),
+    extraVariants: ['no-results'],
+    steps: chooseAction('Import from address book'),
   },
   {
-    name: 'import-start',
+    name: 'address-book-denied',
     ...contacts,
-    steps: pressButtons('More actions', 'Import a CSV file'),
+    options: {permissions: {contacts: 'denied'}},
+    steps: chooseAction('Import from address book'),
   },
-  {name: 'import-preview', ...contacts, steps: importFile(CLIENT_LIST)},
-  {name: 'quotes', login: 'office', link: 'quotes', isMain: true},
-  {name: 'quotes-empty', login: 'emptyAdmin', link: 'quotes'},
+  {name: 'import-start', ...contacts, steps: chooseAction('Import a CSV file')},
   {
-    name: 'quote-client-picker',
-    login: 'office',
+    name: 'import',
+    screen: 'ContactImport',
+    ...contacts,
+    steps: importClientList,
+  },
+  {
+    name: 'quotes',
+    screen: 'Quotes',
     link: 'quotes',
+    extraVariants: SEARCH_STATES,
+  },
+  {
+    name: 'client-picker',
+    sheet: 'SearchPickerSheet',
+    link: 'quotes',
+    extraVariants: ['no-results'],
     steps: pressButtons('New quote'),
   },
-  {name: 'quote-draft', ...draftQuote, isMain: true},
+  {
+    name: 'new-contact',
+    sheet: 'NewContactSheet',
+    link: 'quotes',
+    steps: pressButtons('New quote', 'New contact'),
+  },
+  {
+    name: 'quote',
+    screen: 'QuoteDetail',
+    ...draftQuote,
+    extraVariants: DETAIL_STATES,
+  },
   {
     name: 'quote-line',
+    sheet: 'LineSheet',
     ...draftQuote,
-    variants: ['phone', 'small'],
+    extraVariants: ['field-errors'],
     async steps({page}) {
       await getButton(page, 'Add item').click();
       await page.getByLabel('Description').fill('shel');
       await page.getByText('Oak shelving').waitFor();
     },
   },
-  {name: 'quote-email', ...draftQuote, steps: pressButtons('Email quote')},
+  {name: 'quote-texts', ...draftQuote, steps: pressButtons('Edit')},
   {
-    name: 'quote-sent',
-    login: 'office',
-    link: linkToRecord('quotes', 'juniper'),
+    name: 'quote-email',
+    sheet: 'EmailSheet',
+    ...draftQuote,
+    extraVariants: FORM_STATES,
+    steps: pressButtons('Email quote'),
   },
+  {name: 'quote-sent', link: linkToRecord('quotes', 'juniper')},
   {
     name: 'quote-convert',
-    login: 'office',
+    sheet: 'ConvertSheet',
     link: linkToRecord('quotes', 'okafor'),
     steps: pressButtons('Convert to project'),
   },
-];
+].map(scene => ({login: 'admin', ...scene}));

@@ -1,35 +1,61 @@
-const {getButton} = require('../../browser/actions');
+const {linkToRecord, pressButtons} = require('../sceneSteps');
+const {
+  DETAIL_STATES,
+  FORM_STATES,
+  LIST_STATES,
+  SEARCH_STATES,
+} = require('../states');
 
-const linkToMarco = async ({api}) => {
-  const {items} = await api.get('/employees', {search: 'marco'});
-  return `employees/${items[0].id}`;
-};
+const marco = {link: linkToRecord('employees', 'marco')};
 
 module.exports = [
-  {name: 'alerts', link: 'alerts', isMain: true},
-  {name: 'alerts-empty', link: 'alerts', login: 'emptyAdmin'},
-  {name: 'settings', link: 'settings', isMain: true},
-  {name: 'company', link: 'settings/company', isMain: true},
-  {name: 'pay-rules', link: 'settings/pay-rules', isMain: true},
-  {name: 'employees', link: 'employees', isMain: true},
-  {name: 'employee', link: linkToMarco, isMain: true},
+  {
+    name: 'alerts',
+    screen: 'Alerts',
+    link: 'alerts',
+    extraVariants: [...LIST_STATES, 'tall'],
+  },
+  {name: 'settings', screen: 'Settings', link: 'settings'},
+  {
+    name: 'company',
+    screen: 'CompanyForm',
+    link: 'settings/company',
+    extraVariants: FORM_STATES,
+  },
+  {
+    name: 'pay-rules',
+    screen: 'PayRulesForm',
+    link: 'settings/pay-rules',
+    extraVariants: FORM_STATES,
+  },
+  {
+    name: 'employees',
+    screen: 'Employees',
+    link: 'employees',
+    extraVariants: SEARCH_STATES,
+  },
+  {
+    name: 'employee',
+    screen: 'EmployeeDetail',
+    ...marco,
+    extraVariants: DETAIL_STATES,
+  },
   {
     name: 'employee-rate',
-    link: linkToMarco,
-    steps: ({page}) => getButton(page, 'Change rate').click(),
+    sheet: 'RateSheet',
+    ...marco,
+    steps: pressButtons('Change rate'),
   },
   {
     name: 'employee-deactivate',
-    link: linkToMarco,
-    steps: async ({page}) => {
-      await getButton(page, 'More actions').click();
-      await getButton(page, 'Deactivate').click();
-    },
+    ...marco,
+    steps: pressButtons('More actions', 'Deactivate'),
   },
   {
     name: 'employee-form',
+    screen: 'EmployeeForm',
     link: 'employees',
-    isMain: true,
-    steps: ({page}) => getButton(page, 'Add employee').click(),
+    extraVariants: ['field-errors'],
+    steps: pressButtons('Add employee'),
   },
 ].map(scene => ({login: 'admin', ...scene}));

@@ -15,7 +15,10 @@ async function returnFromLogin(page) {
 }
 
 module.exports = [
-  {name: 'sign-in', isMain: true},
+  {
+    name: 'sign-in',
+    variants: ['phone', 'small', 'dark', 'large-text', 'tablet'],
+  },
   {
     name: 'failed',
     async steps({page}) {

@@ -1,9 +1,7 @@
-const {getButton, getVisibleText, openTab} = require('../../browser/actions');
-const {
-  failRequests,
-  goOffline,
-  stallRequests,
-} = require('../../browser/network');
+const {getButton, getVisibleText} = require('../../browser/actions');
+const {goOffline} = require('../../browser/network');
+const {pressButtons} = require('../sceneSteps');
+const {DETAIL_STATES, LIST_STATES} = require('../states');
 
 async function findEntryLink(api, isMatch) {
   const {entries} = await api.get('/timesheet');
@@ -13,88 +11,37 @@ async function findEntryLink(api, isMatch) {
 const getFinishedEntryLink = ({api}) =>
   findEntryLink(api, entry => entry.status === 'submitted');
 
-/** Returns steps that press the named buttons in order. */
-const pressButtons =
-  (...names) =>
-  async ({page}) => {
-    for (const name of names) {
-      await getButton(page, name).last().click();
-    }
-  };
+const finishedEntry = {login: 'jess', link: getFinishedEntryLink};
 
 module.exports = [
-  {name: 'time', login: 'marco', link: 'time', isMain: true},
-  {name: 'time-idle', login: 'jess', link: 'time'},
-  {
-    name: 'time-last-week',
-    login: 'luis',
-    link: 'time',
-    steps: pressButtons('Previous week'),
-  },
+  {name: 'time', screen: 'Time', extraVariants: LIST_STATES},
+  {name: 'time-idle', login: 'jess'},
+  {name: 'time-last-week', login: 'luis', steps: pressButtons('Previous week')},
   {
     name: 'time-paused-offline',
-    login: 'marco',
-    link: 'time',
-    steps: async ({page}) => {
+    async steps({page}) {
       await goOffline(page);
       await getButton(page, 'Pause').click();
       await getVisibleText(page, 'Waiting to sync').waitFor();
     },
   },
-  {
-    name: 'time-loading',
-    login: 'jess',
-    link: 'time',
-    beforeOpen: ({page}) => stallRequests(page, '/timesheet'),
-  },
-  {
-    name: 'time-error',
-    login: 'jess',
-    link: 'time',
-    beforeOpen: ({page}) =>
-      failRequests(page, '/timesheet', {status: 500, code: 'internal'}),
-  },
-  {
-    name: 'timer-bar',
-    login: 'marco',
-    link: 'time',
-    isMain: true,
-    steps: ({page}) => openTab(page, 'Jobs'),
-  },
-  {
-    name: 'timer-on-job',
-    login: 'marco',
-    variants: ['phone', 'large-text'],
-    link: async ({api}) => {
-      const {timers} = await api.get('/timesheet');
-      const {items} = await api.get('/jobs');
-      const {workOrderId} = timers.at(-1);
-      return `jobs/${items.find(job => job.workOrder.id === workOrderId).id}`;
-    },
-  },
-  {
-    name: 'timer-picker',
-    login: 'office',
-    link: 'time',
-    steps: pressButtons('Start a timer'),
-  },
-  {
-    name: 'timer-finish',
-    login: 'marco',
-    link: 'time',
-    steps: pressButtons('Finish'),
-  },
+  {name: 'timer-picker', login: 'office', steps: pressButtons('Start a timer')},
+  {name: 'timer-finish', sheet: 'FinishSheet', steps: pressButtons('Finish')},
   {
     name: 'entry-form',
-    login: 'marco',
-    link: 'time',
-    isMain: true,
-    steps: pressButtons('Add time', 'Save'),
+    screen: 'TimeEntryForm',
+    extraVariants: ['field-errors'],
+    steps: pressButtons('Add time'),
   },
   {
-    name: 'entry-changed',
-    login: 'marco',
-    isMain: true,
+    name: 'date-picker',
+    sheet: 'DateTimeSheet',
+    steps: pressButtons('Add time', /^Date, /),
+  },
+  {
+    name: 'entry',
+    screen: 'OwnTimeEntry',
+    extraVariants: DETAIL_STATES,
     link: ({api}) => findEntryLink(api, entry => entry.source === 'admin_edit'),
   },
   {
@@ -102,16 +49,11 @@ module.exports = [
     login: 'luis',
     link: ({api}) => findEntryLink(api, entry => entry.flags.length > 0),
   },
-  {
-    name: 'entry-correct',
-    login: 'jess',
-    link: getFinishedEntryLink,
-    steps: pressButtons('Correct'),
-  },
+  {name: 'entry-correct', ...finishedEntry, steps: pressButtons('Correct')},
   {
     name: 'entry-delete',
-    login: 'jess',
-    link: getFinishedEntryLink,
+    sheet: 'DeleteEntrySheet',
+    ...finishedEntry,
     steps: pressButtons('Delete'),
   },
-];
+].map(scene => ({login: 'marco', link: 'time', ...scene}));

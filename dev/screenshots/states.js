@@ -1,0 +1,75 @@
+const {
+  abortRequests,
+  failRequests,
+  stallRequests,
+} = require('../browser/network');
+
+// Every path but those of the session, which the app needs to show any screen.
+const DATA_PATH_PATTERN = /^\/(?!me$|company$|auth\/)/;
+
+const getDataPath = scene => scene.dataPath ?? DATA_PATH_PATTERN;
+
+const failData =
+  problem =>
+  ({page, scene}) =>
+    failRequests(page, getDataPath(scene), problem);
+
+/** Save is the last button of every form screen and form sheet. */
+async function pressSave(page) {
+  const dialogs = page.getByRole('dialog');
+  const form = (await dialogs.count()) > 0 ? dialogs.last() : page;
+  await form.getByRole('button').last().click();
+}
+
+/** The states that any screen can be in. Each needs a page load of its own. */
+const STATES = {
+  loading: {
+    beforeOpen: ({page, scene}) => stallRequests(page, getDataPath(scene)),
+  },
+  empty: {login: 'emptyAdmin'},
+  'no-results': {
+    apply: ({page}) => page.getByRole('searchbox').last().fill('zinc roof'),
+  },
+  error: {beforeOpen: failData()},
+  uncached: {
+    beforeOpen: ({page, scene}) => abortRequests(page, getDataPath(scene)),
+  },
+  denied: {beforeOpen: failData({status: 403, code: 'forbidden'})},
+  'not-found': {beforeOpen: failData({status: 404, code: 'not_found'})},
+  'field-errors': {
+    async apply({page}) {
+      await failRequests(page, '/');
+      for (const field of await page.getByRole('textbox').all()) {
+        await field.clear();
+      }
+      await pressSave(page);
+    },
+  },
+  saving: {
+    async apply({page}) {
+      await stallRequests(page, '/');
+      await pressSave(page);
+    },
+  },
+  'save-failed': {
+    async apply({page}) {
+      await failRequests(page, '/');
+      await pressSave(page);
+    },
+  },
+};
+
+const QUERY_STATES = ['loading', 'error', 'offline', 'uncached'];
+const LIST_STATES = [...QUERY_STATES, 'empty'];
+const SEARCH_STATES = [...LIST_STATES, 'no-results'];
+const DETAIL_STATES = [...QUERY_STATES, 'denied', 'not-found'];
+const FORM_STATES = ['field-errors', 'saving', 'save-failed'];
+
+module.exports = {
+  STATES,
+  QUERY_STATES,
+  LIST_STATES,
+  SEARCH_STATES,
+  DETAIL_STATES,
+  FORM_STATES,
+};

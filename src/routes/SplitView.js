@@ -13,6 +13,7 @@ import useMe from '~hooks/useMe';
 import {createStyles} from '~theme';
 import GuardedScreen from './GuardedScreen';
 import {ScreensContext, SelectedDetailContext} from './routeContexts';
+import TabBarAccessories from './TabBarAccessories';
 import {canOpenScreen} from './tabs';
 
 /** Returns the navigation objects of both panes, in which `detailRoute` selects instead of pushing. */
@@ -78,7 +79,7 @@ const SplitView = ({screen, navigation, route}) => {
           icon={PanelLeft}
           tone="neutral"
           title="Nothing selected"
-          message="Choose from the list to see the details here."
+          message="Choose from the list to see more."
         />
       </>
     );
@@ -94,6 +95,10 @@ const SplitView = ({screen, navigation, route}) => {
             placement={{...placement, isPane: isSplit}}
           />
         </SelectedDetailContext>
+        {/* As on a phone, an open detail decides: a job has its own timer. */}
+        <TabBarAccessories
+          screen={isSplit && detailParams ? detailScreen : screen}
+        />
       </View>
       {isSplit && (
         <>

@@ -54,6 +54,6 @@ const TabButton = ({
   );
 };
 
-const useStyles = createStyles(() => ({badge: {top: -7, right: -9}}));
+const useStyles = createStyles(() => ({badge: {top: -10, right: -11}}));
 
 export default TabButton;

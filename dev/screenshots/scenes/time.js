@@ -36,7 +36,7 @@ module.exports = [
   {
     name: 'date-picker',
     sheet: 'DateTimeSheet',
-    steps: pressButtons('Add time', /^Date, /),
+    steps: pressButtons('Add time', /^Start date, /),
   },
   {
     name: 'entry',

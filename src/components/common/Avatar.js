@@ -1,14 +1,19 @@
-import sumBy from 'lodash-es/sumBy';
 import {View} from 'react-native';
 import {createStyles, useTheme} from '~theme';
 import {getInitials} from '~utils/textFormat';
 import Text from './Text';
 
 const TONES = ['info', 'success', 'warning', 'danger'];
+const HASH_MODULUS = 65521;
+
+const hashText = text =>
+  [...text].reduce(
+    (hash, letter) => (hash * 33 + letter.codePointAt(0)) % HASH_MODULUS,
+    0,
+  );
 
 // Derived from the name, so that a person has one colour on every screen.
-const getTone = name =>
-  TONES[sumBy([...name], letter => letter.codePointAt(0)) % TONES.length];
+const getTone = name => TONES[hashText(name) % TONES.length];
 
 const Avatar = ({
   name,

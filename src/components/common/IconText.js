@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {createStyles} from '~theme';
+import {scaleLineLimit} from '~utils/lineLimit';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -13,7 +14,7 @@ const IconText = ({icon, color = 'textSecondary', ...textProps}) => {
       <Text
         variant="caption"
         color={color}
-        numberOfLines={1}
+        numberOfLines={scaleLineLimit(1)}
         style={styles.text}
         {...textProps}
       />

@@ -70,7 +70,7 @@ const useStyles = createStyles(({colors, spacing, typography}) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 112,
+    minHeight: 90,
     maxHeight: 260,
     paddingVertical: spacing.md,
     lineHeight: typography.body.lineHeight,

@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
-/** A button that dims while pressed or disabled. Without `onPress` it is a plain view. */
+/** A button that dims while pressed, or disabled and not busy. Without `onPress` it is a plain view. */
 const Touchable = ({onPress, disabled, role = 'button', style, ...props}) => {
   if (!onPress) {
     return <View style={[style, disabled && styles.disabled]} {...props} />;
@@ -14,7 +14,7 @@ const Touchable = ({onPress, disabled, role = 'button', style, ...props}) => {
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

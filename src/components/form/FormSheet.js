@@ -11,6 +11,7 @@ const FormSheet = ({
   form,
   saveLabel,
   saveIcon,
+  isDestructive,
   successMessage,
   ...sheetProps
 }) => {
@@ -43,6 +44,7 @@ const FormSheet = ({
             form={form}
             saveLabel={saveLabel}
             saveIcon={saveIcon}
+            isDestructive={isDestructive}
             onSave={saveAndClose}
           />
         }

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {createStyles} from '~theme';
+import {scaleLineLimit} from '~utils/lineLimit';
 import Icon from '../common/Icon';
 import IconCircle from '../common/IconCircle';
 import Text from '../common/Text';
@@ -45,11 +46,13 @@ const ListRow = ({
             variant="subheading"
             color={titleColor}
             weight={titleWeight}
-            numberOfLines={titleLines}>
+            numberOfLines={scaleLineLimit(titleLines)}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" numberOfLines={subtitleLines}>
+            <Text
+              variant="caption"
+              numberOfLines={scaleLineLimit(subtitleLines)}>
               {subtitle}
             </Text>
           )}

@@ -80,10 +80,21 @@ const BottomSheet = ({
         <GestureDetector gesture={panGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.grabber} />
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
-            {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+            {Boolean(subtitle) && (
+              <Text
+                variant="caption"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            )}
           </View>
         </GestureDetector>
         <IconButton

@@ -70,7 +70,7 @@ const useAttachmentPicker = onPick => {
             ),
         },
         {
-          label: 'Take a photo',
+          label: 'Take photo',
           icon: Camera,
           onPress: () => pickFrom(photoPicker.takePhoto, 'camera'),
         },

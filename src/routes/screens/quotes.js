@@ -1,6 +1,17 @@
 import {OFFICE_ROLES} from '~domain/roles';
+import usePagedQuery from '~hooks/usePagedQuery';
 import QuoteDetailScreen from '~screens/quotes/QuoteDetailScreen';
 import QuotesScreen from '~screens/quotes/QuotesScreen';
+import {useListQuotesInfiniteQuery} from '~services/quoteService';
+
+const useQuotesSubtitle = () => {
+  const {items, hasNextPage} = usePagedQuery(useListQuotesInfiniteQuery, {
+    status: 'sent',
+  });
+  return items.length > 0
+    ? `${items.length}${hasNextPage ? '+' : ''} waiting for an answer`
+    : 'Write, send and follow up';
+};
 
 export default [
   {
@@ -9,6 +20,7 @@ export default [
     roles: OFFICE_ROLES,
     path: 'quotes',
     detailRoute: 'QuoteDetail',
+    useSubtitle: useQuotesSubtitle,
   },
   {
     name: 'QuoteDetail',

@@ -82,7 +82,7 @@ describe('unsent actions', () => {
   test('show the reason once refused', async () => {
     await openMeWithAction(refuseNote);
 
-    expect(screen.getByText("Couldn't sync")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t sync')).toBeOnTheScreen();
     expect(screen.getByText(/no longer exists/)).toBeOnTheScreen();
   });
 

@@ -96,7 +96,7 @@ test('warns before closing a period that is not over', async () => {
 
   await pressButton('Close pay period');
 
-  expect(screen.getByText(/The period is not over/)).toBeOnTheScreen();
+  expect(screen.getByText(/The period isn’t over/)).toBeOnTheScreen();
 });
 
 test('says when the amount changed during the confirmation', async () => {

@@ -50,7 +50,7 @@ const CompanyFormScreen = () => {
   return (
     <FormScreen
       title="Company details"
-      subtitle="Shown on quotes and signed documents"
+      subtitle="Shown on quotes and documents"
       form={form}
       successMessage="Company details saved">
       <TextField name="name" label="Name" type="name" required />

@@ -61,7 +61,7 @@ const PayRulesFormScreen = () => {
       title="Overtime and pay periods"
       subtitle="Overtime is paid at 1.5 × the rate"
       form={form}
-      successMessage="Pay rules saved">
+      successMessage="Settings saved">
       <SwitchField
         name="hasDailyOvertime"
         label="Daily overtime"
@@ -74,7 +74,7 @@ const PayRulesFormScreen = () => {
           suffix="hours"
           min={1}
           max={24}
-          required
+          required="Enter the hours in a regular day."
         />
       )}
       <DecimalField
@@ -83,7 +83,7 @@ const PayRulesFormScreen = () => {
         suffix="hours"
         min={1}
         max={168}
-        required
+        required="Enter the hours in a regular week."
       />
       <SectionHeader title="Pay period" />
       <SegmentedField

@@ -81,7 +81,11 @@ const TimeScreen = ({navigation}) => {
                 weeksAgo === 0 ? 'No time yet this week' : 'No time that week'
               }
               message="Start a timer when you begin work, or add time that you missed."
-              action={{label: 'Add missed time', onPress: addTime}}
+              action={{
+                label: 'Add missed time',
+                variant: 'secondary',
+                onPress: addTime,
+              }}
             />
           </QueryState>
         }

@@ -204,7 +204,7 @@ describe('an own entry', () => {
     await pressButton('Delete');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong day');
 
-    await pressButton('Delete time');
+    await pressButton('Delete entry');
 
     expect(server.db.timeEntries[0].deletedAt).toBeDefined();
     expect(await screen.findByText('No time yet this week')).toBeOnTheScreen();

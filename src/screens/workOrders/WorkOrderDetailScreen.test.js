@@ -119,7 +119,7 @@ it('keeps a photo attached offline until it can be uploaded', async () => {
   });
   await phone.setOffline(true);
   await pressButton('Add attachment');
-  await pressButton('Take a photo');
+  await pressButton('Take photo');
   expect(screen.getByText('Uploads when you’re online')).toBeOnTheScreen();
 
   await phone.setOffline(false);

@@ -189,7 +189,7 @@ describe('attachments', () => {
     });
 
     await pressButton('Add attachment');
-    await pressButton('Take a photo');
+    await pressButton('Take photo');
 
     expect(screen.getByText(/Allow access to your camera/)).toBeOnTheScreen();
   });

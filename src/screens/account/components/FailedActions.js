@@ -70,7 +70,7 @@ const FailedActions = () => {
   }
   return (
     <>
-      <SectionHeader title="Couldn't sync" />
+      <SectionHeader title="Couldn’t sync" />
       {failedActions.map(action => (
         <FailedActionCard key={action.id} action={action} />
       ))}

@@ -23,10 +23,11 @@ const DeleteEntrySheet = ({entry}) => {
       )}`}
       form={form}
       saveLabel="Delete entry"
+      isDestructive
       saveIcon={Trash}
       successMessage="Entry deleted">
       <Text color="textSecondary">
-        {`${entry.employeeName} will not be paid for it, and it cannot be restored.`}
+        {`${entry.employeeName} won’t be paid for it, and it can’t be restored.`}
       </Text>
       <ReasonField />
     </FormSheet>

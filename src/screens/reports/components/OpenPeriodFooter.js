@@ -13,7 +13,7 @@ import {formatEntryCount} from '../reportText';
 
 const describeObstacle = ({from, totals}, today) => {
   if (today < from) {
-    return 'This pay period has not started yet.';
+    return 'This pay period hasn’t started yet.';
   }
   if (totals.runningEntryCount > 0) {
     return 'Stop the running timers first.';
@@ -30,7 +30,7 @@ const describeClosing = ({to, payable, currency}, status, today) => {
   }
   const lateTimeWarning =
     today <= to
-      ? ' The period is not over: time recorded from now on is paid only if you reopen it.'
+      ? ' The period isn’t over: time recorded from now on is paid only if you reopen it.'
       : '';
   return `This locks its time and stores ${amount} as paid.${lateTimeWarning}`;
 };

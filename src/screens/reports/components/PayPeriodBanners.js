@@ -18,7 +18,7 @@ const describeStatus = ({status}, {totals, unready, payable, currency}) => {
           tone: 'success',
           icon: Lock,
           message:
-            'Its time is locked, and changes to rates or settings do not alter it.',
+            'Its time is locked, and changes to rates or settings don’t alter it.',
         };
   }
   if (status === 'reopened') {

@@ -24,15 +24,16 @@ const DeleteEntrySheet = ({entry}) => {
 
   return (
     <FormSheet
-      title="Delete this time?"
+      title="Delete this entry?"
       subtitle={joinDetails(
         getTargetTitle(entry),
         formatDateTimeRange(entry.start, entry.end),
       )}
       form={form}
-      saveLabel="Delete time"
+      saveLabel="Delete entry"
+      isDestructive
       saveIcon={Trash}
-      successMessage="Time deleted">
+      successMessage="Entry deleted">
       <TextField
         name="editReason"
         label="Reason"

@@ -75,7 +75,7 @@ const ChecklistField = () => {
   return (
     <Field
       label="Checklist"
-      hint="The crew ticks these off on site."
+      hint="The crew checks these off on site."
       error={error}>
       <ReorderableList
         items={steps}

@@ -22,7 +22,7 @@ const WorkOrderCrew = ({workOrder: {crew, assignedSeconds}}) => (
     />
     {crew.length === 0 ? (
       <Card>
-        <Text color="textSecondary">Nobody is booked on this yet.</Text>
+        <Text color="textSecondary">Nobody is assigned to this yet.</Text>
       </Card>
     ) : (
       <Group>

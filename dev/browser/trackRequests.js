@@ -14,7 +14,7 @@ function trackRequests(page) {
     openRequests.add(request);
     requestCount += 1;
   });
-  page.on('requestfinished', request => openRequests.delete(request));
+  page.on('response', response => openRequests.delete(response.request()));
   page.on('requestfailed', request => openRequests.delete(request));
   page.on('domcontentloaded', () => openRequests.clear());
 

@@ -62,4 +62,4 @@ function selectShots(options) {
     );
 }
 
-module.exports = {SCREENSHOTS_DIRECTORY, loadScenes, selectShots};
+module.exports = {SCREENSHOTS_DIRECTORY, selectShots};

@@ -13,9 +13,9 @@ const PROJECTS = {
   },
   patel: {
     name: 'Patel & Rowe meeting rooms', status: 'completed', site: [45.5197, -122.6771],
-    phases: [['Panelling', -19, -13], ['Storage wall', -12, -9]],
+    phases: [['Paneling', -19, -13], ['Storage wall', -12, -9]],
     workOrders: {
-      acousticPanels: ['Acoustic panelling', -19, -13, '08:00-16:00', 'sam theo'],
+      acousticPanels: ['Acoustic paneling', -19, -13, '08:00-16:00', 'sam theo'],
       storageWall: ['Storage wall', -12, -9, '08:00-16:00', 'sam theo'],
     },
   },

@@ -31,12 +31,12 @@ const CONTACTS = {
 // By contact key: description, quantity, notes.
 const REQUIREMENTS = {
   ridgeway: [
-    ['Frameless glass panel', '2', '10 mm toughened, 900 × 2000'],
+    ['Frameless glass panel', '2', '10 mm tempered, 900 × 2000'],
     ['Site survey', '1', ''],
     ['Shower door with brushed nickel hinges', '1', 'Opens outward'],
   ],
   chen: [
-    ['Oak shelving, per metre', '7.5', 'Alcoves either side of the chimney'],
+    ['Oak shelving, per meter', '7.5', 'Alcoves either side of the chimney'],
     ['Window seat with storage', '1', 'Match the existing skirting'],
   ],
   brennan: [['Fitted wardrobe', '2', 'Sloped ceiling on the left']],
@@ -61,7 +61,7 @@ const QUOTES = {
     notes: 'Appliances are supplied by the client.',
     lines: [
       ['Shaker kitchen unit, painted', '14', '420.00', '0.1'],
-      ['Quartz worktop, per metre', '5.2', '480.00', '0.1'],
+      ['Quartz worktop, per meter', '5.2', '480.00', '0.1'],
       ['Installation, per hour', '48', '58.00', '0'],
       ['Removal and disposal', '1', '480.00', '0'],
     ],
@@ -69,14 +69,14 @@ const QUOTES = {
   sullivan: {
     actions: ['mark-sent', 'decline'],
     ageDays: 24,
-    lines: [['Cedar decking, per square metre', '28', '135.00', '0.1']],
+    lines: [['Cedar decking, per square meter', '28', '135.00', '0.1']],
   },
   harborDental: {
     actions: ACCEPTED,
     ageDays: 19,
     lines: [
       ['Reception desk in white oak', '1', '4200.00', '0.1'],
-      ['Glass partition, per metre', '6', '390.00', '0.1'],
+      ['Glass partition, per meter', '6', '390.00', '0.1'],
       ['Installation, per hour', '24', '58.00', '0'],
     ],
   },
@@ -84,7 +84,7 @@ const QUOTES = {
     actions: ['mark-sent'],
     ageDays: 10,
     lines: [
-      ['Library shelving in walnut, per metre', '9', '410.00', '0.1'],
+      ['Library shelving in walnut, per meter', '9', '410.00', '0.1'],
       ['Installation, per hour', '16', '58.00', '0'],
     ],
   },
@@ -102,7 +102,7 @@ const QUOTES = {
     notes: 'We work after closing time, so you stay open throughout.',
     lines: [
       ['Service counter with pastry display', '1', '3600.00', '0.1'],
-      ['Oak shelving, per metre', '4.5', '120.00', '0.1'],
+      ['Oak shelving, per meter', '4.5', '120.00', '0.1'],
       ['Installation, per hour', '14', '58.00', '0'],
     ],
   },

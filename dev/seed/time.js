@@ -88,24 +88,38 @@ async function recordHistory({employees}, key, assignments, firstIndex) {
   }
 }
 
-/** Marco is on the job that is under way, after a supplier run, or else on the road. */
-async function startMarcosTimer({employees: {marco}, assignments}) {
+function findCurrentAssignment({assignments}, employee) {
   const now = Date.now();
-  const current = assignments.find(
+  return assignments.find(
     ({employeeId, start, end}) =>
-      employeeId === marco.id &&
+      employeeId === employee.id &&
       Date.parse(start) <= now &&
       now < Date.parse(end),
   );
+}
+
+async function startPriyasTimer(context) {
+  const {priya} = context.employees;
+  const current = findCurrentAssignment(context, priya);
+  if (current) {
+    const {workOrderId, start} = current;
+    await startTimer(priya, {workOrderId}, Date.parse(start));
+  }
+}
+
+/** Marco is on the job that is under way, after a supplier run, or else on the road. */
+async function startMarcosTimer(context) {
+  const {marco} = context.employees;
+  const current = findCurrentAssignment(context, marco);
   if (!current) {
-    return startTimer(marco, {activity: 'travel'}, now - 10 * MINUTE_MS);
+    return startTimer(marco, {activity: 'travel'}, Date.now() - 10 * MINUTE_MS);
   }
   const start = Date.parse(current.start);
-  await startTimer(marco, {activity: 'supplier_run'}, start - 35 * MINUTE_MS);
+  await startTimer(marco, {activity: 'supplier_run'}, start - 25 * MINUTE_MS);
   return startTimer(marco, {workOrderId: current.workOrderId}, start);
 }
 
-/** Records time for every assignment that has ended, and leaves one timer running. */
+/** Records time for every assignment that has ended, and leaves timers running. */
 module.exports = async function seedTime(context) {
   const {employees, assignments, getInstant} = context;
   const todayStart = Date.parse(getInstant(0, '00:00'));
@@ -123,4 +137,5 @@ module.exports = async function seedTime(context) {
     }),
   );
   await startMarcosTimer(context);
+  await startPriyasTimer(context);
 };

@@ -40,6 +40,12 @@ module.exports = [
   {name: 'project-without-plan', link: linkToRecord('projects', 'Orchard')},
   {name: 'project-menu', ...kitchen, steps: pressButtons('More actions')},
   {
+    name: 'project-status',
+    sheet: 'PickerSheet',
+    ...kitchen,
+    steps: chooseAction('Change status'),
+  },
+  {
     name: 'project-on-hold',
     ...kitchen,
     async steps({page}) {

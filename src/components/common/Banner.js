@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {View} from 'react-native';
 import {createStyles, useTheme} from '~theme';
 import FadeIn from './FadeIn';
 import Icon from './Icon';
@@ -35,20 +36,22 @@ const Banner = ({
     <FadeIn aria-live="polite" style={style}>
       <Touchable onPress={onPress} style={[styles.banner, {backgroundColor}]}>
         <Icon icon={icon} color={tone} size={18} />
-        <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          variant="label"
-          weight="medium"
-          color={tone}
-          style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.body}>
+          <Text
+            role={tone === 'danger' ? 'alert' : undefined}
+            variant="label"
+            weight="medium"
+            color={tone}
+            style={styles.message}>
+            {message}
+          </Text>
+          {action && <LinkButton color={tone} {...action} />}
+        </View>
         {Boolean(detail) && (
           <Text variant="label" weight="medium" color={tone}>
             {detail}
           </Text>
         )}
-        {action && <LinkButton color={tone} {...action} />}
         {onPress && <Icon icon={ChevronRight} color={tone} size={18} />}
       </Touchable>
     </FadeIn>
@@ -65,7 +68,17 @@ const useStyles = createStyles(({radii, sizes, spacing}) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
-  message: {flex: 1},
+  // The action drops below a message that leaves no room beside it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  message: {flexShrink: 1},
 }));
 
 export default Banner;

@@ -1,11 +1,11 @@
 import {ActivityIndicator} from 'react-native';
-import {createStyles, useTheme} from '~theme';
+import {createStyles, MAX_FONT_SCALE, useTheme} from '~theme';
 import {getButtonColors} from './buttonColors';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `fill` shares a Row's width equally; `isLoading` also disables the button. */
+/** `fill` shares a Row's width equally, so its label scales less; `isLoading` also disables the button. */
 const Button = ({
   label,
   icon,
@@ -43,6 +43,7 @@ const Button = ({
         variant={isCompact ? 'label' : 'subheading'}
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={fill ? 1.4 : MAX_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>

@@ -104,7 +104,11 @@ const BottomSheet = ({
           style={styles.closeButton}
         />
         {isScrollable ? (
-          <KeyboardScrollView contentContainerStyle={styles.content}>
+          <KeyboardScrollView
+            contentContainerStyle={[
+              styles.content,
+              footer && styles.contentAboveFooter,
+            ]}>
             {children}
           </KeyboardScrollView>
         ) : (
@@ -152,10 +156,11 @@ const useStyles = createStyles(({colors, radii, sizes}) => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
   },
+  contentAboveFooter: {paddingBottom: spacing.sm},
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
 }));

@@ -7,16 +7,17 @@ import {
   CheckboxRow,
   EmptyState,
   PagedList,
-  PermissionBanner,
   Screen,
   SearchField,
 } from '~components';
 import {describeContact, matchesContact} from '~domain/contacts';
 import useAddressBook from '~hooks/contacts/useAddressBook';
 import useAddressBookImport from '~hooks/contacts/useAddressBookImport';
+import {useDevice} from '~providers/DeviceProvider';
 import {formatNumber} from '~utils/numberFormat';
 
 const AddressBookScreen = ({navigation}) => {
+  const {systemBrowser} = useDevice();
   const addressBook = useAddressBook();
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
@@ -28,7 +29,16 @@ const AddressBookScreen = ({navigation}) => {
   if (addressBook.isDenied) {
     return (
       <Screen title="Address book">
-        <PermissionBanner message="Crewsquare isn’t allowed to read your contacts. Allow it in Settings to pick from them. Only those that you pick are uploaded." />
+        <EmptyState
+          icon={BookUser}
+          tone="warning"
+          title="Allow access to your contacts"
+          message="Crewsquare needs it to list them here. Only those that you pick are uploaded."
+          action={{
+            label: 'Open Settings',
+            onPress: () => systemBrowser.openSettings(),
+          }}
+        />
       </Screen>
     );
   }
@@ -77,7 +87,7 @@ const AddressBookScreen = ({navigation}) => {
             icon={BookUser}
             title="Your address book is empty"
             action={{
-              label: 'Add a contact by hand',
+              label: 'Add a contact',
               onPress: () => navigation.replace('ContactForm'),
             }}
           />

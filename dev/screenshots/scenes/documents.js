@@ -141,6 +141,13 @@ module.exports = [
     screen: 'Updates',
     steps: openActivity('See all updates'),
   },
+  {
+    name: 'latest-updates',
+    screen: 'LatestUpdates',
+    login: 'office',
+    link: 'updates',
+    extraVariants: LIST_STATES,
+  },
   {...job, name: 'update-form', screen: 'UpdateForm', steps: composeUpdate},
   {
     ...job,

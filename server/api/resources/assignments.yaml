@@ -5,10 +5,28 @@ paths:
       summary: Assignments by start; a field user gets only their own
       x-roles: [admin, office, field]
       parameters:
-        - {name: from, in: query, description: The first local date, schema: {$ref: '#/components/schemas/Date'}}
-        - {name: to, in: query, description: The last local date, schema: {$ref: '#/components/schemas/Date'}}
-        - {name: employeeId, in: query, schema: {$ref: '#/components/schemas/Id'}}
-        - {name: workOrderId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: from,
+            in: query,
+            description: The first local date,
+            schema: {$ref: '#/components/schemas/Date'},
+          }
+        - {
+            name: to,
+            in: query,
+            description: The last local date,
+            schema: {$ref: '#/components/schemas/Date'},
+          }
+        - {
+            name: employeeId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
+        - {
+            name: workOrderId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {name: includeCancelled, in: query, schema: {type: boolean}}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
@@ -108,8 +126,16 @@ paths:
           in: query
           description: When given, an assignment that has been moved since is not cancelled
           schema: {$ref: '#/components/schemas/Version'}
-        - {name: previousStart, in: query, schema: {$ref: '#/components/schemas/PreviousInstant'}}
-        - {name: previousEnd, in: query, schema: {$ref: '#/components/schemas/PreviousInstant'}}
+        - {
+            name: previousStart,
+            in: query,
+            schema: {$ref: '#/components/schemas/PreviousInstant'},
+          }
+        - {
+            name: previousEnd,
+            in: query,
+            schema: {$ref: '#/components/schemas/PreviousInstant'},
+          }
       responses:
         '204': {description: Cancelled}
   /assignments/{id}/reassign:
@@ -187,7 +213,8 @@ components:
         employeeName: {type: string}
         employeePhone: {type: string}
         workOrderTitle: {type: string}
-        workOrderStatus: {type: string, enum: [open, scheduled, in_progress, done]}
+        workOrderStatus:
+          {type: string, enum: [open, scheduled, in_progress, done]}
         address: {type: string}
         projectId: {$ref: '#/components/schemas/Id'}
         projectName: {type: string}

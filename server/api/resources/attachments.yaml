@@ -5,7 +5,11 @@ paths:
       summary: Attachments, oldest first
       x-roles: [admin, office, field]
       parameters:
-        - {name: workOrderId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: workOrderId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -78,7 +82,8 @@ components:
   schemas:
     Attachment:
       type: object
-      required: [id, workOrderId, fileUrl, fileName, mimeType, sizeBytes, createdAt]
+      required:
+        [id, workOrderId, fileUrl, fileName, mimeType, sizeBytes, createdAt]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         workOrderId: {$ref: '#/components/schemas/Id'}

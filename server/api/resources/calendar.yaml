@@ -40,7 +40,8 @@ components:
           description: The active, and the inactive who have an assignment in the range; field employees first
           type: array
           items: {$ref: '#/components/schemas/CalendarEmployee'}
-        assignments: {type: array, items: {$ref: '#/components/schemas/Assignment'}}
+        assignments:
+          {type: array, items: {$ref: '#/components/schemas/Assignment'}}
         timeOff: {type: array, items: {$ref: '#/components/schemas/TimeOff'}}
     CalendarEmployee:
       type: object
@@ -98,7 +99,16 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/Availability'}}
     Availability:
       type: object
-      required: [employeeId, name, role, status, weekSeconds, addedOvertimeSeconds, conflicts]
+      required:
+        [
+          employeeId,
+          name,
+          role,
+          status,
+          weekSeconds,
+          addedOvertimeSeconds,
+          conflicts,
+        ]
       properties:
         employeeId: {$ref: '#/components/schemas/Id'}
         name: {type: string}
@@ -112,7 +122,8 @@ components:
           description: The overtime that the windows would add
           type: integer
           format: int64
-        conflicts: {type: array, items: {$ref: '#/components/schemas/ScheduleConflict'}}
+        conflicts:
+          {type: array, items: {$ref: '#/components/schemas/ScheduleConflict'}}
     ScheduleConflict:
       type: object
       description: >-

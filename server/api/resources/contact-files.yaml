@@ -56,12 +56,15 @@ components:
           description: The headers of the columns whose values are not imported
           type: array
           items: {type: string}
-        rows: {type: array, items: {$ref: '#/components/schemas/ContactImportRow'}}
+        rows:
+          {type: array, items: {$ref: '#/components/schemas/ContactImportRow'}}
     ContactImportRow:
       type: object
-      required: [rowNumber, outcome, name, companyName, phone, email, address, type]
+      required:
+        [rowNumber, outcome, name, companyName, phone, email, address, type]
       properties:
-        rowNumber: {type: integer, description: The row's number in a spreadsheet}
+        rowNumber:
+          {type: integer, description: The row's number in a spreadsheet}
         outcome: {type: string, enum: [added, duplicate, refused]}
         refusal: {$ref: '#/components/schemas/ImportRefusal'}
         name: {type: string}

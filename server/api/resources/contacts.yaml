@@ -6,7 +6,11 @@ paths:
       x-roles: [admin, office, field]
       parameters:
         - {$ref: '#/components/parameters/Search'}
-        - {name: type, in: query, schema: {$ref: '#/components/schemas/ContactType'}}
+        - {
+            name: type,
+            in: query,
+            schema: {$ref: '#/components/schemas/ContactType'},
+          }
         - {$ref: '#/components/parameters/Archived'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
@@ -37,10 +41,26 @@ paths:
       summary: Up to 5 contacts, archived or not, with the same name, phone number or email
       x-roles: [admin, office]
       parameters:
-        - {name: name, in: query, schema: {$ref: '#/components/schemas/ShortText'}}
-        - {name: phone, in: query, schema: {$ref: '#/components/schemas/ShortText'}}
-        - {name: email, in: query, schema: {$ref: '#/components/schemas/ShortText'}}
-        - {name: excludeId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: name,
+            in: query,
+            schema: {$ref: '#/components/schemas/ShortText'},
+          }
+        - {
+            name: phone,
+            in: query,
+            schema: {$ref: '#/components/schemas/ShortText'},
+          }
+        - {
+            name: email,
+            in: query,
+            schema: {$ref: '#/components/schemas/ShortText'},
+          }
+        - {
+            name: excludeId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
       responses:
         '200':
           description: The likely duplicates, on one page
@@ -119,7 +139,8 @@ components:
     ContactType: {type: string, enum: [client, supplier, other]}
     Contact:
       type: object
-      required: [id, name, companyName, phone, email, address, type, createdAt, version]
+      required:
+        [id, name, companyName, phone, email, address, type, createdAt, version]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         name: {type: string}
@@ -164,10 +185,18 @@ components:
         type: {$ref: '#/components/schemas/ContactType'}
     ContactDependents:
       type: object
-      required: [requirementCount, draftQuoteCount, sentQuoteCount, projectCount, futureAssignmentCount]
+      required:
+        [
+          requirementCount,
+          draftQuoteCount,
+          sentQuoteCount,
+          projectCount,
+          futureAssignmentCount,
+        ]
       properties:
         requirementCount: {type: integer}
         draftQuoteCount: {type: integer}
-        sentQuoteCount: {type: integer, description: 'Sent, accepted and declined quotes'}
+        sentQuoteCount:
+          {type: integer, description: 'Sent, accepted and declined quotes'}
         projectCount: {type: integer}
         futureAssignmentCount: {type: integer}

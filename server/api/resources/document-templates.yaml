@@ -73,7 +73,12 @@ paths:
         A placeholder with no value stays in the text.
       x-roles: [admin, office]
       parameters:
-        - {name: projectId, in: query, required: true, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: projectId,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
       responses:
         '200':
           description: The text
@@ -94,7 +99,8 @@ components:
       type: object
       required: [items, nextCursor]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/DocumentTemplate'}}
+        items:
+          {type: array, items: {$ref: '#/components/schemas/DocumentTemplate'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
     NewDocumentTemplate:
       type: object

@@ -5,7 +5,11 @@ paths:
       summary: Documents, newest first. Field users get no drafts and no archived ones
       x-roles: [admin, office, field]
       parameters:
-        - {name: projectId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: projectId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Archived'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
@@ -132,7 +136,19 @@ components:
     Document:
       description: Only an edit of `title` or `body` increases `version`.
       type: object
-      required: [id, projectId, projectName, clientName, clientEmail, title, body, status, version, createdAt]
+      required:
+        [
+          id,
+          projectId,
+          projectName,
+          clientName,
+          clientEmail,
+          title,
+          body,
+          status,
+          version,
+          createdAt,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         projectId: {$ref: '#/components/schemas/Id'}

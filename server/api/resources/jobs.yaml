@@ -38,7 +38,22 @@ components:
     Job:
       description: An assignment as its employee sees it. `id` and `version` are the assignment's.
       type: object
-      required: [id, version, start, end, status, workOrder, project, client, crew, attachments, checklist, documents, updates]
+      required:
+        [
+          id,
+          version,
+          start,
+          end,
+          status,
+          workOrder,
+          project,
+          client,
+          crew,
+          attachments,
+          checklist,
+          documents,
+          updates,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         version: {$ref: '#/components/schemas/Version'}

@@ -133,7 +133,19 @@ components:
           maxLength: 30
     CloseCheck:
       type: object
-      required: [from, to, currency, totals, payable, payments, unready, withoutRate, missingDays, timeOff]
+      required:
+        [
+          from,
+          to,
+          currency,
+          totals,
+          payable,
+          payments,
+          unready,
+          withoutRate,
+          missingDays,
+          timeOff,
+        ]
       properties:
         from: {$ref: '#/components/schemas/Date'}
         to: {$ref: '#/components/schemas/Date'}

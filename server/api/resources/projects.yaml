@@ -7,8 +7,16 @@ paths:
       x-roles: [admin, office, field]
       parameters:
         - {$ref: '#/components/parameters/Search'}
-        - {name: status, in: query, schema: {$ref: '#/components/schemas/ProjectStatus'}}
-        - {name: contactId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: status,
+            in: query,
+            schema: {$ref: '#/components/schemas/ProjectStatus'},
+          }
+        - {
+            name: contactId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Archived'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
@@ -88,10 +96,22 @@ paths:
               schema: {$ref: '#/components/schemas/Project'}
 components:
   schemas:
-    ProjectStatus: {type: string, enum: [planned, active, on_hold, completed, cancelled]}
+    ProjectStatus:
+      {type: string, enum: [planned, active, on_hold, completed, cancelled]}
     Project:
       type: object
-      required: [id, contactId, contactName, name, status, workOrderCount, doneWorkOrderCount, createdAt, version]
+      required:
+        [
+          id,
+          contactId,
+          contactName,
+          name,
+          status,
+          workOrderCount,
+          doneWorkOrderCount,
+          createdAt,
+          version,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         contactId: {$ref: '#/components/schemas/Id'}
@@ -116,7 +136,13 @@ components:
     ProjectSummary:
       type: object
       description: Absent in lists and for field users. Time on archived work orders counts; their estimates do not.
-      required: [estimatedSeconds, assignedSeconds, workedSeconds, archivedWorkOrderCount]
+      required:
+        [
+          estimatedSeconds,
+          assignedSeconds,
+          workedSeconds,
+          archivedWorkOrderCount,
+        ]
       properties:
         estimatedSeconds: {$ref: '#/components/schemas/Seconds'}
         assignedSeconds: {$ref: '#/components/schemas/Seconds'}

@@ -7,8 +7,16 @@ paths:
       x-roles: [admin, office]
       parameters:
         - {$ref: '#/components/parameters/Search'}
-        - {name: status, in: query, schema: {$ref: '#/components/schemas/QuoteStatus'}}
-        - {name: contactId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: status,
+            in: query,
+            schema: {$ref: '#/components/schemas/QuoteStatus'},
+          }
+        - {
+            name: contactId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -87,14 +95,27 @@ components:
     QuoteStatus: {type: string, enum: [draft, sent, accepted, declined]}
     QuoteSummary:
       type: object
-      required: [id, contactId, contactName, number, status, description, subtotal, taxTotal, total, createdAt]
+      required:
+        [
+          id,
+          contactId,
+          contactName,
+          number,
+          status,
+          description,
+          subtotal,
+          taxTotal,
+          total,
+          createdAt,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         contactId: {$ref: '#/components/schemas/Id'}
         contactName: {type: string}
         number: {type: string}
         status: {$ref: '#/components/schemas/QuoteStatus'}
-        description: {type: string, description: The start of the first line's description}
+        description:
+          {type: string, description: The start of the first line's description}
         subtotal: {$ref: '#/components/schemas/Money'}
         taxTotal: {$ref: '#/components/schemas/Money'}
         total: {$ref: '#/components/schemas/Money'}
@@ -110,7 +131,22 @@ components:
     Quote:
       type: object
       description: revisionId is the quote that replaced this one; answeredAt is when it was accepted or declined.
-      required: [id, contactId, contact, number, status, lines, subtotal, taxTotal, total, notes, terms, createdAt, version]
+      required:
+        [
+          id,
+          contactId,
+          contact,
+          number,
+          status,
+          lines,
+          subtotal,
+          taxTotal,
+          total,
+          notes,
+          terms,
+          createdAt,
+          version,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         contactId: {$ref: '#/components/schemas/Id'}
@@ -131,7 +167,8 @@ components:
         version: {$ref: '#/components/schemas/Version'}
     QuoteLine:
       type: object
-      required: [id, description, quantity, unitPrice, taxRate, lineTotal, sortOrder]
+      required:
+        [id, description, quantity, unitPrice, taxRate, lineTotal, sortOrder]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         description: {type: string}
@@ -181,4 +218,5 @@ components:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/QuoteSuggestion'}}
+        items:
+          {type: array, items: {$ref: '#/components/schemas/QuoteSuggestion'}}

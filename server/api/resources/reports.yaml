@@ -116,9 +116,14 @@ components:
         runningSeconds: {$ref: '#/components/schemas/Seconds'}
         lateSeconds: {$ref: '#/components/schemas/LateSeconds'}
         unapprovedEntryCount: {type: integer}
-        flaggedEntryCount: {type: integer, description: The unapproved entries that have a flag}
+        flaggedEntryCount:
+          {type: integer, description: The unapproved entries that have a flag}
         runningEntryCount: {type: integer}
-        hasLateChanges: {type: boolean, description: The entries of a closed day no longer give what was paid}
+        hasLateChanges:
+          {
+            type: boolean,
+            description: The entries of a closed day no longer give what was paid,
+          }
         regularPay: {$ref: '#/components/schemas/PayAmount'}
         overtimePay: {$ref: '#/components/schemas/PayAmount'}
         totalPay: {$ref: '#/components/schemas/PayAmount'}
@@ -233,7 +238,15 @@ components:
     ProjectReportRow:
       description: The estimate and totalWorkedSeconds cover the work orders with time in the range, over all dates
       type: object
-      required: [projectId, name, estimatedSeconds, assignedSeconds, workedSeconds, totalWorkedSeconds]
+      required:
+        [
+          projectId,
+          name,
+          estimatedSeconds,
+          assignedSeconds,
+          workedSeconds,
+          totalWorkedSeconds,
+        ]
       properties:
         projectId: {$ref: '#/components/schemas/Id'}
         name: {type: string}

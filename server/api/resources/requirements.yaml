@@ -5,7 +5,12 @@ paths:
       summary: A contact's requirements, oldest first
       x-roles: [admin, office]
       parameters:
-        - {name: contactId, in: query, required: true, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: contactId,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:

@@ -26,8 +26,16 @@ paths:
       summary: Signatures, latest first
       x-roles: [admin, office, field]
       parameters:
-        - {name: documentId, in: query, schema: {$ref: '#/components/schemas/Id'}}
-        - {name: projectId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: documentId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
+        - {
+            name: projectId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -53,13 +61,26 @@ components:
   schemas:
     Signature:
       type: object
-      required: [id, documentId, documentVersion, signerName, signedAt, capturedBy, capturedByName]
+      required:
+        [
+          id,
+          documentId,
+          documentVersion,
+          signerName,
+          signedAt,
+          capturedBy,
+          capturedByName,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         documentId: {$ref: '#/components/schemas/Id'}
         documentVersion: {$ref: '#/components/schemas/Version'}
         signerName: {type: string}
-        strokesSvg: {type: string, description: Left out in lists of documents and in jobs}
+        strokesSvg:
+          {
+            type: string,
+            description: Left out in lists of documents and in jobs,
+          }
         signedAt: {$ref: '#/components/schemas/Instant'}
         capturedBy: {$ref: '#/components/schemas/Id'}
         capturedByName: {type: string}

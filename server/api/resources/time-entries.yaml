@@ -6,8 +6,16 @@ paths:
       description: With from or to, those that touch the range. A field user gets only their own.
       x-roles: [admin, office, field]
       parameters:
-        - {name: employeeId, in: query, schema: {$ref: '#/components/schemas/Id'}}
-        - {name: workOrderId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: employeeId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
+        - {
+            name: workOrderId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {name: from, in: query, schema: {$ref: '#/components/schemas/Date'}}
         - {name: to, in: query, schema: {$ref: '#/components/schemas/Date'}}
         - name: deleted
@@ -78,7 +86,12 @@ paths:
       description: Stops the entry's timer. The entry stays in the history and is never paid.
       x-roles: [admin, office, field]
       parameters:
-        - {name: editReason, in: query, required: true, schema: {$ref: '#/components/schemas/RequiredLongText'}}
+        - {
+            name: editReason,
+            in: query,
+            required: true,
+            schema: {$ref: '#/components/schemas/RequiredLongText'},
+          }
         - {name: isOffline, in: query, schema: {type: boolean}}
       responses:
         '204': {description: Deleted}
@@ -97,16 +110,40 @@ paths:
               schema: {$ref: '#/components/schemas/TimeEntryHistory'}
 components:
   schemas:
-    Activity: {type: string, enum: [travel, supplier_run, workshop, office, other]}
+    Activity:
+      {type: string, enum: [travel, supplier_run, workshop, office, other]}
     TimeEntryStatus: {type: string, enum: [running, submitted, approved]}
     TimeEntryFlag:
       type: string
       description: An entry needs review while it has a flag and is not approved.
-      enum: [auto_stopped, long_duration, overlap, unassigned, clock_skew, employee_edited, changed_after_review, period_closed]
+      enum:
+        [
+          auto_stopped,
+          long_duration,
+          overlap,
+          unassigned,
+          clock_skew,
+          employee_edited,
+          changed_after_review,
+          period_closed,
+        ]
     TimeEntry:
       type: object
       description: Is on a work order or an activity, and has no end while it runs.
-      required: [id, employeeId, employeeName, start, source, status, flags, note, editReason, isLocked, version]
+      required:
+        [
+          id,
+          employeeId,
+          employeeName,
+          start,
+          source,
+          status,
+          flags,
+          note,
+          editReason,
+          isLocked,
+          version,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         employeeId: {$ref: '#/components/schemas/Id'}
@@ -120,12 +157,14 @@ components:
         end: {$ref: '#/components/schemas/Instant'}
         source: {type: string, enum: [timer, manual, admin_edit]}
         status: {$ref: '#/components/schemas/TimeEntryStatus'}
-        flags: {type: array, items: {$ref: '#/components/schemas/TimeEntryFlag'}}
+        flags:
+          {type: array, items: {$ref: '#/components/schemas/TimeEntryFlag'}}
         note: {type: string}
         editedBy: {$ref: '#/components/schemas/Id'}
         editedByName: {type: string}
         editReason: {type: string}
-        isLocked: {type: boolean, description: Whether it touches a closed pay period}
+        isLocked:
+          {type: boolean, description: Whether it touches a closed pay period}
         deletedAt: {$ref: '#/components/schemas/Instant'}
         version: {$ref: '#/components/schemas/Version'}
     TimeEntryList:
@@ -185,7 +224,16 @@ components:
         type:
           description: synced is a timer action that arrived after the entry had ended
           type: string
-          enum: [created, edited, deleted, approved, break_inserted, stopped, synced]
+          enum:
+            [
+              created,
+              edited,
+              deleted,
+              approved,
+              break_inserted,
+              stopped,
+              synced,
+            ]
         changedBy: {$ref: '#/components/schemas/Id'}
         changedByName: {type: string}
         changedAt: {$ref: '#/components/schemas/Instant'}

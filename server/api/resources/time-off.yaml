@@ -5,8 +5,17 @@ paths:
       summary: Time off by last date
       x-roles: [admin, office]
       parameters:
-        - {name: from, in: query, description: Leaves out time off that ends earlier, schema: {$ref: '#/components/schemas/Date'}}
-        - {name: employeeId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: from,
+            in: query,
+            description: Leaves out time off that ends earlier,
+            schema: {$ref: '#/components/schemas/Date'},
+          }
+        - {
+            name: employeeId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:

@@ -112,7 +112,8 @@ components:
         haltedAt: {$ref: '#/components/schemas/Instant'}
         endedAt: {$ref: '#/components/schemas/Instant'}
         isFinished: {type: boolean, description: Whether a Finish has arrived}
-        flags: {type: array, items: {$ref: '#/components/schemas/TimeEntryFlag'}}
+        flags:
+          {type: array, items: {$ref: '#/components/schemas/TimeEntryFlag'}}
     Timesheet:
       type: object
       required: [from, to, timers, entries, assignedDays]

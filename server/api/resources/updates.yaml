@@ -5,7 +5,11 @@ paths:
       summary: Updates, newest first
       x-roles: [admin, office, field]
       parameters:
-        - {name: projectId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: projectId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - name: workOrderId
           in: query
           description: Keeps the work order's updates and those about its whole project
@@ -85,7 +89,12 @@ paths:
               required: [id, file]
               properties:
                 id: {$ref: '#/components/schemas/Id'}
-                file: {type: string, format: binary, description: 'JPEG, PNG, WebP, GIF or HEIC'}
+                file:
+                  {
+                    type: string,
+                    format: binary,
+                    description: 'JPEG, PNG, WebP, GIF or HEIC',
+                  }
       responses:
         '201':
           description: The photo
@@ -96,7 +105,19 @@ components:
   schemas:
     Update:
       type: object
-      required: [id, projectId, projectName, authorId, authorName, text, photoUrls, photoCount, version, createdAt]
+      required:
+        [
+          id,
+          projectId,
+          projectName,
+          authorId,
+          authorName,
+          text,
+          photoUrls,
+          photoCount,
+          version,
+          createdAt,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         projectId: {$ref: '#/components/schemas/Id'}
@@ -106,8 +127,13 @@ components:
         authorId: {$ref: '#/components/schemas/Id'}
         authorName: {type: string}
         text: {type: string}
-        photoUrls: {type: array, items: {type: string}, description: Paths of this API}
-        photoCount: {type: integer, description: Includes the photos that have not been uploaded yet}
+        photoUrls:
+          {type: array, items: {type: string}, description: Paths of this API}
+        photoCount:
+          {
+            type: integer,
+            description: Includes the photos that have not been uploaded yet,
+          }
         version: {$ref: '#/components/schemas/Version'}
         createdAt: {$ref: '#/components/schemas/Instant'}
     UpdateList:
@@ -125,7 +151,13 @@ components:
         projectId: {$ref: '#/components/schemas/Id'}
         workOrderId: {$ref: '#/components/schemas/Id'}
         text: {$ref: '#/components/schemas/LongText'}
-        photoCount: {type: integer, minimum: 0, maximum: 10, description: The number of photos that will follow}
+        photoCount:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 10,
+            description: The number of photos that will follow,
+          }
         createdAt: {$ref: '#/components/schemas/Instant'}
     UpdatePatch:
       type: object

@@ -9,15 +9,29 @@ paths:
       x-roles: [admin, office, field]
       parameters:
         - {$ref: '#/components/parameters/Search'}
-        - {name: projectId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {
+            name: projectId,
+            in: query,
+            schema: {$ref: '#/components/schemas/Id'},
+          }
         - name: status
           in: query
           explode: false
-          schema: {type: array, maxItems: 4, items: {$ref: '#/components/schemas/WorkOrderStatus'}}
+          schema:
+            {
+              type: array,
+              maxItems: 4,
+              items: {$ref: '#/components/schemas/WorkOrderStatus'},
+            }
         - name: projectStatus
           in: query
           explode: false
-          schema: {type: array, maxItems: 5, items: {$ref: '#/components/schemas/ProjectStatus'}}
+          schema:
+            {
+              type: array,
+              maxItems: 5,
+              items: {$ref: '#/components/schemas/ProjectStatus'},
+            }
         - {name: latestFirst, in: query, schema: {type: boolean}}
         - {$ref: '#/components/parameters/Archived'}
         - {$ref: '#/components/parameters/Cursor'}
@@ -118,8 +132,16 @@ components:
     WorkOrderStatus: {type: string, enum: [open, scheduled, in_progress, done]}
     Latitude: {type: number, format: double, minimum: -90, maximum: 90}
     Longitude: {type: number, format: double, minimum: -180, maximum: 180}
-    NullableLatitude: {type: number, format: double, minimum: -90, maximum: 90, nullable: true}
-    NullableLongitude: {type: number, format: double, minimum: -180, maximum: 180, nullable: true}
+    NullableLatitude:
+      {type: number, format: double, minimum: -90, maximum: 90, nullable: true}
+    NullableLongitude:
+      {
+        type: number,
+        format: double,
+        minimum: -180,
+        maximum: 180,
+        nullable: true,
+      }
     EstimatedHours:
       description: Stored with 2 decimals
       type: number
@@ -161,8 +183,10 @@ components:
           description: Everyone with an active assignment to it or time on it, by name
           type: array
           items: {$ref: '#/components/schemas/WorkOrderCrewMember'}
-        assignedSeconds: {type: integer, format: int64, description: Absent for field users}
-        workedSeconds: {type: integer, format: int64, description: Absent for field users}
+        assignedSeconds:
+          {type: integer, format: int64, description: Absent for field users}
+        workedSeconds:
+          {type: integer, format: int64, description: Absent for field users}
         checklist:
           description: Absent in lists
           type: array
@@ -183,8 +207,10 @@ components:
         id: {$ref: '#/components/schemas/Id'}
         name: {type: string}
         phone: {type: string}
-        assignedSeconds: {type: integer, format: int64, description: Absent for field users}
-        workedSeconds: {type: integer, format: int64, description: Absent for field users}
+        assignedSeconds:
+          {type: integer, format: int64, description: Absent for field users}
+        workedSeconds:
+          {type: integer, format: int64, description: Absent for field users}
     WorkOrderList:
       type: object
       required: [items, nextCursor]

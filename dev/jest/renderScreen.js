@@ -7,6 +7,8 @@ import {advanceTime, createTestPhone} from './testPhone';
 
 // Longer than the closing animation of a sheet or dialog.
 const TRANSITION_MS = 300;
+// Longer than useDebouncedValue's delay.
+const DEBOUNCE_MS = 500;
 
 /** Presses the element with `role` and `name`, and lets the transition end. */
 export const pressByRole = async (role, name) => {
@@ -15,6 +17,12 @@ export const pressByRole = async (role, name) => {
 };
 
 export const pressButton = name => pressByRole('button', name);
+
+/** Types `text` into the input with `label`, and lets a debounced search run. */
+export const enterText = async (label, text) => {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(DEBOUNCE_MS);
+};
 
 /** Opens a date or time picker with the button, and chooses `instant` in it. */
 export const pickInstant = async (buttonName, instant) => {

@@ -41,11 +41,8 @@ const EmployeeFormScreen = ({route}) => {
     record: query.data,
     toFormValues,
     fieldNames: {last_admin: 'role'},
-    onSave: (values, {id, version}) =>
-      (isNew
-        ? createEmployee({id, ...values})
-        : updateEmployee({id, version, ...values})
-      ).unwrap(),
+    onCreate: (values, id) => createEmployee({id, ...values}).unwrap(),
+    onSave: (values, target) => updateEmployee({...target, ...values}).unwrap(),
   });
   const sendsInvitation = isNew && isEmailConfigured;
 

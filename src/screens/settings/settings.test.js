@@ -1,7 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createProblem} from '../../../dev/jest/fakeRoutes';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+} from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
 
 const openAsAdmin = async (link, editDatabase = () => {}) => {
@@ -10,9 +14,6 @@ const openAsAdmin = async (link, editDatabase = () => {}) => {
   await renderApp(phone, {signInAs: 'admin', link});
   return phone.server;
 };
-
-const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const findFelix = db => db.employees.find(({id}) => id === 'field');
 
@@ -144,4 +145,21 @@ it('leads from an employee to their hours', async () => {
 
   const [request] = server.getRequests('GET /time-entries');
   expect(request.query.employeeId).toBe('field');
+});
+
+it('keeps a correction made after the response to Add was lost', async () => {
+  const server = await openAsAdmin('employees');
+  await pressButton('Add employee');
+  await enterText('Name', 'Mei Chn');
+  await enterText('Email', 'mei@example.com');
+  await enterText('Hourly rate', '30');
+  server.dropNextResponse('POST /employees');
+  await pressButton('Add and invite');
+
+  await enterText('Name', 'Mei Chen');
+  await pressButton('Add and invite');
+
+  expect(
+    server.db.employees.filter(({name}) => name.startsWith('Mei')),
+  ).toMatchObject([{name: 'Mei Chen'}]);
 });

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
+import {formatCount} from './numberFormat';
 
 export const ACTIVITIES = {
   travel: {label: 'Travel', icon: Truck},
@@ -64,6 +65,8 @@ export const FLAGS = {
     description: 'This arrived or changed after its pay period was closed.',
   },
 };
+
+export const formatEntryCount = count => formatCount(count, 'entry', 'entries');
 
 /** Names the work order or the activity of a timer or an entry. */
 export const getTargetTitle = ({workOrderTitle, activity}) =>

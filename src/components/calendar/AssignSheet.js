@@ -1,7 +1,6 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {BottomSheet, QueryState, SelectField} from '~components';
+import {SelectField} from '~components';
 import {
   getDefaultSchedule,
   MAX_EXTRA_DAY_COUNT,
@@ -15,7 +14,6 @@ import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
 import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
 import {buildAssignAction} from '~services/scheduleService';
-import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {describeWorkOrder, formatFirstNames} from '~utils/scheduleFormat';
 import {joinDetails} from '~utils/textFormat';
 import CrewField from './CrewField';
@@ -23,9 +21,14 @@ import ExtraDaysField from './ExtraDaysField';
 import ScheduleSheet from './ScheduleSheet';
 import WindowFields from './WindowFields';
 
-const TITLE = 'Assign a job';
-
-const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
+/** Assigns a work order to several people on several days. See useAssignSheet. */
+const AssignSheet = ({
+  workOrder: firstWorkOrder,
+  employeeId,
+  date,
+  start,
+  close,
+}) => {
   const {timeZone} = useCompany();
   const format = useFormat();
   const today = useToday();
@@ -81,7 +84,7 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
 
   return (
     <ScheduleSheet
-      title={TITLE}
+      title="Assign a job"
       verb="Assign"
       allowsOvernight
       schedule={schedule}
@@ -124,20 +127,6 @@ const AssignForm = ({firstWorkOrder, employeeId, date, start, close}) => {
       <CrewField label="Crew" schedule={schedule} />
     </ScheduleSheet>
   );
-};
-
-/** Assigns a work order to several people on several days. See useAssignSheet. */
-const AssignSheet = ({workOrderId, workOrder, ...props}) => {
-  const query = useGetWorkOrderQuery(workOrderId ?? skipToken);
-
-  if (workOrderId && !query.data) {
-    return (
-      <BottomSheet title={TITLE}>
-        <QueryState query={query} isCompact />
-      </BottomSheet>
-    );
-  }
-  return <AssignForm firstWorkOrder={workOrder ?? query.data} {...props} />;
 };
 
 export default AssignSheet;

@@ -2,7 +2,11 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {FormScreen, TextField} from '~components';
 import useSaveForm from '~hooks/useSaveForm';
-import {pressButton, renderScreen} from '../../../dev/jest/renderScreen';
+import {
+  enterText,
+  pressButton,
+  renderScreen,
+} from '../../../dev/jest/renderScreen';
 
 const RECORD = {id: 'contact', version: 1, name: 'Dana', phone: '555-0100'};
 
@@ -33,14 +37,12 @@ const renderForm = async ({
   return {onSave, loadRecord: value => act(async () => setRecord(value))};
 };
 
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const failOnce = error => jest.fn().mockRejectedValueOnce(error);
 
 describe('saving', () => {
   test('passes trimmed values with the record’s id and version', async () => {
     const {onSave} = await renderForm({record: RECORD});
-    await typeText('Name', ' Dana W ');
+    await enterText('Name', ' Dana W ');
 
     await pressButton('Save');
 
@@ -52,7 +54,7 @@ describe('saving', () => {
 
   test('leaves with a toast and no question', async () => {
     await renderForm();
-    await typeText('Name', 'Dana');
+    await enterText('Name', 'Dana');
 
     await pressButton('Save');
 
@@ -63,7 +65,7 @@ describe('saving', () => {
 
   test('refuses a required field of spaces', async () => {
     const {onSave} = await renderForm();
-    await typeText('Name', '  ');
+    await enterText('Name', '  ');
 
     await pressButton('Save');
 
@@ -96,7 +98,7 @@ describe('saving', () => {
 describe('a failed save', () => {
   test('says that it needs a connection and keeps the input', async () => {
     await renderForm({onSave: failOnce({status: 0, code: 'offline'})});
-    await typeText('Name', 'Dana');
+    await enterText('Name', 'Dana');
 
     await pressButton('Save');
 
@@ -132,9 +134,9 @@ describe('a failed save', () => {
 
 describe('a save whose response was lost', () => {
   const saveTwice = async secondName => {
-    await typeText('Name', 'Dana');
+    await enterText('Name', 'Dana');
     await pressButton('Save');
-    await typeText('Name', secondName);
+    await enterText('Name', secondName);
     await pressButton('Save');
   };
   const loseFirstResponse = () =>
@@ -190,7 +192,7 @@ describe('a record that someone else changed', () => {
 
   test('does not advance the version of an edited form', async () => {
     const {onSave, loadRecord} = await renderForm({record: RECORD});
-    await typeText('Name', 'Mine');
+    await enterText('Name', 'Mine');
     await loadRecord(current);
 
     await pressButton('Save');
@@ -201,7 +203,7 @@ describe('a record that someone else changed', () => {
   test('is merged with the edits after a stale save', async () => {
     const onSave = failOnce({code: 'stale_version', current});
     await renderForm({record: RECORD, onSave});
-    await typeText('Name', 'Mine');
+    await enterText('Name', 'Mine');
 
     await pressButton('Save');
     expect(screen.getByText(/Someone else changed this/)).toBeOnTheScreen();
@@ -222,7 +224,7 @@ describe('a record that someone else changed', () => {
       current: {...current, version: 3},
     });
     await renderForm({record: RECORD, onSave});
-    await typeText('Name', 'Mine');
+    await enterText('Name', 'Mine');
 
     await pressButton('Save');
     await pressButton('Save');
@@ -242,7 +244,7 @@ describe('going back', () => {
 
   test('keeps the input on Keep editing', async () => {
     await renderForm();
-    await typeText('Name', 'Dana');
+    await enterText('Name', 'Dana');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -252,7 +254,7 @@ describe('going back', () => {
 
   test('leaves on Discard', async () => {
     await renderForm();
-    await typeText('Name', 'Dana');
+    await enterText('Name', 'Dana');
 
     await pressButton('Back');
     await pressButton('Discard');

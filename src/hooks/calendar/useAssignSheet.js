@@ -3,8 +3,8 @@ import AssignSheet from '~components/calendar/AssignSheet';
 import useOverlay from '~hooks/useOverlay';
 
 /**
- * Returns `openAssignSheet({workOrderId, employeeId, date, start})`. All are
- * optional; `start` is an instant, and a loaded `workOrder` can replace its id.
+ * Returns `openAssignSheet({workOrder, employeeId, date, start})`. All are
+ * optional; `start` is an instant.
  */
 const useAssignSheet = () => {
   const openOverlay = useOverlay();

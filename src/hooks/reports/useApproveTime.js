@@ -1,10 +1,10 @@
 import useAction from '~hooks/useAction';
 import {useApproveTimeEntriesMutation} from '~services/timeReviewService';
-import {formatCount} from '~utils/numberFormat';
+import {formatEntryCount} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
 
 export const showApprovalToast = ({approvedCount}) =>
-  showToast(`${formatCount(approvedCount, 'entry', 'entries')} approved`);
+  showToast(`${formatEntryCount(approvedCount)} approved`);
 
 /**
  * Returns [approveEntries(entries), isApproving]. It names each entry's version,

@@ -4,7 +4,7 @@ import {CallButton, EmptyState, ListRow, PagedList, Screen} from '~components';
 import useAlerts from '~hooks/alerts/useAlerts';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import {formatCount} from '~utils/numberFormat';
 import {ALERT_TYPES} from './alertTypes';
 
@@ -27,7 +27,7 @@ const AlertsScreen = ({navigation}) => {
   const query = useAlerts();
   const format = useFormat();
   const {timeZone} = useCompany();
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
 
   const renderAlert = alert => {
     const {icon, tone, getTitle, describe, getRoute} = ALERT_TYPES[alert.type];

@@ -8,8 +8,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {getLocalDate} from '~domain/localDate';
-import {formatCount, formatDuration} from '~utils/numberFormat';
+import {formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
+import {formatEntryCount} from '~utils/timeLabels';
 
 const getCalendarRoute = ({at, employeeId}, {timeZone}) => [
   'Calendar',
@@ -24,9 +25,6 @@ const getWorkOrderRoute = ({recordId}) => [
   {workOrderId: recordId},
 ];
 const getQuoteRoute = ({recordId}) => ['QuoteDetail', {quoteId: recordId}];
-
-const formatEntryCount = ({entryCount}) =>
-  formatCount(entryCount, 'entry', 'entries');
 
 /** How each type of alert reads, and the route where it is fixed. `format` is useFormat's result. */
 export const ALERT_TYPES = {
@@ -52,7 +50,7 @@ export const ALERT_TYPES = {
     tone: 'danger',
     describe: (alert, format) =>
       joinDetails(
-        formatEntryCount(alert),
+        formatEntryCount(alert.entryCount),
         format.formatDateRange(alert.from, alert.to),
       ),
     getRoute: getEmployeePeriodRoute,
@@ -71,7 +69,9 @@ export const ALERT_TYPES = {
     icon: Flag,
     tone: 'warning',
     describe: (alert, format) =>
-      `${formatEntryCount(alert)} flagged since ${format.formatDate(alert.at)}`,
+      `${formatEntryCount(alert.entryCount)} flagged since ${format.formatDate(
+        alert.at,
+      )}`,
     getRoute: getEmployeePeriodRoute,
   },
   unscheduled: {

@@ -1,10 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildContact, buildRequirement} from '../../../dev/fakeServer/contacts';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
-import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
-
-const DEBOUNCE_MS = 500;
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+} from '../../../dev/jest/renderScreen';
+import {createTestPhone} from '../../../dev/jest/testPhone';
 
 const openApp = async (link, {signInAs = 'office', contact} = {}) => {
   const phone = createTestPhone();
@@ -20,11 +22,6 @@ const openApp = async (link, {signInAs = 'office', contact} = {}) => {
   phone.server.db.requirements.push(buildRequirement());
   await renderApp(phone, {signInAs, link});
   return phone;
-};
-
-const enterText = async (label, text) => {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(DEBOUNCE_MS);
 };
 
 describe('Contacts', () => {

@@ -1,8 +1,7 @@
-import Archive from 'lucide-react-native/icons/archive';
 import {useState} from 'react';
-import {Banner, Screen, SegmentedControl} from '~components';
+import {ArchivedBanner, Screen, SegmentedControl} from '~components';
 import useProjectActions from '~hooks/projects/useProjectActions';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import {useGetProjectQuery} from '~services/projectService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import {joinDetails} from '~utils/textFormat';
@@ -31,38 +30,25 @@ const getDefaultPart = project =>
     ? 'workOrders'
     : 'plan';
 
-const ArchivedBanner = ({project}) => {
-  const {restoreProject} = useProjectActions();
-  const isAdmin = useMe().role === 'admin';
-
-  return (
-    <Banner
-      tone="warning"
-      icon={Archive}
-      message={
-        isAdmin
-          ? 'This project is archived.'
-          : 'This project is archived. An admin can restore it.'
-      }
-      action={
-        isAdmin && {label: 'Restore', onPress: () => restoreProject(project)}
-      }
-    />
-  );
-};
-
 /** `route.params.part` chooses the part to start on. */
 const ProjectDetailScreen = ({route: {params}}) => {
   const query = withCurrentData(useGetProjectQuery(params.projectId));
   const [part, setPart] = useState(params.part);
   const project = getQueryData(query);
+  const {isAdmin} = useRole();
+  const {restoreProject} = useProjectActions();
   const {value, Content, isList} = PARTS.find(
     option => option.value === (part ?? getDefaultPart(project)),
   );
 
   const renderHeader = () => (
     <>
-      {project.archivedAt && <ArchivedBanner project={project} />}
+      {project.archivedAt && (
+        <ArchivedBanner
+          noun="project"
+          onRestore={isAdmin && (() => restoreProject(project))}
+        />
+      )}
       <ProjectSummary project={project} />
       <NextStepBanner
         project={project}

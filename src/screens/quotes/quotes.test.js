@@ -1,11 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildContact, buildRequirement} from '../../../dev/fakeServer/contacts';
 import {buildQuote, buildQuoteLine} from '../../../dev/fakeServer/quotes';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
-import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+} from '../../../dev/jest/renderScreen';
+import {createTestPhone} from '../../../dev/jest/testPhone';
 
-const DEBOUNCE_MS = 500;
 const SURVEY_LINE = buildQuoteLine({
   id: 'survey',
   description: 'Site survey',
@@ -23,11 +26,6 @@ const openQuote = async (
   editDatabase?.(phone.server.db);
   await renderApp(phone, {signInAs, link});
   return phone;
-};
-
-const enterText = async (label, text) => {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(DEBOUNCE_MS);
 };
 
 const listDescriptions = ({db}) =>

@@ -1,5 +1,5 @@
 import {SECONDS_PER_HOUR} from '~domain/localDate';
-import {formatCount, formatDuration} from '~utils/numberFormat';
+import {formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
 /** Reports show "0h" where a single duration would show "0m". */
@@ -23,8 +23,6 @@ export const formatExactHours = seconds => {
 
 export const formatHoursChange = seconds =>
   `${seconds > 0 ? '+' : ''}${formatHours(seconds)}`;
-
-export const formatEntryCount = count => formatCount(count, 'entry', 'entries');
 
 /** Describes the time in `totals` that is unapproved or running; empty if there is none. */
 export const describePendingTime = totals =>

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
@@ -10,7 +10,7 @@ import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildUpdate} from '../../../dev/fakeServer/updates';
 import {addOutboxFile} from '../../../dev/jest/fakeDevice';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton} from '../../../dev/jest/renderScreen';
+import {enterText, pressButton} from '../../../dev/jest/renderScreen';
 import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const PHOTO_ROUTE = 'POST /updates/:id/photos';
@@ -46,16 +46,13 @@ const choosePhotos = async count => {
   await pressButton('Choose photos');
 };
 
-const enterText = text =>
-  fireEvent.changeText(screen.getByLabelText('Update'), text);
-
 const listOutboxPaths = () =>
   [...device.fileStore.files.keys()].filter(path => path.startsWith('outbox/'));
 
 describe('the composer', () => {
   it('posts the text and photos to the job', async () => {
     await openComposer();
-    enterText('Units are in');
+    await enterText('Update', 'Units are in');
     await choosePhotos(2);
 
     await pressButton('Post update');
@@ -217,7 +214,7 @@ describe('the feed', () => {
     await pressButton(/^Actions for/);
     await pressButton('Edit text');
 
-    enterText('Corrected');
+    await enterText('Update', 'Corrected');
     await pressButton('Save');
 
     expect(server.db.updates).toMatchObject([{text: 'Corrected'}]);

@@ -8,7 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import {Group, ListRow, Stack, Text} from '~components';
 import useContacts from '~hooks/contacts/useContacts';
 import useCompany from '~hooks/useCompany';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
 import {formatCount} from '~utils/numberFormat';
 
@@ -16,7 +16,7 @@ import {formatCount} from '~utils/numberFormat';
 const FirstSteps = ({employees, projects}) => {
   const {navigate} = useNavigation();
   const company = useCompany();
-  const isAdmin = useMe().role === 'admin';
+  const {isAdmin} = useRole();
   const contactCount = useContacts().totalCount;
   const addWorkOrder = useAddWorkOrder();
 

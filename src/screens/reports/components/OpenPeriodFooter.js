@@ -8,8 +8,8 @@ import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
 import {useApproveUnflaggedTimeMutation} from '~services/timeReviewService';
 import {formatMoney} from '~utils/numberFormat';
+import {formatEntryCount} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
-import {formatEntryCount} from '../reportText';
 
 const describeObstacle = ({from, totals}, today) => {
   if (today < from) {

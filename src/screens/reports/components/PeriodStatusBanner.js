@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {Banner} from '~components';
-import useMe from '~hooks/useMe';
+import useRole from '~hooks/useRole';
 import {joinDetails} from '~utils/textFormat';
 import {describePendingTime} from '../reportText';
 
@@ -32,7 +32,7 @@ const describeStatus = (status, totals) => {
 /** Says how far the dates are from being paid. For an admin it opens their pay period. */
 const PeriodStatusBanner = ({totals, payPeriod}) => {
   const navigation = useNavigation();
-  const canOpen = useMe().role === 'admin' && Boolean(payPeriod);
+  const canOpen = useRole().isAdmin && Boolean(payPeriod);
   const status = describeStatus(payPeriod?.status, totals);
 
   if (!status) {

@@ -2,7 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import {Banner} from '~components';
 import usePicker from '~hooks/usePicker';
 import useRole from '~hooks/useRole';
-import {describeLateChange, formatEntryCount} from '../reportText';
+import {formatEntryCount} from '~utils/timeLabels';
+import {describeLateChange} from '../reportText';
 import PeriodStatusBanner from './PeriodStatusBanner';
 import PreviousPeriodBanner from './PreviousPeriodBanner';
 

@@ -63,4 +63,11 @@ export const routes = {
     }
     return job;
   },
+
+  'POST /assignments/:id/acknowledge': ({db, params, body}) => {
+    const job = findRecord(db.jobs, params.id);
+    if (job.status === 'assigned' && job.version === body.version) {
+      job.status = 'acknowledged';
+    }
+  },
 };

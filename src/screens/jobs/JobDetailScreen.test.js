@@ -129,7 +129,6 @@ describe('an acknowledgement made offline', () => {
   let job;
 
   beforeEach(async () => {
-    server.setRoute(ACKNOWLEDGE_ROUTE, () => ({}));
     job = await openJob({status: 'assigned'});
     await phone.setOffline(true);
     await pressButton('Acknowledge');

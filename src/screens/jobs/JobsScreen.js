@@ -1,7 +1,9 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import History from 'lucide-react-native/icons/history';
 
 import {
+  Banner,
   EmptyState,
   HeaderButton,
   List,
@@ -11,6 +13,7 @@ import {
 } from '~components';
 import {sumAssignedSeconds} from '~domain/jobs';
 import useFormat from '~hooks/useFormat';
+import useAcknowledgeJobs from '~hooks/jobs/useAcknowledgeJobs';
 import useJobs from '~hooks/jobs/useJobs';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import useSitePrompt from '~hooks/jobs/useSitePrompt';
@@ -35,6 +38,27 @@ const JobsScreen = ({navigation}) => {
   const selected = useSelectedDetail();
   // Job Detail, when open beside the list, shows its own prompt.
   const hasPrompt = prompt.job && prompt.job.id !== selected?.assignmentId;
+  const {unacknowledgedCount, acknowledgeJobs} = useAcknowledgeJobs(
+    upcomingDays.flatMap(day => day.jobs),
+  );
+  // A booking over several days would otherwise mean opening each of them.
+  const hasAcknowledgeAll = unacknowledgedCount > 1;
+
+  const header = (hasPrompt || hasAcknowledgeAll) && (
+    <>
+      {hasPrompt && (
+        <SitePromptCard job={prompt.job} onDismiss={prompt.dismissPrompt} />
+      )}
+      {hasAcknowledgeAll && (
+        <Banner
+          tone="warning"
+          icon={BellRing}
+          message={`${unacknowledgedCount} new or changed jobs`}
+          action={{label: 'Acknowledge all', onPress: acknowledgeJobs}}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -57,14 +81,7 @@ const JobsScreen = ({navigation}) => {
           sections={upcomingDays.map(buildSection)}
           renderItem={renderJob}
           isGrouped={false}
-          header={
-            hasPrompt && (
-              <SitePromptCard
-                job={prompt.job}
-                onDismiss={prompt.dismissPrompt}
-              />
-            )
-          }
+          header={header}
           onRefresh={query.refetch}
           empty={
             <EmptyState

@@ -38,6 +38,16 @@ it('says when no jobs are assigned', async () => {
   expect(screen.getByText('No jobs assigned.')).toBeVisible();
 });
 
+it('acknowledges several new jobs at once', async () => {
+  addJob('Doors', {status: 'assigned'});
+  addJob('Worktop', {status: 'assigned', ...TOMORROW});
+  await openJobs();
+
+  await pressButton('Acknowledge all');
+
+  expect(jobs.map(job => job.status)).toEqual(['acknowledged', 'acknowledged']);
+});
+
 it("shows a job's window, project, address and status", async () => {
   addJob('Fit units');
   await openJobs();

@@ -1,22 +1,14 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import {useDispatch} from 'react-redux';
 
 import {Banner} from '~components';
-import {needsAcknowledgement, wasChanged} from '~domain/jobs';
-import useAction from '~hooks/useAction';
-import useNow from '~hooks/useNow';
-import {enqueueAction} from '~redux/thunks/queue';
-import {buildAcknowledgeAction} from '~services/jobService';
+import {wasChanged} from '~domain/jobs';
+import useAcknowledgeJobs from '~hooks/jobs/useAcknowledgeJobs';
 
 const AcknowledgeBanner = ({job}) => {
-  const dispatch = useDispatch();
-  const now = useNow();
-  const [acknowledgeJob] = useAction(() =>
-    dispatch(enqueueAction(buildAcknowledgeAction(job))),
-  );
+  const {unacknowledgedCount, acknowledgeJobs} = useAcknowledgeJobs([job]);
 
   return (
-    needsAcknowledgement(job, now) && (
+    unacknowledgedCount > 0 && (
       <Banner
         tone="warning"
         icon={BellRing}
@@ -25,7 +17,7 @@ const AcknowledgeBanner = ({job}) => {
             ? 'This job changed. Let the office know you’ve seen it.'
             : 'New job. Let the office know you’ve seen it.'
         }
-        action={{label: 'Acknowledge', onPress: acknowledgeJob}}
+        action={{label: 'Acknowledge', onPress: acknowledgeJobs}}
       />
     )
   );

@@ -6,7 +6,7 @@ const SHEET_WIDTH = 2100;
 const GAP = 24;
 const SHEET_STYLE = `body {display: flex; align-items: start; gap: ${GAP}px; width: max-content;
   margin: 0; padding: ${GAP}px; background: #dce2eb; font: 15px sans-serif}
-  figure {margin: 0} img {display: block; margin-top: 8px; border-radius: 24px}`;
+  figure {margin: 0} figcaption {margin-bottom: 8px} img {display: block; border-radius: 24px}`;
 
 const getWidth = shots =>
   shots.reduce((sum, shot) => sum + shot.variant.viewport.width + GAP, GAP);
@@ -29,29 +29,41 @@ function groupIntoSheets(shots) {
 
 function renderFigure({label, filePath, variant}) {
   const source = `data:image/png;base64,${fs.readFileSync(filePath, 'base64')}`;
-  return `<figure>${label}<img src="${source}" width="${variant.viewport.width}"></figure>`;
+  const caption = label ? `<figcaption>${label}</figcaption>` : '';
+  return `<figure>${caption}<img src="${source}" width="${variant.viewport.width}"></figure>`;
 }
 
-/** Replaces a feature's sheets with those of `shots`. Returns their paths. */
-async function writeContactSheets(browser, feature, shots) {
-  const directory = path.join(SCREENSHOTS_DIRECTORY, feature, 'sheets');
-  fs.rmSync(directory, {recursive: true, force: true});
+/** Saves `shots` side by side, each below its `label` if it has one. */
+async function writeSheet(browser, shots, sheetPath) {
   const page = await browser.newPage({
     viewport: {width: SHEET_WIDTH, height: 1000},
   });
-  const savedShots = shots.filter(shot => fs.existsSync(shot.filePath));
-  const sheetPaths = [];
-  for (const [index, sheetShots] of groupIntoSheets(savedShots).entries()) {
-    const sheetPath = path.join(directory, `${index + 1}.png`);
-    const figures = sheetShots.map(renderFigure).join('');
-    await page.setContent(
-      `<!DOCTYPE html><style>${SHEET_STYLE}</style>${figures}`,
-    );
-    await page.locator('body').screenshot({path: sheetPath});
-    sheetPaths.push(sheetPath);
-  }
+  const figures = shots.map(renderFigure).join('');
+  await page.setContent(
+    `<!DOCTYPE html><style>${SHEET_STYLE}</style>${figures}`,
+  );
+  await page.locator('body').screenshot({path: sheetPath});
   await page.close();
-  return sheetPaths;
 }
 
-module.exports = {writeContactSheets};
+/** Replaces the sheets of each feature among `shots`. */
+async function writeContactSheets(browser, shots) {
+  const savedShots = shots.filter(shot => fs.existsSync(shot.filePath));
+  for (const feature of new Set(savedShots.map(shot => shot.scene.feature))) {
+    const directory = path.join(SCREENSHOTS_DIRECTORY, feature, 'sheets');
+    fs.rmSync(directory, {recursive: true, force: true});
+    const sheets = groupIntoSheets(
+      savedShots.filter(shot => shot.scene.feature === feature),
+    );
+    for (const [index, sheetShots] of sheets.entries()) {
+      await writeSheet(
+        browser,
+        sheetShots,
+        path.join(directory, `${index + 1}.png`),
+      );
+    }
+    console.log(directory);
+  }
+}
+
+module.exports = {writeSheet, writeContactSheets};

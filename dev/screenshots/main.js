@@ -9,6 +9,7 @@ const {exitOnSignal, exitWithError} = require('../stack/exit');
 const {attachToDevStack, startTemporaryStack} = require('../stack/stack');
 const {capturePage} = require('./capturePage');
 const {writeContactSheets} = require('./contactSheets');
+const {selectReadmeShots, writeReadmeImage} = require('./readmeImage');
 const {selectShots} = require('./selectShots');
 
 const OPTIONS = {
@@ -16,6 +17,7 @@ const OPTIONS = {
   scene: {type: 'string'},
   variant: {type: 'string'},
   running: {type: 'boolean'},
+  readme: {type: 'boolean'},
 };
 // A page spends most of its time waiting to become idle.
 const WORKER_COUNT = 3;
@@ -60,7 +62,7 @@ async function captureShots(browser, stack, shots) {
 
 async function takeScreenshots() {
   const {values: options} = parseArgs({options: OPTIONS});
-  const shots = selectShots(options);
+  const shots = options.readme ? selectReadmeShots() : selectShots(options);
   const launchOptions = getLaunchOptions();
   const {stack, stopStack} = await (options.running
     ? attachToDevStack()
@@ -68,11 +70,8 @@ async function takeScreenshots() {
   const browser = await chromium.launch(launchOptions);
 
   const failureCount = await captureShots(browser, stack, shots);
-  for (const feature of new Set(shots.map(shot => shot.scene.feature))) {
-    const featureShots = shots.filter(shot => shot.scene.feature === feature);
-    const paths = await writeContactSheets(browser, feature, featureShots);
-    console.log(paths.join('\n'));
-  }
+  const writeSheets = options.readme ? writeReadmeImage : writeContactSheets;
+  await writeSheets(browser, shots);
   console.log(`${shots.length} pictures, ${failureCount} failed pages`);
 
   await browser.close();

@@ -7,12 +7,10 @@ const {
 // Every path but those of the session, which the app needs to show any screen.
 const DATA_PATH_PATTERN = /^\/(?!me$|company$|auth\/)/;
 
-const getDataPath = scene => scene.dataPath ?? DATA_PATH_PATTERN;
-
 const failData =
   problem =>
-  ({page, scene}) =>
-    failRequests(page, getDataPath(scene), problem);
+  ({page}) =>
+    failRequests(page, DATA_PATH_PATTERN, problem);
 
 /** Save is the last button of every form screen and form sheet. */
 async function pressSave(page) {
@@ -24,7 +22,7 @@ async function pressSave(page) {
 /** The states that any screen can be in. Each needs a page load of its own. */
 const STATES = {
   loading: {
-    beforeOpen: ({page, scene}) => stallRequests(page, getDataPath(scene)),
+    beforeOpen: ({page}) => stallRequests(page, DATA_PATH_PATTERN),
   },
   empty: {login: 'emptyAdmin'},
   'no-results': {
@@ -32,7 +30,7 @@ const STATES = {
   },
   error: {beforeOpen: failData()},
   uncached: {
-    beforeOpen: ({page, scene}) => abortRequests(page, getDataPath(scene)),
+    beforeOpen: ({page}) => abortRequests(page, DATA_PATH_PATTERN),
   },
   denied: {beforeOpen: failData({status: 403, code: 'forbidden'})},
   'not-found': {beforeOpen: failData({status: 404, code: 'not_found'})},

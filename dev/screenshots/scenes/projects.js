@@ -65,6 +65,11 @@ module.exports = [
     screen: 'ProjectForm',
     ...kitchen,
     extraVariants: FORM_STATES,
+    steps: chooseAction('Edit project'),
+  },
+  {
+    name: 'project-copy',
+    ...kitchen,
     steps: chooseAction('Start a new project from this'),
   },
   {

@@ -12,7 +12,7 @@ import {changeStartTime} from './WindowFields';
 // Leaves room for the form under many warnings, or large text.
 const MAX_BANNER_SHARE = 0.27;
 const OVERNIGHT_MESSAGE =
-  'An assignment ends by midnight, so these hours are booked as two: one until midnight and one after it.';
+  'An assignment ends by midnight, so these hours are assigned as two: one until midnight and one after it.';
 
 /**
  * The frame of the assign and move sheets, for the result of useScheduleForm.

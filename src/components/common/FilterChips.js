@@ -20,7 +20,9 @@ const FilterChips = ({label = 'Filter', options, value, onChange}) => {
           key={option.label}
           role="radio"
           aria-checked={option.value === value}
-          label={[option.label, option.count].join(' ').trim()}
+          label={
+            option.count ? `${option.label} ${option.count}` : option.label
+          }
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -28,6 +28,6 @@ const ProjectRow = ({project, ...props}) => {
   );
 };
 
-const styles = StyleSheet.create({bar: {width: 96, flexShrink: 1, height: 6}});
+const styles = StyleSheet.create({bar: {flex: 1, maxWidth: 96, height: 6}});
 
 export default ProjectRow;

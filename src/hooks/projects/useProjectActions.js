@@ -42,7 +42,7 @@ const useProjectActions = () => {
     }
     const jobs = formatCount(count, 'upcoming job');
     const option = await openPicker({
-      title: 'What about the booked work?',
+      title: 'What about the scheduled work?',
       options: [
         {value: true, label: `Cancel ${jobs}`, subtitle: 'The crew is told'},
         {

@@ -25,7 +25,7 @@ describe('Needs attention', () => {
     await openAlerts([LATE_START]);
 
     expect(
-      await screen.findByText('Hang doors · due at 7:00 AM'),
+      await screen.findByText('Due at 7:00 AM · Hang doors'),
     ).toBeOnTheScreen();
   });
 

@@ -33,7 +33,7 @@ export const ALERT_TYPES = {
     icon: ClockAlert,
     tone: 'danger',
     describe: ({context, at}, format) =>
-      joinDetails(context, `due at ${format.formatTime(at)}`),
+      joinDetails(`Due at ${format.formatTime(at)}`, context),
     getRoute: getCalendarRoute,
   },
   unacknowledged: {
@@ -41,7 +41,7 @@ export const ALERT_TYPES = {
     icon: BellRing,
     tone: 'warning',
     describe: ({context, at}, format) =>
-      joinDetails(context, format.formatTime(at)),
+      joinDetails(format.formatTime(at), context),
     getRoute: getCalendarRoute,
   },
   late_time: {

@@ -48,7 +48,7 @@ describe('summary', () => {
       },
     });
 
-    expect(await screen.findByText('Labour $630.00 (25%)')).toBeOnTheScreen();
+    expect(await screen.findByText('Labor $630.00 (25%)')).toBeOnTheScreen();
   });
 });
 
@@ -56,7 +56,7 @@ describe('next step', () => {
   it('leads from the plan to the first work order', async () => {
     await openProject();
 
-    await pressButton('Add a work order to book a crew');
+    await pressButton('Add a work order to assign a crew');
 
     expect(await screen.findByText('New work order')).toBeVisible();
   });

@@ -55,9 +55,9 @@ const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
         name="estimatedHours"
         label="Estimated hours"
         hint="For the whole crew together."
-        required
+        required="Enter the estimated hours."
         max={MAX_ESTIMATED_HOURS}
-        suffix="h"
+        suffix="hours"
       />
       <SiteFields isNew={!workOrder} />
       <ChecklistField />

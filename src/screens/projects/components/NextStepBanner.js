@@ -17,7 +17,7 @@ const NextStepBanner = ({project, isWorkOrderListShown}) => {
       !isWorkOrderListShown && (
         <Banner
           icon={ClipboardList}
-          message="Add a work order to book a crew"
+          message="Add a work order to assign a crew"
           onPress={() => navigate('WorkOrderForm', {projectId: id})}
         />
       )

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {DateField, FormSheet, LinkButton, Row, TextField} from '~components';
+import {Button, DateField, FormSheet, Row, TextField} from '~components';
 import {getNextPhaseDate} from '~domain/projects';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
@@ -62,7 +62,7 @@ const PhaseSheet = ({project, phase, close}) => {
       form={form}
       successMessage="Phase saved">
       <TextField name="name" label="Phase name" required autoFocus={!phase} />
-      <Row gap="md">
+      <Row>
         <DateField fill name="start" label="Start" onChange={keepEndAfter} />
         <DateField
           fill
@@ -73,9 +73,10 @@ const PhaseSheet = ({project, phase, close}) => {
         />
       </Row>
       {phase && (
-        <LinkButton
+        <Button
+          isCompact
+          variant="danger"
           icon={Trash}
-          color="danger"
           label="Delete phase"
           onPress={deletePhase}
         />

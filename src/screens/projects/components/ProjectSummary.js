@@ -38,7 +38,7 @@ const ProjectSummary = ({project}) => {
             </Text>
             {labourCost && (
               <Text variant="caption">
-                Labour {formatMoney(labourCost)}
+                Labor {formatMoney(labourCost)}
                 {quoteShare}
               </Text>
             )}

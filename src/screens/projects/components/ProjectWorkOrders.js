@@ -91,7 +91,7 @@ const ProjectWorkOrders = ({project, header}) => {
           isCompact
           icon={ClipboardList}
           title="No work orders yet"
-          message="A work order is one piece of work that you book a crew for."
+          message="A work order is one piece of work that you assign to a crew."
           action={addAction}
         />
       }

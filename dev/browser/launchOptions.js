@@ -2,7 +2,13 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {SetupError} = require('../stack/SetupError');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is fastest: the full browser renders its own toolbar for every context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const candidates = process.env.CHROMIUM_PATH

@@ -10,19 +10,10 @@ const {
   openTab,
   restoreRequests,
 } = require('./support');
+const {signInAs} = require('./support/accounts');
 
 const getSignInButton = page => getButton(page, 'Sign in with your company');
 const getMeTab = page => page.getByRole('tab', {name: 'Me', exact: true});
-
-async function submitLoginForm(page, email) {
-  await page.getByLabel('Another email').fill(email);
-  await getButton(page, 'Continue').click();
-}
-
-async function signInAs(page, email) {
-  await getSignInButton(page).click();
-  await submitLoginForm(page, email);
-}
 
 async function signOut(page) {
   await openTab(page, 'Me');

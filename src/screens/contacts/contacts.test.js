@@ -129,6 +129,17 @@ describe('Contact detail', () => {
     expect(device.systemBrowser[method]).toHaveBeenCalledWith(expected);
   });
 
+  it('dials an extension after a pause', async () => {
+    const contact = {phone: '(503) 555-0142 ext. 12'};
+    const {device} = await openApp('contacts/dana', {contact});
+
+    await pressButton('Call');
+
+    expect(device.systemBrowser.openUrl).toHaveBeenCalledWith(
+      'tel:5035550142,12',
+    );
+  });
+
   it('offers an office user no deletion', async () => {
     await openApp('contacts/dana');
     await screen.findByRole('button', {name: 'Edit contact'});

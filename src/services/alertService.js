@@ -2,7 +2,7 @@ import {api, definePagedQuery} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
-export const {useListAlertsInfiniteQuery} = api.injectEndpoints({
+const alertApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['AlertList']} */
     listAlerts: builder.infiniteQuery(
@@ -20,3 +20,5 @@ export const {useListAlertsInfiniteQuery} = api.injectEndpoints({
     ),
   }),
 });
+
+export const {useListAlertsInfiniteQuery} = alertApi;

@@ -2,7 +2,7 @@ import {api} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
-export const {useUpdateCompanyMutation} = api.injectEndpoints({
+const companyApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @param {Schemas['CompanyPatch']} data */
     updateCompany: builder.mutation({
@@ -12,3 +12,5 @@ export const {useUpdateCompanyMutation} = api.injectEndpoints({
     }),
   }),
 });
+
+export const {useUpdateCompanyMutation} = companyApi;

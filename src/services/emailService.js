@@ -4,7 +4,7 @@ import {api} from './api';
 
 const RECENT_EMAIL_COUNT = 3;
 
-export const {useListRecentEmailsQuery} = api.injectEndpoints({
+const emailApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['EmailList']} */
     listRecentEmails: builder.query({
@@ -16,3 +16,5 @@ export const {useListRecentEmailsQuery} = api.injectEndpoints({
     }),
   }),
 });
+
+export const {useListRecentEmailsQuery} = emailApi;

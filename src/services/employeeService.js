@@ -7,14 +7,7 @@ const WRITE_TOPICS = ['employees', 'assignments', 'timeEntries'];
 
 const getUrl = id => `/employees/${encodeURIComponent(id)}`;
 
-export const {
-  useListEmployeesInfiniteQuery,
-  useGetEmployeeQuery,
-  useCreateEmployeeMutation,
-  useUpdateEmployeeMutation,
-  useDeleteEmployeeMutation,
-  useRestoreEmployeeMutation,
-} = api.injectEndpoints({
+const employeeApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['EmployeeList']} */
     listEmployees: builder.infiniteQuery(
@@ -52,3 +45,12 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListEmployeesInfiniteQuery,
+  useGetEmployeeQuery,
+  useCreateEmployeeMutation,
+  useUpdateEmployeeMutation,
+  useDeleteEmployeeMutation,
+  useRestoreEmployeeMutation,
+} = employeeApi;

@@ -27,19 +27,7 @@ const editCachedPlan =
     queryFulfilled.catch(undo);
   };
 
-export const {
-  useListProjectsInfiniteQuery,
-  useGetProjectQuery,
-  useCreateProjectMutation,
-  useUpdateProjectMutation,
-  useDeleteProjectMutation,
-  useRestoreProjectMutation,
-  useCreatePhaseMutation,
-  useUpdatePhaseMutation,
-  useSetPhaseDoneMutation,
-  useSetPhaseOrderMutation,
-  useDeletePhaseMutation,
-} = api.injectEndpoints({
+const projectApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['ProjectList']} */
     listProjects: builder.infiniteQuery(
@@ -113,3 +101,17 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListProjectsInfiniteQuery,
+  useGetProjectQuery,
+  useCreateProjectMutation,
+  useUpdateProjectMutation,
+  useDeleteProjectMutation,
+  useRestoreProjectMutation,
+  useCreatePhaseMutation,
+  useUpdatePhaseMutation,
+  useSetPhaseDoneMutation,
+  useSetPhaseOrderMutation,
+  useDeletePhaseMutation,
+} = projectApi;

@@ -29,18 +29,7 @@ const defineQuoteWrite = query => ({
   invalidatesTags: ['quotes'],
 });
 
-export const {
-  useListQuotesInfiniteQuery,
-  useListContactQuotesQuery,
-  useListQuoteSuggestionsQuery,
-  useGetQuoteQuery,
-  useCreateQuoteMutation,
-  useUpdateQuoteMutation,
-  useRunQuoteActionMutation,
-  useDeleteQuoteMutation,
-  useConvertQuoteMutation,
-  useEmailQuoteMutation,
-} = api.injectEndpoints({
+const quoteApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['QuoteList']} */
     listQuotes: builder.infiniteQuery(
@@ -112,6 +101,19 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListQuotesInfiniteQuery,
+  useListContactQuotesQuery,
+  useListQuoteSuggestionsQuery,
+  useGetQuoteQuery,
+  useCreateQuoteMutation,
+  useUpdateQuoteMutation,
+  useRunQuoteActionMutation,
+  useDeleteQuoteMutation,
+  useConvertQuoteMutation,
+  useEmailQuoteMutation,
+} = quoteApi;
 
 /** @param {Schemas['Quote']} quote */
 export const buildQuoteDownload = ({id, number}) => ({

@@ -9,7 +9,7 @@ export const DELETE_REQUIREMENT = 'requirement/delete';
 
 const MAX_LABEL_LENGTH = 80;
 
-export const {useListRequirementsQuery} = api.injectEndpoints({
+const requirementApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['RequirementList']} */
     listRequirements: builder.query({
@@ -22,6 +22,8 @@ export const {useListRequirementsQuery} = api.injectEndpoints({
     }),
   }),
 });
+
+export const {useListRequirementsQuery} = requirementApi;
 
 const formatLabel = (prefix, description) =>
   truncate(`${prefix}: ${description}`, {length: MAX_LABEL_LENGTH});

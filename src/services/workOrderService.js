@@ -18,15 +18,7 @@ const WRITE_TOPICS = ['workOrders', 'assignments'];
 
 const getUrl = id => `/work-orders/${encodeURIComponent(id)}`;
 
-export const {
-  useListWorkOrdersInfiniteQuery,
-  useGetWorkOrderQuery,
-  useCreateWorkOrderMutation,
-  useUpdateWorkOrderMutation,
-  useDeleteWorkOrderMutation,
-  useRestoreWorkOrderMutation,
-  useDeleteAttachmentMutation,
-} = api.injectEndpoints({
+const workOrderApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['WorkOrderList']} */
     listWorkOrders: builder.infiniteQuery(
@@ -61,6 +53,16 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListWorkOrdersInfiniteQuery,
+  useGetWorkOrderQuery,
+  useCreateWorkOrderMutation,
+  useUpdateWorkOrderMutation,
+  useDeleteWorkOrderMutation,
+  useRestoreWorkOrderMutation,
+  useDeleteAttachmentMutation,
+} = workOrderApi;
 
 export const buildTickAction = (workOrderId, item, done) => {
   const tick = {

@@ -4,8 +4,8 @@ import useTimeEntryForm from '~hooks/time/useTimeEntryForm';
 
 /** Adds a manual entry, or corrects one of the employee's own. */
 const TimeEntryFormScreen = ({route}) => {
-  const {entryId, workOrderId} = route.params ?? {};
-  const {form, query, entries} = useTimeEntryForm({entryId, workOrderId});
+  const entryId = route.params?.entryId;
+  const {form, query, entries} = useTimeEntryForm(entryId);
 
   return (
     <FormScreen

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildProject} from '../../../dev/fakeServer/projects';
 import {
   buildAttachment,
@@ -6,13 +6,14 @@ import {
 } from '../../../dev/fakeServer/workOrders';
 import {addOutboxFile} from '../../../dev/jest/fakeDevice';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+} from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
 
 const SITE = {address: '418 Alder St, Portland', lat: 45.5191, lng: -122.6757};
-
-const enterText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 const openNewForm = async () => {
   const phone = createTestPhone();

@@ -1,7 +1,6 @@
 import axios, {AxiosError} from 'axios';
 import fs from 'fs';
 import path from 'path';
-
 import {createProblem, ProblemError} from './jest/fakeRoutes';
 
 const RESOURCE_DIRECTORY = path.join(__dirname, 'fakeServer');

@@ -1,5 +1,4 @@
 import {createHash} from 'crypto';
-
 import {createProblem} from '../jest/fakeRoutes';
 
 const buildEmployee = (id, name, role, phone) => ({

@@ -1,7 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
-
 import {getStartOfDay, getToday} from '~domain/localDate';
-
 import {createProblem, findRecord, paginateRecords} from '../jest/fakeRoutes';
 
 const RECENT_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;

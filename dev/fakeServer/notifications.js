@@ -1,5 +1,4 @@
 import orderBy from 'lodash-es/orderBy';
-
 import {paginateRecords} from '../jest/fakeRoutes';
 
 export const createData = () => ({notifications: []});

@@ -1,6 +1,5 @@
 import countBy from 'lodash-es/countBy';
 import sortBy from 'lodash-es/sortBy';
-
 import {
   deleteRecord,
   findRecord,

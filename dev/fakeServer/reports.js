@@ -1,5 +1,4 @@
 import {predictPayPeriod} from '~domain/reportDates';
-
 import {findRecord, paginateRecords} from '../jest/fakeRoutes';
 
 export const buildTotals = fields => ({

@@ -1,9 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
-
 import {estimateAvailability, isCancelled} from '~domain/assignments';
 import {countSecondsBetween, getLocalDate, listDates} from '~domain/localDate';
-
 import {
   deleteRecord,
   findRecord,

@@ -1,7 +1,6 @@
 import {addDays, getToday, getWeekStart, toInstant} from '~domain/localDate';
 import {applyTimerEvents, resolveTimer} from '~domain/timers';
 import {applyTimers} from '~domain/timesheet';
-
 import {findRecord, insertRecord, updateRecord} from '../jest/fakeRoutes';
 
 /** Returns an entry of `field`, by default 06:00 to 07:00 on the fake clock's first day. */

@@ -1,5 +1,4 @@
 import {AppState} from 'react-native';
-
 import {createEmitter} from './createEmitter';
 
 const changes = createEmitter();

@@ -1,6 +1,5 @@
 import {createActionsSelector} from '~redux/slices/pendingActionsSlice';
 import {api, definePagedQuery} from '~services/api';
-
 import {insertRecord, paginateRecords} from './fakeRoutes';
 
 // A minimal resource for testing the data layer apart from any feature.

@@ -1,6 +1,5 @@
 import {render} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
-
 import App from '../../src/App';
 import {
   advanceTime,

@@ -1,7 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-
 import SCREENS from '~routes/screens';
-
 import {renderApp} from './renderApp';
 import {advanceTime, createTestPhone} from './testPhone';
 

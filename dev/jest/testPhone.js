@@ -1,11 +1,9 @@
 import {act, waitFor} from '@testing-library/react-native';
 import axios from 'axios';
 import uniqueId from 'lodash-es/uniqueId';
-
 import {selectSession} from '~redux/slices/sessionSlice';
 import {createStore} from '~redux/store';
 import {openLogin} from '~redux/thunks/session';
-
 import {createFakeServer} from '../fakeServer';
 import {createFakeDevice} from './fakeDevice';
 

@@ -14,13 +14,13 @@ const scenes = fs
 const findMissingNames = (names, key) =>
   names.filter(name => !scenes.some(scene => scene[key] === name));
 
-it('has a scene for every registered screen', () => {
+test('has a scene for every registered screen', () => {
   const screenNames = SCREENS.map(screen => screen.name);
 
   expect(findMissingNames(screenNames, 'screen')).toEqual([]);
 });
 
-it('has a scene for every sheet', () => {
+test('has a scene for every sheet', () => {
   const sheetNames = fs
     .readdirSync(SOURCE_DIRECTORY, {recursive: true})
     .map(filePath => path.basename(filePath, '.js'))

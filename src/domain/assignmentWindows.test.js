@@ -21,7 +21,7 @@ const buildWindow = (start, end) => ({
 describe('buildWindows', () => {
   const build = schedule => buildWindows({date: TODAY, ...schedule}, TIME_ZONE);
 
-  it('gives one window for each day', () => {
+  test('gives one window for each day', () => {
     expect(
       build({extraDates: ['2027-01-14'], startTime: '08:00', endTime: '16:00'}),
     ).toEqual([
@@ -30,13 +30,13 @@ describe('buildWindows', () => {
     ]);
   });
 
-  it('reads an end of 00:00 as the following midnight', () => {
+  test('reads an end of 00:00 as the following midnight', () => {
     expect(build({startTime: '20:00', endTime: '00:00'})).toEqual([
       buildWindow('11 20:00', '12 00:00'),
     ]);
   });
 
-  it('splits an overnight schedule at midnight', () => {
+  test('splits an overnight schedule at midnight', () => {
     expect(build({startTime: '22:00', endTime: '06:00'})).toEqual([
       buildWindow('11 22:00', '12 00:00'),
       buildWindow('12 00:00', '12 06:00'),
@@ -44,7 +44,7 @@ describe('buildWindows', () => {
   });
 });
 
-it('finds no overlap between windows that touch', () => {
+test('finds no overlap between windows that touch', () => {
   expect(
     hasOverlap(
       buildWindow('11 09:00', '11 12:00'),
@@ -53,7 +53,7 @@ it('finds no overlap between windows that touch', () => {
   ).toBe(false);
 });
 
-it('keeps the wall-clock times when a window moves across a clock change', () => {
+test('keeps the wall-clock times when a window moves across a clock change', () => {
   expect(
     moveWindowToDate(
       buildWindow('11 08:00', '11 16:00'),
@@ -80,7 +80,7 @@ describe('getDefaultSchedule', () => {
       ...options,
     });
 
-  it('takes the planned window when the estimate covers a crew', () => {
+  test('takes the planned window when the estimate covers a crew', () => {
     expect(getDefaults(['12 09:00', '12 13:00', 8])).toEqual({
       date: '2027-01-12',
       extraDates: [],
@@ -89,32 +89,32 @@ describe('getDefaultSchedule', () => {
     });
   });
 
-  it('shortens the window to a smaller estimate', () => {
+  test('shortens the window to a smaller estimate', () => {
     expect(getDefaults(['12 09:00', '12 17:00', 1.5]).endTime).toBe('10:30');
   });
 
-  it('adds the later weekdays of the plan', () => {
+  test('adds the later weekdays of the plan', () => {
     expect(getDefaults(['14 08:00', '18 16:00', 48]).extraDates).toEqual([
       '2027-01-15',
       '2027-01-18',
     ]);
   });
 
-  it('starts today when the plan is overdue', () => {
+  test('starts today when the plan is overdue', () => {
     expect(getDefaults(['04 08:00', '05 16:00', 16])).toMatchObject({
       date: TODAY,
       extraDates: [],
     });
   });
 
-  it('keeps an overnight plan on one date', () => {
+  test('keeps an overnight plan on one date', () => {
     expect(getDefaults(['12 22:00', '13 06:00', 8])).toMatchObject({
       extraDates: [],
       endTime: '06:00',
     });
   });
 
-  it('uses only the day and start that the user pointed at', () => {
+  test('uses only the day and start that the user pointed at', () => {
     expect(
       getDefaults(['14 08:00', '18 12:00', 48], {
         date: '2027-01-13',
@@ -128,7 +128,7 @@ describe('getDefaultSchedule', () => {
     });
   });
 
-  it('ends at midnight when that start is late', () => {
+  test('ends at midnight when that start is late', () => {
     expect(
       getDefaults(['12 08:00', '12 16:00', 8], {startTime: '20:00'}).endTime,
     ).toBe('00:00');
@@ -143,13 +143,13 @@ describe('shiftAssignments', () => {
   const buildWorkdays = (...days) =>
     days.map(day => buildWindow(`${day} 08:00`, `${day} 16:00`));
 
-  it('keeps the gaps between days', () => {
+  test('keeps the gaps between days', () => {
     expect(listNewDays(buildWorkdays(12, 12, 15), '2027-01-13', false)).toEqual(
       ['13', '13', '16'],
     );
   });
 
-  it('moves Friday to Monday when skipping weekends', () => {
+  test('moves Friday to Monday when skipping weekends', () => {
     expect(listNewDays(buildWorkdays(14, 15, 18), '2027-01-15', true)).toEqual([
       '15',
       '18',
@@ -157,14 +157,14 @@ describe('shiftAssignments', () => {
     ]);
   });
 
-  it('never merges two weekend days into one', () => {
+  test('never merges two weekend days into one', () => {
     expect(listNewDays(buildWorkdays(16, 17), '2027-01-18', true)).toEqual([
       '18',
       '19',
     ]);
   });
 
-  it('keeps the halves of an overnight pair together', () => {
+  test('keeps the halves of an overnight pair together', () => {
     const pair = [
       buildWindow('14 22:00', '15 00:00'),
       buildWindow('15 00:00', '15 06:00'),

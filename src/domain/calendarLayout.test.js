@@ -22,7 +22,7 @@ const listLanes = blocks =>
   blocks.map(({laneIndex, laneCount}) => `${laneIndex + 1} of ${laneCount}`);
 
 describe('on the days that clocks change', () => {
-  it.each([
+  test.each([
     [
       'skips an hour in spring',
       SHORT_DAY,
@@ -56,7 +56,7 @@ describe('on the days that clocks change', () => {
     },
   );
 
-  it.each([SHORT_DAY, LONG_DAY])(
+  test.each([SHORT_DAY, LONG_DAY])(
     'a 09:00 block on %s starts on the 09:00 line',
     date => {
       const [{startHour}] = layOut(date, ['09:00-12:00']);
@@ -70,7 +70,7 @@ describe('on the days that clocks change', () => {
     },
   );
 
-  it.each([
+  test.each([
     [SHORT_DAY, 3],
     [LONG_DAY, 5],
   ])('00:00 to 04:00 on %s is %i hours long', (date, expectedHours) => {
@@ -79,7 +79,7 @@ describe('on the days that clocks change', () => {
     ]);
   });
 
-  it('a window dragged past the end of a short day ends at midnight', () => {
+  test('a window dragged past the end of a short day ends at midnight', () => {
     const {end} = snapWindow(
       buildDayAxis(SHORT_DAY, TIME_ZONE),
       22.5,
@@ -90,7 +90,7 @@ describe('on the days that clocks change', () => {
   });
 });
 
-it('puts overlapping blocks side by side, and reuses a lane that is free again', () => {
+test('puts overlapping blocks side by side, and reuses a lane that is free again', () => {
   const blocks = layOut(ORDINARY_DAY, [
     '09:00-12:00',
     '11:00-13:00',
@@ -101,19 +101,19 @@ it('puts overlapping blocks side by side, and reuses a lane that is free again',
   expect(listLanes(blocks)).toEqual(['1 of 2', '2 of 2', '1 of 2', '1 of 1']);
 });
 
-it('gives blocks that touch the whole width', () => {
+test('gives blocks that touch the whole width', () => {
   expect(
     listLanes(layOut(ORDINARY_DAY, ['09:00-12:00', '12:00-13:00'])),
   ).toEqual(['1 of 1', '1 of 1']);
 });
 
-it('keeps the next block clear of one that is drawn longer than it lasts', () => {
+test('keeps the next block clear of one that is drawn longer than it lasts', () => {
   expect(
     listLanes(layOut(ORDINARY_DAY, ['09:00-09:15', '09:15-10:00'], 1)),
   ).toEqual(['1 of 2', '2 of 2']);
 });
 
-it('snaps a dragged window to the quarter hour', () => {
+test('snaps a dragged window to the quarter hour', () => {
   expect(
     snapWindow(buildDayAxis(ORDINARY_DAY, TIME_ZONE), 9.3, HOUR_SECONDS),
   ).toEqual({

@@ -1,7 +1,7 @@
 import {formatCoordinates, parseCoordinates} from './coordinates';
 
 describe('parseCoordinates', () => {
-  it.each([
+  test.each([
     '45.5191, -122.6757',
     ' 45.5191,-122.6757 ',
     '45.5191 −122.6757',
@@ -19,7 +19,7 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text)).toEqual({lat: 45.5191, lng: -122.6757});
   });
 
-  it.each([
+  test.each([
     '',
     '45.5191',
     '45,51',
@@ -33,13 +33,13 @@ describe('parseCoordinates', () => {
 });
 
 describe('formatCoordinates', () => {
-  it('gives text that parses to the same place', () => {
+  test('gives text that parses to the same place', () => {
     const site = {lat: 0, lng: -78};
 
     expect(parseCoordinates(formatCoordinates(site))).toEqual(site);
   });
 
-  it('is empty for a site with no coordinates', () => {
+  test('is empty for a site with no coordinates', () => {
     expect(formatCoordinates({address: '418 Alder St'})).toBe('');
   });
 });

@@ -5,13 +5,13 @@ const signature = {id: 'signature', signerName: 'Dana Whitfield'};
 const actions = [{payload: {document: buildDocument(), signature}}];
 
 describe('a queued signature', () => {
-  it('signs the unchanged document', () => {
+  test('signs the unchanged document', () => {
     expect(applySignActions([buildDocument()], actions)).toMatchObject([
       {id: 'document', status: 'signed', signature, isUnsent: true},
     ]);
   });
 
-  it.each([
+  test.each([
     ['edited', [buildDocument({body: 'Edited', version: 2})]],
     ['deleted', []],
     ['signed', [buildDocument({status: 'signed', signature: {id: 'other'}})]],
@@ -26,14 +26,14 @@ describe('a queued signature', () => {
     expect(originals).toEqual(documents);
   });
 
-  it('changes nothing once the data has it', () => {
+  test('changes nothing once the data has it', () => {
     const documents = [buildDocument({status: 'signed', signature})];
 
     expect(applySignActions(documents, actions)).toBe(documents);
   });
 });
 
-it.each([{version: 2}, {status: 'signed'}])(
+test.each([{version: 2}, {status: 'signed'}])(
   'prefers the cached state with %j',
   fields => {
     const expected = buildDocument(fields);

@@ -14,23 +14,23 @@ const buildPosition = (distanceMeters, accuracy) => ({
   accuracy,
 });
 
-it('measures across the antimeridian', () => {
+test('measures across the antimeridian', () => {
   expect(
     computeDistanceMeters({lat: 0, lng: 179.9995}, {lat: 0, lng: -179.9995}),
   ).toBeCloseTo(111, 0);
 });
 
-it('shortens a degree of longitude with latitude', () => {
+test('shortens a degree of longitude with latitude', () => {
   expect(
     computeDistanceMeters({lat: 60, lng: 0}, {lat: 60, lng: 0.002}),
   ).toBeCloseTo(111, 0);
 });
 
-it('counts latitude 0 as a coordinate', () => {
+test('counts latitude 0 as a coordinate', () => {
   expect(hasCoordinates({lat: 0, lng: 0})).toBe(true);
 });
 
-it.each([
+test.each([
   [149, 10, true],
   [151, 10, false],
   [0, 151, false],
@@ -41,7 +41,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [200, 10, false],
   [300, 10, true],
   [1000, 2000, false],

@@ -1,6 +1,5 @@
 import groupBy from 'lodash-es/groupBy';
 import sumBy from 'lodash-es/sumBy';
-
 import {countSecondsBetween, getLocalDate} from './localDate';
 
 /** An acknowledgement covers only the version that the employee saw. */

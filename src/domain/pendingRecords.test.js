@@ -3,7 +3,7 @@ import {applyRecordActions} from './pendingRecords';
 const edit = {payload: {id: 'a', name: 'Edited', version: 2}};
 
 describe('applyRecordActions', () => {
-  it('shows an unsent edit over the stored record', () => {
+  test('shows an unsent edit over the stored record', () => {
     const actual = applyRecordActions(
       [{id: 'a', name: 'Stored', version: 1}],
       [edit],
@@ -14,13 +14,13 @@ describe('applyRecordActions', () => {
     ]);
   });
 
-  it('keeps a stored record that is already as new as the edit', () => {
+  test('keeps a stored record that is already as new as the edit', () => {
     const records = [{id: 'a', name: 'Newer', version: 3}];
 
     expect(applyRecordActions(records, [edit])).toEqual(records);
   });
 
-  it('removes a record that was added and then deleted', () => {
+  test('removes a record that was added and then deleted', () => {
     expect(
       applyRecordActions([], [edit, {payload: {id: 'a', isDeleted: true}}]),
     ).toEqual([]);

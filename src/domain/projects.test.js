@@ -8,25 +8,25 @@ import {
 const SURVEY = {start: '2027-01-04', end: '2027-01-08', done: true};
 const INSTALL = {start: '2027-01-23', end: '2027-01-23', done: false};
 
-it('places a phase within the dates of the whole plan, whatever its order', () => {
+test('places a phase within the dates of the whole plan, whatever its order', () => {
   expect(getTimelineSpan(SURVEY, [INSTALL, SURVEY])).toEqual({
     start: 0,
     end: 0.25,
   });
 });
 
-it('gives a one-day phase a day of the timeline', () => {
+test('gives a one-day phase a day of the timeline', () => {
   expect(getTimelineSpan(INSTALL, [SURVEY, INSTALL])).toEqual({
     start: 0.95,
     end: 1,
   });
 });
 
-it('starts a new phase the day after the plan ends', () => {
+test('starts a new phase the day after the plan ends', () => {
   expect(getNextPhaseDate([INSTALL, SURVEY], '2027-01-11')).toBe('2027-01-24');
 });
 
-it.each([
+test.each([
   [[], '2027-01-12'],
   [[{...SURVEY, done: false}], '2027-01-12'],
   [[SURVEY, INSTALL], '2027-01-23'],
@@ -37,7 +37,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [{status: 'in_progress', projectStatus: 'on_hold'}, true],
   [{status: 'done'}, false],
   [{archivedAt: '2027-01-11T16:00:00Z'}, false],

@@ -6,13 +6,13 @@ import {
 } from './quotes';
 
 describe('calculateQuoteTotals', () => {
-  it.each(cases)('$name', ({lines, expected}) => {
+  test.each(cases)('$name', ({lines, expected}) => {
     expect(calculateQuoteTotals(lines)).toEqual(expected);
   });
 });
 
 describe('listUnquotedRequirements', () => {
-  it('leaves out a requirement whose line was reworded', () => {
+  test('leaves out a requirement whose line was reworded', () => {
     const panel = {id: 'panel', description: 'Panel', quantity: '2'};
     const door = {id: 'door', description: 'Door', quantity: '1'};
     const line = {

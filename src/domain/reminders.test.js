@@ -1,5 +1,4 @@
 import {createDateFormatters} from '~utils/dateFormat';
-
 import {buildJob} from '../../dev/fakeServer/jobs';
 import {buildReminders} from './reminders';
 
@@ -22,7 +21,7 @@ const buildAt = (instant, jobs, runningWorkOrderId) =>
 
 const getIds = reminders => reminders.map(reminder => reminder.id);
 
-it("reminds 30 minutes before a job, in the company's time", () => {
+test("reminds 30 minutes before a job, in the company's time", () => {
   expect(buildAt('2027-01-11T15:00:00Z', [JOB])).toEqual([
     {
       id: 'start-job',
@@ -34,23 +33,23 @@ it("reminds 30 minutes before a job, in the company's time", () => {
   ]);
 });
 
-it('leaves out a reminder whose time has passed', () => {
+test('leaves out a reminder whose time has passed', () => {
   expect(buildAt('2027-01-11T16:45:00Z', [JOB])).toEqual([]);
 });
 
-it('leaves out a job whose work order is done', () => {
+test('leaves out a job whose work order is done', () => {
   const job = buildJob({workOrder: {status: 'done'}});
 
   expect(buildAt('2027-01-11T15:00:00Z', [job])).toEqual([]);
 });
 
-it('reminds at the end of the job whose timer runs, instead of before it', () => {
+test('reminds at the end of the job whose timer runs, instead of before it', () => {
   expect(
     buildAt('2027-01-11T16:00:00Z', [JOB], JOB.workOrder.id),
   ).toMatchObject([{id: 'end-job', at: Date.parse(JOB.end)}]);
 });
 
-it("does not take today's overrunning timer for tomorrow's job", () => {
+test("does not take today's overrunning timer for tomorrow's job", () => {
   const reminders = buildAt(
     '2027-01-11T21:00:00Z',
     [JOB, NEXT_DAY_JOB],

@@ -1,7 +1,6 @@
 import max from 'lodash-es/max';
 import min from 'lodash-es/min';
 import sortBy from 'lodash-es/sortBy';
-
 import {addSeconds, countSecondsBetween, SECONDS_PER_HOUR} from './localDate';
 
 const MAX_ENTRY_SECONDS = 24 * SECONDS_PER_HOUR;

@@ -6,7 +6,6 @@ import min from 'lodash-es/min';
 import pick from 'lodash-es/pick';
 import sortBy from 'lodash-es/sortBy';
 import uuid from 'react-native-uuid';
-
 import {
   addSeconds,
   countSecondsBetween,

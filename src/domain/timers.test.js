@@ -1,5 +1,4 @@
 import sortBy from 'lodash-es/sortBy';
-
 import CASES from '../../server/internal/timesheet/testdata/timers.json';
 import {toInstant} from './localDate';
 import {applyTimerEvents, findActiveTimer} from './timers';

@@ -3,7 +3,6 @@ import min from 'lodash-es/min';
 import sortBy from 'lodash-es/sortBy';
 import union from 'lodash-es/union';
 import without from 'lodash-es/without';
-
 import {countSecondsBetween, getEndOfDay, getStartOfDay} from './localDate';
 import {getTarget, listSegments, resolveTimer} from './timers';
 

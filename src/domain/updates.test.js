@@ -4,7 +4,7 @@ import {applyUpdateActions} from './updates';
 const buildAction = fields => ({id: 'action', payload: buildUpdate(fields)});
 const listIds = updates => updates.map(update => update.id);
 
-it('orders queued and stored updates by time, newest first', () => {
+test('orders queued and stored updates by time, newest first', () => {
   const actual = applyUpdateActions(
     [buildUpdate({id: 'stored', createdAt: '2027-01-11T16:00:00Z'})],
     [
@@ -17,7 +17,7 @@ it('orders queued and stored updates by time, newest first', () => {
   expect(listIds(actual)).toEqual(['later', 'stored', 'earlier']);
 });
 
-it('shows an update once while its photos upload', () => {
+test('shows an update once while its photos upload', () => {
   const actual = applyUpdateActions([buildUpdate()], [buildAction()], {
     projectId: 'project',
   });
@@ -25,7 +25,7 @@ it('shows an update once while its photos upload', () => {
   expect(actual).toMatchObject([{id: 'update', isUnsent: true}]);
 });
 
-it('keeps a work order’s feed to its own and project-wide updates', () => {
+test('keeps a work order’s feed to its own and project-wide updates', () => {
   const actions = [
     buildAction({id: 'own', workOrderId: 'own'}),
     buildAction({id: 'project-wide'}),

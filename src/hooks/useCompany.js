@@ -1,5 +1,4 @@
 import {useSelector} from 'react-redux';
-
 import {selectCompany} from '~redux/slices/sessionSlice';
 
 /** Returns the cached Company of the account; null before the first sign-in. */

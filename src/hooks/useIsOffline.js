@@ -1,5 +1,4 @@
 import {useSelector} from 'react-redux';
-
 import {selectIsOffline} from '~redux/slices/networkSlice';
 
 /** Reports whether the device has no connection or the API does not answer. */

@@ -1,14 +1,13 @@
 import {Platform} from 'react-native';
 import Config from 'react-native-config';
-import DialogDateTimePicker from './DialogDateTimePicker';
-import InlineDateTimePicker from './InlineDateTimePicker';
-import WorkSiteMap from './WorkSiteMap';
 import {addressBook} from './addressBook';
 import {createCrashReporter} from './crashReporter';
+import DialogDateTimePicker from './DialogDateTimePicker';
 import {documentPicker} from './documentPicker';
 import {fileSharer} from './fileSharer';
 import {fileStore} from './fileStore';
 import {geolocation} from './geolocation';
+import InlineDateTimePicker from './InlineDateTimePicker';
 import {keyValueStore} from './keyValueStore';
 import {networkMonitor} from './networkMonitor';
 import {createNotifier} from './notifier';
@@ -16,6 +15,7 @@ import {photoPicker} from './photoPicker';
 import {splashScreen} from './splashScreen';
 import {systemBrowser} from './systemBrowser';
 import {tokenStore} from './tokenStore';
+import WorkSiteMap from './WorkSiteMap';
 
 export const createDevice = ({pushGateway}) => {
   const isAndroid = Platform.OS === 'android';

@@ -1,6 +1,6 @@
 import fs from 'fs';
-import {version} from '../../app.json';
 import {fonts} from '~theme/typography';
+import {version} from '../../app.json';
 
 const readProjectFile = path =>
   fs.readFileSync(require.resolve(`../../${path}`), 'utf8');

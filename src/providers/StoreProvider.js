@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {Provider} from 'react-redux';
-
 import {createStore} from '~redux/store';
 
 /** Provides the store. The session is `restoring` until the disk has been read. */

@@ -1,5 +1,4 @@
 import {Buffer} from 'buffer';
-
 import {createChunkedStorage} from './chunkedStorage';
 
 const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
@@ -23,20 +22,20 @@ beforeEach(() => {
 const readAfterRestart = () =>
   createChunkedStorage(keyValueStore).getItem('key');
 
-it("keeps every row within Android's limit", async () => {
+test("keeps every row within Android's limit", async () => {
   await storage.setItem('key', LONG_TEXT);
 
   const sizes = [...rows.values()].map(row => row.length);
   expect(Math.max(...sizes)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
 });
 
-it('reads a long value back with its surrogate pairs intact', async () => {
+test('reads a long value back with its surrogate pairs intact', async () => {
   await storage.setItem('key', LONG_TEXT);
 
   expect((await readAfterRestart()) === LONG_TEXT).toBe(true);
 });
 
-it('keeps the previous value when a write fails partway', async () => {
+test('keeps the previous value when a write fails partway', async () => {
   await storage.setItem('key', LONG_TEXT);
   keyValueStore.setItem.mockRejectedValueOnce(new Error('Disk is full'));
 
@@ -45,7 +44,7 @@ it('keeps the previous value when a write fails partway', async () => {
   expect((await readAfterRestart()) === LONG_TEXT).toBe(true);
 });
 
-it('removes the chunks of a replaced value', async () => {
+test('removes the chunks of a replaced value', async () => {
   await storage.setItem('key', LONG_TEXT);
 
   await storage.setItem('key', 'short');
@@ -53,7 +52,7 @@ it('removes the chunks of a replaced value', async () => {
   expect([...rows.keys()]).toEqual(['key']);
 });
 
-it('removes the chunks with the key', async () => {
+test('removes the chunks with the key', async () => {
   await storage.setItem('key', LONG_TEXT);
 
   await storage.removeItem('key');

@@ -1,6 +1,5 @@
 import {isRetryableError} from '~services/apiError';
 import {computeBackoffMs} from '~services/backoff';
-
 import {
   actionFailed,
   actionsRemoved,

@@ -1,5 +1,4 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-
 import {accountDataErased} from './slices/sessionSlice';
 
 /**

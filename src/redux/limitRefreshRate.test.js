@@ -21,31 +21,31 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('refreshes every 300 ms during a short burst', () => {
+test('refreshes every 300 ms during a short burst', () => {
   expect(countRefreshesDuring(3000)).toBe(10);
 });
 
-it('refreshes every 10 s while changes keep coming', () => {
+test('refreshes every 10 s while changes keep coming', () => {
   countRefreshesDuring(60000);
 
   expect(countRefreshesDuring(60000)).toBe(6);
 });
 
-it('is prompt again after a quiet time', () => {
+test('is prompt again after a quiet time', () => {
   countRefreshesDuring(60000);
   jest.advanceTimersByTime(30000);
 
   expect(countRefreshesDuring(300)).toBe(1);
 });
 
-it('waits at most 10 s after the clock is set back', () => {
+test('waits at most 10 s after the clock is set back', () => {
   countRefreshesDuring(300);
   jest.setSystemTime(Date.now() - 3600000);
 
   expect(countRefreshesDuring(10000)).toBe(1);
 });
 
-it('does not refresh after cancel', () => {
+test('does not refresh after cancel', () => {
   scheduleRefresh();
   scheduleRefresh.cancel();
   jest.runAllTimers();

@@ -4,9 +4,7 @@ import {
   persistStore,
   REHYDRATE,
 } from 'redux-persist';
-
 import {createLocalError} from '~services/apiError';
-
 import {createChunkedStorage} from './chunkedStorage';
 
 const KEY_PREFIX = 'crewsquare:';

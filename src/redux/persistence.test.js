@@ -51,13 +51,13 @@ describe('a failed write of the queue', () => {
     keyValueStore.setItem.mockRejectedValue(new Error('Disk is full'));
   });
 
-  it('is not reported as saved', async () => {
+  test('is not reported as saved', async () => {
     await expect(enqueueNote('a')).rejects.toMatchObject({
       code: 'storage_failed',
     });
   });
 
-  it('withdraws the action, unsent', async () => {
+  test('withdraws the action, unsent', async () => {
     await Promise.allSettled([enqueueNote('a')]);
     await advanceTime(5000);
 
@@ -73,13 +73,13 @@ describe('a failed read of the queue', () => {
     await restartApp({unreadableKey: QUEUE_KEY});
   });
 
-  it('leaves the queue for the next start', async () => {
+  test('leaves the queue for the next start', async () => {
     await restartApp();
 
     expect(app.select(selectOverlayIds)).toEqual(['a']);
   });
 
-  it('refuses a new action, which would overwrite the queue', async () => {
+  test('refuses a new action, which would overwrite the queue', async () => {
     await expect(enqueueNote('b')).rejects.toMatchObject({
       code: 'storage_failed',
     });
@@ -88,7 +88,7 @@ describe('a failed read of the queue', () => {
     expect(app.select(selectOverlayIds)).toEqual(['a']);
   });
 
-  it('is retried by the next action', async () => {
+  test('is retried by the next action', async () => {
     setUnreadableKey(null);
 
     await enqueueNote('b');
@@ -96,7 +96,7 @@ describe('a failed read of the queue', () => {
     expect(app.select(selectOverlayIds)).toEqual(['a', 'b']);
   });
 
-  it('is retried on reconnection', async () => {
+  test('is retried on reconnection', async () => {
     setUnreadableKey(null);
 
     await phone.setOffline(false);
@@ -114,14 +114,14 @@ describe('a corrupt queue', () => {
     app = await startStoreOn(phone);
   });
 
-  it('does not block a new action', async () => {
+  test('does not block a new action', async () => {
     await enqueueNote('a');
     await advanceTime(5000);
 
     expect(notes).toMatchObject([{id: 'a'}]);
   });
 
-  it('is kept once, under another key', async () => {
+  test('is kept once, under another key', async () => {
     await restartApp();
 
     const keys = [...keyValueStore.rows.keys()].filter(
@@ -130,7 +130,7 @@ describe('a corrupt queue', () => {
     expect(keys).toEqual([expect.stringContaining(':corrupt:')]);
   });
 
-  it('is reported', () => {
+  test('is reported', () => {
     expect(phone.device.crashReporter.recordError).toHaveBeenCalledTimes(1);
   });
 });
@@ -146,7 +146,7 @@ describe('the outbox at startup', () => {
 
   const listPaths = () => [...phone.device.fileStore.files.keys()];
 
-  it('loses the files that no action holds', async () => {
+  test('loses the files that no action holds', async () => {
     addOutboxFile(phone.device, 'abandoned.jpg');
 
     await restartApp();
@@ -154,7 +154,7 @@ describe('the outbox at startup', () => {
     expect(listPaths()).toEqual([file.path]);
   });
 
-  it('keeps the files of a signed-out account', async () => {
+  test('keeps the files of a signed-out account', async () => {
     await app.dispatch(signOut());
 
     await restartApp();
@@ -162,7 +162,7 @@ describe('the outbox at startup', () => {
     expect(listPaths()).toEqual([file.path]);
   });
 
-  it('keeps every file while the queue is unreadable', async () => {
+  test('keeps every file while the queue is unreadable', async () => {
     await restartApp({unreadableKey: QUEUE_KEY});
 
     expect(listPaths()).toEqual([file.path]);
@@ -174,14 +174,14 @@ describe('a replaceable slice', () => {
     app.dispatch(appearanceChanged('dark'));
   });
 
-  it('is not erased by a failed read', async () => {
+  test('is not erased by a failed read', async () => {
     await restartApp({unreadableKey: PREFERENCES_KEY});
     await restartApp();
 
     expect(app.select(selectAppearance)).toBe('dark');
   });
 
-  it('takes new data after a failed read', async () => {
+  test('takes new data after a failed read', async () => {
     await restartApp({unreadableKey: PREFERENCES_KEY});
     app.dispatch(appearanceChanged('light'));
     await restartApp();
@@ -189,7 +189,7 @@ describe('a replaceable slice', () => {
     expect(app.select(selectAppearance)).toBe('light');
   });
 
-  it('is discarded when stored in another format version', async () => {
+  test('is discarded when stored in another format version', async () => {
     await app.stop();
     const row = JSON.parse(keyValueStore.rows.get(PREFERENCES_KEY));
     row._persist = JSON.stringify({version: 0});

@@ -1,7 +1,5 @@
 import {isFulfilled, isPending, isRejectedWithValue} from '@reduxjs/toolkit';
-
 import {api} from '~services/api';
-
 import {
   responseReceived,
   responseRevoked,

@@ -37,13 +37,13 @@ beforeEach(async () => {
   await loadNotes();
 });
 
-it('loads every page of an allPages query', async () => {
+test('loads every page of an allPages query', async () => {
   const {data} = await loadNotes({limit: 1});
 
   expect(data.items).toEqual(notes);
 });
 
-it('shows the last response offline after a restart', async () => {
+test('shows the last response offline after a restart', async () => {
   await restartOffline();
 
   expect(await loadNotes()).toMatchObject({
@@ -52,7 +52,7 @@ it('shows the last response offline after a restart', async () => {
   });
 });
 
-it('shows every loaded page of a paged query offline', async () => {
+test('shows every loaded page of a paged query offline', async () => {
   await app.dispatch(pageNotes.initiate({limit: 2}));
   await app.dispatch(pageNotes.initiate({limit: 2}, {direction: 'forward'}));
   await restartOffline();
@@ -62,7 +62,7 @@ it('shows every loaded page of a paged query offline', async () => {
   expect(data.pages.flatMap(page => page.items)).toEqual(notes);
 });
 
-it('shows an invalidated response while its refetch is in flight', async () => {
+test('shows an invalidated response while its refetch is in flight', async () => {
   phone.device.pushGateway.emitChange(['updates']);
   await advanceTime(500);
   phone.server.holdNextResponse('GET /notes');
@@ -73,7 +73,7 @@ it('shows an invalidated response while its refetch is in flight', async () => {
   expect(app.select(selectLoadedIds)).toEqual(['a', 'b', 'c']);
 });
 
-it('forgets a response once access to it is denied', async () => {
+test('forgets a response once access to it is denied', async () => {
   phone.server.failNext('GET /notes', {status: 403, code: 'forbidden'});
   await loadNotes();
   await restartOffline();
@@ -81,7 +81,7 @@ it('forgets a response once access to it is denied', async () => {
   expect((await loadNotes()).data).toBeUndefined();
 });
 
-it('forgets the responses of an earlier role', async () => {
+test('forgets the responses of an earlier role', async () => {
   phone.server.db.employees.find(({id}) => id === 'field').role = 'office';
   phone.device.pushGateway.emitChange(['employees']);
   await advanceTime(500);
@@ -90,7 +90,7 @@ it('forgets the responses of an earlier role', async () => {
   expect((await loadNotes()).data).toBeUndefined();
 });
 
-it('evicts the oldest responses past the size cap', async () => {
+test('evicts the oldest responses past the size cap', async () => {
   notes.push({id: 'd', text: 'x'.repeat(600000)});
   for (const search of ['oldest', 'older', 'newest']) {
     await loadNotes({search});
@@ -101,7 +101,7 @@ it('evicts the oldest responses past the size cap', async () => {
   expect((await loadNotes({search: 'newest'})).data).toBeDefined();
 });
 
-it.each([
+test.each([
   ['a sign-out', () => app.dispatch(signOut())],
   [
     'a 401',

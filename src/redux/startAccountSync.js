@@ -1,8 +1,6 @@
 import noop from 'lodash-es/noop';
-
 import {api, TOPICS} from '~services/api';
 import {savePushToken} from '~services/notificationService';
-
 import {limitRefreshRate} from './limitRefreshRate';
 import {selectLastSequence} from './slices/notificationsSlice';
 import {selectEmployeeId} from './slices/sessionSlice';

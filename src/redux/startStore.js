@@ -1,7 +1,5 @@
 import {AppState} from 'react-native';
-
 import {checkHealth} from '~services/accountService';
-
 import {
   connectionChanged,
   selectIsApiReachable,

@@ -1,9 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
-
 import {api} from '~services/api';
 import {createHttpClient} from '~services/httpClient';
 import {showToast} from '~utils/toast';
-
 import {createLane} from './createLane';
 import {createPersistence} from './persistence';
 import {responseCacheMiddleware} from './responseCacheMiddleware';

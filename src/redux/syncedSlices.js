@@ -1,5 +1,4 @@
 import {accountApi} from '~services/accountService';
-
 import {jobsSlice} from './slices/jobsSlice';
 import {timesheetSlice} from './slices/timesheetSlice';
 

@@ -1,7 +1,7 @@
 import {renderApp} from '../../dev/jest/renderApp';
 import {createTestPhone} from '../../dev/jest/testPhone';
 
-it.each([
+test.each([
   ['employees', 'GET /employees/:id'],
   ['reports/employees', 'GET /reports/employees/:id'],
 ])(

@@ -1,5 +1,4 @@
 import truncate from 'lodash-es/truncate';
-
 import {api} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */

@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-
 import {computeBackoffMs} from './backoff';
 
 const HEARTBEAT_INTERVAL_MS = 25000;

@@ -43,26 +43,26 @@ beforeEach(async () => {
   sockets[0].acceptConnection();
 });
 
-it('authenticates in the first frame, not in the URL', () => {
+test('authenticates in the first frame, not in the URL', () => {
   expect(sockets[0].url).toBe('wss://api.test/live');
   expect(sockets[0].frames).toEqual([
     {type: 'authenticate', token: 'secret', afterSequence: 3},
   ]);
 });
 
-it('passes frames to its listeners', () => {
+test('passes frames to its listeners', () => {
   sockets[0].emitFrame({type: 'change', topics: ['jobs']});
 
   expect(listener).toHaveBeenLastCalledWith({type: 'change', topics: ['jobs']});
 });
 
-it('confirms notifications', async () => {
+test('confirms notifications', async () => {
   await gateway.confirm(['a']);
 
   expect(sockets[0].frames).toContainEqual({type: 'confirm', ids: ['a']});
 });
 
-it('reconnects, catching up from the last notification', () => {
+test('reconnects, catching up from the last notification', () => {
   sockets[0].emitFrame({type: 'notification', notification: {sequence: 7}});
 
   sockets[0].onclose({code: 1006});
@@ -72,7 +72,7 @@ it('reconnects, catching up from the last notification', () => {
   expect(sockets[1].frames[0].afterSequence).toBe(7);
 });
 
-it('keeps a connection that answers pings', () => {
+test('keeps a connection that answers pings', () => {
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
   sockets[0].emitFrame({type: 'pong'});
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS + FIRST_RETRY_MS);
@@ -81,21 +81,21 @@ it('keeps a connection that answers pings', () => {
   expect(sockets).toHaveLength(1);
 });
 
-it('replaces a connection that does not answer a ping', () => {
+test('replaces a connection that does not answer a ping', () => {
   jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS + FIRST_RETRY_MS);
 
   expect(sockets[0].close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);
 });
 
-it('stops when the server ends the session', () => {
+test('stops when the server ends the session', () => {
   sockets[0].onclose({code: 4401});
 
   expect(listener).toHaveBeenLastCalledWith({type: 'unauthenticated'});
   expect(jest.getTimerCount()).toBe(0);
 });
 
-it('stops when unregistered', async () => {
+test('stops when unregistered', async () => {
   await gateway.unregister();
 
   expect(sockets[0].close).toHaveBeenCalled();

@@ -2,10 +2,8 @@ import isNil from 'lodash-es/isNil';
 import omit from 'lodash-es/omit';
 import omitBy from 'lodash-es/omitBy';
 import pick from 'lodash-es/pick';
-
 import {toInstant} from '~domain/localDate';
 import {getTargetTitle} from '~utils/timeLabels';
-
 import {api} from './api';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */

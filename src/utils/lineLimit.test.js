@@ -1,7 +1,7 @@
 import {PixelRatio} from 'react-native';
 import {scaleLineLimit} from './lineLimit';
 
-it.each([
+test.each([
   {fontScale: 1.3, lineCount: 1, expected: 1},
   {fontScale: 2, lineCount: 1, expected: 2},
   {fontScale: 2, lineCount: 0, expected: 0},

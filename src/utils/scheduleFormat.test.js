@@ -8,7 +8,7 @@ const buildWindow = (from, to) => ({
   end: `2027-01-11T${to}:00Z`,
 });
 
-it.each([
+test.each([
   ['08:00', '12:00', '8–12'],
   ['13:00', '16:30', '1–4:30'],
   ['00:00', '06:00', '12a–6a'],
@@ -18,7 +18,7 @@ it.each([
   expect(formatShortWindow(buildWindow(from, to), format)).toBe(expected);
 });
 
-it('counts the conflicts that it has no room to name', () => {
+test('counts the conflicts that it has no room to name', () => {
   const conflict = {
     employeeId: 'field',
     employeeName: 'Felix Grant',

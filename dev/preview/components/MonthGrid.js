@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import range from 'lodash-es/range';
 import moment from 'moment-timezone';
+import {useState} from 'react';
 
 const MonthGrid = ({selected, minimumDate, maximumDate, onChange}) => {
   const [month, setMonth] = useState(() => selected.clone().startOf('month'));

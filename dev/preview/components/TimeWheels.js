@@ -1,5 +1,5 @@
-import {useLayoutEffect, useRef} from 'react';
 import range from 'lodash-es/range';
+import {useLayoutEffect, useRef} from 'react';
 
 const ROW_HEIGHT = 44;
 const HOURS = range(12).map(hour => String(hour || 12));

@@ -36,7 +36,7 @@ const pickWorkOrder = async () => {
   await pressByRole('radio', /Fit wall units/);
 };
 
-it('takes its window from the work order’s plan', async () => {
+test('takes its window from the work order’s plan', async () => {
   await openFromToSchedule();
   await pickEmployee('Farah');
 
@@ -51,7 +51,7 @@ it('takes its window from the work order’s plan', async () => {
   ]);
 });
 
-it('takes the person and start from an empty slot, and the length from the work order', async () => {
+test('takes the person and start from an empty slot, and the length from the work order', async () => {
   await pressButton('Assign Farah Idris at 1:00 PM');
   await pickWorkOrder();
 
@@ -66,7 +66,7 @@ it('takes the person and start from an empty slot, and the length from the work 
   ]);
 });
 
-it('keeps a time that was set before the work order', async () => {
+test('keeps a time that was set before the work order', async () => {
   await pressButton('Assign a job');
   await pickInstant(/^To, /, '2027-01-11T18:00:00Z');
 
@@ -75,7 +75,7 @@ it('keeps a time that was set before the work order', async () => {
   expect(screen.getByRole('button', {name: 'To, 10:00 AM'})).toBeVisible();
 });
 
-it('asks for a work order and a person', async () => {
+test('asks for a work order and a person', async () => {
   await pressButton('Assign a job');
 
   await pressButton('Assign');
@@ -84,7 +84,7 @@ it('asks for a work order and a person', async () => {
   expect(screen.getByText('Choose who does the job.')).toBeVisible();
 });
 
-it('offers an overnight window as two assignments', async () => {
+test('offers an overnight window as two assignments', async () => {
   await openFromToSchedule();
   await pickEmployee('Farah');
   await pickInstant(/^From, /, '2027-01-12T06:00:00Z');
@@ -97,7 +97,7 @@ it('offers an overnight window as two assignments', async () => {
   ]);
 });
 
-it('says when a choice would cause overtime', async () => {
+test('says when a choice would cause overtime', async () => {
   const availability = {
     employeeId: 'field',
     name: 'Felix Grant',
@@ -118,7 +118,7 @@ it('says when a choice would cause overtime', async () => {
   ).toBeOnTheScreen();
 });
 
-it('asks for confirmation when another scheduler booked the person a moment earlier', async () => {
+test('asks for confirmation when another scheduler booked the person a moment earlier', async () => {
   await openFromToSchedule();
   await pickEmployee('Felix');
   phone.server.failNext(CREATE_ROUTE, {
@@ -136,7 +136,7 @@ it('asks for confirmation when another scheduler booked the person a moment earl
   expect(listBodies().map(body => body.confirmOverlap)).toEqual([false, true]);
 });
 
-it('warns of an overlap offline, from the loaded calendar', async () => {
+test('warns of an overlap offline, from the loaded calendar', async () => {
   await phone.setOffline(true);
 
   await pressButton('Assign Felix Grant at 11:00 AM');
@@ -144,7 +144,7 @@ it('warns of an overlap offline, from the loaded calendar', async () => {
   expect(screen.getByText(/^Felix is already on Hang doors/)).toBeOnTheScreen();
 });
 
-it('shows an assignment made offline at once, and sends it on reconnection', async () => {
+test('shows an assignment made offline at once, and sends it on reconnection', async () => {
   await phone.setOffline(true);
   await pressButton('Assign Farah Idris at 1:00 PM');
   await pickWorkOrder();

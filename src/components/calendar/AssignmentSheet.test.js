@@ -34,7 +34,7 @@ const changeTime = async (fieldName, instant) => {
   await pickInstant(new RegExp(`^${fieldName}, `), instant);
 };
 
-it('names what the assignment overlaps', async () => {
+test('names what the assignment overlaps', async () => {
   assignments.push(
     buildAssignment({id: 'other', workOrderTitle: 'Fit blinds'}),
   );
@@ -46,7 +46,7 @@ it('names what the assignment overlaps', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps the length when the start is moved', async () => {
+test('keeps the length when the start is moved', async () => {
   await openAssignment();
   await changeTime('From', '2027-01-11T21:00:00Z');
 
@@ -58,7 +58,7 @@ it('keeps the length when the start is moved', async () => {
   });
 });
 
-it('explains why a move cannot cross midnight', async () => {
+test('explains why a move cannot cross midnight', async () => {
   await openAssignment();
   await changeTime('To', '2027-01-11T10:00:00Z');
 
@@ -68,7 +68,7 @@ it('explains why a move cannot cross midnight', async () => {
   expect(phone.server.getRequests(MOVE_ROUTE)).toEqual([]);
 });
 
-it('reassigns by form', async () => {
+test('reassigns by form', async () => {
   await openAssignment();
   await pressButton('Move or reassign');
   await pressByRole('radio', /Farah/);
@@ -81,7 +81,7 @@ it('reassigns by form', async () => {
   ]);
 });
 
-it('shows the server’s version after a stale move, and can then save over it', async () => {
+test('shows the server’s version after a stale move, and can then save over it', async () => {
   await openAssignment();
   await changeTime('From', '2027-01-11T21:00:00Z');
   Object.assign(assignments[0], FRIDAY, {version: 2});
@@ -98,7 +98,7 @@ it('shows the server’s version after a stale move, and can then save over it',
   });
 });
 
-it('cancels only after confirmation', async () => {
+test('cancels only after confirmation', async () => {
   await openAssignment();
 
   await pressButton('Cancel assignment');
@@ -108,7 +108,7 @@ it('cancels only after confirmation', async () => {
   expect(assignments[0].status).toBe('cancelled');
 });
 
-it('restores an assignment cancelled offline that someone else has moved', async () => {
+test('restores an assignment cancelled offline that someone else has moved', async () => {
   await openAssignment();
   await phone.setOffline(true);
   await pressButton('Cancel assignment');
@@ -122,7 +122,7 @@ it('restores an assignment cancelled offline that someone else has moved', async
   expect(screen.getByLabelText(/^Hang doors.*9:00 AM – 2:00 PM/)).toBeVisible();
 });
 
-it('moves the work order’s remaining days in one request', async () => {
+test('moves the work order’s remaining days in one request', async () => {
   assignments.push(
     buildAssignment({id: 'later', ...FRIDAY}),
     buildAssignment({id: 'past', ...LAST_FRIDAY}),

@@ -1,7 +1,6 @@
-import IconButton from './IconButton';
 import Phone from 'lucide-react-native/icons/phone';
-
 import useSystemLinks from '~hooks/useSystemLinks';
+import IconButton from './IconButton';
 
 const CallButton = ({label, phone}) => {
   const {callNumber} = useSystemLinks();

@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-
 import {ListRow} from '~components';
 import useFormat from '~hooks/useFormat';
 import {joinDetails} from '~utils/textFormat';
-
 import DocumentBadge from './DocumentBadge';
 
 const DocumentRow = ({document}) => {

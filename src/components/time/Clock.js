@@ -1,9 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-
 import useNow from '~hooks/useNow';
 import {useTheme} from '~theme';
 import {formatClock} from '~utils/numberFormat';
-
 import Text from '../common/Text';
 
 const TICK_INTERVAL_MS = 1000;

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
-
 import {Banner, BottomSheet, Button, CheckboxRow, Group} from '~components';
 import useChecklist from '~hooks/workOrders/useChecklist';
 import {formatCount} from '~utils/numberFormat';

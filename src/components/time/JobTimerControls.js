@@ -1,9 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
-
 import {Badge, Button, Row, Text} from '~components';
 import useTimer from '~hooks/time/useTimer';
 import {getTargetTitle, STATUS_BADGES} from '~utils/timeLabels';
-
 import Clock from './Clock';
 import TimerButtons from './TimerButtons';
 

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useFormContext, useWatch} from 'react-hook-form';
-
 import {DateTimeField, PickerField, TextField} from '~components';
 import {
   addDays,
@@ -13,9 +12,9 @@ import {
 } from '~domain/localDate';
 import {alignStart, findTimesError} from '~domain/timeEntryRules';
 import {getTarget} from '~domain/timers';
+import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
-import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
 import useToday from '~hooks/useToday';
 import {getErrorMessage} from '~utils/errorMessages';
 import {formatDuration} from '~utils/numberFormat';

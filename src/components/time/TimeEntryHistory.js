@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Trash from 'lucide-react-native/icons/trash';
-
 import {Group, ListRow, Text} from '~components';
 import {getTargetKey} from '~domain/timers';
 import useFormat from '~hooks/useFormat';

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-
 import {Badge, Icon, ListRow, Row, Stack, Text} from '~components';
 import {needsReview} from '~domain/timeEntryRules';
 import useFormat from '~hooks/useFormat';

@@ -1,6 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-
 import {Badge, Banner, Card, Divider, Row, Text, ValueRow} from '~components';
 import {needsReview} from '~domain/timeEntryRules';
 import {countEntrySeconds} from '~domain/timesheet';

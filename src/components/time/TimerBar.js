@@ -2,12 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {View} from 'react-native';
-
 import {FadeIn, IconButton, Row, Stack, Text, Touchable} from '~components';
 import useTimer from '~hooks/time/useTimer';
 import {createStyles} from '~theme';
 import {getTargetTitle} from '~utils/timeLabels';
-
 import Clock from './Clock';
 
 /** The running or paused timer, above the tabs. */

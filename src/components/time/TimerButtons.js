@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-
 import {Button, Row} from '~components';
 
 /** Pause or Resume, and Finish, for the result of useTimer. */

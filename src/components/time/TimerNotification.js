@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-
 import useActiveTimer from '~hooks/time/useActiveTimer';
 import {useDevice} from '~providers/DeviceProvider';
 import {getTargetTitle} from '~utils/timeLabels';

@@ -1,6 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
-
 import {Icon, Text} from '~components';
 import usePhotoUri from '~hooks/updates/usePhotoUri';
 import {spacing, useTheme} from '~theme';

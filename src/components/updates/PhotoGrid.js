@@ -1,11 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
-
 import {Icon, Touchable} from '~components';
 import useIsTablet from '~hooks/useIsTablet';
 import useOverlay from '~hooks/useOverlay';
 import {createStyles} from '~theme';
-
 import Photo from './Photo';
 import PhotoViewer from './PhotoViewer';
 

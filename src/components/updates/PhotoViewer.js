@@ -8,12 +8,10 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {SafeAreaView} from 'react-native-safe-area-context';
-
 import {IconButton, Row, Text} from '~components';
 import Backdrop from '~components/overlay/Backdrop';
 import {OverlayLayerContext} from '~components/overlay/overlayContexts';
 import {createStyles} from '~theme';
-
 import Photo from './Photo';
 import usePhotoPager from './usePhotoPager';
 

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-
 import {Button, Group, ListRow} from '~components';
 import {RECENT_UPDATE_COUNT} from '~domain/updates';
-
 import UpdateCard from './UpdateCard';
 
 /** The latest `updates` of `feed`, the params of the Updates screen, with a link to the rest. */

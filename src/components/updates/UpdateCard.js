@@ -1,7 +1,6 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
-
 import {
   Avatar,
   Card,
@@ -15,7 +14,6 @@ import {listPhotos} from '~domain/updates';
 import useFormat from '~hooks/useFormat';
 import {formatCount} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-
 import PhotoGrid from './PhotoGrid';
 import UpdateMenu from './UpdateMenu';
 import UploadStatus from './UploadStatus';

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-
 import {QueryState, SectionHeader} from '~components';
 import useUpdates from '~hooks/updates/useUpdates';
-
 import RecentUpdates from './RecentUpdates';
 
 /** The updates section of a project or, with `workOrderId`, of a work order. `subject` is its name. */

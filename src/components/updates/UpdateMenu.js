@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet} from 'react-native';
-
 import {IconButton} from '~components';
 import useAction from '~hooks/useAction';
 import useActionMenu from '~hooks/useActionMenu';
@@ -12,7 +11,6 @@ import useOverlay from '~hooks/useOverlay';
 import {useDeleteUpdateMutation} from '~services/updateService';
 import {spacing} from '~theme';
 import {showToast} from '~utils/toast';
-
 import EditUpdateSheet from './EditUpdateSheet';
 
 /** The author can edit or delete an update, and the office can delete any. */

@@ -1,6 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useSelector} from 'react-redux';
-
 import {IconText, ProgressBar, Stack} from '~components';
 import useIsOffline from '~hooks/useIsOffline';
 import {selectUploadProgress} from '~redux/slices/pendingActionsSlice';

@@ -12,7 +12,6 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-
 import {ANIMATION_DURATION_MS} from '~theme';
 
 const MAX_SCALE = 5;

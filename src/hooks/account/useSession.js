@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-
 import {selectDeviceUnsentCount} from '~redux/slices/pendingActionsSlice';
 import {selectSession} from '~redux/slices/sessionSlice';
 import {loadAccount, openLogin, signOut} from '~redux/thunks/session';

@@ -1,10 +1,8 @@
 import {shallowEqual, useSelector} from 'react-redux';
-
 import {applySignActions, findLatestState} from '~domain/documents';
 import {selectJobs} from '~redux/slices/jobsSlice';
 import {documentApi, useGetDocumentQuery} from '~services/documentService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
-
 import {selectSignActions} from './useDocumentOverlay';
 
 const selectListedDocuments = state => [

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useShareDownload from '~hooks/useShareDownload';

@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-
 import {applySignActions} from '~domain/documents';
 import {createActionsSelector} from '~redux/slices/pendingActionsSlice';
 import {SIGN_DOCUMENT} from '~services/documentService';

@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-
 import {buildStrokesSvg} from '~domain/strokes';
+import useMe from '~hooks/useMe';
+import useSaveForm from '~hooks/useSaveForm';
 import {enqueueAction} from '~redux/thunks/queue';
 import {buildSignAction} from '~services/documentService';
 import {getQueryData} from '~utils/queryResult';
-
 import useDocument from './useDocument';
-import useMe from '~hooks/useMe';
-import useSaveForm from '~hooks/useSaveForm';
 
 /**
  * Returns the form and the document's query. The document stops following the

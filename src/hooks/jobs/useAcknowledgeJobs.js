@@ -1,5 +1,4 @@
 import {useDispatch} from 'react-redux';
-
 import {needsAcknowledgement} from '~domain/jobs';
 import useAction from '~hooks/useAction';
 import useNow from '~hooks/useNow';

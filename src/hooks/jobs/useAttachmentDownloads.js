@@ -4,7 +4,6 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import {useEffect, useMemo, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-
 import {hasEnded} from '~domain/jobs';
 import {listPhotos} from '~domain/updates';
 import {selectJobs, selectJobsLoadedAt} from '~redux/slices/jobsSlice';

@@ -1,10 +1,8 @@
 import uniqBy from 'lodash-es/uniqBy';
 import {useMemo} from 'react';
-
-import {useListEarlierJobsInfiniteQuery} from '~services/jobService';
-
-import useJobs from './useJobs';
 import usePagedQuery from '~hooks/usePagedQuery';
+import {useListEarlierJobsInfiniteQuery} from '~services/jobService';
+import useJobs from './useJobs';
 
 /**
  * Returns the paged query of the jobs before today, latest first. It starts

@@ -1,11 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-
+import useSyncedQuery from '~hooks/useSyncedQuery';
 import {jobsSlice, selectJobOverlay} from '~redux/slices/jobsSlice';
 import {jobApi, useGetJobQuery} from '~services/jobService';
-
-import useSyncedQuery from '~hooks/useSyncedQuery';
 
 const findJob = (pages, id) =>
   pages.flatMap(page => page?.items ?? []).find(job => job.id === id);

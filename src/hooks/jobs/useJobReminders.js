@@ -1,14 +1,12 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
-
 import {buildReminders} from '~domain/reminders';
-import {useDevice} from '~providers/DeviceProvider';
-import {selectJobs} from '~redux/slices/jobsSlice';
-
+import useRunningWorkOrderId from '~hooks/time/useRunningWorkOrderId';
 import useFormat from '~hooks/useFormat';
 import usePermissions from '~hooks/usePermissions';
-import useRunningWorkOrderId from '~hooks/time/useRunningWorkOrderId';
 import useToday from '~hooks/useToday';
+import {useDevice} from '~providers/DeviceProvider';
+import {selectJobs} from '~redux/slices/jobsSlice';
 
 const ADAPTER_NAMES = ['notifier'];
 

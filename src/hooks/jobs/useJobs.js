@@ -1,12 +1,10 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-
 import {groupJobsByDay} from '~domain/jobs';
-import {jobsSlice, selectJobs} from '~redux/slices/jobsSlice';
-
 import useCompany from '~hooks/useCompany';
 import useSyncedQuery from '~hooks/useSyncedQuery';
 import useToday from '~hooks/useToday';
+import {jobsSlice, selectJobs} from '~redux/slices/jobsSlice';
 
 const NO_JOBS = [];
 

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-
 import {useDevice} from '~providers/DeviceProvider';
 
 const useIsInForeground = () => {

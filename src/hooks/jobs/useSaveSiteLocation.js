@@ -1,12 +1,10 @@
 import {useDispatch} from 'react-redux';
-
-import {enqueueAction} from '~redux/thunks/queue';
-import {buildSiteLocationAction} from '~services/jobService';
-import {showToast} from '~utils/toast';
-
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
 import useCurrentPosition from '~hooks/useCurrentPosition';
+import {enqueueAction} from '~redux/thunks/queue';
+import {buildSiteLocationAction} from '~services/jobService';
+import {showToast} from '~utils/toast';
 
 /** Saves the phone's position as the coordinates of `workOrder`. */
 const useSaveSiteLocation = workOrder => {

@@ -1,16 +1,14 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-
 import {hasCoordinates, hasLeftSite, isAtSite} from '~domain/geofence';
 import {hasEnded, isDone} from '~domain/jobs';
+import useRunningWorkOrderId from '~hooks/time/useRunningWorkOrderId';
 import {
   arrivalAnswered,
   selectAnsweredJobIds,
   siteLeft,
 } from '~redux/slices/arrivalsSlice';
-
 import usePosition from './usePosition';
-import useRunningWorkOrderId from '~hooks/time/useRunningWorkOrderId';
 
 const getIds = jobs => jobs.map(job => job.id);
 

@@ -1,9 +1,8 @@
+import usePagedQuery from '~hooks/usePagedQuery';
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '~services/notificationService';
-
-import usePagedQuery from '~hooks/usePagedQuery';
 
 const useNotifications = () => {
   const query = usePagedQuery(useListNotificationsInfiniteQuery);

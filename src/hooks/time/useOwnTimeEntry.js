@@ -1,11 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useSelector} from 'react-redux';
-
 import {applyEntryChanges} from '~domain/timesheet';
 import {selectEntryChanges, timesheetSlice} from '~redux/slices/timesheetSlice';
 import {useGetTimeEntryHistoryQuery} from '~services/timeEntryService';
 import {getQueryData} from '~utils/queryResult';
-
 import useTimesheet from './useTimesheet';
 
 /**

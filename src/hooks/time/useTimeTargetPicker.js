@@ -2,7 +2,6 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import {useSelector} from 'react-redux';
-
 import {getLocalDate} from '~domain/localDate';
 import {getJobTarget, getTargetKey} from '~domain/timers';
 import useCompany from '~hooks/useCompany';

@@ -1,18 +1,16 @@
 import {useDispatch, useSelector} from 'react-redux';
-
 import FinishSheet from '~components/time/FinishSheet';
 import {isDone, needsAcknowledgement} from '~domain/jobs';
 import {getJobTarget, getTarget} from '~domain/timers';
+import useAction from '~hooks/useAction';
+import useOverlay from '~hooks/useOverlay';
 import {selectJobs} from '~redux/slices/jobsSlice';
 import {enqueueAction} from '~redux/thunks/queue';
 import {startTimer, stopTimer} from '~redux/thunks/timer';
 import {buildAcknowledgeAction} from '~services/jobService';
 import {getTargetTitle} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
-
-import useAction from '~hooks/useAction';
 import useActiveTimer from './useActiveTimer';
-import useOverlay from '~hooks/useOverlay';
 
 /** Returns the active `timer` and its commands. Each shows its own failure, and none waits for the network. */
 const useTimer = () => {

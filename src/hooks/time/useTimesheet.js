@@ -1,16 +1,14 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-
 import {toInstant} from '~domain/localDate';
 import {applyEntryChanges, applyTimers} from '~domain/timesheet';
+import useNow from '~hooks/useNow';
+import useSyncedQuery from '~hooks/useSyncedQuery';
 import {
   selectEntryChanges,
   selectTimers,
   timesheetSlice,
 } from '~redux/slices/timesheetSlice';
-
-import useNow from '~hooks/useNow';
-import useSyncedQuery from '~hooks/useSyncedQuery';
 
 /** Returns the employee's recent `entries`, queued actions included, as of the instant `now`, with their `query`. */
 const useTimesheet = () => {

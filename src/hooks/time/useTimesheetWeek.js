@@ -2,7 +2,6 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import sumBy from 'lodash-es/sumBy';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -13,7 +12,6 @@ import {applyEntryChanges, summarizeDay} from '~domain/timesheet';
 import useCompany from '~hooks/useCompany';
 import {selectEntryChanges} from '~redux/slices/timesheetSlice';
 import {useGetEarlierTimesheetQuery} from '~services/timeEntryService';
-
 import useTimesheet from './useTimesheet';
 
 const summarizeWeek = (dates, entries, assignedDays, clock) => {

@@ -1,10 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
-
+import useIsOffline from '~hooks/useIsOffline';
 import {useDevice} from '~providers/DeviceProvider';
 import {fetchCachedFile} from '~redux/thunks/files';
-
-import useIsOffline from '~hooks/useIsOffline';
 
 /**
  * Returns `{uri, hasFailed}` for a photo of `listPhotos`. It is downloaded only

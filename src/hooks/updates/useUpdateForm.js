@@ -1,5 +1,4 @@
 import {useDispatch} from 'react-redux';
-
 import useMe from '~hooks/useMe';
 import usePickedFiles from '~hooks/usePickedFiles';
 import useSaveForm from '~hooks/useSaveForm';

@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-
 import {applyUpdateActions} from '~domain/updates';
 import {createActionsSelector} from '~redux/slices/pendingActionsSlice';
 import {POST_UPDATE} from '~services/updateService';

@@ -1,6 +1,5 @@
-import {useListUpdatesInfiniteQuery} from '~services/updateService';
-
 import usePagedQuery from '~hooks/usePagedQuery';
+import {useListUpdatesInfiniteQuery} from '~services/updateService';
 import useUpdateOverlay from './useUpdateOverlay';
 
 /** Returns the paged query of a project's or a work order's feed, with the queued updates. */

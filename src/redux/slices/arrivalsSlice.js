@@ -1,7 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import difference from 'lodash-es/difference';
 import union from 'lodash-es/union';
-
 import {accountDataErased} from './sessionSlice';
 
 const MAX_JOB_COUNT = 50;

@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import flow from 'lodash-es/flow';
 import isEqual from 'lodash-es/isEqual';
-
 import {
   applyAcknowledgements,
   applyProgress,
@@ -12,7 +11,6 @@ import {
   jobApi,
   SAVE_SITE_LOCATION,
 } from '~services/jobService';
-
 import {createSyncedSlice} from '../createSyncedSlice';
 import {createActionsSelector, listPayloads} from './pendingActionsSlice';
 import {selectDoneWorkOrderIds, selectTimers} from './timesheetSlice';

@@ -1,5 +1,4 @@
 import {createSlice} from '@reduxjs/toolkit';
-
 import {accountDataErased} from './sessionSlice';
 
 const MAX_SHOWN_ID_COUNT = 500;

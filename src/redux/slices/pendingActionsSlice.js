@@ -1,7 +1,6 @@
 import {createSelector, createSlice, original} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {createMigrate} from 'redux-persist';
-
 import {selectEmployeeId} from './sessionSlice';
 
 /**

@@ -1,6 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
 import takeWhile from 'lodash-es/takeWhile';
-
 import {accountDataErased} from './sessionSlice';
 
 const MAX_TOTAL_LENGTH = 1500000;

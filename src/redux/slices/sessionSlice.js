@@ -1,6 +1,5 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-
 import {accountApi} from '~services/accountService';
 
 const {getAccount} = accountApi.endpoints;

@@ -1,12 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
-
 import {applyTimerEvents} from '~domain/timers';
 import {
   CHANGE_TIME_ENTRY,
   CHANGE_TIMER,
   timeEntryApi,
 } from '~services/timeEntryService';
-
 import {createSyncedSlice} from '../createSyncedSlice';
 import {
   createActionsSelector,

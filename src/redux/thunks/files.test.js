@@ -24,13 +24,13 @@ beforeEach(async () => {
   app = await startSignedInStore(phone);
 });
 
-it('keeps a download inside the downloads directory', async () => {
+test('keeps a download inside the downloads directory', async () => {
   const file = await app.dispatch(fetchCachedFile(FILE));
 
   expect(file.path).toMatch(/^downloads\/[^/]+\.pdf$/);
 });
 
-it('returns a cached file offline', async () => {
+test('returns a cached file offline', async () => {
   await app.dispatch(fetchCachedFile(FILE));
   await phone.setOffline(true);
 
@@ -39,7 +39,7 @@ it('returns a cached file offline', async () => {
   expect(files.get(file.path)).toBe('content');
 });
 
-it('discards a download that finishes after a sign-out', async () => {
+test('discards a download that finishes after a sign-out', async () => {
   const releaseResponse = phone.server.holdNextResponse('GET /files/:id');
   const download = app.dispatch(fetchCachedFile(FILE));
   await flushPromises();
@@ -51,7 +51,7 @@ it('discards a download that finishes after a sign-out', async () => {
   expect(files.size).toBe(0);
 });
 
-it('shares a download under its own name', async () => {
+test('shares a download under its own name', async () => {
   const sharedFiles = [];
   phone.device.fileSharer.shareFile.mockImplementation(async ({name, path}) =>
     sharedFiles.push({name, content: files.get(path)}),
@@ -62,13 +62,13 @@ it('shares a download under its own name', async () => {
   expect(sharedFiles).toEqual([{name: 'Q-0001.pdf', content: 'content'}]);
 });
 
-it('deletes a download once it has been shared', async () => {
+test('deletes a download once it has been shared', async () => {
   await app.dispatch(shareDownload(FILE));
 
   expect(files.size).toBe(0);
 });
 
-it('reports a refused download as an ApiError', async () => {
+test('reports a refused download as an ApiError', async () => {
   phone.server.failNext('GET /files/:id', {status: 403});
 
   await expect(app.dispatch(shareDownload(FILE))).rejects.toEqual({

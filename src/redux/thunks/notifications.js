@@ -1,7 +1,5 @@
 import noop from 'lodash-es/noop';
-
 import {showToast} from '~utils/toast';
-
 import {
   notificationShown,
   notificationsSlice,

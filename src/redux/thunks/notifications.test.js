@@ -21,7 +21,7 @@ const pushNotification = async fields => {
   return notification;
 };
 
-it('sends the push token to the server', async () => {
+test('sends the push token to the server', async () => {
   await startSignedInStore(phone);
 
   expect(phone.server.getRequests('PUT /me/push-token')).toMatchObject([
@@ -29,7 +29,7 @@ it('sends the push token to the server', async () => {
   ]);
 });
 
-it('asks for the permission after sign-in', async () => {
+test('asks for the permission after sign-in', async () => {
   notifier.getPermission.mockResolvedValue('undetermined');
 
   await startSignedInStore(phone);
@@ -37,7 +37,7 @@ it('asks for the permission after sign-in', async () => {
   expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-it('displays a notification with its link, and confirms it', async () => {
+test('displays a notification with its link, and confirms it', async () => {
   await startSignedInStore(phone);
 
   const {id} = await pushNotification({text: 'New job: Sink', link: 'jobs/1'});
@@ -48,7 +48,7 @@ it('displays a notification with its link, and confirms it', async () => {
   expect(pushGateway.confirm).toHaveBeenCalledWith([id]);
 });
 
-it.each([
+test.each([
   ['granted', 0],
   ['denied', 1],
 ])(
@@ -64,7 +64,7 @@ it.each([
   },
 );
 
-it('confirms a repeated delivery without displaying it, after a restart too', async () => {
+test('confirms a repeated delivery without displaying it, after a restart too', async () => {
   const app = await startSignedInStore(phone);
   const notification = await pushNotification();
   await app.kill();
@@ -76,7 +76,7 @@ it('confirms a repeated delivery without displaying it, after a restart too', as
   expect(pushGateway.confirm).toHaveBeenCalledTimes(2);
 });
 
-it('catches up from the last sequence after a restart', async () => {
+test('catches up from the last sequence after a restart', async () => {
   const app = await startSignedInStore(phone);
   await pushNotification({sequence: 41});
   await app.kill();

@@ -1,7 +1,5 @@
 import uuid from 'react-native-uuid';
-
 import {createLocalError} from '~services/apiError';
-
 import {selectIsOffline} from '../slices/networkSlice';
 import {
   actionAdded,

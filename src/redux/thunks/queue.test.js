@@ -1,5 +1,4 @@
 import range from 'lodash-es/range';
-
 import {addOutboxFile} from '../../../dev/jest/fakeDevice';
 import {
   addNoteRoutes,
@@ -49,7 +48,7 @@ const enqueueNotesOffline = async ids => {
 };
 
 describe('replay', () => {
-  it('sends actions made offline in order, after a kill', async () => {
+  test('sends actions made offline in order, after a kill', async () => {
     await enqueueNotesOffline(['a', 'b', 'c']);
     await app.kill();
     app = await startStoreOn(phone);
@@ -60,7 +59,7 @@ describe('replay', () => {
     expect(server.getRequests('POST /notes')).toHaveLength(3);
   });
 
-  it('repeats a request whose response was lost', async () => {
+  test('repeats a request whose response was lost', async () => {
     server.dropNextResponse('POST /notes');
 
     await enqueueNote('a');
@@ -70,7 +69,7 @@ describe('replay', () => {
     expect(app.select(selectUnsentActions)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['a timeout', () => server.timeOutNext('POST /notes')],
     ['a 408', () => server.failNext('POST /notes', {status: 408})],
     ['a 429', () => server.failNext('POST /notes', {status: 429})],
@@ -86,7 +85,7 @@ describe('replay', () => {
     expect(getStoredIds()).toEqual(['a', 'b']);
   });
 
-  it('waits longer after each failure', async () => {
+  test('waits longer after each failure', async () => {
     range(20).forEach(() => server.failNext('POST /notes', {status: 500}));
 
     await enqueueNote('a');
@@ -96,7 +95,7 @@ describe('replay', () => {
     expect([5, 6]).toContain(server.getRequests('POST /notes').length);
   });
 
-  it('stamps sentAt on each attempt', async () => {
+  test('stamps sentAt on each attempt', async () => {
     await phone.setOffline(true);
     await enqueueNote('a', {stampSentAt: true});
     jest.setSystemTime(new Date('2027-01-12T15:00:00Z'));
@@ -106,7 +105,7 @@ describe('replay', () => {
     expect(notes[0].sentAt).toBe('2027-01-12T15:00:00.000Z');
   });
 
-  it('sends 500 actions with a handful of writes', async () => {
+  test('sends 500 actions with a handful of writes', async () => {
     await enqueueNotesOffline(range(500).map(String));
     phone.device.keyValueStore.setItem.mockClear();
 
@@ -126,21 +125,21 @@ describe('a permanent refusal', () => {
     await phone.setOffline(false);
   });
 
-  it('moves the action to the failed list and sends the rest', () => {
+  test('moves the action to the failed list and sends the rest', () => {
     expect(getStoredIds()).toEqual(['b']);
     expect(app.select(selectFailedActions)).toMatchObject([
       {label: 'Note a', error: {code: 'forbidden'}},
     ]);
   });
 
-  it('is sent again by Retry', async () => {
+  test('is sent again by Retry', async () => {
     await app.dispatch(retryAction(app.select(selectFailedActions)[0].id));
 
     expect(getStoredIds()).toEqual(['b', 'a']);
     expect(app.select(selectFailedActions)).toEqual([]);
   });
 
-  it('is removed by Discard', async () => {
+  test('is removed by Discard', async () => {
     await app.dispatch(discardAction(app.select(selectFailedActions)[0].id));
 
     expect(app.select(selectDeviceUnsentCount)).toBe(0);
@@ -148,7 +147,7 @@ describe('a permanent refusal', () => {
 });
 
 describe('ownership', () => {
-  it('keeps the queue through a 401 and sends it after the next sign-in', async () => {
+  test('keeps the queue through a 401 and sends it after the next sign-in', async () => {
     server.db.sessions = {};
     await enqueueNote('a');
     expect(app.select(selectDeviceUnsentCount)).toBe(1);
@@ -158,7 +157,7 @@ describe('ownership', () => {
     expect(getStoredIds()).toEqual(['a']);
   });
 
-  it('neither shows nor sends the actions of the previous account', async () => {
+  test('neither shows nor sends the actions of the previous account', async () => {
     await enqueueNotesOffline(['a']);
     await app.dispatch(signOut());
     await phone.setOffline(false);
@@ -176,14 +175,14 @@ describe('submitAction', () => {
   const submitNote = fields =>
     app.dispatch(submitAction(buildNoteAction('a', fields)));
 
-  it("resolves with the server's response", async () => {
+  test("resolves with the server's response", async () => {
     await expect(submitNote()).resolves.toEqual({
       isQueued: false,
       data: {id: 'a', version: 1},
     });
   });
 
-  it('rejects with a refusal, and keeps it out of the failed list', async () => {
+  test('rejects with a refusal, and keeps it out of the failed list', async () => {
     server.failNext('POST /notes', {status: 409, code: 'assignment_overlap'});
 
     await expect(submitNote()).rejects.toMatchObject({
@@ -192,20 +191,20 @@ describe('submitAction', () => {
     expect(app.select(selectDeviceUnsentCount)).toBe(0);
   });
 
-  it('queues when the request times out', async () => {
+  test('queues when the request times out', async () => {
     server.timeOutNext('POST /notes');
 
     await expect(submitNote()).resolves.toEqual({isQueued: true});
     expect(app.select(selectOverlayIds)).toEqual(['a']);
   });
 
-  it('leaves deferredData out while the form waits', async () => {
+  test('leaves deferredData out while the form waits', async () => {
     await submitNote({deferredData: {isOffline: true}});
 
     expect(notes[0]).not.toHaveProperty('isOffline');
   });
 
-  it('sends deferredData with an action that was queued', async () => {
+  test('sends deferredData with an action that was queued', async () => {
     await phone.setOffline(true);
     await submitNote({deferredData: {isOffline: true}});
     await flushPromises();
@@ -220,7 +219,7 @@ describe('the uploads lane', () => {
   const addPhotos = (...names) =>
     names.map(name => addOutboxFile(phone.device, name));
 
-  it('does not hold back the main lane', async () => {
+  test('does not hold back the main lane', async () => {
     server.holdNextResponse('POST /note-photos');
     await enqueueNote('a', {photos: addPhotos('1.jpg')});
 
@@ -229,7 +228,7 @@ describe('the uploads lane', () => {
     expect(getStoredIds()).toEqual(['b']);
   });
 
-  it('resumes after the last accepted request', async () => {
+  test('resumes after the last accepted request', async () => {
     server.failNext('POST /notes', {status: 500});
 
     await enqueueNote('a', {photos: addPhotos('1.jpg', '2.jpg')});
@@ -240,13 +239,13 @@ describe('the uploads lane', () => {
     expect(getStoredIds()).toEqual(['a']);
   });
 
-  it("deletes an action's files once it has synced", async () => {
+  test("deletes an action's files once it has synced", async () => {
     await enqueueNote('a', {photos: addPhotos('1.jpg')});
 
     expect(phone.device.fileStore.files.size).toBe(0);
   });
 
-  it('fails an action whose file is gone', async () => {
+  test('fails an action whose file is gone', async () => {
     await enqueueNote('a', {photos: [{path: 'outbox/gone.jpg'}]});
 
     expect(app.select(selectFailedActions)[0].error.code).toBe('file_missing');

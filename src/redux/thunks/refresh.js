@@ -1,6 +1,5 @@
 import {api} from '~services/api';
 import {isRetryableError} from '~services/apiError';
-
 import {
   actionsRemoved,
   listFilePaths,

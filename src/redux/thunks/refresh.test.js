@@ -40,7 +40,7 @@ const emitChange = async topics => {
 };
 
 describe('an accepted action', () => {
-  it('stays in the overlay until the refetched data arrives', async () => {
+  test('stays in the overlay until the refetched data arrives', async () => {
     const releaseResponse = server.holdNextResponse('GET /notes');
     await enqueueNote('a');
     expect(app.select(selectOverlayIds)).toEqual(['a']);
@@ -52,7 +52,7 @@ describe('an accepted action', () => {
     expect(app.select(selectOverlayIds)).toEqual([]);
   });
 
-  it('outlasts a response that was requested before the acceptance', async () => {
+  test('outlasts a response that was requested before the acceptance', async () => {
     const releaseEarlierResponse = server.holdNextResponse('GET /notes');
     await emitChange(['updates']);
     server.holdNextResponse('GET /notes');
@@ -65,7 +65,7 @@ describe('an accepted action', () => {
     expect(app.select(selectOverlayIds)).toEqual(['a']);
   });
 
-  it('outlasts a failed refetch and a restart, and is not sent again', async () => {
+  test('outlasts a failed refetch and a restart, and is not sent again', async () => {
     server.failNext('GET /notes', {status: 500});
     await enqueueNote('a');
     await app.stop();
@@ -76,7 +76,7 @@ describe('an accepted action', () => {
     expect(server.getRequests('POST /notes')).toHaveLength(1);
   });
 
-  it('leaves the overlay with a later refresh', async () => {
+  test('leaves the overlay with a later refresh', async () => {
     server.failNext('GET /notes', {status: 500});
     await enqueueNote('a');
 
@@ -91,7 +91,7 @@ describe('a subscribed query', () => {
     notes.push({id: 'new'});
   });
 
-  it('refetches once for a burst of changes', async () => {
+  test('refetches once for a burst of changes', async () => {
     phone.device.pushGateway.emitChange(['updates']);
     phone.device.pushGateway.emitChange(['updates', 'unknownTopic']);
     await emitChange(['updates']);
@@ -100,27 +100,27 @@ describe('a subscribed query', () => {
     expect(server.getRequests('GET /notes')).toHaveLength(2);
   });
 
-  it('ignores a change of another topic', async () => {
+  test('ignores a change of another topic', async () => {
     await emitChange(['quotes']);
 
     expect(app.select(selectLoadedIds)).toEqual([]);
   });
 
-  it('refetches in the foreground', async () => {
+  test('refetches in the foreground', async () => {
     setAppState('active');
     await flushPromises();
 
     expect(app.select(selectLoadedIds)).toEqual(['new']);
   });
 
-  it('refetches when the device reconnects', async () => {
+  test('refetches when the device reconnects', async () => {
     await phone.setOffline(true);
     await phone.setOffline(false);
 
     expect(app.select(selectLoadedIds)).toEqual(['new']);
   });
 
-  it('refetches when the socket reconnects', async () => {
+  test('refetches when the socket reconnects', async () => {
     phone.device.pushGateway.emitMessage({type: 'ready'});
     await advanceTime(500);
 
@@ -129,7 +129,7 @@ describe('a subscribed query', () => {
 });
 
 describe('the offline state', () => {
-  it('begins with a timeout, although the device is connected', async () => {
+  test('begins with a timeout, although the device is connected', async () => {
     server.timeOutNext('GET /notes');
 
     await emitChange(['updates']);
@@ -137,7 +137,7 @@ describe('the offline state', () => {
     expect(app.select(selectIsOffline)).toBe(true);
   });
 
-  it('does not begin with a 500', async () => {
+  test('does not begin with a 500', async () => {
     server.failNext('GET /notes', {status: 500});
 
     await emitChange(['updates']);
@@ -145,7 +145,7 @@ describe('the offline state', () => {
     expect(app.select(selectIsOffline)).toBe(false);
   });
 
-  it('ends, with a refetch, once the API answers a probe', async () => {
+  test('ends, with a refetch, once the API answers a probe', async () => {
     server.isOffline = true;
     await emitChange(['updates']);
     await advanceTime(25000);

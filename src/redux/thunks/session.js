@@ -1,5 +1,4 @@
 import noop from 'lodash-es/noop';
-
 import {
   buildLoginUrl,
   checkHealth,
@@ -8,7 +7,6 @@ import {
 } from '~services/accountService';
 import {createLocalError} from '~services/apiError';
 import {computeCodeChallenge, createRandomSecret} from '~services/pkce';
-
 import {arrivalsSlice} from '../slices/arrivalsSlice';
 import {notificationsSlice} from '../slices/notificationsSlice';
 import {responseCacheSlice} from '../slices/responseCacheSlice';

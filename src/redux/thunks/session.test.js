@@ -23,14 +23,14 @@ beforeEach(() => {
 });
 
 describe('sign-in', () => {
-  it('loads the employee with the token from the PKCE exchange', async () => {
+  test('loads the employee with the token from the PKCE exchange', async () => {
     const app = await startSignedInStore(phone);
 
     expect(app.select(selectSession).status).toBe('signedIn');
     expect(app.select(selectMe).name).toBe('Felix Grant');
   });
 
-  it('keeps the token in the keychain only', async () => {
+  test('keeps the token in the keychain only', async () => {
     await startSignedInStore(phone);
 
     const token = await phone.device.tokenStore.getToken();
@@ -38,7 +38,7 @@ describe('sign-in', () => {
     expect([...phone.device.keyValueStore.rows].join()).not.toContain(token);
   });
 
-  it('completes when the login returns to a new process', async () => {
+  test('completes when the login returns to a new process', async () => {
     const firstApp = await startStoreOn(phone);
     await firstApp.dispatch(openLogin());
     await firstApp.kill();
@@ -51,7 +51,7 @@ describe('sign-in', () => {
     expect(app.select(selectSession).status).toBe('signedIn');
   });
 
-  it('refuses a return with another state', async () => {
+  test('refuses a return with another state', async () => {
     const app = await startStoreOn(phone);
     await app.dispatch(openLogin());
 
@@ -64,7 +64,7 @@ describe('sign-in', () => {
     expect(phone.server.getRequests('POST /auth/token')).toHaveLength(0);
   });
 
-  it('reports an unreachable API instead of opening the browser', async () => {
+  test('reports an unreachable API instead of opening the browser', async () => {
     const app = await startStoreOn(phone);
     await phone.setOffline(true);
 
@@ -74,7 +74,7 @@ describe('sign-in', () => {
     expect(phone.device.systemBrowser.openUrl).not.toHaveBeenCalled();
   });
 
-  it('reports a timeout, and succeeds on retry', async () => {
+  test('reports a timeout, and succeeds on retry', async () => {
     phone.server.timeOutNext('POST /auth/token');
     const app = await startSignedInStore(phone);
     expect(app.select(selectSession)).toMatchObject({
@@ -87,7 +87,7 @@ describe('sign-in', () => {
     expect(app.select(selectSession).status).toBe('signedIn');
   });
 
-  it('shows the sign-in id of an account with no employee', async () => {
+  test('shows the sign-in id of an account with no employee', async () => {
     const app = await startSignedInStore(phone, 'new-hire');
 
     expect(app.select(selectSession)).toMatchObject({
@@ -96,7 +96,7 @@ describe('sign-in', () => {
     });
   });
 
-  it('signs in without a new login once the account is linked', async () => {
+  test('signs in without a new login once the account is linked', async () => {
     const app = await startSignedInStore(phone, 'new-hire');
     const {employees} = phone.server.db;
     employees.push({...employees[0], id: 'new-hire'});
@@ -106,7 +106,7 @@ describe('sign-in', () => {
     expect(app.select(selectSession).status).toBe('signedIn');
   });
 
-  it('tags crash reports with the employee id', async () => {
+  test('tags crash reports with the employee id', async () => {
     await startSignedInStore(phone);
 
     expect(phone.device.crashReporter.setEmployeeId).toHaveBeenLastCalledWith(
@@ -116,7 +116,7 @@ describe('sign-in', () => {
 });
 
 describe('a stored session', () => {
-  it('resumes with no network', async () => {
+  test('resumes with no network', async () => {
     await (await startSignedInStore(phone)).kill();
     await phone.setOffline(true);
 
@@ -129,7 +129,7 @@ describe('a stored session', () => {
     });
   });
 
-  it('survives a start on which the keychain cannot be read', async () => {
+  test('survives a start on which the keychain cannot be read', async () => {
     await (await startSignedInStore(phone)).stop();
     phone.device.tokenStore.getToken.mockRejectedValueOnce(new Error('locked'));
     await (await startStoreOn(phone)).stop();
@@ -139,7 +139,7 @@ describe('a stored session', () => {
     expect(app.select(selectSession).status).toBe('signedIn');
   });
 
-  it("is not resumed with another account's token", async () => {
+  test("is not resumed with another account's token", async () => {
     const firstApp = await startSignedInStore(phone);
     phone.server.db.sessions = {};
     await resumeApp();
@@ -152,7 +152,7 @@ describe('a stored session', () => {
     expect(app.select(selectSession).status).toBe('signedOut');
   });
 
-  it('stores a renewed token', async () => {
+  test('stores a renewed token', async () => {
     await startSignedInStore(phone);
     phone.server.db.sessions.renewed = {employeeId: 'field'};
     phone.server.responseHeaders = {'x-renewed-token': 'renewed'};
@@ -162,7 +162,7 @@ describe('a stored session', () => {
     expect(await phone.device.tokenStore.getToken()).toBe('renewed');
   });
 
-  it('ends on a 401, clearing the token', async () => {
+  test('ends on a 401, clearing the token', async () => {
     const app = await startSignedInStore(phone);
     phone.server.db.sessions = {};
 
@@ -175,7 +175,7 @@ describe('a stored session', () => {
     expect(await phone.device.tokenStore.getToken()).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['unlinked', 'nobody', 'notLinked'],
     ['moved to another employee', 'field2', 'signedOut'],
   ])('ends when its sign-in id is %s', async (_name, employeeId, expected) => {
@@ -187,7 +187,7 @@ describe('a stored session', () => {
     expect(app.select(selectSession).status).toBe(expected);
   });
 
-  it('follows a change of role', async () => {
+  test('follows a change of role', async () => {
     const app = await startSignedInStore(phone);
     phone.server.db.employees.find(({id}) => id === 'field').role = 'office';
 
@@ -199,7 +199,7 @@ describe('a stored session', () => {
 });
 
 describe('sign-out', () => {
-  it('ends the session on the server and on the phone', async () => {
+  test('ends the session on the server and on the phone', async () => {
     const app = await startSignedInStore(phone);
 
     await app.dispatch(signOut());
@@ -210,7 +210,7 @@ describe('sign-out', () => {
     expect(phone.device.pushGateway.unregister).toHaveBeenCalled();
   });
 
-  it('works offline', async () => {
+  test('works offline', async () => {
     const app = await startSignedInStore(phone);
     await phone.setOffline(true);
 
@@ -219,7 +219,7 @@ describe('sign-out', () => {
     expect(app.select(selectSession).status).toBe('signedOut');
   });
 
-  it('erases downloads and reminders, and keeps the outbox', async () => {
+  test('erases downloads and reminders, and keeps the outbox', async () => {
     const app = await startSignedInStore(phone);
     const {fileStore, notifier} = phone.device;
     fileStore.files.set('downloads/plan.pdf', '').set('outbox/photo.jpg', '');
@@ -231,7 +231,7 @@ describe('sign-out', () => {
     expect(notifier.clearAll).toHaveBeenCalled();
   });
 
-  it('makes the next login ask who is signing in', async () => {
+  test('makes the next login ask who is signing in', async () => {
     const app = await startSignedInStore(phone);
     expect(getLoginParams(phone).has('prompt')).toBe(false);
 
@@ -241,7 +241,7 @@ describe('sign-out', () => {
     expect(getLoginParams(phone).get('prompt')).toBe('login');
   });
 
-  it('drops a response that arrives after it', async () => {
+  test('drops a response that arrives after it', async () => {
     const app = await startSignedInStore(phone);
     const releaseResponse = phone.server.holdNextResponse('GET /company');
     await resumeApp();

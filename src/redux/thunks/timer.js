@@ -1,9 +1,7 @@
 import uuid from 'react-native-uuid';
-
 import {toInstant} from '~domain/localDate';
 import {findActiveTimer, getTarget, getTargetKey} from '~domain/timers';
 import {buildTimerAction} from '~services/timeEntryService';
-
 import {selectTimers} from '../slices/timesheetSlice';
 import {enqueueAction} from './queue';
 

@@ -21,7 +21,7 @@ const openAlerts = async alerts => {
 };
 
 describe('Needs attention', () => {
-  it('describes a late start in the company’s time zone', async () => {
+  test('describes a late start in the company’s time zone', async () => {
     await openAlerts([LATE_START]);
 
     expect(
@@ -29,7 +29,7 @@ describe('Needs attention', () => {
     ).toBeOnTheScreen();
   });
 
-  it('calls the employee from the row', async () => {
+  test('calls the employee from the row', async () => {
     const {device} = await openAlerts([LATE_START]);
 
     await pressButton('Call Felix Grant');
@@ -37,7 +37,7 @@ describe('Needs attention', () => {
     expect(device.systemBrowser.openUrl).toHaveBeenCalledWith('tel:5035550103');
   });
 
-  it('drops a row once its cause is fixed', async () => {
+  test('drops a row once its cause is fixed', async () => {
     const {device, server} = await openAlerts([LATE_START]);
     await screen.findByText('Felix Grant');
 
@@ -48,7 +48,7 @@ describe('Needs attention', () => {
     expect(screen.getByText('Nothing needs you right now')).toBeOnTheScreen();
   });
 
-  it('shows an alert that arises from time passing', async () => {
+  test('shows an alert that arises from time passing', async () => {
     const {server} = await openAlerts([]);
     await screen.findByText('All clear');
 

@@ -22,7 +22,7 @@ const openCalendar = options =>
   renderApp(phone, {signInAs: 'office', ...options});
 const findEmployee = id => db.employees.find(employee => employee.id === id);
 
-it.each([
+test.each([
   ['Delivered', {}],
   ['Acknowledged', {status: 'acknowledged'}],
   ['Not delivered', {delivery: 'emailed'}],
@@ -38,14 +38,14 @@ it.each([
   ).toBeVisible();
 });
 
-it('marks both of two overlapping assignments', async () => {
+test('marks both of two overlapping assignments', async () => {
   db.assignments.push(buildAssignment(), buildAssignment({id: 'second'}));
   await openCalendar();
 
   expect(screen.getAllByText('Overlap')).toHaveLength(2);
 });
 
-it('shows who is on the clock, and on which job', async () => {
+test('shows who is on the clock, and on which job', async () => {
   db.assignments.push(buildAssignment());
   findEmployee('field').runningTimer = {workOrderId: 'work-order'};
   await openCalendar();
@@ -54,7 +54,7 @@ it('shows who is on the clock, and on which job', async () => {
   expect(screen.getByLabelText(/^Hang doors.*On the clock$/)).toBeVisible();
 });
 
-it('draws the current-time line only on today', async () => {
+test('draws the current-time line only on today', async () => {
   await openCalendar();
   expect(screen.getByTestId('current-time-line')).toBeVisible();
 
@@ -63,7 +63,7 @@ it('draws the current-time line only on today', async () => {
   expect(screen.queryByTestId('current-time-line')).toBeNull();
 });
 
-it('learns that a notice was not delivered, which no live event announces', async () => {
+test('learns that a notice was not delivered, which no live event announces', async () => {
   db.assignments.push(buildAssignment({delivery: 'pending'}));
   await openCalendar();
 
@@ -73,7 +73,7 @@ it('learns that a notice was not delivered, which no live event announces', asyn
   expect(screen.getByText('Not delivered')).toBeVisible();
 });
 
-it('calls the employee from an assignment that was not delivered', async () => {
+test('calls the employee from an assignment that was not delivered', async () => {
   db.assignments.push(buildAssignment({delivery: 'undelivered'}));
   await openCalendar();
 
@@ -85,7 +85,7 @@ it('calls the employee from an assignment that was not delivered', async () => {
   );
 });
 
-it('says on an open assignment that someone else cancelled it', async () => {
+test('says on an open assignment that someone else cancelled it', async () => {
   db.assignments.push(buildAssignment());
   await openCalendar();
   await pressButton(/^Hang doors/);
@@ -98,7 +98,7 @@ it('says on an open assignment that someone else cancelled it', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the week’s load, and overtime by the server’s calculation', async () => {
+test('shows the week’s load, and overtime by the server’s calculation', async () => {
   findEmployee('field').days = [
     {date: '2027-01-12', loadSeconds: 10 * 3600, overtimeSeconds: 2 * 3600},
   ];
@@ -115,7 +115,7 @@ it('shows the week’s load, and overtime by the server’s calculation', async 
   ).toBeVisible();
 });
 
-it('shows office staff only in a week that involves them', async () => {
+test('shows office staff only in a week that involves them', async () => {
   db.assignments.push(buildAssignment({employeeId: 'office'}));
   await openCalendar();
 
@@ -123,7 +123,7 @@ it('shows office staff only in a week that involves them', async () => {
   expect(screen.queryByText('Alice')).toBeNull();
 });
 
-it('filters by person', async () => {
+test('filters by person', async () => {
   await openCalendar();
 
   await pressButton('Calendar options');
@@ -134,7 +134,7 @@ it('filters by person', async () => {
   expect(screen.queryByText('Felix')).toBeNull();
 });
 
-it('filters by project', async () => {
+test('filters by project', async () => {
   db.assignments.push(
     buildAssignment(),
     buildAssignment({
@@ -154,7 +154,7 @@ it('filters by project', async () => {
   expect(screen.queryByText('Hang doors')).toBeNull();
 });
 
-it('jumps to a date', async () => {
+test('jumps to a date', async () => {
   await openCalendar();
 
   await pressButton('Calendar options');
@@ -164,7 +164,7 @@ it('jumps to a date', async () => {
   expect(screen.getByRole('radio', {name: 'Thu, Mar 2, 2028'})).toBeChecked();
 });
 
-it('opens the date of a link while it is already showing', async () => {
+test('opens the date of a link while it is already showing', async () => {
   await openCalendar();
 
   await act(async () =>
@@ -176,7 +176,7 @@ it('opens the date of a link while it is already showing', async () => {
   expect(await screen.findByRole('radio', {name: 'Wed, Jan 20'})).toBeChecked();
 });
 
-it('opens next week offline without having shown it', async () => {
+test('opens next week offline without having shown it', async () => {
   db.assignments.push(
     buildAssignment({
       start: '2027-01-18T17:00:00Z',
@@ -191,7 +191,7 @@ it('opens next week offline without having shown it', async () => {
   expect(screen.getByText('Hang doors')).toBeVisible();
 });
 
-it('denies a field user', async () => {
+test('denies a field user', async () => {
   await openCalendar({signInAs: 'field', link: 'calendar'});
 
   expect(screen.getByText('Access denied')).toBeVisible();

@@ -73,7 +73,7 @@ describe('with 100 employees and 1,500 assignments', () => {
   const listMountedNames = () =>
     screen.queryAllByText(/^Fitter\d+/).map(text => text.props.children);
 
-  it('the tablet’s week mounts only the rows around the viewport', async () => {
+  test('the tablet’s week mounts only the rows around the viewport', async () => {
     await renderApp(phone, {signInAs: 'office', width: TABLET_WIDTH});
     const list = screen.getByTestId('week-rows');
     const viewport = {width: 900, height: 550};
@@ -94,7 +94,7 @@ describe('with 100 employees and 1,500 assignments', () => {
     expect(listMountedNames().length).toBeLessThan(30);
   });
 
-  it('the phone’s day and week each mount only their first screen', async () => {
+  test('the phone’s day and week each mount only their first screen', async () => {
     await renderApp(phone, {signInAs: 'office'});
     expect(listMountedNames()).toHaveLength(8);
 
@@ -104,7 +104,7 @@ describe('with 100 employees and 1,500 assignments', () => {
     expect(listMountedNames().length).toBeLessThan(8);
   });
 
-  it.each([
+  test.each([
     ['week', TABLET_WIDTH, 'Fitter1 · Tue, Jan 12'],
     ['day', undefined, /^Fitter2 · /],
   ])(
@@ -160,7 +160,7 @@ describe('dropping on the day board', () => {
     await renderApp(phone, {signInAs: 'office'});
   });
 
-  it('moves the assignment to the nearest quarter hour', async () => {
+  test('moves the assignment to the nearest quarter hour', async () => {
     await dragToHour(10.3);
 
     expect(db.assignments[0]).toMatchObject({
@@ -169,13 +169,13 @@ describe('dropping on the day board', () => {
     });
   });
 
-  it('changes nothing when the block is released where it was', async () => {
+  test('changes nothing when the block is released where it was', async () => {
     await dragToHour(9);
 
     expect(phone.server.getRequests(MOVE_ROUTE)).toEqual([]);
   });
 
-  it('asks before overlapping another job', async () => {
+  test('asks before overlapping another job', async () => {
     await dragToHour(13);
     expect(
       screen.getByText(/^Felix is already on Fit blinds/),
@@ -188,7 +188,7 @@ describe('dropping on the day board', () => {
     ]);
   });
 
-  it('shows the server’s version when someone else moved it first', async () => {
+  test('shows the server’s version when someone else moved it first', async () => {
     Object.assign(db.assignments[0], {end: '2027-01-11T19:00:00Z', version: 2});
 
     await dragToHour(10);

@@ -10,7 +10,7 @@ const openCalendar = async ({signInAs = 'office', projects = []} = {}) => {
   await renderApp(phone, {signInAs});
 };
 
-it('leads a new company’s admin to the employee form', async () => {
+test('leads a new company’s admin to the employee form', async () => {
   await openCalendar({signInAs: 'admin'});
 
   await pressButton(/^Add your crew/);
@@ -18,14 +18,14 @@ it('leads a new company’s admin to the employee form', async () => {
   expect(screen.getByText('New employee')).toBeVisible();
 });
 
-it('offers an office user no step that needs an admin', async () => {
+test('offers an office user no step that needs an admin', async () => {
   await openCalendar();
 
   expect(await screen.findByText('Add your clients')).toBeVisible();
   expect(screen.queryByText('Add your crew')).toBeNull();
 });
 
-it('adds the first work order to the only project', async () => {
+test('adds the first work order to the only project', async () => {
   await openCalendar({projects: [buildProject()]});
 
   await pressButton(/^Add a work order/);
@@ -33,13 +33,13 @@ it('adds the first work order to the only project', async () => {
   expect(await screen.findByText('New work order')).toBeVisible();
 });
 
-it('drops the first steps once the company has had a work order', async () => {
+test('drops the first steps once the company has had a work order', async () => {
   await openCalendar({projects: [buildProject({workOrderCount: 1})]});
 
   expect(await screen.findByText('Nothing to schedule')).toBeVisible();
 });
 
-it('starts a work order from the assign sheet', async () => {
+test('starts a work order from the assign sheet', async () => {
   await openCalendar({projects: [buildProject()]});
   await pressButton('Assign a job');
   await pressButton(/^Work order, /);

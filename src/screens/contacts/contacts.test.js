@@ -25,7 +25,7 @@ const openApp = async (link, {signInAs = 'office', contact} = {}) => {
 };
 
 describe('Contacts', () => {
-  it('filters by type', async () => {
+  test('filters by type', async () => {
     await openApp('contacts');
 
     await pressByRole('radio', 'Suppliers');
@@ -34,7 +34,7 @@ describe('Contacts', () => {
     expect(screen.queryByText('Dana Whitfield')).toBeNull();
   });
 
-  it('searches the loaded list while offline', async () => {
+  test('searches the loaded list while offline', async () => {
     const phone = await openApp('contacts');
     await screen.findByText('Cascade Glass');
     await phone.setOffline(true);
@@ -45,7 +45,7 @@ describe('Contacts', () => {
     expect(screen.queryByText('Cascade Glass')).toBeNull();
   });
 
-  it('warns of a likely duplicate', async () => {
+  test('warns of a likely duplicate', async () => {
     await openApp('contacts');
     await pressButton('Add contact');
 
@@ -56,7 +56,7 @@ describe('Contacts', () => {
     ).toBeOnTheScreen();
   });
 
-  it('sends a contact that was added and edited offline', async () => {
+  test('sends a contact that was added and edited offline', async () => {
     const phone = await openApp('contacts');
     await phone.setOffline(true);
     await pressButton('Add contact');
@@ -75,7 +75,7 @@ describe('Contacts', () => {
     });
   });
 
-  it('shares the export', async () => {
+  test('shares the export', async () => {
     const {server, device} = await openApp('contacts');
     server.setRoute('GET /contacts/export', () => 'Name');
 
@@ -105,11 +105,11 @@ describe('an offline edit of a contact that someone else changed', () => {
     );
   });
 
-  it('shows what was typed', async () => {
+  test('shows what was typed', async () => {
     expect(await screen.findByText('Phone: 555 0149')).toBeOnTheScreen();
   });
 
-  it('is saved by Retry, with their other changes kept', async () => {
+  test('is saved by Retry, with their other changes kept', async () => {
     await pressButton('Retry Contact: Dana Whitfield');
 
     expect(stored).toMatchObject({phone: '555 0149', address: '9 Birch Rd'});
@@ -117,7 +117,7 @@ describe('an offline edit of a contact that someone else changed', () => {
 });
 
 describe('Contact detail', () => {
-  it.each([
+  test.each([
     ['Call', 'openUrl', 'tel:5035550142'],
     ['Email', 'openUrl', 'mailto:dana@example.com'],
     ['Map', 'openMap', {address: '418 Alder St'}],
@@ -129,7 +129,7 @@ describe('Contact detail', () => {
     expect(device.systemBrowser[method]).toHaveBeenCalledWith(expected);
   });
 
-  it('dials an extension after a pause', async () => {
+  test('dials an extension after a pause', async () => {
     const contact = {phone: '(503) 555-0142 ext. 12'};
     const {device} = await openApp('contacts/dana', {contact});
 
@@ -140,14 +140,14 @@ describe('Contact detail', () => {
     );
   });
 
-  it('offers an office user no deletion', async () => {
+  test('offers an office user no deletion', async () => {
     await openApp('contacts/dana');
     await screen.findByRole('button', {name: 'Edit contact'});
 
     expect(screen.queryByRole('button', {name: 'More actions'})).toBeNull();
   });
 
-  it.each([
+  test.each([
     [
       {sentQuoteCount: 1, projectCount: 1, futureAssignmentCount: 2},
       /archive with 1 quote and 1 project.*cancels 2 upcoming jobs/,
@@ -170,7 +170,7 @@ describe('Contact detail', () => {
     expect(server.getRequests('DELETE /contacts/:id')).toEqual([]);
   });
 
-  it('lets an admin restore an archived contact', async () => {
+  test('lets an admin restore an archived contact', async () => {
     const {server} = await openApp('contacts/dana', {
       signInAs: 'admin',
       contact: {archivedAt: '2027-01-04T10:00:00Z'},
@@ -181,7 +181,7 @@ describe('Contact detail', () => {
     expect(server.db.contacts[0].archivedAt).toBeUndefined();
   });
 
-  it('removes a requirement offline', async () => {
+  test('removes a requirement offline', async () => {
     const phone = await openApp('contacts/dana');
     await pressButton(/Glass panel/);
     await phone.setOffline(true);
@@ -194,7 +194,7 @@ describe('Contact detail', () => {
     expect(phone.server.db.requirements).toEqual([]);
   });
 
-  it('makes one draft when New quote is repeated after a lost response', async () => {
+  test('makes one draft when New quote is repeated after a lost response', async () => {
     const {server} = await openApp('contacts/dana');
     server.dropNextResponse('POST /quotes');
     await pressButton('New quote');
@@ -205,7 +205,7 @@ describe('Contact detail', () => {
     expect(server.db.quotes).toHaveLength(1);
   });
 
-  it('starts a quote from the requirements, at the default tax rate', async () => {
+  test('starts a quote from the requirements, at the default tax rate', async () => {
     const {server} = await openApp('contacts/dana');
 
     await pressButton('Start a quote');
@@ -225,7 +225,7 @@ describe('Import', () => {
     await pressButton('Import from address book');
   };
 
-  it('fills the form from one address book entry', async () => {
+  test('fills the form from one address book entry', async () => {
     await openAddressBook({
       status: 'granted',
       contacts: [buildContact({id: '7', name: 'Hana Sato'})],
@@ -239,7 +239,7 @@ describe('Import', () => {
     );
   });
 
-  it('links to Settings when the address book is denied', async () => {
+  test('links to Settings when the address book is denied', async () => {
     await openAddressBook({status: 'denied', contacts: []});
 
     expect(
@@ -247,7 +247,7 @@ describe('Import', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names the line that makes a file unreadable', async () => {
+  test('names the line that makes a file unreadable', async () => {
     const {device, server} = await openApp('contacts');
     const file = {path: 'outbox/list.csv', name: 'list.csv', type: 'text/csv'};
     await device.fileStore.writeText(file.path, 'Name');

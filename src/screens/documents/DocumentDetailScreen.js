@@ -5,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 import Trash from 'lucide-react-native/icons/trash';
-
 import {Button, HeaderMenu, Row, Screen} from '~components';
 import EmailSheet from '~components/emails/EmailSheet';
 import EmailStatus from '~components/emails/EmailStatus';
@@ -16,7 +15,6 @@ import useOverlay from '~hooks/useOverlay';
 import useRole from '~hooks/useRole';
 import {useEmailDocumentMutation} from '~services/documentService';
 import {getQueryData} from '~utils/queryResult';
-
 import DocumentStatusBanner from './components/DocumentStatusBanner';
 import DocumentText from './components/DocumentText';
 import SignatureCard from './components/SignatureCard';

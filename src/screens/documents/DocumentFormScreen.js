@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-
 import {Banner, FormScreen, TextField} from '~components';
 import {findPlaceholder} from '~domain/documents';
 import useSaveForm from '~hooks/useSaveForm';
@@ -8,7 +7,6 @@ import {
   useGetDocumentQuery,
   useUpdateDocumentMutation,
 } from '~services/documentService';
-
 import BodyField from './components/BodyField';
 
 // A template leaves a placeholder that it has no value for, such as an unknown address.

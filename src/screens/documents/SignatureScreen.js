@@ -1,11 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
-
 import {EmptyState, FormScreen, Screen, TextField} from '~components';
 import {canSign} from '~domain/documents';
 import useSignatureForm from '~hooks/documents/useSignatureForm';
-
 import DocumentText from './components/DocumentText';
 import SignatureField from './components/SignatureField';
 

@@ -1,6 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
-
 import {buildDocument} from '../../../dev/fakeServer/documents';
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -64,7 +63,7 @@ const editOnServer = async () => {
 const listSentSignatures = () =>
   phone.server.getRequests(SIGN_ROUTE).map(request => request.body);
 
-it('sends the name, the strokes and the version on screen', async () => {
+test('sends the name, the strokes and the version on screen', async () => {
   await openSignature();
 
   await signAndSave();
@@ -78,7 +77,7 @@ it('sends the name, the strokes and the version on screen', async () => {
   ]);
 });
 
-it('needs a name and a stroke', async () => {
+test('needs a name and a stroke', async () => {
   await openSignature();
 
   await pressButton('Save signature');
@@ -87,7 +86,7 @@ it('needs a name and a stroke', async () => {
   expect(screen.getByText('Sign in the box with your finger.')).toBeVisible();
 });
 
-it('has no stroke after Clear', async () => {
+test('has no stroke after Clear', async () => {
   await openSignature();
   enterName();
   await drawStroke();
@@ -98,7 +97,7 @@ it('has no stroke after Clear', async () => {
   expect(listSentSignatures()).toEqual([]);
 });
 
-it('renders only the pad during a stroke', async () => {
+test('renders only the pad during a stroke', async () => {
   await openSignature();
   DocumentText.mockClear();
 
@@ -107,7 +106,7 @@ it('renders only the pad during a stroke', async () => {
   expect(DocumentText).not.toHaveBeenCalled();
 });
 
-it('shows as signed at once with no connection', async () => {
+test('shows as signed at once with no connection', async () => {
   await openJob();
   await phone.setOffline(true);
   await pressButton('Collect signature');
@@ -118,7 +117,7 @@ it('shows as signed at once with no connection', async () => {
   expect(screen.getByText('Dana Whitfield · Waiting to sync')).toBeVisible();
 });
 
-it('stays on the form when the phone cannot store the signature', async () => {
+test('stays on the form when the phone cannot store the signature', async () => {
   await openSignature();
   phone.device.keyValueStore.setItem.mockRejectedValue(new Error('disk full'));
 
@@ -127,7 +126,7 @@ it('stays on the form when the phone cannot store the signature', async () => {
   expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
 });
 
-it('shows an edit that arrives before the client starts', async () => {
+test('shows an edit that arrives before the client starts', async () => {
   await openSignature();
 
   await editOnServer();
@@ -135,7 +134,7 @@ it('shows an edit that arrives before the client starts', async () => {
   expect(screen.getByText('Edited')).toBeVisible();
 });
 
-it('keeps the text on screen once the client has started', async () => {
+test('keeps the text on screen once the client has started', async () => {
   await openSignature();
   enterName();
 
@@ -145,7 +144,7 @@ it('keeps the text on screen once the client has started', async () => {
   expect(listSentSignatures()).toMatchObject([{documentVersion: 1}]);
 });
 
-it('asks which of several documents to sign', async () => {
+test('asks which of several documents to sign', async () => {
   await openJob([
     buildDocument(),
     buildDocument({id: 'change', title: 'Change order', body: 'Add a shelf.'}),
@@ -157,7 +156,7 @@ it('asks which of several documents to sign', async () => {
   expect(screen.getByText('Add a shelf.')).toBeVisible();
 });
 
-it('says what to do when there is nothing to sign', async () => {
+test('says what to do when there is nothing to sign', async () => {
   await openJob([]);
 
   await pressButton('Collect signature');

@@ -1,6 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useRef} from 'react';
-
 import {Chip, Field, FormScreen, Row, TextField} from '~components';
 import {TEMPLATE_PLACEHOLDERS} from '~domain/documents';
 import useSaveForm from '~hooks/useSaveForm';
@@ -9,7 +8,6 @@ import {
   useGetDocumentTemplateQuery,
   useUpdateDocumentTemplateMutation,
 } from '~services/documentTemplateService';
-
 import BodyField from './components/BodyField';
 
 const TemplateFormScreen = ({route}) => {

@@ -1,8 +1,7 @@
-import Files from 'lucide-react-native/icons/files';
 import FileText from 'lucide-react-native/icons/file-text';
+import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-
 import {
   EmptyState,
   HeaderButton,

@@ -1,13 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-
 import {Screen} from '~components';
 import SCREENS from '~routes/screens';
-
+import ProjectDocuments from '~screens/projects/components/ProjectDocuments';
 import {buildDocument} from '../../../dev/fakeServer/documents';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton} from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
-import ProjectDocuments from '~screens/projects/components/ProjectDocuments';
 
 const SIGNED = {
   status: 'signed',
@@ -56,7 +54,7 @@ const startFromTemplate = async body => {
 const queryButton = name => screen.queryByRole('button', {name});
 
 describe('a new document', () => {
-  it('starts from a template and opens as a draft', async () => {
+  test('starts from a template and opens as a draft', async () => {
     await startFromTemplate('All keys were returned.');
 
     await pressButton('Save draft');
@@ -67,7 +65,7 @@ describe('a new document', () => {
     expect(queryButton('Send for signature')).toBeVisible();
   });
 
-  it('is not saved with an unfilled placeholder', async () => {
+  test('is not saved with an unfilled placeholder', async () => {
     await startFromTemplate('The work at {address} is complete.');
 
     await pressButton('Save draft');
@@ -78,7 +76,7 @@ describe('a new document', () => {
 });
 
 describe('an unsigned document', () => {
-  it('can be signed once it is sent', async () => {
+  test('can be signed once it is sent', async () => {
     await openDocument({status: 'draft'});
 
     await pressButton('Send for signature');
@@ -86,7 +84,7 @@ describe('an unsigned document', () => {
     expect(queryButton('Collect signature')).toBeVisible();
   });
 
-  it('can be edited', async () => {
+  test('can be edited', async () => {
     await openDocument();
     await pressButton('More actions');
     await pressButton('Edit');
@@ -97,7 +95,7 @@ describe('an unsigned document', () => {
     expect(db.documents).toMatchObject([{body: 'Edited', version: 2}]);
   });
 
-  it('is deleted after a confirmation', async () => {
+  test('is deleted after a confirmation', async () => {
     await openDocument({status: 'draft'});
     await pressButton('More actions');
     await pressButton('Delete');
@@ -107,7 +105,7 @@ describe('an unsigned document', () => {
     expect(screen.getByText('No documents yet')).toBeVisible();
   });
 
-  it('can be restored from the archive', async () => {
+  test('can be restored from the archive', async () => {
     db.documents.push(buildDocument({archivedAt: '2027-01-10T00:00:00Z'}));
     await openProject();
     await pressButton('Show archived');
@@ -118,7 +116,7 @@ describe('an unsigned document', () => {
     expect(queryButton('Collect signature')).toBeVisible();
   });
 
-  it('opens for signing offline from the project’s list', async () => {
+  test('opens for signing offline from the project’s list', async () => {
     db.documents.push(buildDocument());
     await openProject();
     await phone.setOffline(true);
@@ -131,21 +129,21 @@ describe('an unsigned document', () => {
 });
 
 describe('a signed document', () => {
-  it('says who signed and when', async () => {
+  test('says who signed and when', async () => {
     await openDocument(SIGNED);
 
     expect(screen.getByText('Signed by Dana Whitfield')).toBeVisible();
     expect(screen.getByText(/^Today, 7:30 AM/)).toBeVisible();
   });
 
-  it('has no Edit or Delete', async () => {
+  test('has no Edit or Delete', async () => {
     await openDocument(SIGNED);
 
     expect(queryButton('Share PDF')).toBeVisible();
     expect(queryButton('More actions')).toBeNull();
   });
 
-  it('is shared as a PDF', async () => {
+  test('is shared as a PDF', async () => {
     phone.server.setRoute('GET /documents/:id/pdf', () => '%PDF');
     await openDocument(SIGNED);
 
@@ -161,7 +159,7 @@ describe('templates', () => {
   const openTemplates = () =>
     renderApp(phone, {signInAs: 'office', link: 'document-templates'});
 
-  it('inserts a placeholder at the cursor', async () => {
+  test('inserts a placeholder at the cursor', async () => {
     await openTemplates();
     await pressButton('Add template');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Handover');
@@ -176,7 +174,7 @@ describe('templates', () => {
     expect(db.documentTemplates).toMatchObject([{body: 'I, {client}, agree.'}]);
   });
 
-  it('deletes one after a confirmation', async () => {
+  test('deletes one after a confirmation', async () => {
     db.documentTemplates.push({id: 'template', title: 'Handover', body: '-'});
     await openTemplates();
 

@@ -1,10 +1,8 @@
 import History from 'lucide-react-native/icons/history';
-
 import {EmptyState, PagedList, Screen} from '~components';
 import {groupJobsByDay} from '~domain/jobs';
-import useCompany from '~hooks/useCompany';
 import useEarlierJobs from '~hooks/jobs/useEarlierJobs';
-
+import useCompany from '~hooks/useCompany';
 import useJobListProps from './useJobListProps';
 
 const EarlierJobsScreen = () => {

@@ -1,20 +1,18 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-
 import {Banner, Card, EmptyState, Screen, Text} from '~components';
+import Checklist from '~components/workOrders/Checklist';
 import {isDone} from '~domain/jobs';
+import useJob from '~hooks/jobs/useJob';
 import useFormat from '~hooks/useFormat';
 import useOpenLink from '~hooks/useOpenLink';
-import useJob from '~hooks/jobs/useJob';
-import JobDocumentList from './components/JobDocumentList';
-import JobActionTiles from './components/JobActionTiles';
-import JobUpdates from './components/JobUpdates';
-import AttachmentList from './components/AttachmentList';
-import Checklist from '~components/workOrders/Checklist';
 import {getQueryData} from '~utils/queryResult';
-
 import AcknowledgeBanner from './components/AcknowledgeBanner';
+import AttachmentList from './components/AttachmentList';
+import JobActionTiles from './components/JobActionTiles';
 import JobCrew from './components/JobCrew';
+import JobDocumentList from './components/JobDocumentList';
 import JobFooter from './components/JobFooter';
+import JobUpdates from './components/JobUpdates';
 import SiteCard from './components/SiteCard';
 
 const renderBody = job => (

@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton} from '../../../dev/jest/renderScreen';
@@ -26,7 +25,7 @@ const openJob = async fields => {
 };
 
 describe('contacts', () => {
-  it('calls the client', async () => {
+  test('calls the client', async () => {
     await openJob();
 
     await pressButton('Call client');
@@ -36,14 +35,14 @@ describe('contacts', () => {
     );
   });
 
-  it('offers no call to a client with no phone number', async () => {
+  test('offers no call to a client with no phone number', async () => {
     await openJob({client: {name: 'Dana Whitfield', phone: ''}});
 
     expect(screen.getByText('Dana Whitfield')).toBeVisible();
     expect(screen.queryByRole('button', {name: 'Call client'})).toBeNull();
   });
 
-  it('calls a member of the crew', async () => {
+  test('calls a member of the crew', async () => {
     await openJob({
       crew: [{id: 'jess', name: 'Jess Tran', phone: '+1 555 01'}],
     });
@@ -57,13 +56,13 @@ describe('contacts', () => {
 });
 
 describe('the site', () => {
-  it('is shown on the map', async () => {
+  test('is shown on the map', async () => {
     await openJob({workOrder: SITE});
 
     expect(screen.getByTestId('work-site-map').props).toMatchObject(SITE);
   });
 
-  it('opens in the maps app when the map is not configured', async () => {
+  test('opens in the maps app when the map is not configured', async () => {
     device.WorkSiteMap = null;
     await openJob({workOrder: SITE});
 
@@ -91,7 +90,7 @@ describe('saving the site location', () => {
     await openJob();
   });
 
-  it('shows the map at once offline, and sends the location later', async () => {
+  test('shows the map at once offline, and sends the location later', async () => {
     await phone.setOffline(true);
 
     await saveLocation();
@@ -103,7 +102,7 @@ describe('saving the site location', () => {
     ]);
   });
 
-  it('refuses a coarse fix', async () => {
+  test('refuses a coarse fix', async () => {
     device.geolocation.getCurrentPosition.mockResolvedValue({
       ...SITE,
       accuracy: 900,
@@ -115,7 +114,7 @@ describe('saving the site location', () => {
     expect(server.getRequests(SITE_LOCATION_ROUTE)).toEqual([]);
   });
 
-  it('links to Settings when the permission is denied', async () => {
+  test('links to Settings when the permission is denied', async () => {
     device.geolocation.requestPermission.mockResolvedValue('denied');
 
     await saveLocation();
@@ -134,11 +133,11 @@ describe('an acknowledgement made offline', () => {
     await pressButton('Acknowledge');
   });
 
-  it('shows at once', () => {
+  test('shows at once', () => {
     expect(screen.queryByRole('button', {name: 'Acknowledge'})).toBeNull();
   });
 
-  it('is sent with the version that was on screen', async () => {
+  test('is sent with the version that was on screen', async () => {
     await phone.setOffline(false);
 
     expect(server.getRequests(ACKNOWLEDGE_ROUTE)).toMatchObject([
@@ -146,7 +145,7 @@ describe('an acknowledgement made offline', () => {
     ]);
   });
 
-  it('does not cover a change made in the meantime', async () => {
+  test('does not cover a change made in the meantime', async () => {
     job.version = 2;
     server.holdNextResponse(ACKNOWLEDGE_ROUTE);
 
@@ -156,13 +155,13 @@ describe('an acknowledgement made offline', () => {
   });
 });
 
-it('says that a done job is done', async () => {
+test('says that a done job is done', async () => {
   await openJob({workOrder: {status: 'done'}});
 
   expect(screen.getByText('This job is marked done.')).toBeTruthy();
 });
 
-it('says so when the open job is cancelled', async () => {
+test('says so when the open job is cancelled', async () => {
   const job = await openJob();
 
   job.status = 'cancelled';
@@ -171,7 +170,7 @@ it('says so when the open job is cancelled', async () => {
   expect(await screen.findByText('This job was cancelled')).toBeVisible();
 });
 
-it('leads from a cancelled job to the other jobs', async () => {
+test('leads from a cancelled job to the other jobs', async () => {
   await openJob({status: 'cancelled'});
 
   await pressButton('See my jobs');
@@ -179,7 +178,7 @@ it('leads from a cancelled job to the other jobs', async () => {
   expect(screen.getByText('No jobs assigned.')).toBeVisible();
 });
 
-it('acknowledges a new job when its timer starts', async () => {
+test('acknowledges a new job when its timer starts', async () => {
   await openJob({status: 'assigned'});
 
   await pressButton('Start');
@@ -187,7 +186,7 @@ it('acknowledges a new job when its timer starts', async () => {
   expect(server.getRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(1);
 });
 
-it('opens from a notification that starts the app', async () => {
+test('opens from a notification that starts the app', async () => {
   server.db.jobs.push(buildJob());
   device.notifier.getInitialLink.mockResolvedValue('jobs/job');
 

@@ -1,5 +1,4 @@
 import {act} from '@testing-library/react-native';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {setAppState} from '../../../dev/jest/appState';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -34,7 +33,7 @@ const refreshJobs = async () => {
 describe('attachments', () => {
   const listStoredContents = () => [...device.fileStore.files.values()];
 
-  it('are downloaded once, with no job open', async () => {
+  test('are downloaded once, with no job open', async () => {
     await renderApp(phone, {signInAs: 'field'});
     await refreshJobs();
 
@@ -42,7 +41,7 @@ describe('attachments', () => {
     expect(phone.server.getRequests('GET /files/:id')).toHaveLength(1);
   });
 
-  it('open offline in a job that was never opened online', async () => {
+  test('open offline in a job that was never opened online', async () => {
     await renderApp(phone, {signInAs: 'field'});
     await phone.setOffline(true);
 
@@ -53,7 +52,7 @@ describe('attachments', () => {
     expect(device.fileStore.files.get(path)).toBe('content');
   });
 
-  it('are retried with the next refresh after a failure', async () => {
+  test('are retried with the next refresh after a failure', async () => {
     phone.server.timeOutNext('GET /files/:id');
     await renderApp(phone, {signInAs: 'field'});
     expect(listStoredContents()).toEqual([]);
@@ -63,7 +62,7 @@ describe('attachments', () => {
     expect(listStoredContents()).toEqual(['content']);
   });
 
-  it('are deleted when their job leaves the list', async () => {
+  test('are deleted when their job leaves the list', async () => {
     await renderApp(phone, {signInAs: 'field'});
 
     job.status = 'cancelled';
@@ -79,7 +78,7 @@ describe('reminders', () => {
       new Date(at).toISOString(),
     );
 
-  it('follow a job that is moved', async () => {
+  test('follow a job that is moved', async () => {
     await renderApp(phone, {signInAs: 'field'});
 
     job.start = '2027-01-11T18:00:00Z';
@@ -88,7 +87,7 @@ describe('reminders', () => {
     expect(getReminderTimes()).toEqual(['2027-01-11T17:30:00.000Z']);
   });
 
-  it("include the job's end only while its timer runs", async () => {
+  test("include the job's end only while its timer runs", async () => {
     await renderApp(phone, {signInAs: 'field', link: 'jobs/job'});
     await phone.setOffline(true);
 
@@ -99,7 +98,7 @@ describe('reminders', () => {
     expect(getReminderTimes()).not.toContain('2027-01-11T20:00:00.000Z');
   });
 
-  it('are left alone while queued timer actions replay', async () => {
+  test('are left alone while queued timer actions replay', async () => {
     await renderApp(phone, {signInAs: 'field', link: 'jobs/job'});
     await phone.setOffline(true);
     await pressButton('Start');
@@ -116,7 +115,7 @@ describe('reminders', () => {
     expect(device.notifier.replaceReminders).not.toHaveBeenCalled();
   });
 
-  it('are scheduled again once notifications are allowed in Settings', async () => {
+  test('are scheduled again once notifications are allowed in Settings', async () => {
     device.notifier.getPermission.mockResolvedValue('denied');
     await renderApp(phone, {signInAs: 'field'});
     device.notifier.replaceReminders.mockClear();

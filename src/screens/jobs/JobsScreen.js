@@ -1,7 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import History from 'lucide-react-native/icons/history';
-
 import {
   Banner,
   EmptyState,
@@ -12,14 +11,13 @@ import {
   Screen,
 } from '~components';
 import {sumAssignedSeconds} from '~domain/jobs';
-import useFormat from '~hooks/useFormat';
 import useAcknowledgeJobs from '~hooks/jobs/useAcknowledgeJobs';
 import useJobs from '~hooks/jobs/useJobs';
-import useSelectedDetail from '~hooks/useSelectedDetail';
 import useSitePrompt from '~hooks/jobs/useSitePrompt';
+import useFormat from '~hooks/useFormat';
+import useSelectedDetail from '~hooks/useSelectedDetail';
 import {formatCount, formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
-
 import SitePromptCard from './components/SitePromptCard';
 import useJobListProps from './useJobListProps';
 

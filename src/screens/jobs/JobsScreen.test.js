@@ -1,7 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-
 import {signOut} from '~redux/thunks/session';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {createProblem} from '../../../dev/jest/fakeRoutes';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -32,13 +30,13 @@ const openJobs = () => renderApp(phone, {signInAs: 'field'});
 const getHeadings = () =>
   screen.getAllByRole('heading').map(heading => heading.props.children);
 
-it('says when no jobs are assigned', async () => {
+test('says when no jobs are assigned', async () => {
   await openJobs();
 
   expect(screen.getByText('No jobs assigned.')).toBeVisible();
 });
 
-it('acknowledges several new jobs at once', async () => {
+test('acknowledges several new jobs at once', async () => {
   addJob('Doors', {status: 'assigned'});
   addJob('Worktop', {status: 'assigned', ...TOMORROW});
   await openJobs();
@@ -48,7 +46,7 @@ it('acknowledges several new jobs at once', async () => {
   expect(jobs.map(job => job.status)).toEqual(['acknowledged', 'acknowledged']);
 });
 
-it("shows a job's window, project, address and status", async () => {
+test("shows a job's window, project, address and status", async () => {
   addJob('Fit units');
   await openJobs();
 
@@ -57,7 +55,7 @@ it("shows a job's window, project, address and status", async () => {
   );
 });
 
-it("groups jobs by the company's days, and leaves earlier days out", async () => {
+test("groups jobs by the company's days, and leaves earlier days out", async () => {
   addJob('Strip out', YESTERDAY);
   // 22:00 today for the company, and already tomorrow in UTC.
   addJob('Late call', {
@@ -71,7 +69,7 @@ it("groups jobs by the company's days, and leaves earlier days out", async () =>
   expect(screen.getByText('Mon, Jan 11 · 1 job · 1h 30m')).toBeVisible();
 });
 
-it.each([
+test.each([
   ['New', {status: 'assigned'}],
   ['Changed', {status: 'assigned', version: 3}],
   ['Done', {status: 'assigned', workOrder: {status: 'done'}}],
@@ -91,7 +89,7 @@ describe('with a timer started offline', () => {
     await pressButton('Start');
   });
 
-  it('marks the job as running', async () => {
+  test('marks the job as running', async () => {
     await pressButton('Back');
 
     expect(screen.getByRole('button', {name: /Alder/})).toHaveTextContent(
@@ -99,7 +97,7 @@ describe('with a timer started offline', () => {
     );
   });
 
-  it('marks the job as in progress after Finish', async () => {
+  test('marks the job as in progress after Finish', async () => {
     await pressButton('Finish');
     await pressButton('Finish for now');
     await pressButton('Back');
@@ -107,7 +105,7 @@ describe('with a timer started offline', () => {
     expect(screen.getByText('In progress')).toBeVisible();
   });
 
-  it('marks the job as done when Finish says so', async () => {
+  test('marks the job as done when Finish says so', async () => {
     await pressButton('Finish');
     await pressByRole('checkbox', /The job is done/);
     await pressButton('Finish and mark done');
@@ -117,7 +115,7 @@ describe('with a timer started offline', () => {
   });
 });
 
-it('shows a job that a notification announces', async () => {
+test('shows a job that a notification announces', async () => {
   await openJobs();
   addJob('Fit units');
 
@@ -128,7 +126,7 @@ it('shows a job that a notification announces', async () => {
   expect(await screen.findByText('Fit units')).toBeVisible();
 });
 
-it('shows a new job on pull to refresh when push is refused', async () => {
+test('shows a new job on pull to refresh when push is refused', async () => {
   phone.device.notifier.getPermission.mockResolvedValue('denied');
   phone.device.pushGateway.register.mockRejectedValue(new Error('Refused'));
   await openJobs();
@@ -140,7 +138,7 @@ it('shows a new job on pull to refresh when push is refused', async () => {
   expect(await screen.findByText('Fit units')).toBeVisible();
 });
 
-it("opens tomorrow's job the next day, after a restart with no signal", async () => {
+test("opens tomorrow's job the next day, after a restart with no signal", async () => {
   addJob('Worktop', TOMORROW);
   (await openJobs()).unmount();
   await phone.setOffline(true);
@@ -153,7 +151,7 @@ it("opens tomorrow's job the next day, after a restart with no signal", async ()
   expect(screen.getByText('Side gate code 4417.')).toBeVisible();
 });
 
-it("shows the next account on the phone none of the first one's jobs", async () => {
+test("shows the next account on the phone none of the first one's jobs", async () => {
   addJob('Fit units');
   const firstApp = await startSignedInStore(phone, 'field');
   await firstApp.dispatch(signOut());
@@ -168,7 +166,7 @@ it("shows the next account on the phone none of the first one's jobs", async () 
   expect(screen.queryByText('Fit units')).toBeNull();
 });
 
-it('offers Retry when the first load fails', async () => {
+test('offers Retry when the first load fails', async () => {
   phone.server.setRoute('GET /jobs', () => {
     throw createProblem(500, 'internal');
   });
@@ -187,7 +185,7 @@ describe('earlier jobs', () => {
     await openJobs();
   });
 
-  it('lists each once, latest first', async () => {
+  test('lists each once, latest first', async () => {
     await pressButton('Earlier jobs');
 
     const titles = screen.getAllByText(/Survey|Strip out/);
@@ -197,7 +195,7 @@ describe('earlier jobs', () => {
     ]);
   });
 
-  it('lists the last week offline', async () => {
+  test('lists the last week offline', async () => {
     await phone.setOffline(true);
 
     await pressButton('Earlier jobs');
@@ -205,7 +203,7 @@ describe('earlier jobs', () => {
     expect(screen.getByText('Strip out')).toBeVisible();
   });
 
-  it('opens a listed job offline', async () => {
+  test('opens a listed job offline', async () => {
     await pressButton('Earlier jobs');
     await phone.setOffline(true);
     await advanceTime(1000);

@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {setAppState} from '../../../dev/jest/appState';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -28,7 +27,7 @@ const queryPrompt = () => screen.queryByText(/Start time\?/);
 describe('on Jobs', () => {
   const openJobs = () => renderApp(phone, {signInAs: 'field'});
 
-  it('starts the timer of the job at the site', async () => {
+  test('starts the timer of the job at the site', async () => {
     await openJobs();
     await phone.setOffline(true);
     moveTo(AT_SITE);
@@ -39,7 +38,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['beyond 150 m', AT_GATE],
     ['with a coarse fix', {...AT_SITE, accuracy: 500}],
   ])('is skipped %s', async (_name, position) => {
@@ -50,7 +49,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it("is skipped for tomorrow's job", async () => {
+  test("is skipped for tomorrow's job", async () => {
     Object.assign(phone.server.db.jobs[0], {
       start: '2027-01-12T17:00:00Z',
       end: '2027-01-12T20:00:00Z',
@@ -62,7 +61,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it('is not repeated when the fix drifts out and back', async () => {
+  test('is not repeated when the fix drifts out and back', async () => {
     await openJobs();
     moveTo(AT_SITE);
     await pressButton('Not now');
@@ -72,7 +71,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it('is not repeated after a restart', async () => {
+  test('is not repeated after a restart', async () => {
     const view = await openJobs();
     moveTo(AT_SITE);
     await pressButton('Not now');
@@ -85,7 +84,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it('returns with the next arrival', async () => {
+  test('returns with the next arrival', async () => {
     await openJobs();
     moveTo(AT_SITE);
     await pressButton('Not now');
@@ -95,7 +94,7 @@ describe('on Jobs', () => {
     expect(queryPrompt()).toBeTruthy();
   });
 
-  it('stops following the position in the background', async () => {
+  test('stops following the position in the background', async () => {
     const stopWatching = jest.fn();
     geolocation.watchPosition.mockReturnValue(stopWatching);
     await openJobs();
@@ -110,7 +109,7 @@ describe('on Jobs', () => {
 describe('on Job Detail', () => {
   const openJob = () => renderApp(phone, {signInAs: 'field', link: 'jobs/job'});
 
-  it('shows once the permission has been asked for and granted', async () => {
+  test('shows once the permission has been asked for and granted', async () => {
     geolocation.getPermission.mockResolvedValue('undetermined');
     await openJob();
 
@@ -120,7 +119,7 @@ describe('on Job Detail', () => {
     expect(queryPrompt()).toBeTruthy();
   });
 
-  it('is not repeated by a pause', async () => {
+  test('is not repeated by a pause', async () => {
     await openJob();
     await phone.setOffline(true);
     moveTo(AT_SITE);
@@ -131,7 +130,7 @@ describe('on Job Detail', () => {
     expect(queryPrompt()).toBeNull();
   });
 
-  it('is skipped when the permission is denied, and Start still works', async () => {
+  test('is skipped when the permission is denied, and Start still works', async () => {
     geolocation.getPermission.mockResolvedValue('denied');
     await openJob();
     await phone.setOffline(true);

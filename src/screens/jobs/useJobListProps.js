@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-
 import {getLocalDate} from '~domain/localDate';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import useToday from '~hooks/useToday';
-
 import JobCard from './components/JobCard';
 
 /** Returns what both job lists share: a day's section, and a job's row. */

@@ -31,7 +31,7 @@ const chooseStatus = async label => {
 };
 
 describe('summary', () => {
-  it('says how far the work is over its estimate', async () => {
+  test('says how far the work is over its estimate', async () => {
     await openProject({
       summary: {workedSeconds: 10 * HOUR, estimatedSeconds: 8 * HOUR},
     });
@@ -39,7 +39,7 @@ describe('summary', () => {
     expect(await screen.findByText('2h over the estimate')).toBeOnTheScreen();
   });
 
-  it('compares the labour cost with the quote', async () => {
+  test('compares the labour cost with the quote', async () => {
     await openProject({
       summary: {
         workedSeconds: 21 * HOUR,
@@ -53,7 +53,7 @@ describe('summary', () => {
 });
 
 describe('next step', () => {
-  it('leads from the plan to the first work order', async () => {
+  test('leads from the plan to the first work order', async () => {
     await openProject();
 
     await pressButton('Add a work order to assign a crew');
@@ -61,7 +61,7 @@ describe('next step', () => {
     expect(await screen.findByText('New work order')).toBeVisible();
   });
 
-  it('completes a project whose work orders are all done', async () => {
+  test('completes a project whose work orders are all done', async () => {
     const server = await openProject({
       workOrderCount: 2,
       doneWorkOrderCount: 2,
@@ -72,7 +72,7 @@ describe('next step', () => {
     expect(server.db.projects[0].status).toBe('completed');
   });
 
-  it('starts on the work orders of a project with no plan', async () => {
+  test('starts on the work orders of a project with no plan', async () => {
     const phone = createTestPhone();
     phone.server.db.projects.push(buildProject({workOrderCount: 1}));
 
@@ -83,7 +83,7 @@ describe('next step', () => {
 });
 
 describe('plan', () => {
-  it('adds a phase after the last one', async () => {
+  test('adds a phase after the last one', async () => {
     const server = await openProject();
 
     await pressButton('Add phase');
@@ -97,7 +97,7 @@ describe('plan', () => {
     });
   });
 
-  it('shows a done mark before the server answers', async () => {
+  test('shows a done mark before the server answers', async () => {
     const server = await openProject();
     server.holdNextResponse('PATCH /plan-phases/:id');
 
@@ -106,7 +106,7 @@ describe('plan', () => {
     expect(screen.getByRole('checkbox', {name: 'Survey done'})).toBeChecked();
   });
 
-  it('takes a done mark back when it could not be saved', async () => {
+  test('takes a done mark back when it could not be saved', async () => {
     const server = await openProject();
     server.failNext('PATCH /plan-phases/:id', {status: 500, code: 'internal'});
 
@@ -117,7 +117,7 @@ describe('plan', () => {
     ).not.toBeChecked();
   });
 
-  it('reorders by button', async () => {
+  test('reorders by button', async () => {
     const server = await openProject();
 
     await pressButton('Reorder Install');
@@ -129,7 +129,7 @@ describe('plan', () => {
     ]);
   });
 
-  it('deletes a phase after a confirmation', async () => {
+  test('deletes a phase after a confirmation', async () => {
     const server = await openProject();
 
     await pressButton(/^Survey/);
@@ -141,7 +141,7 @@ describe('plan', () => {
 });
 
 describe('status', () => {
-  it('says how many jobs a cancellation takes, and waits', async () => {
+  test('says how many jobs a cancellation takes, and waits', async () => {
     const server = await openProject({futureAssignmentCount: 3});
 
     await chooseStatus('Cancelled');
@@ -150,7 +150,7 @@ describe('status', () => {
     expect(server.db.projects[0].status).toBe('active');
   });
 
-  it.each([
+  test.each([
     [/^Cancel 3 upcoming jobs/, true],
     [/^Keep 3 upcoming jobs/, false],
   ])('puts a project on hold with the choice %s', async (choice, expected) => {
@@ -167,7 +167,7 @@ describe('status', () => {
 });
 
 describe('archive', () => {
-  it('offers an office user no Delete', async () => {
+  test('offers an office user no Delete', async () => {
     await openProject({}, {signInAs: 'office'});
 
     await pressButton('More actions');
@@ -176,7 +176,7 @@ describe('archive', () => {
     expect(screen.queryByText('Delete project')).toBeNull();
   });
 
-  it('lets an admin restore a project', async () => {
+  test('lets an admin restore a project', async () => {
     const server = await openProject({archivedAt: ARCHIVED_AT});
 
     await pressButton('Restore');
@@ -184,7 +184,7 @@ describe('archive', () => {
     expect(server.db.projects[0].archivedAt).toBeUndefined();
   });
 
-  it('lists archived work orders on request', async () => {
+  test('lists archived work orders on request', async () => {
     await openProject(
       {summary: {archivedWorkOrderCount: 1}},
       {workOrders: [buildWorkOrder({archivedAt: ARCHIVED_AT})]},

@@ -32,7 +32,7 @@ const openNewProject = async () => {
   return phone;
 };
 
-it('links the client’s accepted quote', async () => {
+test('links the client’s accepted quote', async () => {
   const {server} = await openNewProject();
 
   await chooseOption(/^Accepted quote/, /Q-0038/);
@@ -43,7 +43,7 @@ it('links the client’s accepted quote', async () => {
   ]);
 });
 
-it('drops the quote when the client changes', async () => {
+test('drops the quote when the client changes', async () => {
   const {server} = await openNewProject();
   await chooseOption(/^Accepted quote/, /Q-0038/);
 
@@ -53,7 +53,7 @@ it('drops the quote when the client changes', async () => {
   expect(server.db.projects[0].quoteId).toBeUndefined();
 });
 
-it('says that saving needs a connection, and keeps the input', async () => {
+test('says that saving needs a connection, and keeps the input', async () => {
   const phone = await openNewProject();
   await phone.setOffline(true);
 

@@ -20,7 +20,7 @@ const openProjects = async (projects, signInAs = 'office') => {
   await renderApp(phone, {signInAs, link: 'projects'});
 };
 
-it('filters by a status chip that shows its count', async () => {
+test('filters by a status chip that shows its count', async () => {
   await openProjects(PROJECTS);
 
   await pressByRole('radio', 'On hold 1');
@@ -29,7 +29,7 @@ it('filters by a status chip that shows its count', async () => {
   expect(screen.queryByText('Alder Street kitchen')).toBeNull();
 });
 
-it('lists archived projects only under their chip', async () => {
+test('lists archived projects only under their chip', async () => {
   await openProjects(PROJECTS);
   expect(screen.queryByText('Old porch')).toBeNull();
 
@@ -38,7 +38,7 @@ it('lists archived projects only under their chip', async () => {
   expect(screen.getByText('Old porch')).toBeOnTheScreen();
 });
 
-it('searches as the user types', async () => {
+test('searches as the user types', async () => {
   await openProjects(PROJECTS);
 
   fireEvent.changeText(
@@ -51,7 +51,7 @@ it('searches as the user types', async () => {
   expect(screen.queryByText('Alder Street kitchen')).toBeNull();
 });
 
-it('leads an empty company to its first project', async () => {
+test('leads an empty company to its first project', async () => {
   await openProjects([]);
 
   await pressButton('Start a project');
@@ -59,7 +59,7 @@ it('leads an empty company to its first project', async () => {
   expect(screen.getByLabelText('Project name')).toBeOnTheScreen();
 });
 
-it('is denied to a field user', async () => {
+test('is denied to a field user', async () => {
   await openProjects(PROJECTS, 'field');
 
   expect(await screen.findByText('Access denied')).toBeOnTheScreen();

@@ -32,13 +32,13 @@ const listDescriptions = ({db}) =>
   db.quotes[0].lines.map(line => line.description);
 
 describe('Quotes', () => {
-  it('is denied to a field user', async () => {
+  test('is denied to a field user', async () => {
     await openQuote({}, {signInAs: 'field'});
 
     expect(await screen.findByText('Access denied')).toBeOnTheScreen();
   });
 
-  it('filters by status', async () => {
+  test('filters by status', async () => {
     await openQuote({}, {link: 'quotes'});
 
     await pressByRole('radio', 'Accepted');
@@ -46,7 +46,7 @@ describe('Quotes', () => {
     expect(await screen.findByText('No accepted quotes')).toBeOnTheScreen();
   });
 
-  it('starts a quote for a contact added in the picker', async () => {
+  test('starts a quote for a contact added in the picker', async () => {
     const {server} = await openQuote({}, {link: 'quotes'});
     await pressButton('New quote');
     await enterText('Search contacts', 'Mei Chen');
@@ -62,7 +62,7 @@ describe('Quotes', () => {
 });
 
 describe('Line editor', () => {
-  it('shows the total while a price is typed with a comma', async () => {
+  test('shows the total while a price is typed with a comma', async () => {
     await openQuote();
     await pressButton('Add item');
 
@@ -71,7 +71,7 @@ describe('Line editor', () => {
     expect(screen.getByText('$341.55')).toBeOnTheScreen();
   });
 
-  it('takes the price and tax of a suggestion', async () => {
+  test('takes the price and tax of a suggestion', async () => {
     const suggestion = {
       description: 'Oak shelving',
       unitPrice: '120.00',
@@ -93,7 +93,7 @@ describe('Line editor', () => {
     });
   });
 
-  it('adds only the requirements that the quote lacks', async () => {
+  test('adds only the requirements that the quote lacks', async () => {
     const requirements = [
       buildRequirement(),
       buildRequirement({id: 'door', description: 'Door'}),
@@ -108,7 +108,7 @@ describe('Line editor', () => {
     expect(listDescriptions(server)).toEqual(['Glass panel', 'Door']);
   });
 
-  it('saves a new order', async () => {
+  test('saves a new order', async () => {
     const {server} = await openQuote({lines: [buildQuoteLine(), SURVEY_LINE]});
 
     await pressButton('Reorder Site survey');
@@ -117,7 +117,7 @@ describe('Line editor', () => {
     expect(listDescriptions(server)).toEqual(['Site survey', 'Glass panel']);
   });
 
-  it('keeps a line that someone else added during an edit', async () => {
+  test('keeps a line that someone else added during an edit', async () => {
     const {server} = await openQuote();
     await pressButton(/^Glass panel/);
     await enterText('Description', 'Tinted panel');
@@ -133,7 +133,7 @@ describe('Line editor', () => {
     expect(listDescriptions(server)).toEqual(['Tinted panel', 'Site survey']);
   });
 
-  it('keeps the typed line while offline', async () => {
+  test('keeps the typed line while offline', async () => {
     const phone = await openQuote();
     await pressButton(/^Glass panel/);
     await enterText('Description', 'Tinted panel');
@@ -147,7 +147,7 @@ describe('Line editor', () => {
     );
   });
 
-  it('goes away once the quote is marked as sent', async () => {
+  test('goes away once the quote is marked as sent', async () => {
     await openQuote();
 
     await pressButton('Mark sent');
@@ -161,7 +161,7 @@ describe('Line editor', () => {
 });
 
 describe('Email', () => {
-  it('goes to the contact’s address by default', async () => {
+  test('goes to the contact’s address by default', async () => {
     await openQuote();
 
     await pressButton('Email quote');
@@ -172,7 +172,7 @@ describe('Email', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows a failure', async () => {
+  test('shows a failure', async () => {
     const email = {
       id: 'email',
       referenceId: 'quote',
@@ -189,7 +189,7 @@ describe('Email', () => {
     );
   });
 
-  it('offers Share where it is not set up', async () => {
+  test('offers Share where it is not set up', async () => {
     const {device} = await openQuote(
       {},
       {editDatabase: db => (db.company.isEmailConfigured = false)},

@@ -18,19 +18,19 @@ const openAsAdmin = async (link, editDatabase = () => {}) => {
 const findFelix = db => db.employees.find(({id}) => id === 'field');
 
 describe('Settings', () => {
-  it('is denied to an office user', async () => {
+  test('is denied to an office user', async () => {
     await renderApp(createTestPhone(), {signInAs: 'office', link: 'settings'});
 
     expect(await screen.findByText('Access denied')).toBeOnTheScreen();
   });
 
-  it('says when email is not set up', async () => {
+  test('says when email is not set up', async () => {
     await openAsAdmin('settings', db => (db.company.isEmailConfigured = false));
 
     expect(await screen.findByText('Email is not set up')).toBeOnTheScreen();
   });
 
-  it('stores a tax percentage typed with a comma as a fraction', async () => {
+  test('stores a tax percentage typed with a comma as a fraction', async () => {
     const server = await openAsAdmin('settings/company');
 
     await enterText('Default tax rate', '9,975');
@@ -39,7 +39,7 @@ describe('Settings', () => {
     expect(server.db.company.defaultTaxRate).toBe('0.09975');
   });
 
-  it('switches the daily threshold off', async () => {
+  test('switches the daily threshold off', async () => {
     const server = await openAsAdmin('settings/pay-rules');
 
     fireEvent(await screen.findByRole('switch'), 'valueChange', false);
@@ -48,7 +48,7 @@ describe('Settings', () => {
     expect(server.db.company.overtimeDailyHours).toBeNull();
   });
 
-  it('previews the current pay period for the chosen length', async () => {
+  test('previews the current pay period for the chosen length', async () => {
     await openAsAdmin('settings/pay-rules');
 
     await pressByRole('radio', '1 week');
@@ -66,7 +66,7 @@ describe('Employees', () => {
     await pressButton('Add and invite');
   };
 
-  it('lists a new employee after the save', async () => {
+  test('lists a new employee after the save', async () => {
     await openAsAdmin('employees');
 
     await fillNewEmployee();
@@ -74,7 +74,7 @@ describe('Employees', () => {
     expect(await screen.findByText('Field · $27.50 an hour')).toBeOnTheScreen();
   });
 
-  it('explains an email that another employee has', async () => {
+  test('explains an email that another employee has', async () => {
     const server = await openAsAdmin('employees');
     server.setRoute('POST /employees', () => {
       throw createProblem(409, 'email_taken', {
@@ -87,7 +87,7 @@ describe('Employees', () => {
     expect(screen.getByText(/already has this email/)).toBeOnTheScreen();
   });
 
-  it('dates a rate change from the start of the pay period', async () => {
+  test('dates a rate change from the start of the pay period', async () => {
     const server = await openAsAdmin('employees/field');
 
     await pressButton('Change rate');
@@ -100,7 +100,7 @@ describe('Employees', () => {
     });
   });
 
-  it('says how many jobs a deactivation cancels before it asks', async () => {
+  test('says how many jobs a deactivation cancels before it asks', async () => {
     const server = await openAsAdmin(
       'employees/field',
       db => (findFelix(db).futureAssignmentCount = 3),
@@ -113,7 +113,7 @@ describe('Employees', () => {
     expect(findFelix(server.db).active).toBe(true);
   });
 
-  it('says when a deletion archived the employee instead', async () => {
+  test('says when a deletion archived the employee instead', async () => {
     const server = await openAsAdmin('employees/field');
     server.setRoute('DELETE /employees/:id', () => ({outcome: 'archived'}));
 
@@ -125,7 +125,7 @@ describe('Employees', () => {
   });
 });
 
-it('links a new employee to the sign-in id that their app shows', async () => {
+test('links a new employee to the sign-in id that their app shows', async () => {
   const server = await openAsAdmin('employees');
   await pressButton('Add employee');
 
@@ -138,7 +138,7 @@ it('links a new employee to the sign-in id that their app shows', async () => {
   expect(server.db.employees.at(-1).authSubject).toBe('entra-42');
 });
 
-it('leads from an employee to their hours', async () => {
+test('leads from an employee to their hours', async () => {
   const server = await openAsAdmin('employees/field');
 
   await pressButton('Hours and pay');
@@ -147,7 +147,7 @@ it('leads from an employee to their hours', async () => {
   expect(request.query.employeeId).toBe('field');
 });
 
-it('keeps a correction made after the response to Add was lost', async () => {
+test('keeps a correction made after the response to Add was lost', async () => {
   const server = await openAsAdmin('employees');
   await pressButton('Add employee');
   await enterText('Name', 'Mei Chn');

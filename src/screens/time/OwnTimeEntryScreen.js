@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-
 import {
   Banner,
   Button,
@@ -14,11 +13,10 @@ import TimeEntryHistory from '~components/time/TimeEntryHistory';
 import TimeEntrySummary from '~components/time/TimeEntrySummary';
 import {findLockCode} from '~domain/timeEntryRules';
 import useActiveTimer from '~hooks/time/useActiveTimer';
-import useOverlay from '~hooks/useOverlay';
 import useOwnTimeEntry from '~hooks/time/useOwnTimeEntry';
+import useOverlay from '~hooks/useOverlay';
 import {getErrorMessage} from '~utils/errorMessages';
 import {getTargetTitle} from '~utils/timeLabels';
-
 import DeleteEntrySheet from './components/DeleteEntrySheet';
 
 const OwnTimeEntryScreen = ({navigation, route}) => {

@@ -1,15 +1,13 @@
 import ClockIcon from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {useSelector} from 'react-redux';
-
 import {EmptyState, HeaderButton, List, QueryState, Screen} from '~components';
 import TimeEntryRow from '~components/time/TimeEntryRow';
+import useTimesheetWeek from '~hooks/time/useTimesheetWeek';
 import useFormat from '~hooks/useFormat';
 import useSelectedDetail from '~hooks/useSelectedDetail';
-import useTimesheetWeek from '~hooks/time/useTimesheetWeek';
 import {selectUnsentTimeIds} from '~redux/slices/timesheetSlice';
 import {formatDuration} from '~utils/numberFormat';
-
 import TimerCard from './components/TimerCard';
 import WeekCard from './components/WeekCard';
 

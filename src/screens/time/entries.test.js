@@ -1,5 +1,4 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildTimeEntry} from '../../../dev/fakeServer/timeEntries';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -39,7 +38,7 @@ const pickInstant = async (name, instant) => {
 };
 
 describe('the week', () => {
-  it('compares worked and assigned time', async () => {
+  test('compares worked and assigned time', async () => {
     server.db.assignedDays.push({date: '2027-01-12', assignedSeconds: 9000});
 
     await openTime({});
@@ -48,7 +47,7 @@ describe('the week', () => {
     expect(screen.getByText('of 2h 30m assigned')).toBeOnTheScreen();
   });
 
-  it('shows last week offline', async () => {
+  test('shows last week offline', async () => {
     await openTime({
       start: '2027-01-05T16:00:00Z',
       end: '2027-01-05T19:00:00Z',
@@ -60,7 +59,7 @@ describe('the week', () => {
     expect(screen.getByText('Tue, Jan 5')).toBeOnTheScreen();
   });
 
-  it('loads an earlier week on request', async () => {
+  test('loads an earlier week on request', async () => {
     await openTime({
       start: '2026-12-22T16:00:00Z',
       end: '2026-12-22T19:00:00Z',
@@ -73,7 +72,7 @@ describe('the week', () => {
     expect(await screen.findByText('3h worked')).toBeOnTheScreen();
   });
 
-  it('names a flag until the entry is approved', async () => {
+  test('names a flag until the entry is approved', async () => {
     await openTime(
       {flags: ['unassigned']},
       {id: 'approved', flags: ['auto_stopped'], status: 'approved'},
@@ -92,7 +91,7 @@ describe('a manual entry', () => {
     await pressByRole('radio', /Travel/);
   };
 
-  it('fills the gap since the last entry by default', async () => {
+  test('fills the gap since the last entry by default', async () => {
     await openForm();
 
     await pressButton('Save');
@@ -105,7 +104,7 @@ describe('a manual entry', () => {
     expect(server.db.timeEntries[1].isOffline).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     [/^Start time/, '14:30', 'This overlaps Fit wall units, 6:00 – 7:00 AM.'],
     [/^End time/, '16:30', 'Time can’t be recorded in the future.'],
     [/^End time/, '14:30', 'The end must be after the start.'],
@@ -119,7 +118,7 @@ describe('a manual entry', () => {
     expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
   });
 
-  it('moves the end to the start’s new date', async () => {
+  test('moves the end to the start’s new date', async () => {
     await openForm();
 
     await pickInstant(/^Start date/, '2027-01-08T20:00:00Z');
@@ -129,7 +128,7 @@ describe('a manual entry', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stays open when the server refuses it', async () => {
+  test('stays open when the server refuses it', async () => {
     await openForm();
     server.failNext(CREATE_ROUTE, {status: 409, code: 'period_closed'});
 
@@ -138,7 +137,7 @@ describe('a manual entry', () => {
     expect(screen.getByText(/That pay period is closed/)).toBeOnTheScreen();
   });
 
-  it('shows at once offline, and says so when it is sent', async () => {
+  test('shows at once offline, and says so when it is sent', async () => {
     await openForm();
     await phone.setOffline(true);
     await pressButton('Save');
@@ -164,7 +163,7 @@ describe('an own entry', () => {
     await pressButton('Save');
   };
 
-  it('needs a reason to be corrected', async () => {
+  test('needs a reason to be corrected', async () => {
     await openEntry({});
     await correctEnd();
 
@@ -174,7 +173,7 @@ describe('an own entry', () => {
     expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
   });
 
-  it('keeps the seconds of the time that was not changed', async () => {
+  test('keeps the seconds of the time that was not changed', async () => {
     await openEntry({start: '2027-01-11T14:00:37Z'});
     await correctEnd();
 
@@ -187,7 +186,7 @@ describe('an own entry', () => {
     });
   });
 
-  it('is corrected offline, and the device’s version is sent to win', async () => {
+  test('is corrected offline, and the device’s version is sent to win', async () => {
     await openEntry({});
     await phone.setOffline(true);
     await correctEnd();
@@ -199,7 +198,7 @@ describe('an own entry', () => {
     expect(server.db.timeEntries[0]).toMatchObject({isOffline: true});
   });
 
-  it('is deleted with a reason', async () => {
+  test('is deleted with a reason', async () => {
     await openEntry({});
     await pressButton('Delete');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong day');
@@ -210,7 +209,7 @@ describe('an own entry', () => {
     expect(await screen.findByText('No time yet this week')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [{status: 'approved'}, /This time is approved/],
     [{isLocked: true}, /That pay period is closed/],
   ])('cannot be corrected with %j', async (fields, expected) => {
@@ -222,7 +221,7 @@ describe('an own entry', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('shows what an admin changed, and why', async () => {
+  test('shows what an admin changed, and why', async () => {
     const entry = buildTimeEntry({
       source: 'admin_edit',
       editedByName: 'Alice Moreno',
@@ -247,7 +246,7 @@ describe('an own entry', () => {
     expect(screen.getByText('Before: Today, 6:00 – 7:30 AM')).toBeOnTheScreen();
   });
 
-  it('opens from a notice after an admin deleted it', async () => {
+  test('opens from a notice after an admin deleted it', async () => {
     server.db.timeEntries.push(
       buildTimeEntry({deletedAt: '2027-01-11T15:45:00Z'}),
     );

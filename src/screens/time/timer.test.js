@@ -1,7 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-
 import TimeEntryRow from '~components/time/TimeEntryRow';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildWorkOrder} from '../../../dev/fakeServer/workOrders';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -47,7 +45,7 @@ const skipTime = async milliseconds => {
 
 const listEventTypes = () => server.db.timerEvents.map(event => event.type);
 
-it('starts a timer on a job', async () => {
+test('starts a timer on a job', async () => {
   await openTime();
 
   await startTimer('Fit wall units');
@@ -62,7 +60,7 @@ it('starts a timer on a job', async () => {
   ]);
 });
 
-it('stops the running timer when another starts, and says which', async () => {
+test('stops the running timer when another starts, and says which', async () => {
   await openTime();
   await startTimer('Fit wall units');
 
@@ -76,7 +74,7 @@ it('stops the running timer when another starts, and says which', async () => {
   ).toBeOnTheScreen();
 });
 
-it('does not restart the timer that is running', async () => {
+test('does not restart the timer that is running', async () => {
   await openTime();
   await startTimer('Travel');
 
@@ -85,7 +83,7 @@ it('does not restart the timer that is running', async () => {
   expect(listEventTypes()).toEqual(['start']);
 });
 
-it('leaves the paused time off the clock after Resume', async () => {
+test('leaves the paused time off the clock after Resume', async () => {
   await openTime();
   await startTimer('Travel');
   await skipTime(10 * MINUTE_MS);
@@ -97,7 +95,7 @@ it('leaves the paused time off the clock after Resume', async () => {
   expect(screen.getByRole('timer', {name: /^0:10:0/})).toBeOnTheScreen();
 });
 
-it('names the open checklist steps and marks the work order done', async () => {
+test('names the open checklist steps and marks the work order done', async () => {
   await openTime();
   await startTimer('Fit wall units');
   await pressButton('Finish');
@@ -114,7 +112,7 @@ it('names the open checklist steps and marks the work order done', async () => {
   });
 });
 
-it('keeps the timer running when the Finish sheet is closed', async () => {
+test('keeps the timer running when the Finish sheet is closed', async () => {
   await openTime();
   await startTimer('Fit wall units');
   await pressButton('Finish');
@@ -124,7 +122,7 @@ it('keeps the timer running when the Finish sheet is closed', async () => {
   expect(listEventTypes()).toEqual(['start']);
 });
 
-it('finishes an activity without a question', async () => {
+test('finishes an activity without a question', async () => {
   await openTime();
   await startTimer('Workshop');
 
@@ -133,7 +131,7 @@ it('finishes an activity without a question', async () => {
   expect(screen.getByText('No timer running')).toBeOnTheScreen();
 });
 
-it('shows the timer above the other tabs, and pauses it there', async () => {
+test('shows the timer above the other tabs, and pauses it there', async () => {
   await openTime();
   await startTimer('Travel');
   await pressByRole('tab', /Jobs/);
@@ -145,7 +143,7 @@ it('shows the timer above the other tabs, and pauses it there', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a notification only while the timer runs', async () => {
+test('shows a notification only while the timer runs', async () => {
   const {notifier} = phone.device;
   await openTime();
   await startTimer('Travel');
@@ -161,7 +159,7 @@ it('shows a notification only while the timer runs', async () => {
   expect(notifier.hideTimer).toHaveBeenCalledTimes(1);
 });
 
-it('re-renders only the clock as it ticks', async () => {
+test('re-renders only the clock as it ticks', async () => {
   await openTime();
   await startTimer('Travel');
   await advanceTime(2000);
@@ -174,7 +172,7 @@ it('re-renders only the clock as it ticks', async () => {
   expect(TimeEntryRow).not.toHaveBeenCalled();
 });
 
-it('does not show a timer that could not be saved', async () => {
+test('does not show a timer that could not be saved', async () => {
   await openTime();
   phone.device.keyValueStore.setItem.mockRejectedValue(new Error('disk full'));
 
@@ -184,7 +182,7 @@ it('does not show a timer that could not be saved', async () => {
   expect(server.db.timerEvents).toEqual([]);
 });
 
-it('follows a timer that another device started', async () => {
+test('follows a timer that another device started', async () => {
   await openTime();
   server.db.timerEvents.push({
     type: 'start',
@@ -199,7 +197,7 @@ it('follows a timer that another device started', async () => {
   expect(await screen.findByRole('timer', {name: /^1:00/})).toBeOnTheScreen();
 });
 
-it('sends an offline day once, with its times, after a restart the next day', async () => {
+test('sends an offline day once, with its times, after a restart the next day', async () => {
   const view = await openTime();
   await phone.setOffline(true);
   await startTimer('Travel');
@@ -232,7 +230,7 @@ it('sends an offline day once, with its times, after a restart the next day', as
   expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen();
 });
 
-it('stops a forgotten timer after 16 hours while offline', async () => {
+test('stops a forgotten timer after 16 hours while offline', async () => {
   await openTime();
   await phone.setOffline(true);
   await startTimer('Workshop');
@@ -243,7 +241,7 @@ it('stops a forgotten timer after 16 hours while offline', async () => {
   expect(screen.getByText('16h worked')).toBeOnTheScreen();
 });
 
-it('lets an office user track any work order', async () => {
+test('lets an office user track any work order', async () => {
   server.db.workOrders.push(
     buildWorkOrder({id: 'survey', title: 'Site survey'}),
   );

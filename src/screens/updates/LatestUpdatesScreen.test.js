@@ -5,7 +5,7 @@ import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton} from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
 
-it('leads from an update to its project’s feed', async () => {
+test('leads from an update to its project’s feed', async () => {
   const phone = createTestPhone();
   phone.server.db.projects.push(buildProject());
   phone.server.db.updates.push(buildUpdate());
@@ -16,7 +16,7 @@ it('leads from an update to its project’s feed', async () => {
   expect(screen.getByRole('radio', {name: 'Docs & updates'})).toBeChecked();
 });
 
-it('is denied to a field user', async () => {
+test('is denied to a field user', async () => {
   await renderApp(createTestPhone(), {signInAs: 'field', link: 'updates'});
 
   expect(screen.getByText('Access denied')).toBeVisible();

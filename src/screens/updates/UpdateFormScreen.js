@@ -1,8 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
-
 import {FormScreen, TextField} from '~components';
 import useUpdateForm from '~hooks/updates/useUpdateForm';
-
 import PhotosField from './components/PhotosField';
 
 const validateContent = (text, {photos}) =>

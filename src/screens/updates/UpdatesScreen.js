@@ -1,10 +1,8 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
-
 import {EmptyState, HeaderButton, PagedList, Screen} from '~components';
-import useUpdates from '~hooks/updates/useUpdates';
-
 import UpdateCard from '~components/updates/UpdateCard';
+import useUpdates from '~hooks/updates/useUpdates';
 
 const UpdatesScreen = ({navigation, route}) => {
   const feed = route.params;

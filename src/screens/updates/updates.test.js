@@ -5,7 +5,6 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildUpdate} from '../../../dev/fakeServer/updates';
 import {addOutboxFile} from '../../../dev/jest/fakeDevice';
@@ -50,7 +49,7 @@ const listOutboxPaths = () =>
   [...device.fileStore.files.keys()].filter(path => path.startsWith('outbox/'));
 
 describe('the composer', () => {
-  it('posts the text and photos to the job', async () => {
+  test('posts the text and photos to the job', async () => {
     await openComposer();
     await enterText('Update', 'Units are in');
     await choosePhotos(2);
@@ -66,7 +65,7 @@ describe('the composer', () => {
     ]);
   });
 
-  it('needs text or a photo', async () => {
+  test('needs text or a photo', async () => {
     await openComposer();
 
     await pressButton('Post update');
@@ -74,7 +73,7 @@ describe('the composer', () => {
     expect(screen.getByText('Write something or add a photo.')).toBeVisible();
   });
 
-  it('takes no more than 10 photos', async () => {
+  test('takes no more than 10 photos', async () => {
     await openComposer();
     await choosePhotos(9);
 
@@ -84,7 +83,7 @@ describe('the composer', () => {
     expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
   });
 
-  it('links to Settings when the camera is denied', async () => {
+  test('links to Settings when the camera is denied', async () => {
     await openComposer();
     device.photoPicker.takePhoto.mockResolvedValue({
       status: 'denied',
@@ -100,7 +99,7 @@ describe('the composer', () => {
     expect(device.systemBrowser.openSettings).toHaveBeenCalled();
   });
 
-  it('deletes the file of a removed photo', async () => {
+  test('deletes the file of a removed photo', async () => {
     await openComposer();
     await choosePhotos(2);
 
@@ -109,7 +108,7 @@ describe('the composer', () => {
     expect(listOutboxPaths()).toEqual(['outbox/1.jpg']);
   });
 
-  it('deletes the files of a discarded update', async () => {
+  test('deletes the files of a discarded update', async () => {
     await openComposer();
     await choosePhotos(2);
 
@@ -128,7 +127,7 @@ describe('a queued update', () => {
     await pressButton('Post update');
   };
 
-  it('shows at once, and keeps its files', async () => {
+  test('shows at once, and keeps its files', async () => {
     await postOffline();
 
     expect(screen.getByText('Waiting to sync')).toBeVisible();
@@ -136,7 +135,7 @@ describe('a queued update', () => {
     expect(listOutboxPaths()).toHaveLength(2);
   });
 
-  it('leaves the outbox once it is uploaded', async () => {
+  test('leaves the outbox once it is uploaded', async () => {
     await postOffline();
 
     await phone.setOffline(false);
@@ -146,7 +145,7 @@ describe('a queued update', () => {
     expect(listOutboxPaths()).toEqual([]);
   });
 
-  it('shows its progress', async () => {
+  test('shows its progress', async () => {
     await openComposer();
     await choosePhotos(1);
     server.holdNextResponse(PHOTO_ROUTE);
@@ -161,7 +160,7 @@ describe('a queued update', () => {
 });
 
 describe('the feed', () => {
-  it('shows photos offline that were never opened online', async () => {
+  test('shows photos offline that were never opened online', async () => {
     await startApp([buildUpdate({photoUrls: PHOTO_URLS})]);
     await phone.setOffline(true);
 
@@ -176,13 +175,13 @@ describe('the feed', () => {
     ]);
   });
 
-  it('says how many photos have not arrived', async () => {
+  test('says how many photos have not arrived', async () => {
     await openJob([buildUpdate({photoUrls: PHOTO_URLS, photoCount: 3})]);
 
     expect(screen.getByText('1 photo still to upload')).toBeVisible();
   });
 
-  it('pages through the photos in the viewer', async () => {
+  test('pages through the photos in the viewer', async () => {
     await openJob([buildUpdate({photoUrls: PHOTO_URLS})]);
     await pressButton('Photo 2 of 2');
 
@@ -191,7 +190,7 @@ describe('the feed', () => {
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
-  it('zooms the viewer with a pinch', async () => {
+  test('zooms the viewer with a pinch', async () => {
     await openJob([buildUpdate({photoUrls: PHOTO_URLS})]);
     await pressButton('Photo 1 of 2');
 
@@ -209,7 +208,7 @@ describe('the feed', () => {
     ).toBeOnTheScreen();
   });
 
-  it('lets the author edit the text', async () => {
+  test('lets the author edit the text', async () => {
     await openJob([buildUpdate({authorId: 'field'})]);
     await pressButton(/^Actions for/);
     await pressButton('Edit text');
@@ -220,7 +219,7 @@ describe('the feed', () => {
     expect(server.db.updates).toMatchObject([{text: 'Corrected'}]);
   });
 
-  it('lets the author delete an update', async () => {
+  test('lets the author delete an update', async () => {
     await openJob([buildUpdate({authorId: 'field'})]);
     await pressButton(/^Actions for/);
     await pressButton('Delete');
@@ -230,7 +229,7 @@ describe('the feed', () => {
     expect(server.db.updates).toEqual([]);
   });
 
-  it('leads to the rest of a long feed', async () => {
+  test('leads to the rest of a long feed', async () => {
     await openJob(
       Array.from({length: 10}, (_, index) => buildUpdate({id: `${index}`})),
     );
@@ -241,7 +240,7 @@ describe('the feed', () => {
     expect(screen.getByText('Not stored with the job')).toBeVisible();
   });
 
-  it('offers a field user no actions on another person’s update', async () => {
+  test('offers a field user no actions on another person’s update', async () => {
     await openJob([buildUpdate()]);
 
     expect(screen.getByText('The worktop arrives at 8.')).toBeVisible();

@@ -21,7 +21,7 @@ const openWorkOrder = async (fields, assignments = []) => {
   return phone;
 };
 
-it('shows each crew member’s hours', async () => {
+test('shows each crew member’s hours', async () => {
   await openWorkOrder({
     crew: [
       {
@@ -36,7 +36,7 @@ it('shows each crew member’s hours', async () => {
   expect(screen.getByText('1h 30m worked · 4h assigned')).toBeOnTheScreen();
 });
 
-it('shows who ticked a step and when', async () => {
+test('shows who ticked a step and when', async () => {
   await openWorkOrder({
     checklist: [
       {
@@ -51,7 +51,7 @@ it('shows who ticked a step and when', async () => {
   expect(screen.getByText('Felix Grant · Today, 7:40 AM')).toBeOnTheScreen();
 });
 
-it('shows the later of two offline ticks', async () => {
+test('shows the later of two offline ticks', async () => {
   const phone = await openWorkOrder({checklist: [STEP]});
   await phone.setOffline(true);
 
@@ -62,7 +62,7 @@ it('shows the later of two offline ticks', async () => {
   expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
 });
 
-it('opens the assign sheet on the work order', async () => {
+test('opens the assign sheet on the work order', async () => {
   await openWorkOrder();
 
   await pressButton('Schedule');
@@ -70,7 +70,7 @@ it('opens the assign sheet on the work order', async () => {
   expect(screen.getByRole('checkbox', {name: /Felix Grant/})).toBeOnTheScreen();
 });
 
-it('lists only the assignments that have not ended', async () => {
+test('lists only the assignments that have not ended', async () => {
   const ended = {
     id: 'ended',
     employeeName: 'Last Week',
@@ -84,7 +84,7 @@ it('lists only the assignments that have not ended', async () => {
   expect(screen.queryByText('Last Week')).toBeNull();
 });
 
-it('reopens a finished work order', async () => {
+test('reopens a finished work order', async () => {
   const {server} = await openWorkOrder({status: 'done'});
 
   await pressButton('Reopen');
@@ -92,7 +92,7 @@ it('reopens a finished work order', async () => {
   expect(server.db.workOrders[0].status).toBe('open');
 });
 
-it('says how many jobs deleting cancels', async () => {
+test('says how many jobs deleting cancels', async () => {
   await openWorkOrder({futureAssignmentCount: 1});
 
   await pressButton('More actions');
@@ -101,7 +101,7 @@ it('says how many jobs deleting cancels', async () => {
   expect(screen.getByText(/cancels 1 upcoming job and/)).toBeOnTheScreen();
 });
 
-it('opens an attachment in the system’s viewer', async () => {
+test('opens an attachment in the system’s viewer', async () => {
   const {device} = await openWorkOrder();
 
   await pressButton(/Elevations.pdf/);
@@ -111,7 +111,7 @@ it('opens an attachment in the system’s viewer', async () => {
   );
 });
 
-it('keeps a photo attached offline until it can be uploaded', async () => {
+test('keeps a photo attached offline until it can be uploaded', async () => {
   const phone = await openWorkOrder();
   phone.device.photoPicker.takePhoto.mockResolvedValue({
     status: 'picked',

@@ -51,7 +51,7 @@ const pickFile = async ({device}, size = 1000) => {
   return file;
 };
 
-it('defaults to tomorrow’s working day at the project’s site', async () => {
+test('defaults to tomorrow’s working day at the project’s site', async () => {
   const actual = await saveWorkOrder(await openNewForm());
 
   expect(actual).toMatchObject({
@@ -62,7 +62,7 @@ it('defaults to tomorrow’s working day at the project’s site', async () => {
   });
 });
 
-it('saves the checklist without its blank steps', async () => {
+test('saves the checklist without its blank steps', async () => {
   const phone = await openNewForm();
 
   await pressButton('Add step');
@@ -74,7 +74,7 @@ it('saves the checklist without its blank steps', async () => {
   ]);
 });
 
-it('keeps what was typed after a save whose answer was lost', async () => {
+test('keeps what was typed after a save whose answer was lost', async () => {
   const phone = await openNewForm();
   phone.server.dropNextResponse('POST /work-orders');
   await saveWorkOrder(phone);
@@ -88,7 +88,7 @@ it('keeps what was typed after a save whose answer was lost', async () => {
 });
 
 describe('site', () => {
-  it('drops carried-over coordinates at another address', async () => {
+  test('drops carried-over coordinates at another address', async () => {
     const phone = await openNewForm();
 
     await enterText('Address', '7 Elm Ct');
@@ -96,7 +96,7 @@ describe('site', () => {
     expect(await saveWorkOrder(phone)).toMatchObject({lat: null, lng: null});
   });
 
-  it('keeps a saved pin when the address is corrected, with a reminder', async () => {
+  test('keeps a saved pin when the address is corrected, with a reminder', async () => {
     const phone = await openEditForm();
 
     await enterText('Address', '418 Alder Street, Portland');
@@ -105,7 +105,7 @@ describe('site', () => {
     expect((await saveWorkOrder(phone)).lat).toBe(SITE.lat);
   });
 
-  it('takes the phone’s position', async () => {
+  test('takes the phone’s position', async () => {
     const phone = await openNewForm();
     phone.device.geolocation.getCurrentPosition.mockResolvedValue({
       lat: 40.7,
@@ -118,7 +118,7 @@ describe('site', () => {
     expect(await saveWorkOrder(phone)).toMatchObject({lat: 40.7, lng: -74});
   });
 
-  it('takes a pin from the map', async () => {
+  test('takes a pin from the map', async () => {
     const phone = await openNewForm();
 
     await pressButton('Pin on map');
@@ -131,7 +131,7 @@ describe('site', () => {
     expect(await saveWorkOrder(phone)).toMatchObject({lat: 40.7, lng: -74});
   });
 
-  it('refuses text that holds no coordinates', async () => {
+  test('refuses text that holds no coordinates', async () => {
     const phone = await openNewForm();
 
     await enterText('Site location', 'behind the bakery');
@@ -142,7 +142,7 @@ describe('site', () => {
 });
 
 describe('attachments', () => {
-  it('uploads a picked file to the saved work order', async () => {
+  test('uploads a picked file to the saved work order', async () => {
     const phone = await openNewForm();
     await pickFile(phone);
 
@@ -153,7 +153,7 @@ describe('attachments', () => {
     ]);
   });
 
-  it('refuses a file over 25 MB when it is picked', async () => {
+  test('refuses a file over 25 MB when it is picked', async () => {
     await pickFile(await openNewForm(), 25 * 1024 * 1024 + 1);
 
     expect(
@@ -161,7 +161,7 @@ describe('attachments', () => {
     ).toBeOnTheScreen();
   });
 
-  it('deletes the phone’s copy when the form is discarded', async () => {
+  test('deletes the phone’s copy when the form is discarded', async () => {
     const phone = await openNewForm();
     const {path} = await pickFile(phone);
 
@@ -171,7 +171,7 @@ describe('attachments', () => {
     expect(phone.device.fileStore.files.has(path)).toBe(false);
   });
 
-  it('removes only the attachment that the user removed', async () => {
+  test('removes only the attachment that the user removed', async () => {
     const phone = await openEditForm();
     const {db} = phone.server;
     await pressButton('Remove Elevations.pdf');
@@ -182,7 +182,7 @@ describe('attachments', () => {
     expect(db.attachments.map(({id}) => id)).toEqual(['added-meanwhile']);
   });
 
-  it('explains a denied camera', async () => {
+  test('explains a denied camera', async () => {
     const {device} = await openNewForm();
     device.photoPicker.takePhoto.mockResolvedValue({
       status: 'denied',

@@ -30,14 +30,14 @@ const recordSickDay = async name => {
   await pressButton('Save');
 };
 
-it('shows a sick day on the calendar, with no follow-up when it has no jobs', async () => {
+test('shows a sick day on the calendar, with no follow-up when it has no jobs', async () => {
   await recordSickDay('Farah Idris');
 
   expect(screen.getByLabelText('Farah Idris, Sick')).toBeVisible();
   expect(screen.queryByText(FOLLOW_UP_TITLE)).toBeNull();
 });
 
-it('offers to reassign a sick day’s job', async () => {
+test('offers to reassign a sick day’s job', async () => {
   await recordSickDay('Felix Grant');
 
   await pressButton('Reassign Hang doors');
@@ -53,7 +53,7 @@ it('offers to reassign a sick day’s job', async () => {
   ).toBeNull();
 });
 
-it('offers to cancel all of a sick day’s jobs', async () => {
+test('offers to cancel all of a sick day’s jobs', async () => {
   await recordSickDay('Felix Grant');
 
   await pressButton('Cancel all');
@@ -65,7 +65,7 @@ it('offers to cancel all of a sick day’s jobs', async () => {
   ]);
 });
 
-it('marks the jobs that are left on a day off', async () => {
+test('marks the jobs that are left on a day off', async () => {
   await recordSickDay('Felix Grant');
 
   await pressButton('Decide later');
@@ -73,7 +73,7 @@ it('marks the jobs that are left on a day off', async () => {
   expect(screen.getAllByText('Day off')).toHaveLength(2);
 });
 
-it('removes time off', async () => {
+test('removes time off', async () => {
   await recordSickDay('Farah Idris');
 
   await pressButton('Sick, Farah Idris');

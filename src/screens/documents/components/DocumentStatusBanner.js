@@ -3,7 +3,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Signature from 'lucide-react-native/icons/signature';
-
 import {Banner} from '~components';
 import useRole from '~hooks/useRole';
 

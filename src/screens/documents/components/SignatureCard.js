@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
-
 import {Card, IconText, Stack, Text} from '~components';
 import useFormat from '~hooks/useFormat';
 import {createStyles, useTheme} from '~theme';

@@ -1,8 +1,6 @@
 import {useFormContext} from 'react-hook-form';
-
 import {Field, useField} from '~components';
 import {buildStrokesSvg, MAX_SVG_LENGTH} from '~domain/strokes';
-
 import SignaturePad from './SignaturePad';
 
 const validateStrokes = strokes => {

@@ -3,7 +3,6 @@ import {useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Svg, {G, Line, Path} from 'react-native-svg';
-
 import {appendPoint, buildPathData, STROKE_WIDTH} from '~domain/strokes';
 import {createStyles, useTheme} from '~theme';
 

@@ -1,5 +1,4 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-
 import {Banner} from '~components';
 import {wasChanged} from '~domain/jobs';
 import useAcknowledgeJobs from '~hooks/jobs/useAcknowledgeJobs';

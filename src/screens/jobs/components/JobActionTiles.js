@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Signature from 'lucide-react-native/icons/signature';
-
 import {ActionTile, Row} from '~components';
 import {canSign} from '~domain/documents';
 import {getJobFeed} from '~domain/updates';
 import useDocumentOverlay from '~hooks/documents/useDocumentOverlay';
 import useOverlay from '~hooks/useOverlay';
 import usePicker from '~hooks/usePicker';
-
 import NothingToSignSheet from './NothingToSignSheet';
 
 /** Job Detail's "Add update" and "Collect signature". */

@@ -1,9 +1,7 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import MapPin from 'lucide-react-native/icons/map-pin';
-
 import {AvatarStack, Card, IconText, Row, Stack, Text} from '~components';
 import useFormat from '~hooks/useFormat';
-
 import JobBadge from './JobBadge';
 
 const JobCard = ({job, isToday, isSelected, onPress}) => {

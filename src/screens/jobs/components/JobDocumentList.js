@@ -1,7 +1,6 @@
 import {Group, SectionHeader} from '~components';
-import useDocumentOverlay from '~hooks/documents/useDocumentOverlay';
-
 import DocumentRow from '~components/documents/DocumentRow';
+import useDocumentOverlay from '~hooks/documents/useDocumentOverlay';
 
 /** The documents section of Job Detail; nothing if the job has none. */
 const JobDocumentList = ({job}) => {

@@ -1,5 +1,4 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-
 import {Banner} from '~components';
 import JobTimerControls from '~components/time/JobTimerControls';
 import useSitePrompt from '~hooks/jobs/useSitePrompt';

@@ -1,8 +1,7 @@
 import {SectionHeader} from '~components';
+import RecentUpdates from '~components/updates/RecentUpdates';
 import {getJobFeed} from '~domain/updates';
 import useUpdateOverlay from '~hooks/updates/useUpdateOverlay';
-
-import RecentUpdates from '~components/updates/RecentUpdates';
 
 /** The updates section of Job Detail, from the stored job so that it shows offline. */
 const JobUpdates = ({job}) => {

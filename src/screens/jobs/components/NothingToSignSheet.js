@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-
 import {
   BottomSheet,
   Button,

@@ -1,6 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {ActivityIndicator} from 'react-native';
-
 import {Avatar, CallButton, ListRow, PermissionBanner} from '~components';
 import SiteGroup from '~components/workOrders/SiteGroup';
 import {hasCoordinates} from '~domain/geofence';

@@ -1,6 +1,5 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Play from 'lucide-react-native/icons/play';
-
 import {Button, Card, FadeIn, IconCircle, Row, Stack, Text} from '~components';
 import useTimer from '~hooks/time/useTimer';
 

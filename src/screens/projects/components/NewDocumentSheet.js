@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
-
 import {
   BottomSheet,
   Group,

@@ -1,12 +1,10 @@
 import {useState} from 'react';
-
 import {AddRow, Group, ListRow, QueryState, SectionHeader} from '~components';
+import DocumentRow from '~components/documents/DocumentRow';
 import useDocumentOverlay from '~hooks/documents/useDocumentOverlay';
 import useOverlay from '~hooks/useOverlay';
 import {useListDocumentsQuery} from '~services/documentService';
 import {withCurrentData} from '~utils/queryResult';
-
-import DocumentRow from '~components/documents/DocumentRow';
 import NewDocumentSheet from './NewDocumentSheet';
 
 /** The documents section of Project Detail. */

@@ -1,6 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import max from 'lodash-es/max';
 import partition from 'lodash-es/partition';
+import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {EmptyState, SearchField} from '~components';
 import useSelectedDetail from '~hooks/useSelectedDetail';

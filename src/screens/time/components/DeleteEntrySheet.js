@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useDispatch} from 'react-redux';
-
 import {FormSheet, TextField} from '~components';
 import useFormat from '~hooks/useFormat';
 import useIsOffline from '~hooks/useIsOffline';

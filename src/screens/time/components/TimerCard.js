@@ -1,6 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Play from 'lucide-react-native/icons/play';
-
 import {Badge, Button, Card, IconButton, Row, Stack, Text} from '~components';
 import Clock from '~components/time/Clock';
 import TimerButtons from '~components/time/TimerButtons';

@@ -1,10 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-
 import {Card, IconButton, Row, Stack, Text} from '~components';
 import {createStyles} from '~theme';
 import {formatDuration} from '~utils/numberFormat';
-
 import WeekChart from './WeekChart';
 
 const WEEK_TITLES = ['This week', 'Last week'];

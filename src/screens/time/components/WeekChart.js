@@ -1,6 +1,5 @@
 import compact from 'lodash-es/compact';
 import {View} from 'react-native';
-
 import {Text} from '~components';
 import {SECONDS_PER_HOUR} from '~domain/localDate';
 import useFormat from '~hooks/useFormat';

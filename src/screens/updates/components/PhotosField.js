@@ -1,9 +1,8 @@
+import noop from 'lodash-es/noop';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import noop from 'lodash-es/noop';
 import {useState} from 'react';
 import uuid from 'react-native-uuid';
-
 import {
   ActionTile,
   Field,
@@ -12,11 +11,10 @@ import {
   Stack,
   useField,
 } from '~components';
+import PhotoGrid from '~components/updates/PhotoGrid';
 import {MAX_PHOTO_COUNT} from '~domain/updates';
 import useAction from '~hooks/useAction';
 import {useDevice} from '~providers/DeviceProvider';
-
-import PhotoGrid from '~components/updates/PhotoGrid';
 
 const DENIAL_MESSAGES = {
   camera: 'To take a photo, allow Crewsquare to use the camera.',

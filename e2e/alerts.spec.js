@@ -76,6 +76,30 @@ test('flagged time goes once it is approved', async ({company, openApp}) => {
   });
 });
 
+test('a reopened pay period goes once it is closed again', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.admin, {
+    link: `pay-periods/${company.getDate(-7)}`,
+  });
+  const closePeriod = async () => {
+    await getButton(page, 'Close pay period').click();
+    await getButton(page, 'Close period').click();
+    await expect(getVisibleText(page, 'Closed period')).toBeVisible();
+  };
+  await closePeriod();
+  await getButton(page, 'Reopen').click();
+  await submitSheet(page, {Reason: 'Closed too early'}, 'Reopen period');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Needs attention, 1').click();
+
+  await findButton(page, /Close it again/).click();
+  await closePeriod();
+
+  await expectNoAlertsAfterBack(page);
+});
+
 test('an accepted quote goes once it is converted', async ({
   company,
   openApp,

@@ -28,7 +28,10 @@ function findChromium() {
 }
 
 function getLaunchOptions() {
-  return {executablePath: findChromium(), args: ['--disable-gpu']};
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--font-render-hinting=none'],
+  };
 }
 
 module.exports = {getLaunchOptions};

@@ -53,8 +53,8 @@ const PROJECTS = {
     phases: [['Block A', -19, -10], ['Block B', -9, 3], ['Block C', 5, 13]],
     workOrders: {
       blockA: ['Fire doors, block A', -19, -10, '08:00-16:00', 'priya luis'],
-      doorFrames: ['Door frames', -9, -1, '07:30-16:00', 'priya luis'],
-      hangDoors: ['Hang doors', 0, 0, '09:00-12:00', 'priya'],
+      doorFrames: ['Door frames', -9, -1, '08:00-16:00', 'priya luis'],
+      hangDoors: ['Hang doors', 0, 0, '09:00-12:00', 'priya luis'],
       skirting: ['Skirting', 2, 3, '08:00-16:00', 'priya'],
       blockC: ['Fire doors, block C', 5, 13, '08:00-16:00', 'priya luis'],
     },

@@ -98,12 +98,11 @@ function findCurrentAssignment({assignments}, employee) {
   );
 }
 
-async function startPriyasTimer(context) {
-  const {priya} = context.employees;
-  const current = findCurrentAssignment(context, priya);
+async function startCurrentJob(context, employee) {
+  const current = findCurrentAssignment(context, employee);
   if (current) {
     const {workOrderId, start} = current;
-    await startTimer(priya, {workOrderId}, Date.parse(start));
+    await startTimer(employee, {workOrderId}, Date.parse(start));
   }
 }
 
@@ -137,5 +136,6 @@ module.exports = async function seedTime(context) {
     }),
   );
   await startMarcosTimer(context);
-  await startPriyasTimer(context);
+  await startCurrentJob(context, employees.priya);
+  await startCurrentJob(context, employees.luis);
 };

@@ -84,7 +84,7 @@ const scenes = [
   },
   {
     name: 'assignment-overlap',
-    steps: ({page}) => openAssignment(page, /^Hang doors/),
+    steps: ({page}) => openAssignment(page, /^Hang doors, Priya/),
   },
   {
     name: 'assignment-undelivered',

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `fill` shares a Row's width equally, so its label scales less; `isLoading` also disables the button. */
+/** `fill` shares a Row's width equally. Its label scales less, like a compact one's. `isLoading` also disables the button. */
 const Button = ({
   label,
   icon,
@@ -43,7 +43,7 @@ const Button = ({
         variant={isCompact ? 'label' : 'subheading'}
         color={contentColor}
         align="center"
-        maxFontSizeMultiplier={fill ? 1.4 : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={fill || isCompact ? 1.4 : MAX_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>

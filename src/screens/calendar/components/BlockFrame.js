@@ -14,7 +14,7 @@ const useStyles = createStyles(({radii}) => ({
   frame: {
     flex: 1,
     overflow: 'hidden',
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
     paddingVertical: 5,
     borderRadius: radii.chip,
   },

@@ -51,7 +51,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingRight: spacing.sm,
   },
   toSchedule: {flexShrink: 1},
-  count: {top: 1, right: 0},
+  count: {top: -2, right: -7},
   icons: {marginLeft: 'auto'},
 }));
 

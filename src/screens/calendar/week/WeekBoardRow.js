@@ -55,7 +55,7 @@ const WeekBoardRow = ({row, height, date, layout, actions}) => {
         onPress={() => actions.openEmployeeMenu(employee, date)}
         style={[styles.heading, {width: layout.nameWidth}]}>
         <Row>
-          <EmployeeAvatar employee={employee} />
+          {!layout.isCompact && <EmployeeAvatar employee={employee} />}
           <Stack gap="none" fill>
             <GridText variant="label">{employee.name}</GridText>
             <GridText>{load.text}</GridText>

@@ -8,11 +8,11 @@ export const CELL_PADDING = 3;
 
 const HEADER_HEIGHT = 44;
 const BLOCK_PADDING = 10;
-// Below this, as on an upright tablet, a block takes four lines instead of two.
+// Below this, as on an upright tablet, a block takes four lines instead of three, and a name has no avatar.
 const MIN_WIDE_DAY_WIDTH = 115;
-const MIN_ROW_HEIGHT = 96;
-const NAME_COLUMN_SHARE = 0.19;
-const MIN_NAME_COLUMN_WIDTH = 136;
+const MIN_ROW_HEIGHT = 88;
+const NAME_COLUMN_SHARE = 0.17;
+const MIN_NAME_COLUMN_WIDTH = 108;
 const EMPTY_WEEKEND_WIDTH = 40;
 // Leaves a strip of a full cell to tap for another assignment.
 const SPARE_HEIGHT = 8;
@@ -36,7 +36,8 @@ const useWeekLayout = (rows, dates, boardWidth) => {
     const dayWidth =
       (boardWidth - nameWidth - narrowCount * EMPTY_WEEKEND_WIDTH) /
       (dates.length - narrowCount);
-    const lineCount = dayWidth < MIN_WIDE_DAY_WIDTH * scale ? 4 : 2;
+    const isCompact = dayWidth < MIN_WIDE_DAY_WIDTH * scale;
+    const lineCount = isCompact ? 4 : 3;
     const blockHeight = lineCount * GRID_LINE_HEIGHT * scale + BLOCK_PADDING;
     const getRowHeight = ({days}) =>
       Math.max(
@@ -47,6 +48,7 @@ const useWeekLayout = (rows, dates, boardWidth) => {
     return {
       nameWidth,
       narrowFlags,
+      isCompact,
       lineCount,
       blockHeight,
       headerHeight: HEADER_HEIGHT * scale,

@@ -7,6 +7,8 @@ import (
 	"io"
 	"regexp"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 )
 
 const (
@@ -66,6 +68,10 @@ func Encode(rows [][]string) ([]byte, error) {
 }
 
 func escapeCell(cell string) string {
+	// This spares nearly every cell of a large export the patterns.
+	if first, _ := utf8.DecodeRuneInString(cell); unicode.IsLetter(first) || unicode.IsDigit(first) {
+		return cell
+	}
 	if formulaPattern.MatchString(cell) && !negativeNumberPattern.MatchString(cell) {
 		return textPrefix + cell
 	}

@@ -42,6 +42,15 @@ async function composeUpdate({page}) {
   await getButton(page, 'Photo 2 of 2').waitFor();
 }
 
+/** Lengthens the seeded feed, so that it links to the whole list. */
+const repeatUpdates = ({page}) =>
+  editResponses(page, '**/api/updates?*', body => ({
+    ...body,
+    items: [1, 2, 3, 4].flatMap(copyNumber =>
+      body.items.map(item => ({...item, id: `${item.id}-${copyNumber}`})),
+    ),
+  }));
+
 const project = {login: 'office', link: linkToRecord('projects', PROJECT_NAME)};
 const job = {login: 'marco', link: linkToJob('Fit base and wall units')};
 const signed = {login: 'office', link: linkToDocument('signed')};
@@ -139,6 +148,7 @@ module.exports = [
     ...project,
     name: 'updates',
     screen: 'Updates',
+    beforeOpen: repeatUpdates,
     steps: openActivity('See all updates'),
   },
   {

@@ -22,7 +22,7 @@ const useStyles = createStyles(({spacing}) => ({
     flex: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
 }));

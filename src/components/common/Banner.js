@@ -45,7 +45,7 @@ const Banner = ({
             style={styles.message}>
             {message}
           </Text>
-          {action && <LinkButton color={tone} {...action} />}
+          {action && <LinkButton isUnderlined color={tone} {...action} />}
         </View>
         {Boolean(detail) && (
           <Text variant="label" weight="medium" color={tone}>

@@ -4,7 +4,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A text action that takes one line of layout and still has a full touch target. */
-const LinkButton = ({label, icon, color = 'info', style, ...props}) => {
+const LinkButton = ({
+  label,
+  icon,
+  color = 'info',
+  isUnderlined,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
 
   return (
@@ -14,7 +21,7 @@ const LinkButton = ({label, icon, color = 'info', style, ...props}) => {
         variant="label"
         color={color}
         maxFontSizeMultiplier={1.4}
-        style={styles.label}>
+        style={[styles.label, isUnderlined && styles.underlined]}>
         {label}
       </Text>
     </Touchable>
@@ -23,6 +30,7 @@ const LinkButton = ({label, icon, color = 'info', style, ...props}) => {
 
 const useStyles = createStyles(({sizes, spacing}) => ({
   label: {flexShrink: 1},
+  underlined: {textDecorationLine: 'underline'},
   link: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -32,6 +40,7 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     minWidth: sizes.touchTarget,
     marginVertical: -spacing.md,
     marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
   },
 }));

@@ -65,7 +65,7 @@ const TemplatesScreen = ({navigation}) => {
           <ListRow
             icon={FileText}
             title={template.title}
-            subtitle={template.body}
+            subtitle={template.body.replace(/\s+/g, ' ')}
             subtitleLines={2}
             onPress={() => openForm(template.id)}
             trailingControl={

@@ -117,11 +117,20 @@ test('points to the previous period until it is closed', async () => {
   expect(screen.getByText('Dec 28, 2026 – Jan 10, 2027')).toBeOnTheScreen();
 });
 
-test('the flag banner opens the employee with the flagged entry', async () => {
+test('an admin’s flag banner opens the review of the pay period', async () => {
   setReportRow(db, buildReportRow({flaggedEntryCount: 1}));
   await openReports();
 
   await pressButton('1 entry needs your review');
+
+  expect(screen.getByText('Review and close')).toBeOnTheScreen();
+});
+
+test('an office user’s flag banner opens the employee with the flagged entry', async () => {
+  setReportRow(db, buildReportRow({flaggedEntryCount: 1}));
+  await openReports({signInAs: 'office'});
+
+  await pressButton('1 entry needs an admin’s review');
 
   expect(phone.server.getRequests('GET /reports/employees/field')).toHaveLength(
     1,

@@ -8,10 +8,11 @@ import useRole from '~hooks/useRole';
 
 const COPY_MESSAGES = {
   edited:
-    'The client signed this text on a phone that didn’t have a later edit yet.',
+    'Signed copy. The client signed this text before a later edit reached the phone.',
   deleted:
-    'The client signed this text on a phone that didn’t know of its deletion yet.',
-  already_signed: 'This is a second signature. The original has the first.',
+    'Signed copy. The client signed this text before its deletion reached the phone.',
+  already_signed:
+    'Signed copy. This is a second signature; the original has the first.',
 };
 
 const BANNERS_BY_STATUS = {
@@ -51,7 +52,7 @@ const DocumentStatusBanner = ({document}) => {
     return (
       <Banner
         message={COPY_MESSAGES[copyReason]}
-        action={isOffice && {label: 'Original', onPress: openOriginal}}
+        action={isOffice && {label: 'Open the original', onPress: openOriginal}}
       />
     );
   }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {Banner} from '~components';
 import usePicker from '~hooks/usePicker';
@@ -9,9 +10,13 @@ import PreviousPeriodBanner from './PreviousPeriodBanner';
 
 /** What in a report is late, flagged, unapproved or still to be closed. */
 const ReportBanners = ({report, payPeriod, onOpenEmployee}) => {
+  const navigation = useNavigation();
   const {isAdmin} = useRole();
   const openPicker = usePicker();
   const {totals} = report;
+  const showsFlags = totals.flaggedEntryCount > 0 && !totals.hasLateChanges;
+  // The flag banner leads to the same review, so it replaces the status of an open period.
+  const showsStatus = !showsFlags || payPeriod?.status === 'reopened';
 
   const openMatchingEmployee = async (title, isMatch) => {
     const options = report.employees
@@ -24,6 +29,11 @@ const ReportBanners = ({report, payPeriod, onOpenEmployee}) => {
     }
   };
 
+  const openFlagged = () =>
+    isAdmin && payPeriod
+      ? navigation.navigate('PayPeriod', {date: payPeriod.from})
+      : openMatchingEmployee('Flagged time', row => row.flaggedEntryCount);
+
   return (
     <>
       {totals.hasLateChanges && (
@@ -35,19 +45,19 @@ const ReportBanners = ({report, payPeriod, onOpenEmployee}) => {
           }
         />
       )}
-      {totals.flaggedEntryCount > 0 && !totals.hasLateChanges && (
+      {showsFlags && (
         <Banner
           tone="warning"
           icon={Flag}
           message={`${formatEntryCount(totals.flaggedEntryCount)} ${
             totals.flaggedEntryCount === 1 ? 'needs' : 'need'
           } ${isAdmin ? 'your' : 'an admin’s'} review`}
-          onPress={() =>
-            openMatchingEmployee('Flagged time', row => row.flaggedEntryCount)
-          }
+          onPress={openFlagged}
         />
       )}
-      <PeriodStatusBanner totals={totals} payPeriod={payPeriod} />
+      {showsStatus && (
+        <PeriodStatusBanner totals={totals} payPeriod={payPeriod} />
+      )}
       {isAdmin && payPeriod && <PreviousPeriodBanner payPeriod={payPeriod} />}
     </>
   );

@@ -17,7 +17,7 @@ const StopTimerSheet = ({entry}) => {
   return (
     <FormSheet
       title={`Stop ${entry.employeeName}’s timer`}
-      subtitle={`Running since ${formatDateTime(entry.start)}`}
+      subtitle={`Started: ${formatDateTime(entry.start)}`}
       form={form}
       saveLabel="Stop timer"
       successMessage="Timer stopped">

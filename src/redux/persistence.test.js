@@ -105,6 +105,35 @@ describe('a failed read of the queue', () => {
   });
 });
 
+// Phones hold this format across app updates. Change it only with a migration.
+test('sends a queue that was stored in format version 1', async () => {
+  const action = {
+    id: 'action',
+    type: 'note/create',
+    label: 'Note a',
+    lane: 'main',
+    ownerId: 'field',
+    createdAt: '2027-01-10T16:00:00.000Z',
+    requests: [{method: 'POST', url: '/notes', data: {id: 'a'}}],
+    topics: ['updates'],
+    sentRequestCount: 0,
+    isAccepted: false,
+  };
+  await app.stop();
+  keyValueStore.rows.set(
+    QUEUE_KEY,
+    JSON.stringify({
+      actions: JSON.stringify([action]),
+      failedActions: '[]',
+      _persist: '{"version":1,"rehydrated":true}',
+    }),
+  );
+
+  app = await startStoreOn(phone);
+
+  expect(notes).toMatchObject([{id: 'a'}]);
+});
+
 describe('a corrupt queue', () => {
   const CORRUPT_TEXT = '{"actions":"[{';
 

@@ -3,6 +3,8 @@ const moment = require('moment-timezone');
 
 // Theo's phone has received nothing, so his jobs show as not delivered.
 const UNREACHABLE_KEY = 'theo';
+// How many days ahead each has acknowledged; the others, three.
+const ACKNOWLEDGED_DAY_COUNTS = {marco: 30, [UNREACHABLE_KEY]: 0};
 // Each field login has one of these to acknowledge today.
 const UNACKNOWLEDGED_KEYS = ['showerScreen', 'siteSurvey'];
 
@@ -51,7 +53,7 @@ async function seedTimeOff({employees, workOrders, timeZone}) {
 async function acknowledgeAssignments(context, key, assignments) {
   const {id: employeeId, api} = context.employees[key];
   const isReachable = key !== UNREACHABLE_KEY;
-  const cutoff = context.getInstant(isReachable ? 3 : 0, '00:00');
+  const cutoff = context.getInstant(ACKNOWLEDGED_DAY_COUNTS[key] ?? 3, '00:00');
   const skippedIds = UNACKNOWLEDGED_KEYS.map(
     workOrderKey => context.workOrders[workOrderKey].id,
   );

@@ -40,7 +40,9 @@ const useContacts = ({search = '', type, archived} = {}) => {
     );
   }, [actions, archived, hasData, isOffline, query.items, search, type]);
 
-  const totalCount = isOffline ? items.length : query.data?.pages[0].totalCount;
+  // With nothing loaded, the number of contacts is unknown rather than zero.
+  const totalCount =
+    isOffline && hasData ? items.length : query.data?.pages[0].totalCount;
   return !hasData && items.length > 0
     ? {data: {items}, items, totalCount, refetch: query.refetch}
     : {...query, items, totalCount};

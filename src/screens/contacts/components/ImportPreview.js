@@ -86,7 +86,7 @@ const ImportPreview = ({report}) => {
           {ignoredColumns.length > 0 && (
             <Banner
               tone="neutral"
-              message={`Not imported: ${formatList(ignoredColumns)}`}
+              message={`Columns left out: ${formatList(ignoredColumns)}`}
             />
           )}
           <FilterChips

@@ -88,7 +88,7 @@ async function planProject(page, date) {
   await page.getByRole('textbox', {name: 'Text'}).fill('Fitted as quoted.');
   await pressButtons(page, 'Save draft', 'Send for signature');
   await expect(getButton(page, 'Collect signature')).toBeVisible();
-  await pressButtons(page, 'Back', 'Add a work order to book a crew');
+  await pressButtons(page, 'Back', 'Add a work order to assign a crew');
   await page.getByRole('textbox', {name: 'Title'}).fill('Fit units');
   await findButton(page, /^Planned start date/).click();
   await pickDate(page, date);

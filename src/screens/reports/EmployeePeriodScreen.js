@@ -37,7 +37,7 @@ const EmployeePeriodScreen = ({route}) => {
 
   return (
     <Screen
-      title={report?.summary.name ?? 'Hours'}
+      title={report?.summary.name ?? 'Employee'}
       subtitle={isAdmin ? 'Hours and pay' : 'Hours and overtime'}
       headerContent={<DatesStepper {...reportDates} />}
       actions={

@@ -85,8 +85,6 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'space-around',
     marginHorizontal: BLOCK_GAP,
-    // Keeps the labels off the hour lines.
-    paddingTop: HOUR_HEIGHT / 2,
     backgroundColor: colors.neutralFill,
   },
   block: {position: 'absolute'},

@@ -95,7 +95,7 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
         <SelectField
           name="employeeId"
           label="Person"
-          required
+          required="Choose a person."
           options={employeeOptions}
           disabled={form.mayBeCreated}
         />

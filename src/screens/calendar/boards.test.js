@@ -77,13 +77,14 @@ describe('with 100 employees and 1,500 assignments', () => {
     await renderApp(phone, {signInAs: 'office', width: TABLET_WIDTH});
     const list = screen.getByTestId('week-rows');
     const viewport = {width: 900, height: 550};
-    const contentSize = {width: 900, height: 15_000};
+    const rowHeight = list.props.getItemLayout(null, 0).length;
+    const contentSize = {width: 900, height: EMPLOYEE_COUNT * rowHeight};
 
     fireEvent(list, 'layout', {nativeEvent: {layout: viewport}});
     fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
     fireEvent.scroll(list, {
       nativeEvent: {
-        contentOffset: {x: 0, y: 7750},
+        contentOffset: {x: 0, y: 50 * rowHeight},
         contentSize,
         layoutMeasurement: viewport,
       },

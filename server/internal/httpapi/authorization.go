@@ -22,7 +22,7 @@ func authorize(service *auth.Service) gin.HandlerFunc {
 		if slices.Contains(roles, "public") {
 			return
 		}
-		account, err := service.Authenticate(c, strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+		account, err := service.Authenticate(c.Request.Context(), strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 		if err == nil {
 			err = requireRole(account, roles)
 		}
@@ -30,7 +30,7 @@ func authorize(service *auth.Service) gin.HandlerFunc {
 			abortWithError(c, err)
 			return
 		}
-		renewedToken, err := service.RenewToken(c, account)
+		renewedToken, err := service.RenewToken(c.Request.Context(), account)
 		if err != nil {
 			abortWithError(c, err)
 			return

@@ -45,7 +45,7 @@ func NewRouter(db *gorm.DB, config config.Config) (http.Handler, *realtime.Hub, 
 	)
 
 	router.GET("/live", gin.WrapH(hub))
-	strictHandler := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
+	strictHandler := openapi.NewStrictHandlerWithOptions(handlers, []openapi.StrictMiddlewareFunc{copyContext}, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  abortWithBadRequest,
 		HandlerErrorFunc:         abortWithError,
 		ResponseErrorHandlerFunc: abortWithError,
@@ -54,6 +54,12 @@ func NewRouter(db *gorm.DB, config config.Config) (http.Handler, *realtime.Hub, 
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithBadRequest(c, err) },
 	})
 	return router, hub, nil
+}
+
+// copyContext gives a handler a context of its own. Gin reuses the original for the next
+// request, while the goroutines of database/sql may still be watching it for cancellation.
+func copyContext(handle openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return handle(c.Copy(), request) }
 }
 
 // logRequest leaves out the query string, which can hold sign-in codes and search text.

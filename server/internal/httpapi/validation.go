@@ -31,7 +31,7 @@ func validateRequest(c *gin.Context) {
 		pathParameters[parameter.Key] = parameter.Value
 	}
 	requestBody := operation.Route.Operation.RequestBody
-	err := openapi3filter.ValidateRequest(c, &openapi3filter.RequestValidationInput{
+	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
 		PathParams: pathParameters,
 		Route:      operation.Route,

@@ -170,7 +170,7 @@ test('two moves made offline both give way to the server’s version', async ({
     await getButton(page, 'Move').click();
   }
   await expect(
-    findButton(page, /^Fit units, .*4:00 – 7:00 PM, Not sent yet/),
+    findButton(page, /^Fit units, .*4:00 – 7:00 PM, Waiting to sync/),
   ).toBeVisible();
 
   const start = company.getInstant(0, '13:00');

@@ -150,7 +150,7 @@ test('shows an assignment made offline at once, and sends it on reconnection', a
   await pickWorkOrder();
   await pressButton('Assign');
   expect(
-    screen.getByLabelText(/^Fit wall units, Farah.*Not sent yet$/),
+    screen.getByLabelText(/^Fit wall units, Farah.*Waiting to sync$/),
   ).toBeVisible();
 
   await phone.setOffline(false);

@@ -21,8 +21,8 @@ export const ASSIGNMENT_STATES = {
   dayOff: {label: 'Day off', tone: 'danger', icon: TriangleAlert},
   overlap: {label: 'Overlap', tone: 'danger', icon: TriangleAlert},
   unsent: {
-    label: 'Not sent yet',
-    shortLabel: 'Not sent',
+    label: 'Waiting to sync',
+    shortLabel: 'Not synced',
     tone: 'neutral',
     icon: CloudOff,
   },

@@ -66,7 +66,9 @@ func listMissingDays(ledger *ledger, today localdate.Date) []openapi.MissingDay 
 	for _, account := range ledger.accounts {
 		for dayIndex, day := range ledger.calendar.days {
 			assignedSeconds := account.line.AssignedSeconds[dayIndex]
-			if assignedSeconds > 0 && account.getSplit(dayIndex).GetWorkedSeconds() == 0 && !day.date.After(today) {
+			hasRunningTimer := day.date == today && account.runningEntryCount > 0
+			hasTime := hasRunningTimer || account.getSplit(dayIndex).GetWorkedSeconds() > 0
+			if assignedSeconds > 0 && !hasTime && !day.date.After(today) {
 				missingDays = append(missingDays, openapi.MissingDay{
 					EmployeeID: account.employee.ID, Name: account.employee.Name, Date: day.date, AssignedSeconds: assignedSeconds,
 				})

@@ -148,6 +148,15 @@ func TestCloseCheckListsAssignedDaysWithNoTime(t *testing.T) {
 	assert.Equal(t, []openapi.MissingDay{expected}, f.getCloseCheck().MissingDays)
 }
 
+func TestCloseCheckCountsARunningTimerAsTodaysTime(t *testing.T) {
+	f := newFixture(t)
+	f.Server.SetTime(formatJuneTime(12, "10:00"))
+	f.addAssignment(12, "08:00", "16:00")
+	f.addEntry(12, "08:00", "10:00", markRunning)
+
+	assert.Empty(t, f.getCloseCheck().MissingDays)
+}
+
 func TestCloseCheckListsTheDaysOffWithinThePeriod(t *testing.T) {
 	f := newFixture(t)
 	testserver.Insert(f.Server, model.TimeOff{

@@ -74,7 +74,8 @@ func New(t *testing.T, configure ...func(*config.Config)) *Server {
 	httpServer.Config.Handler, server.hub, err = httpapi.NewRouter(server.DB, server.Config)
 	require.NoError(t, err)
 	httpServer.Start()
-	t.Cleanup(httpServer.Close)
+	// httpServer.Close would also close http.DefaultTransport's connections, which parallel tests are using.
+	t.Cleanup(func() { require.NoError(t, httpServer.Config.Shutdown(context.Background())) })
 	return server
 }
 

@@ -5,13 +5,16 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {createStyles} from '~theme';
+import {ANIMATION_DURATION_MS, createStyles} from '~theme';
 import IconCircle from '../common/IconCircle';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
 // Above the tab bar with the timer bar, and above a pinned footer.
 const BOTTOM_OFFSET = 140;
+
+// The default spring diverges to Infinity if the phone's clock is set back while it runs.
+const ANIMATION = {type: 'timing', duration: ANIMATION_DURATION_MS};
 
 const APPEARANCES = {
   success: {icon: CircleCheck, tone: 'success'},
@@ -61,6 +64,7 @@ const CONFIG = {success: renderToast, error: renderToast, info: renderToast};
 const ToastHost = () => (
   <Toast
     config={CONFIG}
+    animationConfig={ANIMATION}
     position="bottom"
     bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
     visibilityTime={3500}

@@ -122,7 +122,9 @@ test('saves the site location, and then offers to start time there', async ({
   await getButton(page, /Save site location/).click();
   await getButton(page, 'Save location').click();
 
-  await expect(getVisibleText(page, /Start time\?/)).toBeVisible();
+  await expect(
+    getVisibleText(page, /at the site\. Start time\?/),
+  ).toBeVisible();
   await expect
     .poll(() => company.admin.api.get(`/work-orders/${workOrder.id}`))
     .toMatchObject(SITE);

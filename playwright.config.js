@@ -11,6 +11,8 @@ module.exports = defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its second run is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90000,
   expect: {timeout: 15000},

@@ -10,11 +10,18 @@ const MORNING_HOUR = 7;
 const HOURS_ABOVE_NOW = 5;
 const MARGIN_HOURS = 0.3;
 
-/** Returns the hour at the top: the morning or the first block, and later in the day a little before now. */
+/** Returns the hour at the top: the morning or the first block, or a little before now while work remains. */
 const getFirstHour = (columns, nowHour) => {
-  const startHours = columns.flatMap(({blocks}) => blocks[0]?.startHour ?? []);
-  const firstHour = Math.min(MORNING_HOUR, ...startHours);
-  return Math.max(firstHour, Math.floor(nowHour ?? 0) - HOURS_ABOVE_NOW);
+  const blocks = columns.flatMap(column => column.blocks);
+  const firstHour = Math.min(
+    MORNING_HOUR,
+    ...blocks.map(block => block.startHour),
+  );
+  const hasWorkLeft =
+    nowHour !== undefined && blocks.some(block => block.endHour > nowHour);
+  return hasWorkLeft
+    ? Math.max(firstHour, Math.floor(nowHour) - HOURS_ABOVE_NOW)
+    : firstHour;
 };
 
 /** The day board's two scroll axes. The column headers follow the columns on the UI thread. */

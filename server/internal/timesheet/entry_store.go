@@ -81,7 +81,7 @@ func isEdited(entry model.TimeEntry) bool {
 // which may have changed it, and the version, since the entry was read.
 func (w writer) writeEntry(before *model.TimeEntry, after model.TimeEntry) error {
 	if before == nil {
-		return explainDuplicateID(w.tx.Create(&after).Error)
+		return w.tx.Create(&after).Error
 	}
 	return w.tx.Exec(updateEntry,
 		after.WorkOrderID, after.Activity, after.StartAt, after.EndAt, after.Source, after.Status, after.Note,

@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
-	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
@@ -72,12 +71,4 @@ func (w writer) publishWorkOrder(workOrderID uuid.UUID) error {
 
 func publishEntries(db *gorm.DB, companyID uuid.UUID, employeeIDs ...uuid.UUID) error {
 	return live.PublishToOwners(db, companyID, live.TimeEntries, employeeIDs...)
-}
-
-// explainDuplicateID covers the ids that no request has claimed: those derived for a timer's second day.
-func explainDuplicateID(err error) error {
-	if database.IsViolation(err, "time_entries_pkey") {
-		return apperror.Conflict("id_taken", "id belongs to another time entry")
-	}
-	return err
 }

@@ -1,9 +1,14 @@
+import noop from 'lodash-es/noop';
 import {Platform} from 'react-native';
 import {RESULTS} from 'react-native-permissions';
 import {keyValueStore} from './keyValueStore';
 
 const isGranted = result =>
   result === RESULTS.GRANTED || result === RESULTS.LIMITED;
+
+// Requests run one at a time: while a dialog is open, Android refuses any other
+// request without asking the user.
+let lastRequest = Promise.resolve();
 
 /**
  * Maps react-native-permissions results to 'granted', 'denied' or
@@ -12,8 +17,11 @@ const isGranted = result =>
  */
 export const createPermission = ({name, checkStatus, requestStatus}) => {
   const refusalKey = `native:permissionRefused:${name}`;
+  let lastOwnRequest = Promise.resolve();
 
   const getPermission = async () => {
+    // Closing Android's dialog resumes the app before the refusal is stored.
+    await lastOwnRequest;
     const result = await checkStatus();
     if (isGranted(result)) {
       return 'granted';
@@ -25,10 +33,17 @@ export const createPermission = ({name, checkStatus, requestStatus}) => {
     return isRefused ? 'denied' : 'undetermined';
   };
 
-  const requestPermission = async () => {
+  const requestAndStore = async () => {
     const isRefused = !isGranted(await requestStatus());
     await keyValueStore.setItem(refusalKey, String(isRefused));
     return isRefused ? 'denied' : 'granted';
+  };
+
+  const requestPermission = () => {
+    const request = lastRequest.then(requestAndStore);
+    lastRequest = request.catch(noop);
+    lastOwnRequest = lastRequest;
+    return request;
   };
 
   return {getPermission, requestPermission};

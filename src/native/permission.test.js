@@ -32,6 +32,41 @@ test.each([
   expect(await buildPermission({requested}).requestPermission()).toBe(expected);
 });
 
+test('opens a second dialog only after the first has closed', async () => {
+  const events = [];
+  const requestNamed = name =>
+    createPermission({
+      name,
+      requestStatus: async () => {
+        events.push(`open ${name}`);
+        await new Promise(setImmediate);
+        events.push(`close ${name}`);
+        return 'granted';
+      },
+    }).requestPermission();
+
+  await Promise.all([requestNamed('camera'), requestNamed('contacts')]);
+
+  expect(events).toEqual([
+    'open camera',
+    'close camera',
+    'open contacts',
+    'close contacts',
+  ]);
+});
+
+test('runs a request after another has failed', async () => {
+  const failing = createPermission({
+    name: 'camera',
+    requestStatus: () => Promise.reject(new Error('No activity')),
+  });
+  await expect(failing.requestPermission()).rejects.toThrow('No activity');
+
+  expect(
+    await buildPermission({requested: 'granted'}).requestPermission(),
+  ).toBe('granted');
+});
+
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
@@ -40,6 +75,17 @@ describe('on Android', () => {
   test('reports a stored refusal as denied', async () => {
     await buildPermission({requested: 'denied'}).requestPermission();
     expect(await buildPermission({}).getPermission()).toBe('denied');
+  });
+
+  test('reports a refusal that is still being stored as denied', async () => {
+    const permission = createPermission({
+      name: 'notifications',
+      checkStatus: async () => 'denied',
+      requestStatus: () =>
+        new Promise(resolve => setImmediate(resolve, 'denied')),
+    });
+    permission.requestPermission();
+    expect(await permission.getPermission()).toBe('denied');
   });
 
   test('reports a grant in Settings after a refusal', async () => {

@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import noop from 'lodash-es/noop';
 import {Platform} from 'react-native';
 import {PERMISSIONS, check, requestMultiple} from 'react-native-permissions';
 import {createPermission} from './permission';
@@ -10,6 +11,13 @@ const POSITION_OPTIONS = {
   maximumAge: 30000,
 };
 const WATCH_OPTIONS = {...POSITION_OPTIONS, distanceFilter: 10};
+// On Android, high accuracy is GPS alone, which has no fix inside a building.
+// These options select the provider that uses Wi-Fi and cell towers.
+const NETWORK_OPTIONS = {
+  ...POSITION_OPTIONS,
+  enableHighAccuracy: false,
+  timeout: 5000,
+};
 
 Geolocation.setRNConfiguration({
   // The library's own iOS request never settles when it is repeated.
@@ -45,7 +53,7 @@ const toPosition = ({coords}) => ({
   accuracy: coords.accuracy,
 });
 
-const getCurrentPosition = () =>
+const requestPosition = options =>
   new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       response => resolve(toPosition(response)),
@@ -53,9 +61,16 @@ const getCurrentPosition = () =>
         reject(
           new Error(`getCurrentPosition failed with code ${code}: ${message}`),
         ),
-      POSITION_OPTIONS,
+      options,
     );
   });
+
+const getCurrentPosition = () =>
+  Platform.OS === 'android'
+    ? requestPosition(POSITION_OPTIONS).catch(() =>
+        requestPosition(NETWORK_OPTIONS),
+      )
+    : requestPosition(POSITION_OPTIONS);
 
 // Listeners share one native watch: the library derives a watch ID from the
 // number of active watches, so the IDs of overlapping watches can collide.
@@ -63,8 +78,8 @@ const listeners = new Set();
 let watchId = null;
 let lastPosition = null;
 
-const publishPosition = response => {
-  lastPosition = toPosition(response);
+const publishPosition = position => {
+  lastPosition = position;
   listeners.forEach(listener => listener(lastPosition));
 };
 
@@ -73,13 +88,28 @@ const discardPosition = () => {
   lastPosition = null;
 };
 
-const watchPosition = listener => {
-  listeners.add(listener);
-  watchId ??= Geolocation.watchPosition(
-    publishPosition,
+const publishNetworkPosition = async () => {
+  const position = await requestPosition(NETWORK_OPTIONS);
+  if (listeners.size > 0 && !lastPosition) {
+    publishPosition(position);
+  }
+};
+
+const startWatch = () => {
+  if (Platform.OS === 'android') {
+    // Without a network fix, the watch still waits for GPS.
+    publishNetworkPosition().catch(noop);
+  }
+  return Geolocation.watchPosition(
+    response => publishPosition(toPosition(response)),
     discardPosition,
     WATCH_OPTIONS,
   );
+};
+
+const watchPosition = listener => {
+  listeners.add(listener);
+  watchId ??= startWatch();
   if (lastPosition) {
     listener(lastPosition);
   }

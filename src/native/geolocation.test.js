@@ -16,6 +16,20 @@ jest.mock('@react-native-community/geolocation', () => ({
 
 const response = {coords: {latitude: 51.5, longitude: -0.1, accuracy: 12}};
 const position = {lat: 51.5, lng: -0.1, accuracy: 12};
+const networkResponse = {coords: {...response.coords, accuracy: 40}};
+const networkPosition = {...position, accuracy: 40};
+
+const simulateAndroidIndoors = () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, {enableHighAccuracy}) =>
+      enableHighAccuracy
+        ? onError({code: 3, message: 'Location request timed out'})
+        : onSuccess(networkResponse),
+  );
+};
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['granted', 'granted'],
@@ -41,6 +55,11 @@ test('rejects when the position request times out', async () => {
     onError({code: 3, message: 'Location request timed out'}),
   );
   await expect(geolocation.getCurrentPosition()).rejects.toThrow('code 3');
+});
+
+test('on Android, returns the network position when GPS has no fix', async () => {
+  simulateAndroidIndoors();
+  expect(await geolocation.getCurrentPosition()).toEqual(networkPosition);
 });
 
 describe('watchPosition', () => {
@@ -71,6 +90,23 @@ describe('watchPosition', () => {
     expect(firstListener).not.toHaveBeenCalled();
     expect(secondListener).toHaveBeenCalledWith(position);
     expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+  });
+
+  test('on Android, gives the network position until GPS has a fix', async () => {
+    simulateAndroidIndoors();
+    const listener = addListener();
+    await new Promise(setImmediate);
+
+    expect(listener.mock.calls).toEqual([[networkPosition]]);
+  });
+
+  test('on Android, ignores a network position that follows a GPS fix', async () => {
+    simulateAndroidIndoors();
+    const listener = addListener();
+    emitPosition();
+    await new Promise(setImmediate);
+
+    expect(listener.mock.calls).toEqual([[position]]);
   });
 
   test('gives a later listener the last position', () => {

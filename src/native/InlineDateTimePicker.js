@@ -1,4 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import {StyleSheet} from 'react-native';
 
 const InlineDateTimePicker = ({
   mode,
@@ -18,9 +19,13 @@ const InlineDateTimePicker = ({
     maximumDate={maximumDate}
     themeVariant={isDark ? 'dark' : 'light'}
     onValueChange={(event, date) => onChange(date)}
+    style={styles.picker}
   />
 );
 
 InlineDateTimePicker.isDialog = false;
+
+// The native view sets its own width, so it does not stretch.
+const styles = StyleSheet.create({picker: {alignSelf: 'center'}});
 
 export default InlineDateTimePicker;

@@ -32,6 +32,23 @@ const WEB_BRANCHES = [
   "BinaryExpression[left.property.name='OS'][right.value='web']",
   "CallExpression[callee.object.name='Platform'] Property[key.name='web']",
 ].map(selector => ({selector, message: 'The app has no web branch.'}));
+// These work in Node and Chromium, so no test would fail on them.
+const PHONE_INCOMPATIBILITIES = [
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!='NumberFormat']",
+    message:
+      'Hermes lacks most of Intl. Use ~utils/dateFormat or ~utils/textFormat.',
+  },
+  {
+    selector: "NewExpression[callee.name='URL']",
+    message: "React Native's URL does not parse custom schemes.",
+  },
+  {
+    selector: "Property[key.name='fontWeight']",
+    message: "Each weight is its own font family. Use Text's weight prop.",
+  },
+];
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
   message: 'Take colours from src/theme.',
@@ -71,7 +88,12 @@ module.exports = {
       rules: {
         'no-restricted-globals': ['error', ...DOM_GLOBALS],
         'no-restricted-imports': restrictImports(DEV_IMPORTS),
-        'no-restricted-syntax': ['error', ...WEB_BRANCHES, COLOR_LITERAL],
+        'no-restricted-syntax': [
+          'error',
+          ...WEB_BRANCHES,
+          ...PHONE_INCOMPATIBILITIES,
+          COLOR_LITERAL,
+        ],
       },
     },
     {
@@ -94,7 +116,13 @@ module.exports = {
     },
     {
       files: ['src/theme/**'],
-      rules: {'no-restricted-syntax': ['error', ...WEB_BRANCHES]},
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...WEB_BRANCHES,
+          ...PHONE_INCOMPATIBILITIES,
+        ],
+      },
     },
     {
       files: TEST_FILES,

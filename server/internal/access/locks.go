@@ -48,3 +48,11 @@ func LockEmployees(tx *gorm.DB, companyID uuid.UUID, ids ...uuid.UUID) (map[uuid
 	}
 	return employeesByID, nil
 }
+
+// LockAfterEmployees is database.Lock preceded by LockCompanyAndEmployees.
+func LockAfterEmployees[Row any](tx *gorm.DB, companyID, id uuid.UUID) (row Row, err error) {
+	if _, err := LockCompanyAndEmployees(tx, companyID); err != nil {
+		return row, err
+	}
+	return database.Lock[Row](tx, companyID, id)
+}

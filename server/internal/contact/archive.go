@@ -8,6 +8,7 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -35,34 +36,26 @@ func (s *Service) GetDependents(ctx context.Context, caller access.Caller, id uu
 
 // Delete removes a contact, or archives one that has been sent a quote or that other records depend on.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
-	deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
-	archived := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
-		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
-			return deleted, err
+	return idempotent.DeleteOrArchive(ctx, s.db, caller, id, access.LockAfterEmployees[model.Contact], func(tx *gorm.DB, contact model.Contact) (bool, error) {
+		wasDeleted, err := deleteUnlessQuotedOrReferenced(tx, contact)
+		if err == nil && !wasDeleted && contact.ArchivedAt == nil {
+			err = archiveContact(tx, caller, contact)
 		}
-		contact, err := database.Lock[model.Contact](tx, caller.CompanyID, id)
 		if err != nil {
-			return deleted, database.IgnoreDeleted[model.Contact](tx, caller.CompanyID, id, err)
+			return false, err
 		}
-		wasDeleted, err := deleteUnlessNeeded(tx, contact)
-		if err != nil {
-			return deleted, err
-		}
-		if err := live.PublishToOffice(tx, caller.CompanyID, live.Contacts, live.Quotes, live.Projects, live.WorkOrders); err != nil || wasDeleted {
-			return deleted, err
-		}
-		if contact.ArchivedAt != nil {
-			return archived, nil
-		}
-		if err := saveContact(tx, &contact, database.Changes{"archived_at": database.Now(tx)}); err != nil {
-			return archived, err
-		}
-		return archived, project.ArchiveForContact(tx, caller, id)
+		return wasDeleted, live.PublishToOffice(tx, caller.CompanyID, live.Contacts, live.Quotes, live.Projects, live.WorkOrders)
 	})
 }
 
-func deleteUnlessNeeded(tx *gorm.DB, contact model.Contact) (wasDeleted bool, err error) {
+func archiveContact(tx *gorm.DB, caller access.Caller, contact model.Contact) error {
+	if err := saveContact(tx, contact, database.Changes{"archived_at": database.Now(tx)}); err != nil {
+		return err
+	}
+	return project.ArchiveForContact(tx, caller, contact.ID)
+}
+
+func deleteUnlessQuotedOrReferenced(tx *gorm.DB, contact model.Contact) (wasDeleted bool, err error) {
 	// The lock keeps a draft from being sent between this check and the deletion.
 	var quotes []model.Quote
 	if err := database.ForUpdate(tx).Select("status").Where("contact_id = ?", contact.ID).Find(&quotes).Error; err != nil {
@@ -78,15 +71,14 @@ func deleteUnlessNeeded(tx *gorm.DB, contact model.Contact) (wasDeleted bool, er
 
 // Restore returns an archived contact to the list, with the projects that were archived with it.
 func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Contact, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Contact, error) {
-		contact, err := database.Lock[model.Contact](tx, caller.CompanyID, id)
-		if err != nil || contact.ArchivedAt == nil {
-			return ToResponse(contact), err
+	restore := func(tx *gorm.DB, contact model.Contact) error {
+		if contact.ArchivedAt == nil {
+			return nil
 		}
 		if err := project.RestoreForContact(tx, caller, contact); err != nil {
-			return openapi.Contact{}, err
+			return err
 		}
-		err = saveContact(tx, &contact, database.Changes{"archived_at": nil})
-		return ToResponse(contact), err
-	})
+		return saveContact(tx, contact, database.Changes{"archived_at": nil})
+	}
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Contact], restore, getContact)
 }

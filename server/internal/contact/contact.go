@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
-	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
@@ -60,32 +59,30 @@ func insertContact(tx *gorm.DB, caller access.Caller, body openapi.NewContact) e
 
 // Update changes a contact.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.ContactPatch) (openapi.Contact, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Contact, error) {
-		contact, err := database.Lock[model.Contact](tx, caller.CompanyID, id)
-		if err != nil {
-			return openapi.Contact{}, err
-		}
-		changes := database.Changes{}
-		database.SetChange(changes, "name", contact.Name, patch.Name)
-		database.SetChange(changes, "company_name", contact.CompanyName, patch.CompanyName)
-		database.SetChange(changes, "phone", contact.Phone, patch.Phone)
-		database.SetChange(changes, "email", contact.Email, patch.Email)
-		database.SetChange(changes, "address", contact.Address, patch.Address)
-		database.SetChange(changes, "type", contact.Type, (*model.ContactType)(patch.Type))
-		if changes.IsStale(contact, patch.Version) {
-			return openapi.Contact{}, apperror.Stale(ToResponse(contact))
-		}
-		err = saveContact(tx, &contact, changes)
-		return ToResponse(contact), err
-	})
+	update := func(tx *gorm.DB, contact model.Contact) error { return updateContact(tx, contact, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Contact], update, getContact)
+}
+
+func updateContact(tx *gorm.DB, contact model.Contact, patch openapi.ContactPatch) error {
+	changes := database.Changes{}
+	database.SetChange(changes, "name", contact.Name, patch.Name)
+	database.SetChange(changes, "company_name", contact.CompanyName, patch.CompanyName)
+	database.SetChange(changes, "phone", contact.Phone, patch.Phone)
+	database.SetChange(changes, "email", contact.Email, patch.Email)
+	database.SetChange(changes, "address", contact.Address, patch.Address)
+	database.SetChange(changes, "type", contact.Type, (*model.ContactType)(patch.Type))
+	if changes.IsStale(contact, patch.Version) {
+		return idempotent.ErrStale
+	}
+	return saveContact(tx, contact, changes)
 }
 
 // saveContact also tells the crews, whose jobs show the contact.
-func saveContact(tx *gorm.DB, contact *model.Contact, changes database.Changes) error {
+func saveContact(tx *gorm.DB, contact model.Contact, changes database.Changes) error {
 	if len(changes) == 0 {
 		return nil
 	}
-	if err := changes.Save(tx, contact); err != nil {
+	if err := changes.Save(tx, &contact); err != nil {
 		return err
 	}
 	return live.PublishToCrew(tx, contact.CompanyID, selectWorkOrderIDs(tx, contact.ID), live.Contacts)

@@ -69,38 +69,35 @@ func insertRequirement(tx *gorm.DB, caller access.Caller, body openapi.NewRequir
 
 // UpdateRequirement changes a requirement.
 func (s *Service) UpdateRequirement(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.RequirementPatch) (openapi.Requirement, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Requirement, error) {
-		requirement, err := database.Lock[model.Requirement](tx, caller.CompanyID, id)
+	update := func(tx *gorm.DB, requirement model.Requirement) error {
+		return updateRequirement(tx, caller, requirement, patch)
+	}
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Requirement], update, getRequirement)
+}
+
+func updateRequirement(tx *gorm.DB, caller access.Caller, requirement model.Requirement, patch openapi.RequirementPatch) error {
+	changes := database.Changes{}
+	database.SetChange(changes, "description", requirement.Description, patch.Description)
+	database.SetChange(changes, "notes", requirement.Notes, patch.Notes)
+	if patch.Quantity != nil {
+		quantity, err := ParseQuantity("quantity", *patch.Quantity)
 		if err != nil {
-			return openapi.Requirement{}, err
+			return err
 		}
-		changes := database.Changes{}
-		database.SetChange(changes, "description", requirement.Description, patch.Description)
-		database.SetChange(changes, "notes", requirement.Notes, patch.Notes)
-		if patch.Quantity != nil {
-			quantity, err := ParseQuantity("quantity", *patch.Quantity)
-			if err != nil {
-				return openapi.Requirement{}, err
-			}
-			database.SetChange(changes, "quantity", requirement.Quantity, &quantity)
-		}
-		if changes.IsStale(requirement, patch.Version) {
-			return openapi.Requirement{}, apperror.Stale(toRequirementResponse(requirement))
-		}
-		if err := changes.Save(tx, &requirement); err != nil {
-			return openapi.Requirement{}, err
-		}
-		return toRequirementResponse(requirement), live.PublishToOffice(tx, caller.CompanyID, live.Requirements)
-	})
+		database.SetChange(changes, "quantity", requirement.Quantity, &quantity)
+	}
+	if changes.IsStale(requirement, patch.Version) {
+		return idempotent.ErrStale
+	}
+	if err := changes.Save(tx, &requirement); err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Requirements)
 }
 
 // DeleteRequirement removes a requirement.
 func (s *Service) DeleteRequirement(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		requirement, err := database.Lock[model.Requirement](tx, caller.CompanyID, id)
-		if err != nil {
-			return database.IgnoreDeleted[model.Requirement](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.Delete(ctx, s.db, caller, id, database.Lock[model.Requirement], func(tx *gorm.DB, requirement model.Requirement) error {
 		if err := tx.Delete(&requirement).Error; err != nil {
 			return err
 		}

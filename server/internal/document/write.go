@@ -46,12 +46,12 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID
 			return err
 		}
 		if changes.IsStale(document, patch.Version) {
-			return apperror.StaleOr(getDocument(tx, caller, id))
+			return idempotent.ErrStale
 		}
 		if err := changes.Save(tx, document); err != nil || document.Status == model.DocumentDraft {
 			return err
 		}
-		return keepVersion(tx, *document)
+		return insertSentVersion(tx, *document)
 	})
 }
 
@@ -65,7 +65,7 @@ func (s *Service) RequestSignature(ctx context.Context, caller access.Caller, id
 		if err != nil {
 			return err
 		}
-		return keepVersion(tx, *document)
+		return insertSentVersion(tx, *document)
 	})
 }
 
@@ -78,43 +78,31 @@ func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUI
 
 // Delete removes a draft. A document that was sent is archived, since a phone may hold a signature for it.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
-		result := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
-		document, err := database.Lock[model.Document](tx, caller.CompanyID, id)
-		if err != nil {
-			return result, database.IgnoreDeleted[model.Document](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.DeleteOrArchive(ctx, s.db, caller, id, database.Lock[model.Document], func(tx *gorm.DB, document model.Document) (wasDeleted bool, err error) {
 		switch document.Status {
 		case model.DocumentSigned:
 			err = newSignedError(id)
 		case model.DocumentAwaitingSignature:
-			result.Outcome = openapi.DeleteResultOutcomeArchived
 			err = tx.Model(&document).Where("archived_at IS NULL").Update("archived_at", database.Now(tx)).Error
 		case model.DocumentDraft:
-			err = tx.Delete(&document).Error
+			wasDeleted, err = true, tx.Delete(&document).Error
 		}
 		if err != nil {
-			return result, err
+			return false, err
 		}
-		return result, publishChange(tx, document)
+		return wasDeleted, publishChange(tx, document)
 	})
 }
 
 // changeDocument runs change on the locked document, announces it and returns the result.
 func (s *Service) changeDocument(ctx context.Context, caller access.Caller, id uuid.UUID, change func(*gorm.DB, *model.Document) error) (openapi.Document, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Document, error) {
-		document, err := database.Lock[model.Document](tx, caller.CompanyID, id)
-		if err == nil {
-			err = change(tx, &document)
+	update := func(tx *gorm.DB, document model.Document) error {
+		if err := change(tx, &document); err != nil {
+			return err
 		}
-		if err == nil {
-			err = publishChange(tx, document)
-		}
-		if err != nil {
-			return openapi.Document{}, err
-		}
-		return getDocument(tx, caller, id)
-	})
+		return publishChange(tx, document)
+	}
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Document], update, getDocument)
 }
 
 func listTextChanges(title, body string, patch openapi.DocumentTextPatch) database.Changes {
@@ -138,7 +126,7 @@ func newSignedError(id uuid.UUID) error {
 	return apperror.Conflict("document_signed", "document %s is signed and cannot change", id)
 }
 
-func keepVersion(tx *gorm.DB, document model.Document) error {
+func insertSentVersion(tx *gorm.DB, document model.Document) error {
 	return tx.Create(&model.DocumentVersion{
 		DocumentID: document.ID, Version: document.Version, CompanyID: document.CompanyID, Title: document.Title, Body: document.Body,
 	}).Error

@@ -8,43 +8,32 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
 // Delete removes an employee, or archives one that any record refers to.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
-		deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
-		employee, err := lockEmployee(tx, caller, id)
-		if err != nil {
-			return deleted, database.IgnoreDeleted[model.Employee](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.DeleteOrArchive(ctx, s.db, caller, id, lockEmployee, func(tx *gorm.DB, employee model.Employee) (bool, error) {
 		if employee.ArchivedAt == nil {
 			changes := database.Changes{"archived_at": database.Now(tx)}
 			database.SetChange(changes, "active", employee.Active, new(false))
 			if err := applyChanges(tx, caller, employee, changes); err != nil {
-				return deleted, err
+				return false, err
 			}
 		}
-		wasDeleted, err := database.DeleteUnlessReferenced(tx, &employee)
-		if !wasDeleted {
-			return openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}, err
-		}
-		return deleted, nil
+		return database.DeleteUnlessReferenced(tx, &employee)
 	})
 }
 
 // Restore makes an archived employee active again.
 func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Employee, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
-		employee, err := lockEmployee(tx, caller, id)
-		if err == nil && employee.ArchivedAt != nil {
-			err = applyChanges(tx, caller, employee, database.Changes{"active": true, "archived_at": nil})
+	restore := func(tx *gorm.DB, employee model.Employee) error {
+		if employee.ArchivedAt == nil {
+			return nil
 		}
-		if err != nil {
-			return openapi.Employee{}, err
-		}
-		return getEmployee(tx, caller, id)
-	})
+		return applyChanges(tx, caller, employee, database.Changes{"active": true, "archived_at": nil})
+	}
+	return idempotent.Update(ctx, s.db, caller, id, lockEmployee, restore, getEmployee)
 }

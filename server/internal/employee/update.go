@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/auth"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -19,42 +20,35 @@ import (
 
 // Update changes an employee.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.EmployeePatch) (openapi.Employee, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Employee, error) {
-		employee, err := lockEmployee(tx, caller, id)
-		if err != nil {
-			return openapi.Employee{}, err
+	update := func(tx *gorm.DB, employee model.Employee) error { return updateEmployee(tx, caller, employee, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, lockEmployee, update, getEmployee)
+}
+
+func updateEmployee(tx *gorm.DB, caller access.Caller, employee model.Employee, patch openapi.EmployeePatch) error {
+	changes := listChanges(employee, patch)
+	rate, err := findRateChange(tx, caller, employee.ID, patch)
+	if err != nil {
+		return err
+	}
+	if rate != nil {
+		// Rates have their own table, but a new one is an edit of the employee.
+		changes["version"] = employee.Version + 1
+	}
+	if changes.IsStale(employee, patch.Version) {
+		return idempotent.ErrStale
+	}
+	if rate != nil {
+		if err := saveRate(tx, *rate); err != nil {
+			return err
 		}
-		changes := listChanges(employee, patch)
-		rate, err := findRateChange(tx, caller, id, patch)
-		if err != nil {
-			return openapi.Employee{}, err
-		}
-		if rate != nil {
-			// Rates have their own table, but a new one is an edit of the employee.
-			changes["version"] = employee.Version + 1
-		}
-		if changes.IsStale(employee, patch.Version) {
-			return openapi.Employee{}, apperror.StaleOr(getEmployee(tx, caller, id))
-		}
-		if rate != nil {
-			if err := saveRate(tx, *rate); err != nil {
-				return openapi.Employee{}, err
-			}
-		}
-		if err := applyChanges(tx, caller, employee, changes); err != nil {
-			return openapi.Employee{}, err
-		}
-		return getEmployee(tx, caller, id)
-	})
+	}
+	return applyChanges(tx, caller, employee, changes)
 }
 
 // lockEmployee locks every employee, so that two admins cannot demote each other
 // at once, and because a deactivation reaches all of the employee's work orders.
-func lockEmployee(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Employee, error) {
-	if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
-		return model.Employee{}, err
-	}
-	return database.Find[model.Employee](tx, caller.CompanyID, id)
+func lockEmployee(tx *gorm.DB, companyID, id uuid.UUID) (model.Employee, error) {
+	return access.LockAfterEmployees[model.Employee](tx, companyID, id)
 }
 
 func listChanges(employee model.Employee, patch openapi.EmployeePatch) database.Changes {

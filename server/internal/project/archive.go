@@ -8,44 +8,30 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
 // Delete removes a project, or archives one that any record refers to and cancels its future assignments.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.DeleteResult, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.DeleteResult, error) {
-		deleted := openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeDeleted}
-		if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
-			return deleted, err
-		}
-		project, err := database.Find[model.Project](tx, caller.CompanyID, id)
-		if err != nil {
-			return deleted, database.IgnoreDeleted[model.Project](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.DeleteOrArchive(ctx, s.db, caller, id, access.LockAfterEmployees[model.Project], func(tx *gorm.DB, project model.Project) (bool, error) {
 		if err := archiveProjects(tx, caller, []uuid.UUID{id}); err != nil {
-			return deleted, err
+			return false, err
 		}
-		wasDeleted, err := database.DeleteUnlessReferenced(tx, &project)
-		if !wasDeleted {
-			return openapi.DeleteResult{Outcome: openapi.DeleteResultOutcomeArchived}, err
-		}
-		return deleted, nil
+		return database.DeleteUnlessReferenced(tx, &project)
 	})
 }
 
 // Restore takes a project out of the archive.
 func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Project, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Project, error) {
-		project, err := database.Lock[model.Project](tx, caller.CompanyID, id)
-		if err == nil && project.ArchivedAt != nil {
-			err = applyChanges(tx, caller, project, database.Changes{"archived_at": nil}, openapi.ProjectPatch{})
+	restore := func(tx *gorm.DB, project model.Project) error {
+		if project.ArchivedAt == nil {
+			return nil
 		}
-		if err != nil {
-			return openapi.Project{}, err
-		}
-		return getProject(tx, caller, id)
-	})
+		return applyChanges(tx, caller, project, database.Changes{"archived_at": nil}, openapi.ProjectPatch{})
+	}
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Project], restore, getProject)
 }
 
 // ArchiveForContact archives a contact's projects and cancels their future assignments. Archive the contact first.

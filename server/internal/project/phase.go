@@ -36,36 +36,31 @@ func (s *Service) CreatePhase(ctx context.Context, caller access.Caller, body op
 
 // UpdatePhase changes a phase.
 func (s *Service) UpdatePhase(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.PlanPhasePatch) (openapi.PlanPhase, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.PlanPhase, error) {
-		phase, err := database.Lock[model.PlanPhase](tx, caller.CompanyID, id)
-		if err != nil {
-			return openapi.PlanPhase{}, err
-		}
-		changes := database.Changes{}
-		database.SetChange(changes, "name", phase.Name, patch.Name)
-		database.SetChange(changes, "start_date", phase.StartDate, patch.Start)
-		database.SetChange(changes, "end_date", phase.EndDate, patch.End)
-		database.SetChange(changes, "done", phase.Done, patch.Done)
-		if changes.IsStale(phase, patch.Version) {
-			return openapi.PlanPhase{}, apperror.Stale(toPhaseResponse(phase))
-		}
-		if err := validateDates(lo.FromPtrOr(patch.Start, phase.StartDate), lo.FromPtrOr(patch.End, phase.EndDate)); err != nil {
-			return openapi.PlanPhase{}, err
-		}
-		if err := changes.Save(tx, &phase); err != nil {
-			return openapi.PlanPhase{}, err
-		}
-		return toPhaseResponse(phase), publishPlanChange(tx, caller)
-	})
+	update := func(tx *gorm.DB, phase model.PlanPhase) error { return updatePhase(tx, caller, phase, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.PlanPhase], update, getPhase)
+}
+
+func updatePhase(tx *gorm.DB, caller access.Caller, phase model.PlanPhase, patch openapi.PlanPhasePatch) error {
+	changes := database.Changes{}
+	database.SetChange(changes, "name", phase.Name, patch.Name)
+	database.SetChange(changes, "start_date", phase.StartDate, patch.Start)
+	database.SetChange(changes, "end_date", phase.EndDate, patch.End)
+	database.SetChange(changes, "done", phase.Done, patch.Done)
+	if changes.IsStale(phase, patch.Version) {
+		return idempotent.ErrStale
+	}
+	if err := validateDates(lo.FromPtrOr(patch.Start, phase.StartDate), lo.FromPtrOr(patch.End, phase.EndDate)); err != nil {
+		return err
+	}
+	if err := changes.Save(tx, &phase); err != nil {
+		return err
+	}
+	return publishPlanChange(tx, caller)
 }
 
 // DeletePhase removes a phase.
 func (s *Service) DeletePhase(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		phase, err := database.Find[model.PlanPhase](tx, caller.CompanyID, id)
-		if err != nil {
-			return database.IgnoreDeleted[model.PlanPhase](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.Delete(ctx, s.db, caller, id, database.Lock[model.PlanPhase], func(tx *gorm.DB, phase model.PlanPhase) error {
 		if err := tx.Delete(&phase).Error; err != nil {
 			return err
 		}

@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/schedule"
@@ -17,31 +18,27 @@ import (
 
 // Update changes a project.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.ProjectPatch) (openapi.Project, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Project, error) {
+	lock := database.Lock[model.Project]
+	if patch.Status != nil {
 		// A change of status can cancel the assignments of every work order.
-		if patch.Status != nil {
-			if _, err := access.LockCompanyAndEmployees(tx, caller.CompanyID); err != nil {
-				return openapi.Project{}, err
-			}
-		}
-		project, err := database.Lock[model.Project](tx, caller.CompanyID, id)
-		if err != nil {
-			return openapi.Project{}, err
-		}
-		changes := database.Changes{}
-		database.SetChange(changes, "name", project.Name, patch.Name)
-		database.SetChange(changes, "contact_id", project.ContactID, patch.ContactID)
-		database.SetChange(changes, "status", project.Status, (*model.ProjectStatus)(patch.Status))
-		if changes.IsStale(project, patch.Version) {
-			return openapi.Project{}, apperror.StaleOr(getProject(tx, caller, id))
-		}
-		if len(changes) > 0 {
-			if err := applyChanges(tx, caller, project, changes, patch); err != nil {
-				return openapi.Project{}, err
-			}
-		}
-		return getProject(tx, caller, id)
-	})
+		lock = access.LockAfterEmployees[model.Project]
+	}
+	update := func(tx *gorm.DB, project model.Project) error { return updateProject(tx, caller, project, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, lock, update, getProject)
+}
+
+func updateProject(tx *gorm.DB, caller access.Caller, project model.Project, patch openapi.ProjectPatch) error {
+	changes := database.Changes{}
+	database.SetChange(changes, "name", project.Name, patch.Name)
+	database.SetChange(changes, "contact_id", project.ContactID, patch.ContactID)
+	database.SetChange(changes, "status", project.Status, (*model.ProjectStatus)(patch.Status))
+	if changes.IsStale(project, patch.Version) {
+		return idempotent.ErrStale
+	}
+	if len(changes) == 0 {
+		return nil
+	}
+	return applyChanges(tx, caller, project, changes, patch)
 }
 
 func applyChanges(tx *gorm.DB, caller access.Caller, project model.Project, changes database.Changes, patch openapi.ProjectPatch) error {

@@ -42,10 +42,13 @@ func (s *Service) AddPhoto(ctx context.Context, caller access.Caller, updateID u
 }
 
 func insertPhoto(tx *gorm.DB, caller access.Caller, updateID, id uuid.UUID, contents []model.Content) error {
-	update, err := lockOwnUpdate(tx, caller, updateID)
+	update, err := database.Lock[model.Update](tx, caller.CompanyID, updateID)
 	if err != nil {
 		// The remaining photos of an update that was deleted during its upload are dropped with it.
 		return cmp.Or(database.IgnoreDeleted[model.Update](tx, caller.CompanyID, updateID, err), apperror.ErrAlreadyDeleted)
+	}
+	if err := requireAuthor(caller, update); err != nil {
+		return err
 	}
 	var storedCount int64
 	if err := tx.Model(&model.UpdatePhoto{}).Where("update_id = ?", updateID).Count(&storedCount).Error; err != nil {

@@ -72,39 +72,33 @@ func requirePostable(tx *gorm.DB, caller access.Caller, update model.Update) err
 
 // Edit changes the text of one of the caller's updates.
 func (s *Service) Edit(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.UpdatePatch) (openapi.Update, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Update, error) {
-		update, err := lockOwnUpdate(tx, caller, id)
-		if err != nil {
-			return openapi.Update{}, err
-		}
-		changes := database.Changes{}
-		database.SetChange(changes, "text", update.Text, &patch.Text)
-		if changes.IsStale(update, patch.Version) {
-			return openapi.Update{}, apperror.StaleOr(findUpdate(tx, caller, id))
-		}
-		if err := requireContent(patch.Text, update.PhotoCount); err != nil {
-			return openapi.Update{}, err
-		}
-		if err := changes.Save(tx, &update); err != nil {
-			return openapi.Update{}, err
-		}
-		if err := publishChange(tx, update); err != nil {
-			return openapi.Update{}, err
-		}
-		return findUpdate(tx, caller, id)
-	})
+	edit := func(tx *gorm.DB, update model.Update) error { return editText(tx, caller, update, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Update], edit, findUpdate)
+}
+
+func editText(tx *gorm.DB, caller access.Caller, update model.Update, patch openapi.UpdatePatch) error {
+	if err := requireAuthor(caller, update); err != nil {
+		return err
+	}
+	changes := database.Changes{}
+	database.SetChange(changes, "text", update.Text, &patch.Text)
+	if changes.IsStale(update, patch.Version) {
+		return idempotent.ErrStale
+	}
+	if err := requireContent(patch.Text, update.PhotoCount); err != nil {
+		return err
+	}
+	if err := changes.Save(tx, &update); err != nil {
+		return err
+	}
+	return publishChange(tx, update)
 }
 
 // Delete removes an update with its photos. A scan then removes their content.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	lockUpdate := lockOwnUpdate
-	if !caller.IsField() {
-		lockUpdate = lockAnyUpdate
-	}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		update, err := lockUpdate(tx, caller, id)
-		if err != nil {
-			return database.IgnoreDeleted[model.Update](tx, caller.CompanyID, id, err)
+	return idempotent.Delete(ctx, s.db, caller, id, database.Lock[model.Update], func(tx *gorm.DB, update model.Update) error {
+		if err := requireAuthor(caller, update); err != nil && caller.IsField() {
+			return err
 		}
 		fileIDs := tx.Model(&model.UpdatePhoto{}).Select("file_id").Where("update_id = ?", id)
 		if err := tx.Where("id IN (?)", fileIDs).Delete(&model.File{}).Error; err != nil {
@@ -117,14 +111,9 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 	})
 }
 
-func lockAnyUpdate(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Update, error) {
-	return database.Lock[model.Update](tx, caller.CompanyID, id)
-}
-
-func lockOwnUpdate(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.Update, error) {
-	update, err := lockAnyUpdate(tx, caller, id)
-	if err == nil && update.AuthorID != caller.EmployeeID {
-		err = apperror.Forbidden("update %s has another author", id)
+func requireAuthor(caller access.Caller, update model.Update) error {
+	if update.AuthorID != caller.EmployeeID {
+		return apperror.Forbidden("update %s has another author", update.ID)
 	}
-	return update, err
+	return nil
 }

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/contact"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/money"
 	"crewsquare/internal/openapi"
@@ -71,14 +72,5 @@ func getQuote(tx *gorm.DB, caller access.Caller, id uuid.UUID) (openapi.Quote, e
 
 // changeQuote runs change on the locked quote in a transaction, and returns the quote as it is then.
 func (s *Service) changeQuote(ctx context.Context, caller access.Caller, id uuid.UUID, change func(*gorm.DB, model.Quote) error) (openapi.Quote, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.Quote, error) {
-		quote, err := database.Lock[model.Quote](tx, caller.CompanyID, id)
-		if err == nil {
-			err = change(tx, quote)
-		}
-		if err != nil {
-			return openapi.Quote{}, err
-		}
-		return getQuote(tx, caller, id)
-	})
+	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Quote], change, getQuote)
 }

@@ -10,6 +10,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -31,7 +32,7 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID
 			return newNotDraftError(quote)
 		}
 		if changes.IsStale(quote, patch.Version) {
-			return apperror.StaleOr(getQuote(tx, caller, id))
+			return idempotent.ErrStale
 		}
 		if changes.Has("total") {
 			if err := replaceLines(tx, quote, newLines); err != nil {
@@ -62,11 +63,7 @@ func addLineChanges(tx *gorm.DB, quote model.Quote, inputs *openapi.QuoteLinesIn
 
 // Delete removes a draft.
 func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		quote, err := database.Lock[model.Quote](tx, caller.CompanyID, id)
-		if err != nil {
-			return database.IgnoreDeleted[model.Quote](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.Delete(ctx, s.db, caller, id, database.Lock[model.Quote], func(tx *gorm.DB, quote model.Quote) error {
 		if quote.Status != model.QuoteDraft {
 			return newNotDraftError(quote)
 		}

@@ -71,37 +71,32 @@ func insertTimeOff(tx *gorm.DB, caller access.Caller, body openapi.NewTimeOff) e
 
 // UpdateTimeOff changes the dates, type or note of time off.
 func (s *Service) UpdateTimeOff(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.TimeOffPatch) (openapi.TimeOff, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.TimeOff, error) {
-		timeOff, err := lockTimeOff(tx, caller, id)
-		if err != nil {
-			return openapi.TimeOff{}, err
-		}
-		changes := database.Changes{}
-		database.SetChange(changes, "start_date", timeOff.StartDate, patch.StartDate)
-		database.SetChange(changes, "end_date", timeOff.EndDate, patch.EndDate)
-		database.SetChange(changes, "type", timeOff.Type, (*model.TimeOffType)(patch.Type))
-		database.SetChange(changes, "note", timeOff.Note, patch.Note)
-		if changes.IsStale(timeOff, patch.Version) {
-			return openapi.TimeOff{}, apperror.Stale(toTimeOffResponse(timeOff))
-		}
-		timeOff.StartDate, timeOff.EndDate = lo.FromPtrOr(patch.StartDate, timeOff.StartDate), lo.FromPtrOr(patch.EndDate, timeOff.EndDate)
-		if err := validateTimeOff(tx, caller, timeOff); err != nil {
-			return openapi.TimeOff{}, err
-		}
-		if err := changes.Save(tx, &timeOff); err != nil {
-			return openapi.TimeOff{}, err
-		}
-		return toTimeOffResponse(timeOff), live.PublishToOffice(tx, caller.CompanyID, live.TimeOff)
-	})
+	update := func(tx *gorm.DB, timeOff model.TimeOff) error { return updateTimeOff(tx, caller, timeOff, patch) }
+	return idempotent.Update(ctx, s.db, caller, id, lockTimeOff, update, getTimeOff)
+}
+
+func updateTimeOff(tx *gorm.DB, caller access.Caller, timeOff model.TimeOff, patch openapi.TimeOffPatch) error {
+	changes := database.Changes{}
+	database.SetChange(changes, "start_date", timeOff.StartDate, patch.StartDate)
+	database.SetChange(changes, "end_date", timeOff.EndDate, patch.EndDate)
+	database.SetChange(changes, "type", timeOff.Type, (*model.TimeOffType)(patch.Type))
+	database.SetChange(changes, "note", timeOff.Note, patch.Note)
+	if changes.IsStale(timeOff, patch.Version) {
+		return idempotent.ErrStale
+	}
+	timeOff.StartDate, timeOff.EndDate = lo.FromPtrOr(patch.StartDate, timeOff.StartDate), lo.FromPtrOr(patch.EndDate, timeOff.EndDate)
+	if err := validateTimeOff(tx, caller, timeOff); err != nil {
+		return err
+	}
+	if err := changes.Save(tx, &timeOff); err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.TimeOff)
 }
 
 // DeleteTimeOff removes time off.
 func (s *Service) DeleteTimeOff(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		timeOff, err := lockTimeOff(tx, caller, id)
-		if err != nil {
-			return database.IgnoreDeleted[model.TimeOff](tx, caller.CompanyID, id, err)
-		}
+	return idempotent.Delete(ctx, s.db, caller, id, lockTimeOff, func(tx *gorm.DB, timeOff model.TimeOff) error {
 		if err := tx.Delete(&timeOff).Error; err != nil {
 			return err
 		}
@@ -110,15 +105,15 @@ func (s *Service) DeleteTimeOff(ctx context.Context, caller access.Caller, id uu
 }
 
 // lockTimeOff locks the employee first, which orders the write against their assignment writes.
-func lockTimeOff(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.TimeOff, error) {
-	timeOff, err := database.Find[model.TimeOff](tx, caller.CompanyID, id)
+func lockTimeOff(tx *gorm.DB, companyID, id uuid.UUID) (model.TimeOff, error) {
+	timeOff, err := database.Find[model.TimeOff](tx, companyID, id)
 	if err != nil {
 		return timeOff, err
 	}
-	if _, err := access.LockEmployees(tx, caller.CompanyID, timeOff.EmployeeID); err != nil {
+	if _, err := access.LockEmployees(tx, companyID, timeOff.EmployeeID); err != nil {
 		return timeOff, err
 	}
-	return database.Lock[model.TimeOff](tx, caller.CompanyID, id)
+	return database.Lock[model.TimeOff](tx, companyID, id)
 }
 
 func validateTimeOff(tx *gorm.DB, caller access.Caller, timeOff model.TimeOff) error {

@@ -11,6 +11,7 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/checklist"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -21,31 +22,34 @@ import (
 
 // Update changes, finishes or reopens a work order.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.WorkOrderPatch) (openapi.WorkOrder, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.WorkOrder, error) {
-		// Reopening can lock the project after the work order; cancelling the project takes the other order.
-		if patch.Status != nil {
-			if _, err := access.LockCompany(tx, caller.CompanyID); err != nil {
-				return openapi.WorkOrder{}, err
-			}
-		}
-		workOrder, err := database.Lock[model.WorkOrder](tx, caller.CompanyID, id)
-		if err != nil {
-			return openapi.WorkOrder{}, err
-		}
-		changes, err := listChanges(tx, workOrder, patch)
-		if err != nil {
-			return openapi.WorkOrder{}, err
-		}
-		if changes.IsStale(workOrder, patch.Version) {
-			return openapi.WorkOrder{}, apperror.StaleOr(getWorkOrder(tx, caller, id))
-		}
-		if len(changes) > 0 {
-			if err := applyChanges(tx, caller, workOrder, changes, patch.Checklist); err != nil {
-				return openapi.WorkOrder{}, err
-			}
-		}
-		return getWorkOrder(tx, caller, id)
-	})
+	lock := database.Lock[model.WorkOrder]
+	if patch.Status != nil {
+		lock = lockAfterCompany
+	}
+	update := func(tx *gorm.DB, workOrder model.WorkOrder) error {
+		return updateWorkOrder(tx, caller, workOrder, patch)
+	}
+	return idempotent.Update(ctx, s.db, caller, id, lock, update, getWorkOrder)
+}
+
+// lockAfterCompany prevents a deadlock: reopening can lock the project after the
+// work order, and cancelling the project takes the two in the other order.
+func lockAfterCompany(tx *gorm.DB, companyID, id uuid.UUID) (model.WorkOrder, error) {
+	if _, err := access.LockCompany(tx, companyID); err != nil {
+		return model.WorkOrder{}, err
+	}
+	return database.Lock[model.WorkOrder](tx, companyID, id)
+}
+
+func updateWorkOrder(tx *gorm.DB, caller access.Caller, workOrder model.WorkOrder, patch openapi.WorkOrderPatch) error {
+	changes, err := listChanges(tx, workOrder, patch)
+	if err != nil || len(changes) == 0 {
+		return err
+	}
+	if changes.IsStale(workOrder, patch.Version) {
+		return idempotent.ErrStale
+	}
+	return applyChanges(tx, caller, workOrder, changes, patch.Checklist)
 }
 
 func listChanges(tx *gorm.DB, workOrder model.WorkOrder, patch openapi.WorkOrderPatch) (database.Changes, error) {

@@ -35,7 +35,9 @@ const Button = ({
         style,
       ]}
       {...props}>
-      {isLoading && <ActivityIndicator color={colors[contentColor]} />}
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[contentColor]} />
+      )}
       {icon && !isLoading && (
         <Icon icon={icon} color={contentColor} size={18} />
       )}

@@ -157,7 +157,7 @@ test('SwitchField saves a boolean', async () => {
   const saveValue = await renderField(SwitchField, {initialValue: false});
 
   await act(async () =>
-    fireEvent(screen.getByRole('switch', {name: 'Value'}), 'valueChange', true),
+    fireEvent.press(screen.getByRole('switch', {name: 'Value'})),
   );
 
   expect(await saveValue()).toBe(true);

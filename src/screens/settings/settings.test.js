@@ -42,7 +42,7 @@ describe('Settings', () => {
   test('switches the daily threshold off', async () => {
     const server = await openAsAdmin('settings/pay-rules');
 
-    fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    fireEvent.press(await screen.findByRole('switch'));
     await pressButton('Save');
 
     expect(server.db.company.overtimeDailyHours).toBeNull();

@@ -10,7 +10,9 @@ import useIsTablet from '~hooks/useIsTablet';
 import {createStyles} from '~theme';
 
 const SWIPE_DISTANCE = 40;
-const ARROW_HIT_SLOP = {left: 8, right: 8};
+// Leaves each day a full touch target on a phone 360 points wide.
+const ARROW_WIDTH = 26;
+const ARROW_HIT_SLOP = {left: 9, right: 9};
 
 /** The days of the week in the header. A swipe or an arrow changes the week. */
 const WeekStrip = ({dates, date, today, onSelect, onChangeWeek}) => {
@@ -68,7 +70,7 @@ const useStyles = createStyles(({spacing}) => ({
   strip: {flexDirection: 'row', alignItems: 'center'},
   edgeToEdge: {marginHorizontal: -spacing.xl, marginVertical: -spacing.xs},
   compact: {maxWidth: 420},
-  arrow: {width: 28},
+  arrow: {width: ARROW_WIDTH},
   day: {flex: 1},
 }));
 

@@ -1,19 +1,21 @@
 import {useMemo} from 'react';
 import {isWeekend} from '~domain/assignmentWindows';
 import {buildSpans} from '~domain/calendarLayout';
+import {sizes} from '~theme';
 import {GRID_LINE_HEIGHT} from '../components/GridText';
 import useGridScale from '../useGridScale';
 
 export const CELL_PADDING = 3;
 
-const HEADER_HEIGHT = 44;
+// A touch target and its grid line.
+const HEADER_HEIGHT = sizes.touchTarget + 1;
 const BLOCK_PADDING = 10;
 // Below this, as on an upright tablet, a block takes four lines instead of three, and a name has no avatar.
 const MIN_WIDE_DAY_WIDTH = 115;
 const MIN_ROW_HEIGHT = 88;
 const NAME_COLUMN_SHARE = 0.17;
 const MIN_NAME_COLUMN_WIDTH = 108;
-const EMPTY_WEEKEND_WIDTH = 40;
+const EMPTY_WEEKEND_WIDTH = sizes.touchTarget + 1;
 // Leaves a strip of a full cell to tap for another assignment.
 const SPARE_HEIGHT = 8;
 

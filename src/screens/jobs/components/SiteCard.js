@@ -31,7 +31,7 @@ const SiteCard = ({job: {workOrder, project, client}}) => {
             title="Save site location"
             subtitle="Adds the map for the whole crew"
             subtitleLines={2}
-            trailing={isSaving && <ActivityIndicator />}
+            trailing={isSaving && <ActivityIndicator aria-label="Saving" />}
             hasChevron={!isSaving}
             onPress={saveSiteLocation}
           />

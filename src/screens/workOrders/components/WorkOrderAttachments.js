@@ -22,7 +22,7 @@ const AttachmentRow = ({attachment}) => {
       icon={getFileIcon(attachment.mimeType)}
       title={attachment.fileName}
       subtitle={`Added ${formatDate(attachment.createdAt)}`}
-      trailing={isOpening && <ActivityIndicator />}
+      trailing={isOpening && <ActivityIndicator aria-label="Opening" />}
       hasChevron={!isOpening}
       onPress={openAttachment}
     />

@@ -13,15 +13,16 @@ import useIsTablet from '~hooks/useIsTablet';
 import {createStyles, spacing} from '~theme';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
-import KeyboardScrollView from '../screen/KeyboardScrollView';
 import Backdrop from './Backdrop';
 import {OverlayLayerContext} from './overlayContexts';
+import SheetScrollView from './SheetScrollView';
 
 const DISMISS_DISTANCE = 80;
 
 /**
  * The frame of a component that useOverlay opens. It fits its content, which
- * scrolls; with `isScrollable` false it is full height, for a List.
+ * scrolls unless `isScrollable` is false, as for a List. `isFullHeight` keeps
+ * its size while the content changes.
  * `onDismiss` replaces closing, for a sheet that must ask first.
  */
 const BottomSheet = ({
@@ -29,6 +30,7 @@ const BottomSheet = ({
   subtitle,
   footer,
   isScrollable = true,
+  isFullHeight,
   onDismiss,
   children,
 }) => {
@@ -74,7 +76,7 @@ const BottomSheet = ({
           styles.sheet,
           {marginTop: insets.top + spacing.xxl},
           isTablet ? styles.tabletSheet : {paddingBottom: insets.bottom},
-          !isScrollable && styles.fullHeight,
+          isFullHeight && styles.fullHeight,
           animatedStyle,
         ]}>
         <GestureDetector gesture={panGesture}>
@@ -104,13 +106,9 @@ const BottomSheet = ({
           style={styles.closeButton}
         />
         {isScrollable ? (
-          <KeyboardScrollView
-            contentContainerStyle={[
-              styles.content,
-              footer && styles.contentAboveFooter,
-            ]}>
+          <SheetScrollView hasFooter={Boolean(footer)}>
             {children}
-          </KeyboardScrollView>
+          </SheetScrollView>
         ) : (
           children
         )}
@@ -151,12 +149,6 @@ const useStyles = createStyles(({colors, radii, sizes}) => ({
     backgroundColor: colors.border,
   },
   closeButton: {position: 'absolute', top: 18, right: spacing.sm},
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.lg,
-  },
-  contentAboveFooter: {paddingBottom: spacing.sm},
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

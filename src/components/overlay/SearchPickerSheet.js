@@ -38,6 +38,7 @@ const SearchPickerSheet = ({
     <BottomSheet
       title={title}
       isScrollable={false}
+      isFullHeight
       footer={
         action && (
           <Button

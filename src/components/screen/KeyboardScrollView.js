@@ -6,7 +6,7 @@ const MARGIN_BELOW_INPUT = 40;
 const RESIZE_DELAY_MS = 100;
 
 /** A ScrollView that brings the focused input back into view when the keyboard shrinks it. */
-const KeyboardScrollView = props => {
+const KeyboardScrollView = ({onOffsetChange, ...props}) => {
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
 
@@ -43,6 +43,7 @@ const KeyboardScrollView = props => {
       scrollEventThrottle={16}
       onScroll={event => {
         offsetRef.current = event.nativeEvent.contentOffset.y;
+        onOffsetChange?.(offsetRef.current);
       }}
       {...props}
     />

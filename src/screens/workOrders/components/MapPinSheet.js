@@ -15,6 +15,7 @@ const MapPinSheet = ({initialPin, close}) => {
       title="Pin the site"
       subtitle="Tap the map where the crew will work"
       isScrollable={false}
+      isFullHeight
       footer={
         <Button
           label="Use this pin"

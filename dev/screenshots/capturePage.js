@@ -2,6 +2,7 @@ const {signIn} = require('../api/signIn');
 const {createAppPage} = require('../browser/appPage');
 const {trackRequests} = require('../browser/trackRequests');
 const {ACCOUNTS} = require('../seed/company');
+const {inspectPage} = require('./inspectPage');
 const {collectNames} = require('./longNames');
 const {createDisplay} = require('./phoneEmulation');
 
@@ -31,6 +32,9 @@ async function captureVariants(context, display, shots) {
     const undoVariant = await variant.apply?.(context);
     await context.waitUntilIdle();
     await display.saveScreenshot(variant, filePath);
+    for (const fault of await inspectPage(context.page)) {
+      context.onProblem(fault);
+    }
     await undoVariant?.();
   }
 }
@@ -43,11 +47,12 @@ async function capturePage(browser, shots, sceneContext) {
   // Each page has its own session, since a scene may sign out.
   const session = login && (await signIn(stack, ACCOUNTS[login].email));
   const problems = [];
+  const onProblem = problem => problems.push(problem);
   const page = await createAppPage(browser, {
     previewUrl: stack.previewUrl,
     session,
     deviceScaleFactor: 2,
-    onProblem: problem => problems.push(problem),
+    onProblem,
     ...scene.options,
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
@@ -56,6 +61,7 @@ async function capturePage(browser, shots, sceneContext) {
     ...sceneContext,
     page,
     scene,
+    onProblem,
     api: session?.api,
     names: collectNames(page),
     waitUntilIdle: trackRequests(page),
@@ -63,7 +69,7 @@ async function capturePage(browser, shots, sceneContext) {
   try {
     await captureVariants(context, display, shots);
   } catch (error) {
-    problems.push(error.message);
+    onProblem(error.message);
     await display.saveScreenshot(variant, filePath);
   }
   await page.context().close();

@@ -1,21 +1,20 @@
 const moment = require('moment-timezone');
 
+/** Runs in the page. Native-only props never reach the DOM, so they are read from React's fibers. */
+function defineFindReactProp() {
+  window.findReactProp = (element, propName) => {
+    const key = Object.keys(element).find(name => name.includes('reactFiber'));
+    let fiber = element[key];
+    while (fiber && !fiber.memoizedProps?.[propName]) {
+      fiber = fiber.return;
+    }
+    return fiber?.memoizedProps[propName];
+  };
+}
+
 /** Imitates the system's text size, which react-native-web does not follow. Returns the function that undoes it. */
 async function scaleText(page, textScale) {
   const restoreHandle = await page.evaluateHandle(scale => {
-    // The prop never reaches the DOM, so it is read from React's fibers.
-    function getMaxScale(element) {
-      const key = Object.keys(element).find(name =>
-        name.includes('reactFiber'),
-      );
-      for (let fiber = element[key]; fiber; fiber = fiber.return) {
-        if (fiber.memoizedProps?.maxFontSizeMultiplier) {
-          return fiber.memoizedProps.maxFontSizeMultiplier;
-        }
-      }
-      return Infinity;
-    }
-
     const elements = document.querySelectorAll(
       '#root :is([dir="auto"], [dir="auto"] span, input, textarea)',
     );
@@ -25,7 +24,8 @@ async function scaleText(page, textScale) {
       return {element, fontSize, lineHeight, cssText: element.style.cssText};
     });
     for (const {element, fontSize, lineHeight} of sizes) {
-      const factor = Math.min(scale, getMaxScale(element));
+      const maxScale = window.findReactProp(element, 'maxFontSizeMultiplier');
+      const factor = Math.min(scale, maxScale ?? Infinity);
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
@@ -55,6 +55,7 @@ function drawStatusBar(page, {height, timeZone}) {
 
 /** Returns the functions that show `page` on a variant's device, and that capture it. */
 async function createDisplay(page, timeZone) {
+  await page.addInitScript(defineFindReactProp);
   const session = await page.context().newCDPSession(page);
   return {
     async setVariant({viewport, insets, colorScheme = 'light'}) {

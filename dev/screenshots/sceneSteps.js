@@ -7,6 +7,15 @@ const pressButtons =
     }
   };
 
+/** Returns steps that type each value of `textsByLabel` into the field with that label. */
+const fillFields =
+  textsByLabel =>
+  async ({page}) => {
+    for (const [name, text] of Object.entries(textsByLabel)) {
+      await page.getByRole('textbox', {name}).first().fill(text);
+    }
+  };
+
 const chooseOption = (page, name) => page.getByRole('radio', {name}).click();
 
 /** Returns the `link` to the first record of `resource` that `search` finds. */
@@ -33,6 +42,7 @@ function editResponses(page, urlPattern, editBody) {
 
 module.exports = {
   pressButtons,
+  fillFields,
   chooseOption,
   linkToRecord,
   linkToJob,

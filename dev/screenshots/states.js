@@ -44,13 +44,15 @@ const STATES = {
     },
   },
   saving: {
-    async apply({page}) {
+    async apply({page, scene}) {
+      await scene.fillForm?.({page});
       await stallRequests(page, '/');
       await pressSave(page);
     },
   },
   'save-failed': {
-    async apply({page}) {
+    async apply({page, scene}) {
+      await scene.fillForm?.({page});
       await failRequests(page, '/');
       await pressSave(page);
     },
@@ -61,7 +63,8 @@ const QUERY_STATES = ['loading', 'error', 'offline', 'uncached'];
 const LIST_STATES = [...QUERY_STATES, 'empty'];
 const SEARCH_STATES = [...LIST_STATES, 'no-results'];
 const DETAIL_STATES = [...QUERY_STATES, 'denied', 'not-found'];
-const FORM_STATES = ['field-errors', 'saving', 'save-failed'];
+const SAVE_STATES = ['saving', 'save-failed'];
+const FORM_STATES = ['field-errors', ...SAVE_STATES];
 
 module.exports = {
   STATES,
@@ -69,5 +72,6 @@ module.exports = {
   LIST_STATES,
   SEARCH_STATES,
   DETAIL_STATES,
+  SAVE_STATES,
   FORM_STATES,
 };

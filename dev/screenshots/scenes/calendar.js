@@ -1,7 +1,7 @@
 const {getButton, pickTime} = require('../../browser/actions');
 const {holdOver} = require('../../browser/drag');
 const {chooseOption, pressButtons} = require('../sceneSteps');
-const {LIST_STATES} = require('../states');
+const {FORM_STATES, LIST_STATES, SAVE_STATES} = require('../states');
 
 const findButton = (page, name) => page.getByRole('button', {name}).first();
 
@@ -17,6 +17,11 @@ async function chooseWorkOrder(page, title) {
   await getButton(page, 'Assign a job').click();
   await findButton(page, /^Work order, /).click();
   await chooseOption(page, title);
+}
+
+async function choosePerson(page, name) {
+  await findButton(page, /^Person/).click();
+  await chooseOption(page, name);
 }
 
 async function openAssignment(page, name) {
@@ -50,7 +55,7 @@ const scenes = [
   {
     name: 'assign',
     sheet: 'AssignSheet',
-    extraVariants: ['dark', 'tablet'],
+    extraVariants: ['dark', 'tablet', ...SAVE_STATES],
     async steps({page}) {
       await chooseWorkOrder(page, 'Hang doors');
       await page.getByRole('checkbox', {name: 'Priya Nair'}).click();
@@ -94,6 +99,8 @@ const scenes = [
   {
     name: 'move',
     sheet: 'MoveSheet',
+    fillForm: ({page}) => page.getByRole('radio', {name: 'Nora Feld'}).click(),
+    extraVariants: SAVE_STATES,
     async steps({page}) {
       await openAssignment(page, /^Site survey/);
       await getButton(page, 'Move or reassign').click();
@@ -102,6 +109,7 @@ const scenes = [
   {
     name: 'move-remaining',
     sheet: 'ShiftSheet',
+    extraVariants: SAVE_STATES,
     async steps({page}) {
       await openAssignment(page, /^Reception desk, Theo/);
       await findButton(page, /^Move remaining days/).click();
@@ -127,7 +135,8 @@ const scenes = [
   {
     name: 'time-off',
     sheet: 'TimeOffSheet',
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
+    fillForm: ({page}) => choosePerson(page, 'Priya Nair'),
     steps: ({page}) => chooseAction(page, 'Record time off'),
   },
   {
@@ -140,8 +149,7 @@ const scenes = [
       ),
     async steps({page}) {
       await chooseAction(page, 'Record time off');
-      await findButton(page, /^Person/).click();
-      await chooseOption(page, 'Priya Nair');
+      await choosePerson(page, 'Priya Nair');
       await pressButtons('Save')({page});
     },
   },

@@ -9,7 +9,12 @@ const {
   linkToRecord,
   pressButtons,
 } = require('../sceneSteps');
-const {DETAIL_STATES, FORM_STATES, LIST_STATES} = require('../states');
+const {
+  DETAIL_STATES,
+  FORM_STATES,
+  LIST_STATES,
+  SAVE_STATES,
+} = require('../states');
 
 const PROJECT_NAME = 'Alder Street kitchen';
 const PHOTO_PATHS = ['baseUnits', 'wallUnits'].map(name =>
@@ -116,7 +121,7 @@ module.exports = [
     screen: 'Signature',
     login: 'marco',
     link: linkToDocument('awaiting_signature', '/signature'),
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
     steps: ({page}) => fillSignature(page, 'Dana Whitfield'),
   },
   {
@@ -158,7 +163,13 @@ module.exports = [
     link: 'updates',
     extraVariants: LIST_STATES,
   },
-  {...job, name: 'update-form', screen: 'UpdateForm', steps: composeUpdate},
+  {
+    ...job,
+    name: 'update-form',
+    screen: 'UpdateForm',
+    extraVariants: SAVE_STATES,
+    steps: composeUpdate,
+  },
   {
     ...job,
     name: 'update-form-empty',
@@ -175,6 +186,7 @@ module.exports = [
     ...job,
     name: 'update-edit',
     sheet: 'EditUpdateSheet',
+    extraVariants: FORM_STATES,
     steps: pressButtons(/^Actions for Marco/, 'Edit text'),
   },
   {

@@ -1,5 +1,10 @@
-const {chooseOption, pressButtons} = require('../sceneSteps');
-const {DETAIL_STATES, LIST_STATES, QUERY_STATES} = require('../states');
+const {chooseOption, fillFields, pressButtons} = require('../sceneSteps');
+const {
+  DETAIL_STATES,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+} = require('../states');
 
 const getWeek = ({getDate, getMondayOffset}, weekOffset) => ({
   from: getDate(getMondayOffset(weekOffset)),
@@ -37,6 +42,8 @@ const selectView =
   name =>
   ({page}) =>
     chooseOption(page, name);
+
+const fillReason = fillFields({Reason: 'Checked with the crew lead'});
 
 const reports = {link: linkToLastWeek};
 const employee = {link: linkToFlaggedEmployee};
@@ -92,25 +99,32 @@ module.exports = [
     name: 'entry-edit',
     sheet: 'EntryFormSheet',
     ...employee,
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons(FLAGGED_ENTRY, 'Edit'),
   },
   {
     name: 'entry-break',
     sheet: 'BreakSheet',
     ...employee,
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons(FLAGGED_ENTRY, 'Unpaid break'),
   },
   {
     name: 'entry-delete',
     sheet: 'DeleteEntrySheet',
     ...employee,
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons(FLAGGED_ENTRY, 'Delete'),
   },
   {
     name: 'stop-timer',
     sheet: 'StopTimerSheet',
     link: linkToMarcosWeek,
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons(/Running/, 'Stop timer'),
   },
   {
@@ -125,6 +139,8 @@ module.exports = [
     name: 'period-reopen',
     sheet: 'ReopenSheet',
     link: linkToPeriod(-2),
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons('Reopen'),
   },
 ].map(scene => ({login: 'admin', ...scene}));

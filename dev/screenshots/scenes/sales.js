@@ -1,9 +1,10 @@
 const {getButton, pickFiles} = require('../../browser/actions');
-const {linkToRecord, pressButtons} = require('../sceneSteps');
+const {fillFields, linkToRecord, pressButtons} = require('../sceneSteps');
 const {
   DETAIL_STATES,
   FORM_STATES,
   QUERY_STATES,
+  SAVE_STATES,
   SEARCH_STATES,
 } = require('../states');
 
@@ -64,7 +65,7 @@ module.exports = [
     name: 'contact-form',
     screen: 'ContactForm',
     ...contacts,
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
     async steps({page}) {
       await getButton(page, 'Add contact').click();
       await page.getByLabel('Name', {exact: true}).fill('Dana Whitfield');
@@ -75,7 +76,8 @@ module.exports = [
     name: 'requirement',
     sheet: 'RequirementSheet',
     ...ridgeway,
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
+    fillForm: fillFields({Notes: 'Frosted glass'}),
     steps: pressButtons(/Shower door/),
   },
   {
@@ -115,6 +117,8 @@ module.exports = [
     name: 'new-contact',
     sheet: 'NewContactSheet',
     link: 'quotes',
+    extraVariants: FORM_STATES,
+    fillForm: fillFields({Name: 'Amara Osei'}),
     steps: pressButtons('New quote', 'New contact'),
   },
   {
@@ -127,14 +131,20 @@ module.exports = [
     name: 'quote-line',
     sheet: 'LineSheet',
     ...draftQuote,
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
+    fillForm: fillFields({'Unit price': '120'}),
     async steps({page}) {
       await getButton(page, 'Add item').click();
       await page.getByLabel('Description').fill('shel');
       await page.getByText('Oak shelving').waitFor();
     },
   },
-  {name: 'quote-texts', ...draftQuote, steps: pressButtons('Edit')},
+  {
+    name: 'quote-texts',
+    ...draftQuote,
+    extraVariants: SAVE_STATES,
+    steps: pressButtons('Edit'),
+  },
   {
     name: 'quote-email',
     sheet: 'EmailSheet',
@@ -147,6 +157,7 @@ module.exports = [
     name: 'quote-convert',
     sheet: 'ConvertSheet',
     link: linkToRecord('quotes', 'okafor'),
+    extraVariants: FORM_STATES,
     steps: pressButtons('Convert to project'),
   },
 ].map(scene => ({login: 'admin', ...scene}));

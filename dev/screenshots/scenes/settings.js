@@ -1,4 +1,4 @@
-const {linkToRecord, pressButtons} = require('../sceneSteps');
+const {fillFields, linkToRecord, pressButtons} = require('../sceneSteps');
 const {
   DETAIL_STATES,
   FORM_STATES,
@@ -44,6 +44,8 @@ module.exports = [
     name: 'employee-rate',
     sheet: 'RateSheet',
     ...marco,
+    extraVariants: FORM_STATES,
+    fillForm: fillFields({'Hourly rate': '36'}),
     steps: pressButtons('Change rate'),
   },
   {
@@ -55,7 +57,12 @@ module.exports = [
     name: 'employee-form',
     screen: 'EmployeeForm',
     link: 'employees',
-    extraVariants: ['field-errors'],
+    extraVariants: FORM_STATES,
+    fillForm: fillFields({
+      Name: 'Ines Duarte',
+      Email: 'ines@cedarstone.example',
+      'Hourly rate': '31',
+    }),
     steps: pressButtons('Add employee'),
   },
 ].map(scene => ({login: 'admin', ...scene}));

@@ -1,7 +1,12 @@
 const {getButton, getVisibleText} = require('../../browser/actions');
 const {goOffline} = require('../../browser/network');
-const {pressButtons} = require('../sceneSteps');
-const {DETAIL_STATES, LIST_STATES} = require('../states');
+const {fillFields, pressButtons} = require('../sceneSteps');
+const {
+  DETAIL_STATES,
+  FORM_STATES,
+  LIST_STATES,
+  SAVE_STATES,
+} = require('../states');
 
 async function findEntryLink(api, isMatch) {
   const {entries} = await api.get('/timesheet');
@@ -10,6 +15,8 @@ async function findEntryLink(api, isMatch) {
 
 const getFinishedEntryLink = ({api}) =>
   findEntryLink(api, entry => entry.status === 'submitted');
+
+const fillReason = fillFields({Reason: 'Started it by mistake'});
 
 const finishedEntry = {login: 'jess', link: getFinishedEntryLink};
 
@@ -49,11 +56,19 @@ module.exports = [
     login: 'luis',
     link: ({api}) => findEntryLink(api, entry => entry.flags.length > 0),
   },
-  {name: 'entry-correct', ...finishedEntry, steps: pressButtons('Correct')},
+  {
+    name: 'entry-correct',
+    ...finishedEntry,
+    extraVariants: SAVE_STATES,
+    fillForm: fillReason,
+    steps: pressButtons('Correct'),
+  },
   {
     name: 'entry-delete',
     sheet: 'DeleteEntrySheet',
     ...finishedEntry,
+    extraVariants: FORM_STATES,
+    fillForm: fillReason,
     steps: pressButtons('Delete'),
   },
 ].map(scene => ({login: 'marco', link: 'time', ...scene}));

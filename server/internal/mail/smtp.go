@@ -33,6 +33,9 @@ func NewSender(smtpURL, mailFrom string) (*Sender, error) {
 	if err != nil || server.Hostname() == "" || server.Scheme != "smtp" && server.Scheme != "smtps" {
 		return nil, errors.New("SMTP_URL is not an smtp:// or smtps:// URL")
 	}
+	if server.User == nil && strings.Contains(smtpURL, "@") {
+		return nil, errors.New("SMTP_URL has a user or password with /, ? or #; write them as %2F, %3F and %23")
+	}
 
 	var options []gomail.Option
 	switch {
@@ -47,8 +50,10 @@ func NewSender(smtpURL, mailFrom string) (*Sender, error) {
 		options = append(options, gomail.WithPort(port))
 	}
 	if password, ok := server.User.Password(); ok {
-		options = append(options,
-			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover), gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
+		// The connection is encrypted or local. Left to choose, go-mail prefers NTLM and CRAM-MD5,
+		// which a server can advertise without being able to check every account with them.
+		options = append(options, gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin),
+			gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
 	}
 	return &Sender{host: server.Hostname(), options: options, from: from}, nil
 }

@@ -59,8 +59,9 @@ type Column struct {
 // only through Document's own methods: fpdf fails on a character such as an emoji.
 type Document struct {
 	*fpdf.Fpdf
-	title       string
-	companyName string
+	title         string
+	companyName   string
+	originalTexts []string
 }
 
 var letterPaperCurrencies = []string{"USD", "CAD", "MXN"}
@@ -126,7 +127,7 @@ func (d *Document) ReserveHeight(height float64) (isNewPage bool) {
 // WrapText returns the lines that text takes in width.
 func (d *Document) WrapText(text string, style Style, width float64) []string {
 	d.setStyle(style)
-	return d.SplitText(cleanText(text), width)
+	return d.SplitText(d.prepareText(text), width)
 }
 
 // WriteText wraps text in column from the current position, over as many pages as it takes.
@@ -140,7 +141,7 @@ func (d *Document) WriteText(text string, style Style, column Column) {
 
 // WriteLine writes one line of text with its top at y, in smaller type if it is wider than column.
 func (d *Document) WriteLine(text string, style Style, column Column, y float64) {
-	text = cleanText(text)
+	text = d.prepareText(text)
 	d.setStyle(style)
 	if width := d.GetStringWidth(text); width > column.Width {
 		d.SetFontSize(style.Size * column.Width / width)
@@ -172,6 +173,7 @@ func (d *Document) setStyle(style Style) {
 
 // Render numbers the pages and returns the finished file.
 func (d *Document) Render() (File, error) {
+	d.attachOriginalTexts()
 	d.writeFooters()
 	var buffer bytes.Buffer
 	if err := d.Output(&buffer); err != nil {

@@ -2,17 +2,16 @@ package pdf
 
 import (
 	_ "embed" // For the fonts.
-	"mime"
-	"regexp"
 	"strings"
 	"unicode"
 
+	"codeberg.org/go-pdf/fpdf"
 	"github.com/samber/lo"
 	"golang.org/x/image/font/sfnt"
 	"golang.org/x/text/unicode/norm"
 )
 
-// Noto Sans covers Latin, Greek and Cyrillic. Its licence is fonts/OFL.txt.
+// The licence of Noto Sans is fonts/OFL.txt.
 var (
 	//go:embed fonts/NotoSans-Regular.ttf
 	regularFont []byte
@@ -22,51 +21,56 @@ var (
 	glyphTable = lo.Must(sfnt.Parse(regularFont))
 )
 
-// fpdf indexes its glyph widths by code point, and has none past the Basic Multilingual Plane.
-const maxPrintableRune = 0xFFFF
+const (
+	// fpdf indexes its glyph widths by code point, and has none past the Basic Multilingual Plane.
+	maxPrintableRune     = 0xFFFF
+	replacementMark      = string(unicode.ReplacementChar)
+	originalTextFileName = "Original text.txt"
+)
 
-// cleanText returns text that the font can print. A letter or digit that the font lacks
-// becomes U+FFFD, so that the gap shows; an emoji or another such symbol is left out.
+// cleanText returns text that the font can print. A character that it cannot
+// becomes U+FFFD, so that the gap shows; only a pictograph such as an emoji is left out.
 func cleanText(text string) string {
 	var buffer sfnt.Buffer
 	return strings.Map(func(character rune) rune {
+		glyphIndex, _ := glyphTable.GlyphIndex(&buffer, character)
 		switch {
 		case character == '\n':
 			return character
-		case character == '\t':
-			return ' '
-		case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector):
+		case unicode.In(character, unicode.Cf, unicode.Variation_Selector), character > maxPrintableRune && unicode.IsSymbol(character):
 			return -1
-		}
-		if glyphIndex, _ := glyphTable.GlyphIndex(&buffer, character); glyphIndex != 0 && character <= maxPrintableRune {
+		case unicode.IsControl(character):
+			return lo.Ternary(character == '\t', ' ', -1)
+		// The font has Devanagari, but fpdf does not shape text, and would misspell it.
+		case glyphIndex != 0 && character <= maxPrintableRune && !unicode.Is(unicode.Devanagari, character):
 			return character
+		case unicode.IsSpace(character):
+			return ' '
 		}
-		if unicode.In(character, unicode.Letter, unicode.Number) {
-			return unicode.ReplacementChar
-		}
-		return -1
+		return unicode.ReplacementChar
 	}, norm.NFC.String(text))
+}
+
+// prepareText is cleanText that also keeps the original of a text with a replaced character.
+func (d *Document) prepareText(text string) string {
+	cleaned := cleanText(text)
+	if strings.Count(cleaned, replacementMark) > strings.Count(text, replacementMark) {
+		d.originalTexts = append(d.originalTexts, text)
+	}
+	return cleaned
+}
+
+// attachOriginalTexts embeds what prepareText kept, and says so below the content.
+func (d *Document) attachOriginalTexts() {
+	if len(d.originalTexts) == 0 {
+		return
+	}
+	content := strings.Join(lo.Uniq(d.originalTexts), "\n\n") + "\n"
+	d.SetAttachments([]fpdf.Attachment{{Filename: originalTextFileName, Content: []byte(content)}})
+	d.AddSpace(CaptionStyle.LineHeight)
+	d.WriteText(replacementMark+" stands for a character that cannot be printed here. The exact wording is in the file “"+
+		originalTextFileName+"” attached to this PDF.", CaptionStyle, d.GetContentColumn())
 }
 
 // JoinLines joins the texts that are not empty, one per line.
 func JoinLines(texts ...string) string { return strings.Join(lo.Compact(texts), "\n") }
-
-// File is a rendered PDF.
-type File struct {
-	Name    string
-	Content []byte
-}
-
-// FormatDisposition returns the Content-Disposition header that downloads f.
-func (f File) FormatDisposition() string {
-	return mime.FormatMediaType("attachment", map[string]string{"filename": f.Name})
-}
-
-var unsafeFileNamePattern = regexp.MustCompile(`[^\pL\pN-]+`)
-
-func formatFileName(title string) string {
-	// At 4 bytes a character, this fits the 255 bytes of a file name.
-	const maxLength = 60
-	name := strings.TrimSpace(lo.Substring(unsafeFileNamePattern.ReplaceAllString(title, " "), 0, maxLength))
-	return lo.CoalesceOrEmpty(name, "Document") + ".pdf"
-}

@@ -54,7 +54,7 @@ const projectApi = api.injectEndpoints({
     }),
     restoreProject: builder.mutation({
       query: id => ({method: 'POST', url: `${getUrl(id)}/restore`}),
-      invalidatesTags: WRITE_TOPICS,
+      invalidatesTags: [...WRITE_TOPICS, 'contacts'],
     }),
     /** @param {Schemas['NewPlanPhase']} data */
     createPhase: builder.mutation({

@@ -9,6 +9,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
+	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
@@ -23,15 +24,44 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 	})
 }
 
-// Restore takes a project out of the archive.
+// Restore takes a project out of the archive, and with it its contact. The contact's other projects stay archived.
 func (s *Service) Restore(ctx context.Context, caller access.Caller, id uuid.UUID) (openapi.Project, error) {
 	restore := func(tx *gorm.DB, project model.Project) error {
 		if project.ArchivedAt == nil {
 			return nil
 		}
-		return applyChanges(tx, caller, project, database.Changes{"archived_at": nil}, openapi.ProjectPatch{})
+		if err := restoreContact(tx, caller, project.ContactID); err != nil {
+			return err
+		}
+		if err := (database.Changes{"archived_at": nil}).Save(tx, &project); err != nil {
+			return err
+		}
+		return publishChange(tx, caller, []uuid.UUID{id})
 	}
-	return idempotent.Update(ctx, s.db, caller, id, database.Lock[model.Project], restore, getProject)
+	return idempotent.Update(ctx, s.db, caller, id, lockAfterContact, restore, getProject)
+}
+
+// lockAfterContact takes the two locks in the order of a write to the contact.
+func lockAfterContact(tx *gorm.DB, companyID, id uuid.UUID) (model.Project, error) {
+	project, err := database.Find[model.Project](tx, companyID, id)
+	if err != nil {
+		return project, err
+	}
+	if _, err := database.Lock[model.Contact](tx, companyID, project.ContactID); err != nil {
+		return project, err
+	}
+	return database.Lock[model.Project](tx, companyID, id)
+}
+
+func restoreContact(tx *gorm.DB, caller access.Caller, contactID uuid.UUID) error {
+	contact, err := database.Find[model.Contact](tx, caller.CompanyID, contactID)
+	if err != nil || contact.ArchivedAt == nil {
+		return err
+	}
+	if err := (database.Changes{"archived_at": nil}).Save(tx, &contact); err != nil {
+		return err
+	}
+	return live.PublishToOffice(tx, caller.CompanyID, live.Contacts)
 }
 
 // ArchiveForContact archives a contact's projects and cancels their future assignments. Archive the contact first.

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/testserver"
 )
@@ -85,6 +86,28 @@ func TestRestoreReturnsAProjectToTheList(t *testing.T) {
 	company.Admin.Post(getPath(id)+"/restore", nil).RequireStatus(http.StatusOK)
 
 	assert.Len(t, listNames(company.Admin, ""), 1)
+}
+
+func TestRestoreAlsoRestoresTheArchivedContact(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	project := getProject(company.Admin, createScheduledProject(company))
+	contactPath := "/contacts/" + project.ContactID.String()
+	company.Admin.Delete(contactPath).RequireStatus(http.StatusOK)
+
+	company.Admin.Post(getPath(project.ID)+"/restore", nil).RequireStatus(http.StatusOK)
+
+	assert.Nil(t, testserver.Decode[openapi.Contact](company.Admin.Get(contactPath)).ArchivedAt)
+}
+
+func TestRestoreLeavesTheContactsOtherProjectsArchived(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	project := getProject(company.Admin, createScheduledProject(company))
+	company.CreateProject(func(other *model.Project) { other.Name, other.ContactID = "Porch", project.ContactID })
+	company.Admin.Delete("/contacts/" + project.ContactID.String()).RequireStatus(http.StatusOK)
+
+	company.Admin.Post(getPath(project.ID)+"/restore", nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"Porch"}, listNames(company.Admin, "archived=true"))
 }
 
 func TestOfficeUserCannotDeleteAProject(t *testing.T) {

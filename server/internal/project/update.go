@@ -38,10 +38,6 @@ func updateProject(tx *gorm.DB, caller access.Caller, project model.Project, pat
 	if len(changes) == 0 {
 		return nil
 	}
-	return applyChanges(tx, caller, project, changes, patch)
-}
-
-func applyChanges(tx *gorm.DB, caller access.Caller, project model.Project, changes database.Changes, patch openapi.ProjectPatch) error {
 	if changes.Has("contact_id") {
 		if project.QuoteID != nil {
 			return apperror.Conflict("project_has_quote", "project %s keeps the contact of its quote", project.ID)

@@ -44,6 +44,7 @@ var lockingWrites = []operation{
 	{"POST /documents/{document}/signatures", ownerOnly, signatureBody},
 	{"PATCH /projects/{project}", adminOnly, `{"version": 1, "status": "cancelled"}`},
 	{"DELETE /projects/{project}", adminOnly, ""},
+	{"POST /projects/{archivedProject}/restore", adminOnly, ""},
 	{"DELETE /contacts/{contact}", adminOnly, ""},
 }
 

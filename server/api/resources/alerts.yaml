@@ -3,7 +3,9 @@ paths:
     get:
       operationId: listAlerts
       summary: What needs the office's attention, most urgent first
-      description: Alerts are derived from the records, so each disappears once its cause is fixed.
+      description: >-
+        Alerts are derived from the records, so each disappears once its cause
+        is fixed. Only admins get late_time, reopened_period and flagged_time.
       x-roles: [admin, office]
       parameters:
         - {$ref: '#/components/parameters/Cursor'}

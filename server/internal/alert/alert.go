@@ -53,13 +53,14 @@ type Service struct{ db *gorm.DB }
 // NewService returns a Service.
 func NewService(db *gorm.DB) *Service { return &Service{db: db} }
 
-// List returns a page of the company's alerts.
+// List returns a page of the alerts that the caller can fix.
 func (s *Service) List(ctx context.Context, caller access.Caller, params openapi.ListAlertsParams) (openapi.AlertList, error) {
 	db := s.db.WithContext(ctx)
 	now := database.Now(db)
 	today := caller.GetDate(now)
 	alerts := db.Raw(selectAlerts, map[string]any{
 		"companyID":     caller.CompanyID,
+		"isAdmin":       caller.IsAdmin(),
 		"now":           now,
 		"startDeadline": now.Add(-startGracePeriod),
 		"todayStart":    today.StartIn(caller.Location),

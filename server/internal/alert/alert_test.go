@@ -17,7 +17,7 @@ import (
 // The server's clock shows Monday 2026-06-15 at 12:00.
 
 func listAlerts(company *testserver.Company) []openapi.Alert {
-	return testserver.Decode[openapi.AlertList](company.Office.Get("/alerts")).Items
+	return testserver.Decode[openapi.AlertList](company.Admin.Get("/alerts")).Items
 }
 
 func describeAlerts(company *testserver.Company) []string {

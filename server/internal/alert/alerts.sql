@@ -79,3 +79,5 @@ SELECT *,
     priority || to_char(at AT TIME ZONE 'UTC', 'YYYYMMDDHH24MISS') AS sort_key,
     count(*) OVER () AS total_count
 FROM alerts
+-- Only an admin can approve time or close a pay period.
+WHERE @isAdmin OR type NOT IN ('late_time', 'reopened_period', 'flagged_time')

@@ -4,7 +4,6 @@ import {CallButton, EmptyState, ListRow, PagedList, Screen} from '~components';
 import useAlerts from '~hooks/alerts/useAlerts';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
-import useRole from '~hooks/useRole';
 import {formatCount} from '~utils/numberFormat';
 import {ALERT_TYPES} from './alertTypes';
 
@@ -27,7 +26,6 @@ const AlertsScreen = ({navigation}) => {
   const query = useAlerts();
   const format = useFormat();
   const {timeZone} = useCompany();
-  const {isAdmin} = useRole();
 
   const renderAlert = alert => {
     const {icon, tone, getTitle, describe, getRoute} = ALERT_TYPES[alert.type];
@@ -44,9 +42,7 @@ const AlertsScreen = ({navigation}) => {
             <CallButton label={`Call ${alert.subject}`} phone={alert.phone} />
           )
         }
-        onPress={() =>
-          navigation.navigate(...getRoute(alert, {timeZone, isAdmin}))
-        }
+        onPress={() => navigation.navigate(...getRoute(alert, {timeZone}))}
       />
     );
   };
@@ -64,7 +60,7 @@ const AlertsScreen = ({navigation}) => {
           <EmptyState
             icon={CircleCheck}
             title="Nothing needs you right now"
-            message="Late starts, flagged time, unscheduled work and unanswered quotes show up here."
+            message="Late starts, unscheduled work and unanswered quotes show up here."
           />
         }
       />

@@ -61,8 +61,7 @@ export const ALERT_TYPES = {
     tone: 'warning',
     getTitle: ({from, to}, format) => format.formatDateRange(from, to),
     describe: () => 'Close it again to pay the difference',
-    getRoute: ({from, to}, {isAdmin}) =>
-      isAdmin ? ['PayPeriod', {date: from}] : ['Reports', {from, to}],
+    getRoute: ({from}) => ['PayPeriod', {date: from}],
   },
   flagged_time: {
     heading: 'Time to review',

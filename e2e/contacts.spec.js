@@ -96,6 +96,7 @@ test('a CSV file is previewed, then imported once', async ({
 
   await previewFile();
   await expect(getVisibleText(page, 'Zoë Müller')).toBeVisible();
+  await expect(getVisibleText(page, /This file isn’t UTF-8/)).toBeVisible();
   expect(await listContactNames(company)).toEqual([]);
   await getButton(page, 'Add 2 contacts').click();
   await expect(page.getByRole('button', {name: "Tomás O'Neil"})).toBeVisible();

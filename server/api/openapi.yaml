@@ -35,7 +35,8 @@ paths:
       operationId: listAlerts
       summary: What needs the office's attention, most urgent first
       description: Alerts are derived from the records, so each disappears once its
-        cause is fixed.
+        cause is fixed. Only admins get late_time, reopened_period and
+        flagged_time.
       x-roles:
         - admin
         - office
@@ -4316,6 +4317,7 @@ components:
         - duplicateCount
         - refusedCount
         - ignoredColumns
+        - isEncodingAssumed
         - rows
       properties:
         addedCount:
@@ -4329,6 +4331,9 @@ components:
           type: array
           items:
             type: string
+        isEncodingAssumed:
+          description: The file is not Unicode, and was read as Windows-1252
+          type: boolean
         rows:
           type: array
           items:

@@ -47,7 +47,13 @@ components:
   schemas:
     ContactImport:
       type: object
-      required: [addedCount, duplicateCount, refusedCount, ignoredColumns, rows]
+      required:
+        - addedCount
+        - duplicateCount
+        - refusedCount
+        - ignoredColumns
+        - isEncodingAssumed
+        - rows
       properties:
         addedCount: {type: integer}
         duplicateCount: {type: integer}
@@ -56,6 +62,9 @@ components:
           description: The headers of the columns whose values are not imported
           type: array
           items: {type: string}
+        isEncodingAssumed:
+          description: The file is not Unicode, and was read as Windows-1252
+          type: boolean
         rows:
           {type: array, items: {$ref: '#/components/schemas/ContactImportRow'}}
     ContactImportRow:

@@ -42,7 +42,7 @@ func (s *Service) Import(ctx context.Context, caller access.Caller, content []by
 }
 
 func planImport(file importer.File, index duplicateIndex) (report openapi.ContactImport, newContacts []model.Contact) {
-	report.IgnoredColumns = file.IgnoredHeaders
+	report.IgnoredColumns, report.IsEncodingAssumed = file.IgnoredHeaders, file.IsEncodingAssumed
 	report.Rows = make([]openapi.ContactImportRow, len(file.Rows))
 	for rowIndex, row := range file.Rows {
 		item := openapi.ContactImportRow{

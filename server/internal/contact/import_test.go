@@ -40,6 +40,21 @@ func TestOtherExportsOfTheSamePeopleAddNothing(t *testing.T) {
 	assert.Equal(t, []string{"Tomás O'Neil", "Zoë Müller"}, listNames(company.Office, "/contacts"))
 }
 
+func TestPreviewSaysWhenItAssumedTheEncoding(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	for name, test := range map[string]struct {
+		content  string
+		expected bool
+	}{
+		"UTF-8":        {"Name\nЯн", false},
+		"UTF-16":       {"\xFF\xFEN\x00a\x00m\x00e\x00\n\x00\x2F\x04", false},
+		"Windows-1251": {"Name\n\xDF\xED", true},
+	} {
+		assert.Equal(t, test.expected, importFile(company.Office, "?dryRun=true", test.content).IsEncodingAssumed, name)
+	}
+}
+
 func TestConcurrentImportsAddEachContactOnce(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 

@@ -43,6 +43,8 @@ type File struct {
 	Rows []Row
 	// IgnoredHeaders names the columns that have values but no place in a contact.
 	IgnoredHeaders []string
+	// IsEncodingAssumed is true for a file that is not Unicode, and was read as Windows-1252.
+	IsEncodingAssumed bool
 }
 
 // Parse reads content. It fails only where no row can be trusted, with an error that names the cause.
@@ -50,7 +52,7 @@ func Parse(content []byte) (File, error) {
 	if len(content) > MaxFileBytes {
 		return File{}, apperror.OverLimit("file", "too_large", MaxFileBytes)
 	}
-	text, err := decodeText(content)
+	text, isEncodingAssumed, err := decodeText(content)
 	if err != nil {
 		return File{}, err
 	}
@@ -75,8 +77,9 @@ func Parse(content []byte) (File, error) {
 	// Joined exports repeat their header.
 	records = slices.DeleteFunc(records, func(record record) bool { return slices.Equal(record.cells, header.cells) })
 	return File{
-		Rows:           lo.Map(records, func(record record, _ int) Row { return header.parseRow(record) }),
-		IgnoredHeaders: header.listIgnoredHeaders(records),
+		Rows:              lo.Map(records, func(record record, _ int) Row { return header.parseRow(record) }),
+		IgnoredHeaders:    header.listIgnoredHeaders(records),
+		IsEncodingAssumed: isEncodingAssumed,
 	}, nil
 }
 

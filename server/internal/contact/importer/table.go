@@ -38,14 +38,16 @@ type record struct {
 }
 
 // decodeText reads the encodings that spreadsheets save: UTF-8, UTF-16 with a byte order mark, and Windows-1252.
-func decodeText(content []byte) (string, error) {
-	unmarkedEncoding := lo.Ternary[encoding.Encoding](utf8.Valid(content), unicode.UTF8, charmap.Windows1252)
-	text, _, err := transform.Bytes(unicode.BOMOverride(unmarkedEncoding.NewDecoder()), content)
+// Nothing in a file tells Windows-1252 from another code page, so isEncodingAssumed reports its use.
+func decodeText(content []byte) (text string, isEncodingAssumed bool, err error) {
+	isEncodingAssumed = !utf8.Valid(content) && !bytes.HasPrefix(content, []byte("\xFF\xFE")) && !bytes.HasPrefix(content, []byte("\xFE\xFF"))
+	unmarkedEncoding := lo.Ternary[encoding.Encoding](isEncodingAssumed, charmap.Windows1252, unicode.UTF8)
+	decoded, _, err := transform.Bytes(unicode.BOMOverride(unmarkedEncoding.NewDecoder()), content)
 	// After a UTF-8 byte order mark, BOMOverride passes the bytes on unchecked.
-	if err != nil || !utf8.Valid(text) || bytes.ContainsRune(text, 0) {
-		return "", apperror.Invalid("file", "csv_not_text", "file has NUL or undecodable bytes; save it as CSV in UTF-8")
+	if err != nil || !utf8.Valid(decoded) || bytes.ContainsRune(decoded, 0) {
+		return "", false, apperror.Invalid("file", "csv_not_text", "file has NUL or undecodable bytes; save it as CSV in UTF-8")
 	}
-	return lineBreakReplacer.Replace(string(text)), nil
+	return lineBreakReplacer.Replace(string(decoded)), isEncodingAssumed, nil
 }
 
 func newReader(text string, separator rune) *csv.Reader {

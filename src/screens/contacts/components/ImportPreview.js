@@ -60,7 +60,7 @@ const renderRow = row => (
 );
 
 const ImportPreview = ({report}) => {
-  const {refusedCount, ignoredColumns} = report;
+  const {refusedCount, ignoredColumns, isEncodingAssumed} = report;
   const [outcome, setOutcome] = useState();
   const rows = useMemo(
     () => report.rows.filter(row => !outcome || row.outcome === outcome),
@@ -74,6 +74,12 @@ const ImportPreview = ({report}) => {
       renderItem={renderRow}
       header={
         <>
+          {isEncodingAssumed && (
+            <Banner
+              tone="warning"
+              message="This file isn’t UTF-8, so accents and other alphabets may be misread. If a name looks wrong, save the file as “CSV UTF-8” and choose it again."
+            />
+          )}
           {refusedCount > 0 && (
             <Banner
               tone="warning"

@@ -138,6 +138,25 @@ test.each([
   ).toEqual(['Checked by phone']);
 });
 
+test('a break can be saved again after the entry changed meanwhile', async () => {
+  const route = 'POST /time-entries/:id/breaks';
+  const listRequests = recordRequests(route);
+  phone.server.failNext(route, {
+    status: 409,
+    code: 'stale_version',
+    current: buildEntry({version: 4}),
+  });
+  await openPeriod();
+  await pressButton(/Fit wall units/);
+  await pressButton('Unpaid break');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Lunch');
+  await pressButton('Insert break');
+
+  await pressButton('Insert break');
+
+  expect(listRequests().map(({body}) => body.version)).toEqual([3, 4]);
+});
+
 test('stops a forgotten timer', async () => {
   const listRequests = recordRequests('POST /time-entries/:id/stop');
   await openPeriod({entries: [buildEntry({status: 'running', end: null})]});

@@ -1,5 +1,6 @@
 import {DateTimeField, FormSheet} from '~components';
 import {suggestBreak} from '~domain/employeePeriod';
+import useCommandId from '~hooks/useCommandId';
 import useFormat from '~hooks/useFormat';
 import useSaveForm from '~hooks/useSaveForm';
 import {useInsertBreakMutation} from '~services/timeReviewService';
@@ -8,15 +9,15 @@ import ReasonField from './ReasonField';
 const BreakSheet = ({entry}) => {
   const {formatDateTimeRange} = useFormat();
   const [insertBreak] = useInsertBreakMutation();
+  const sendWithId = useCommandId();
   const form = useSaveForm({
-    toFormValues: () => ({...suggestBreak(entry), editReason: ''}),
-    onSave: (values, {id}) =>
-      insertBreak({
-        ...values,
-        id,
-        entryId: entry.id,
-        version: entry.version,
-      }).unwrap(),
+    record: entry,
+    toFormValues: record => ({...suggestBreak(record), editReason: ''}),
+    // `id` is that of the new entry after the break.
+    onSave: (values, {version}) =>
+      sendWithId(values, id =>
+        insertBreak({...values, id, entryId: entry.id, version}).unwrap(),
+      ),
   });
 
   return (

@@ -22,11 +22,12 @@ export const removeIfPresent = async absolutePath => {
   }
 };
 
+export const getExtension = path => path.match(/\.\w+$/)?.[0] ?? '';
+
 /** Moves a picker's temporary file to `outbox/` and returns its relative path. */
 export const moveToOutbox = async fileUri => {
   const sourcePath = decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
-  const extension = sourcePath.match(/\.\w+$/)?.[0] ?? '';
-  const path = `outbox/${uuid.v4()}${extension}`;
+  const path = `outbox/${uuid.v4()}${getExtension(sourcePath)}`;
   await createParentDirectory(resolvePath(path));
   await moveFile(sourcePath, resolvePath(path));
   return path;

@@ -1,7 +1,8 @@
+import moment from 'moment-timezone';
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, check, request} from 'react-native-permissions';
-import {moveToOutbox} from './fileSystem';
+import {getExtension, moveToOutbox} from './fileSystem';
 import {createPermission} from './permission';
 
 // A quality below 1 also makes iOS re-encode HEIC as JPEG.
@@ -24,9 +25,16 @@ const {getPermission, requestPermission} = createPermission({
   requestStatus: () => callOnIos(request),
 });
 
-const storeAsset = async ({uri, fileName, type}) => ({
+// The library's `fileName` is a UUID, which a list of attachments would show.
+const buildFileName = (uri, index) => {
+  const timestamp = moment().format('YYYY-MM-DD HH.mm.ss');
+  const suffix = index > 0 ? ` (${index + 1})` : '';
+  return `Photo ${timestamp}${suffix}${getExtension(uri)}`;
+};
+
+const storeAsset = async ({uri, type}, index) => ({
   path: await moveToOutbox(uri),
-  name: fileName,
+  name: buildFileName(uri, index),
   // iOS reports JPEG with an unregistered media type.
   type: type === 'image/jpg' ? 'image/jpeg' : type,
 });

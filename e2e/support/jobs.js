@@ -53,4 +53,4 @@ async function createJob(company, dayOffset = 0) {
   return {installer, project, jobLink: `jobs/${assignment.id}`};
 }
 
-module.exports = {assignAsPlanned, createJob, createProject, createWorkOrder};
+module.exports = {assignAsPlanned, createJob, createWorkOrder};

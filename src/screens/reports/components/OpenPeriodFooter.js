@@ -11,7 +11,7 @@ import {formatMoney} from '~utils/numberFormat';
 import {formatEntryCount} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
 
-const describeObstacle = ({from, totals}, today) => {
+const getDisabledReason = ({from, totals}, today) => {
   if (today < from) {
     return 'This pay period hasn’t started yet.';
   }
@@ -43,7 +43,7 @@ const OpenPeriodFooter = ({period, check, onClose}) => {
   const [approveUnflaggedTime] = useApproveUnflaggedTimeMutation();
   const {from, to, totals} = check;
   const unflaggedCount = totals.unapprovedEntryCount - totals.flaggedEntryCount;
-  const obstacle = describeObstacle(check, today);
+  const disabledReason = getDisabledReason(check, today);
 
   const [approveUnflagged, isApproving] = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -81,15 +81,15 @@ const OpenPeriodFooter = ({period, check, onClose}) => {
   }
   return (
     <>
-      {obstacle && (
+      {disabledReason && (
         <Text variant="caption" align="center">
-          {obstacle}
+          {disabledReason}
         </Text>
       )}
       <Button
         icon={Lock}
         label="Close pay period"
-        disabled={Boolean(obstacle)}
+        disabled={Boolean(disabledReason)}
         isLoading={isClosing}
         onPress={closePeriod}
       />

@@ -3,12 +3,11 @@ import CheckMark from './CheckMark';
 import Touchable from './Touchable';
 
 /** A checkbox with no visible text; `label` is its accessible name. */
-const Checkbox = ({label, isChecked, isRound, onChange, disabled}) => (
+const Checkbox = ({label, isChecked, isRound, onChange}) => (
   <Touchable
     role="checkbox"
     aria-label={label}
     aria-checked={isChecked}
-    disabled={disabled}
     onPress={() => onChange(!isChecked)}
     style={useStyles().touchTarget}>
     <CheckMark isChecked={isChecked} isRound={isRound} />

@@ -3,15 +3,13 @@ import Card from './Card';
 import Text from './Text';
 
 /** A labelled figure, for a Row of equal tiles. */
-const StatTile = ({label, value, color, onPress}) => {
+const StatTile = ({label, value}) => {
   const styles = useStyles();
 
   return (
-    <Card accessible gap="none" onPress={onPress} style={styles.tile}>
+    <Card accessible gap="none" style={styles.tile}>
       <Text variant="caption">{label}</Text>
-      <Text variant="heading" color={color}>
-        {value}
-      </Text>
+      <Text variant="heading">{value}</Text>
     </Card>
   );
 };

@@ -3,15 +3,15 @@ import {SelectField} from '~components';
 import useContact from '~hooks/contacts/useContact';
 import useContactPickerProps from './useContactPickerProps';
 
-/** A form field whose value is a contact's id. It takes SelectField's props. */
-const ContactPicker = ({name = 'contactId', label = 'Client', ...props}) => {
+/** The form's `contactId`. It takes SelectField's props. */
+const ContactPicker = props => {
   const picker = useContactPickerProps();
-  const contact = useContact(useWatch({name}) || undefined).data;
+  const contact = useContact(useWatch({name: 'contactId'}) || undefined).data;
 
   return (
     <SelectField
-      name={name}
-      label={label}
+      name="contactId"
+      label="Client"
       picker={picker}
       selectedLabel={contact?.name}
       {...props}

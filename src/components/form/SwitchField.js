@@ -2,7 +2,7 @@ import Group from '../list/Group';
 import SwitchRow from '../list/SwitchRow';
 import useField from './useField';
 
-const SwitchField = ({name, label, hint, disabled}) => {
+const SwitchField = ({name, label, hint}) => {
   const {field, error} = useField({name, label});
 
   return (
@@ -13,7 +13,6 @@ const SwitchField = ({name, label, hint, disabled}) => {
         subtitle={error ?? hint}
         value={Boolean(field.value)}
         onChange={field.onChange}
-        disabled={disabled}
       />
     </Group>
   );

@@ -15,7 +15,6 @@ const HeaderStepper = ({
   unit,
   onPrevious,
   onNext,
-  isNextDisabled,
   onPress,
 }) => {
   const styles = useStyles();
@@ -45,7 +44,6 @@ const HeaderStepper = ({
         icon={ChevronRight}
         color={color}
         label={`Next ${unit}`}
-        disabled={isNextDisabled}
         onPress={onNext}
       />
     </View>

@@ -1,7 +1,7 @@
 const crypto = require('node:crypto');
 const http = require('node:http');
 const {text} = require('node:stream/consumers');
-const {closeHttpServer, listen} = require('../stack/network');
+const {closeHttpServer, startListening} = require('../stack/network');
 const {renderPage, sendHtml} = require('../stack/renderPage');
 const {OIDC_CLIENT} = require('./client');
 const {renderLoginPage} = require('./loginPage');
@@ -111,7 +111,11 @@ async function startIdentityProvider(stack) {
       ? handleLogin(provider, request, response)
       : handleProtocol(request, response),
   );
-  await listen(server, stack.ports.identityProvider, stack.listenAddress);
+  await startListening(
+    server,
+    stack.ports.identityProvider,
+    stack.listenAddress,
+  );
   return () => closeHttpServer(server);
 }
 

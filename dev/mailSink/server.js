@@ -2,7 +2,7 @@ const {once} = require('node:events');
 const http = require('node:http');
 const {simpleParser} = require('mailparser');
 const {SMTPServer} = require('smtp-server');
-const {closeHttpServer, listen} = require('../stack/network');
+const {closeHttpServer, startListening} = require('../stack/network');
 const {sendHtml} = require('../stack/renderPage');
 const {LOOPBACK_ADDRESS} = require('../stack/settings');
 const {renderInboxPage} = require('./inboxPage');
@@ -60,7 +60,7 @@ async function startMailSink({ports, listenAddress, mailUrl}) {
   const smtpServer = createSmtpServer(messages);
   const pageServer = createPageServer(messages, mailUrl);
   await once(smtpServer.listen(ports.smtp, LOOPBACK_ADDRESS), 'listening');
-  await listen(pageServer, ports.mailPage, listenAddress);
+  await startListening(pageServer, ports.mailPage, listenAddress);
   return () => {
     smtpServer.close();
     closeHttpServer(pageServer);

@@ -3,7 +3,7 @@ const net = require('node:net');
 const {SetupError} = require('./SetupError');
 const {LOOPBACK_ADDRESS} = require('./settings');
 
-async function listen(server, port, address) {
+async function startListening(server, port, address) {
   await once(server.listen(port, address), 'listening');
   return server;
 }
@@ -16,7 +16,7 @@ function closeHttpServer(server) {
 /** Returns an object that maps each of `names` to an unused loopback port. */
 async function findFreePorts(names) {
   const servers = await Promise.all(
-    names.map(() => listen(net.createServer(), 0, LOOPBACK_ADDRESS)),
+    names.map(() => startListening(net.createServer(), 0, LOOPBACK_ADDRESS)),
   );
   const ports = Object.fromEntries(
     names.map((name, index) => [name, servers[index].address().port]),
@@ -27,7 +27,7 @@ async function findFreePorts(names) {
 
 async function checkPortFree(port, address) {
   try {
-    const server = await listen(net.createServer(), port, address);
+    const server = await startListening(net.createServer(), port, address);
     await once(server.close(), 'close');
   } catch (error) {
     throw new SetupError(
@@ -38,4 +38,9 @@ async function checkPortFree(port, address) {
   }
 }
 
-module.exports = {listen, closeHttpServer, findFreePorts, checkPortFree};
+module.exports = {
+  startListening,
+  closeHttpServer,
+  findFreePorts,
+  checkPortFree,
+};

@@ -19,11 +19,16 @@ const buildWindow = (start, end) => ({
 });
 
 describe('buildWindows', () => {
-  const build = schedule => buildWindows({date: TODAY, ...schedule}, TIME_ZONE);
+  const buildTodayWindows = schedule =>
+    buildWindows({date: TODAY, ...schedule}, TIME_ZONE);
 
   test('gives one window for each day', () => {
     expect(
-      build({extraDates: ['2027-01-14'], startTime: '08:00', endTime: '16:00'}),
+      buildTodayWindows({
+        extraDates: ['2027-01-14'],
+        startTime: '08:00',
+        endTime: '16:00',
+      }),
     ).toEqual([
       buildWindow('11 08:00', '11 16:00'),
       buildWindow('14 08:00', '14 16:00'),
@@ -31,13 +36,13 @@ describe('buildWindows', () => {
   });
 
   test('reads an end of 00:00 as the following midnight', () => {
-    expect(build({startTime: '20:00', endTime: '00:00'})).toEqual([
+    expect(buildTodayWindows({startTime: '20:00', endTime: '00:00'})).toEqual([
       buildWindow('11 20:00', '12 00:00'),
     ]);
   });
 
   test('splits an overnight schedule at midnight', () => {
-    expect(build({startTime: '22:00', endTime: '06:00'})).toEqual([
+    expect(buildTodayWindows({startTime: '22:00', endTime: '06:00'})).toEqual([
       buildWindow('11 22:00', '12 00:00'),
       buildWindow('12 00:00', '12 06:00'),
     ]);

@@ -8,7 +8,7 @@ const LONG_DAY = '2027-11-07';
 const HOUR_SECONDS = 3600;
 
 /** Lays out windows such as "09:00-12:00". */
-const layOut = (date, windows, minimumHours) => {
+const layOutWindows = (date, windows, minimumHours) => {
   const blocks = windows.map(window => {
     const [start, end] = window
       .split('-')
@@ -59,7 +59,7 @@ describe('on the days that clocks change', () => {
   test.each([SHORT_DAY, LONG_DAY])(
     'a 09:00 block on %s starts on the 09:00 line',
     date => {
-      const [{startHour}] = layOut(date, ['09:00-12:00']);
+      const [{startHour}] = layOutWindows(date, ['09:00-12:00']);
 
       expect(
         getLocalTime(
@@ -74,7 +74,7 @@ describe('on the days that clocks change', () => {
     [SHORT_DAY, 3],
     [LONG_DAY, 5],
   ])('00:00 to 04:00 on %s is %i hours long', (date, expectedHours) => {
-    expect(layOut(date, ['00:00-04:00'])).toMatchObject([
+    expect(layOutWindows(date, ['00:00-04:00'])).toMatchObject([
       {startHour: 0, endHour: expectedHours},
     ]);
   });
@@ -91,7 +91,7 @@ describe('on the days that clocks change', () => {
 });
 
 test('puts overlapping blocks side by side, and reuses a lane that is free again', () => {
-  const blocks = layOut(ORDINARY_DAY, [
+  const blocks = layOutWindows(ORDINARY_DAY, [
     '09:00-12:00',
     '11:00-13:00',
     '12:30-14:30',
@@ -103,13 +103,13 @@ test('puts overlapping blocks side by side, and reuses a lane that is free again
 
 test('gives blocks that touch the whole width', () => {
   expect(
-    listLanes(layOut(ORDINARY_DAY, ['09:00-12:00', '12:00-13:00'])),
+    listLanes(layOutWindows(ORDINARY_DAY, ['09:00-12:00', '12:00-13:00'])),
   ).toEqual(['1 of 1', '1 of 1']);
 });
 
 test('keeps the next block clear of one that is drawn longer than it lasts', () => {
   expect(
-    listLanes(layOut(ORDINARY_DAY, ['09:00-09:15', '09:15-10:00'], 1)),
+    listLanes(layOutWindows(ORDINARY_DAY, ['09:00-09:15', '09:15-10:00'], 1)),
   ).toEqual(['1 of 2', '2 of 2']);
 });
 

@@ -6,7 +6,7 @@ const buildEntry = (start, end) => ({
   end: end && toInstant(end),
 });
 
-const summarize = (date, entries) =>
+const summarizeEntries = (date, entries) =>
   summarizeDay(date, entries, {
     timeZone: 'America/New_York',
     now: toInstant('2026-11-02T10:00:00-05:00'),
@@ -14,7 +14,7 @@ const summarize = (date, entries) =>
 
 describe('summarizeDay', () => {
   test('counts overlapping time once', () => {
-    const day = summarize('2026-06-01', [
+    const day = summarizeEntries('2026-06-01', [
       buildEntry('2026-06-01T08:00-04:00', '2026-06-01T12:00-04:00'),
       buildEntry('2026-06-01T09:00-04:00', '2026-06-01T10:00-04:00'),
       buildEntry('2026-06-01T11:00-04:00', '2026-06-01T13:00-04:00'),
@@ -28,8 +28,12 @@ describe('summarizeDay', () => {
       buildEntry('2026-10-31T22:00-04:00', '2026-11-01T03:00-05:00'),
     ];
 
-    expect(summarize('2026-10-31', entries).items[0].seconds).toBe(2 * 3600);
-    expect(summarize('2026-11-01', entries).items[0].seconds).toBe(4 * 3600);
+    expect(summarizeEntries('2026-10-31', entries).items[0].seconds).toBe(
+      2 * 3600,
+    );
+    expect(summarizeEntries('2026-11-01', entries).items[0].seconds).toBe(
+      4 * 3600,
+    );
   });
 
   test('leaves out an entry that ends as the day begins', () => {
@@ -38,11 +42,13 @@ describe('summarizeDay', () => {
       '2026-06-01T00:00-04:00',
     );
 
-    expect(summarize('2026-06-01', [entry]).items).toEqual([]);
+    expect(summarizeEntries('2026-06-01', [entry]).items).toEqual([]);
   });
 
   test('counts a running entry up to now', () => {
-    const day = summarize('2026-11-02', [buildEntry('2026-11-02T08:00-05:00')]);
+    const day = summarizeEntries('2026-11-02', [
+      buildEntry('2026-11-02T08:00-05:00'),
+    ]);
 
     expect(day.workedSeconds).toBe(2 * 3600);
   });

@@ -48,7 +48,7 @@ const downloadAtomically = async ({url, headers, path}) => {
 // Concurrent downloads to one path would write the same temporary file.
 const downloadsByPath = new Map();
 
-const download = request => {
+const downloadOnce = request => {
   const {path} = request;
   if (!downloadsByPath.has(path)) {
     downloadsByPath.set(
@@ -74,7 +74,7 @@ export const fileStore = {
   getUri,
   hasFile: path => exists(resolvePath(path)),
   listFiles,
-  download,
+  download: downloadOnce,
   writeText,
   remove: path => removeIfPresent(resolvePath(path)),
   createUploadPart: async ({path, name, type}) => ({

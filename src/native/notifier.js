@@ -34,7 +34,7 @@ const prepareChannel = async channel => {
   return (await getPermission()) !== 'denied';
 };
 
-const display = async content => {
+const displayNotification = async content => {
   if (await prepareChannel(CHANNELS.jobs)) {
     await notifee.displayNotification(
       buildNotification(content, CHANNELS.jobs),
@@ -94,7 +94,7 @@ export const createNotifier = () => {
   return {
     getPermission,
     requestPermission,
-    display: content => enqueueOperation(() => display(content)),
+    display: content => enqueueOperation(() => displayNotification(content)),
     replaceReminders: reminders =>
       enqueueOperation(() => replaceReminders(reminders)),
     showTimer: timer => enqueueOperation(() => showTimer(timer)),

@@ -1,16 +1,20 @@
 import {createDateFormatters} from './dateFormat';
 
 const format = createDateFormatters('America/Los_Angeles');
-const at = (time, date = '2027-01-12') => `${date}T${time}:00-08:00`;
+const buildInstant = (time, date = '2027-01-12') => `${date}T${time}:00-08:00`;
 
 // Still January 12 in the company's zone.
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-13T05:00:00Z')}));
 
 test.each([
-  [at('08:00'), at('12:00'), '8:00 AM – 12:00 PM'],
-  [at('13:00'), at('16:30'), '1:00 – 4:30 PM'],
-  [at('08:00'), at('07:00', '2027-01-13'), '8:00 AM – 7:00 AM'],
-  [at('08:00'), undefined, '8:00 AM – now'],
+  [buildInstant('08:00'), buildInstant('12:00'), '8:00 AM – 12:00 PM'],
+  [buildInstant('13:00'), buildInstant('16:30'), '1:00 – 4:30 PM'],
+  [
+    buildInstant('08:00'),
+    buildInstant('07:00', '2027-01-13'),
+    '8:00 AM – 7:00 AM',
+  ],
+  [buildInstant('08:00'), undefined, '8:00 AM – now'],
 ])('formatTimeRange(%s, %s) is %s', (start, end, expected) => {
   expect(format.formatTimeRange(start, end)).toBe(expected);
 });
@@ -38,12 +42,18 @@ test.each([
 
 test('a window that ends at midnight is on one day', () => {
   expect(
-    format.formatDateTimeRange(at('20:00'), at('00:00', '2027-01-13')),
+    format.formatDateTimeRange(
+      buildInstant('20:00'),
+      buildInstant('00:00', '2027-01-13'),
+    ),
   ).toBe('Today, 8:00 PM – 12:00 AM');
 });
 
 test('a window over two days names both', () => {
   expect(
-    format.formatDateTimeRange(at('20:00'), at('02:00', '2027-01-13')),
+    format.formatDateTimeRange(
+      buildInstant('20:00'),
+      buildInstant('02:00', '2027-01-13'),
+    ),
   ).toBe('Today, 8:00 PM – Tomorrow, 2:00 AM');
 });

@@ -13,8 +13,8 @@ const HeaderButton = ({icon, label, shortLabel, isMain, count, ...props}) => {
   const isTablet = useIsTablet();
   const {isPane} = useContext(ScreenContext);
   const phoneVariant = icon ? 'headerOutline' : 'headerFill';
-  const quietVariant = isTablet ? 'secondary' : phoneVariant;
-  const variant = isMain ? 'accent' : quietVariant;
+  const secondaryVariant = isTablet ? 'secondary' : phoneVariant;
+  const variant = isMain ? 'accent' : secondaryVariant;
 
   if (!icon || (shortLabel && isTablet && !isPane)) {
     return (

@@ -21,11 +21,11 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
   const dispatch = useDispatch();
   const answeredIds = useSelector(selectAnsweredJobIds);
   const runningWorkOrderId = useRunningWorkOrderId();
-  const sitedJobs = jobs.filter(
+  const candidateJobs = jobs.filter(
     job => hasCoordinates(job.workOrder) && !isDone(job),
   );
   const position = usePosition({
-    isEnabled: sitedJobs.length > 0,
+    isEnabled: candidateJobs.length > 0,
     mayRequestPermission,
   });
 
@@ -34,7 +34,7 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
 
   useEffect(() => {
     const startedJobs = jobs.filter(job => isRunning(job) && !isAnswered(job));
-    const leftJobs = sitedJobs.filter(
+    const leftJobs = candidateJobs.filter(
       job =>
         position &&
         hasLeftSite(position, job.workOrder) &&
@@ -49,7 +49,7 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
     }
   });
 
-  const nearbyJobs = sitedJobs.filter(
+  const nearbyJobs = candidateJobs.filter(
     job => position && isAtSite(position, job.workOrder),
   );
   const candidates = nearbyJobs.some(isRunning)

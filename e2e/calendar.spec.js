@@ -96,7 +96,7 @@ test('two people are assigned for three days in at most 10 taps', async ({
   await page.getByRole('checkbox', {name: 'Jess Tran'}).click();
   for (const dayOffset of [1, 2]) {
     const name = moment(company.getDate(dayOffset)).format('ddd, MMM D');
-    await page.getByRole('checkbox', {name}).click();
+    await page.getByRole('checkbox', {name, exact: true}).click();
   }
   await getButton(page, 'Assign').click();
 

@@ -51,6 +51,15 @@ test('lists assigned days with no time, and days off', async () => {
   expect(screen.getByText('Sick · Jan 6 – 7')).toBeOnTheScreen();
 });
 
+test('leads from an employee with no rate to their rate', async () => {
+  db.closeCheck.withoutRate = [FELIX];
+  await openPeriod();
+
+  await pressButton(/paid at zero/);
+
+  expect(screen.getByRole('button', {name: 'Change rate'})).toBeOnTheScreen();
+});
+
 test('approves everyone’s unflagged entries after a confirmation', async () => {
   const route = 'POST /time-entries/approve-unflagged';
   phone.server.setRoute(route, () => ({approvedCount: 4}));

@@ -64,7 +64,7 @@ const PayPeriodList = ({period, check, onRefresh}) => {
     buildSection('Needs approval', check.unready, describeUnready),
     buildSection('No hourly rate', check.withoutRate, ({employeeId}) => ({
       subtitle: 'Their time is paid at zero',
-      onPress: () => navigation.navigate('EmployeeForm', {employeeId}),
+      onPress: () => navigation.navigate('EmployeeDetail', {employeeId}),
     })),
     buildSection('Assigned, but no time', check.missingDays, day => ({
       subtitle: `${formatDay(day.date)} · ${formatHours(

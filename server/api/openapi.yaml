@@ -4391,6 +4391,7 @@ components:
       type: object
       required:
         - id
+        - companyId
         - name
         - companyName
         - phone
@@ -4401,6 +4402,8 @@ components:
         - version
       properties:
         id:
+          $ref: '#/components/schemas/Id'
+        companyId:
           $ref: '#/components/schemas/Id'
         name:
           type: string
@@ -5542,6 +5545,7 @@ components:
       type: object
       required:
         - id
+        - quoteId
         - description
         - quantity
         - unitPrice
@@ -5550,6 +5554,8 @@ components:
         - sortOrder
       properties:
         id:
+          $ref: '#/components/schemas/Id'
+        quoteId:
           $ref: '#/components/schemas/Id'
         description:
           type: string

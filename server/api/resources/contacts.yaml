@@ -140,9 +140,21 @@ components:
     Contact:
       type: object
       required:
-        [id, name, companyName, phone, email, address, type, createdAt, version]
+        [
+          id,
+          companyId,
+          name,
+          companyName,
+          phone,
+          email,
+          address,
+          type,
+          createdAt,
+          version,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
+        companyId: {$ref: '#/components/schemas/Id'}
         name: {type: string}
         companyName: {type: string}
         phone: {type: string}

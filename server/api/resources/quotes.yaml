@@ -168,9 +168,19 @@ components:
     QuoteLine:
       type: object
       required:
-        [id, description, quantity, unitPrice, taxRate, lineTotal, sortOrder]
+        [
+          id,
+          quoteId,
+          description,
+          quantity,
+          unitPrice,
+          taxRate,
+          lineTotal,
+          sortOrder,
+        ]
       properties:
         id: {$ref: '#/components/schemas/Id'}
+        quoteId: {$ref: '#/components/schemas/Id'}
         description: {type: string}
         quantity: {$ref: '#/components/schemas/Quantity'}
         unitPrice: {$ref: '#/components/schemas/Money'}

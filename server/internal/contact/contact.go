@@ -97,6 +97,7 @@ func selectWorkOrderIDs(tx *gorm.DB, contactID uuid.UUID) *gorm.DB {
 func ToResponse(contact model.Contact) openapi.Contact {
 	return openapi.Contact{
 		ID:          contact.ID,
+		CompanyID:   contact.CompanyID,
 		Name:        contact.Name,
 		CompanyName: contact.CompanyName,
 		Phone:       contact.Phone,

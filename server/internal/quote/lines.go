@@ -81,6 +81,7 @@ func replaceLines(tx *gorm.DB, quote model.Quote, lines []model.QuoteLine) error
 func toLineResponse(line model.QuoteLine) openapi.QuoteLine {
 	return openapi.QuoteLine{
 		ID:          line.ID,
+		QuoteID:     line.QuoteID,
 		Description: line.Description,
 		Quantity:    line.Quantity.String(),
 		UnitPrice:   money.Format(line.UnitPrice),

@@ -69,6 +69,15 @@ func TestTickCountsAfterTheAssignmentWasCancelled(t *testing.T) {
 	assert.True(t, f.listItems()[0].Done)
 }
 
+func TestTickCountsAfterTheWorkOrderWasArchived(t *testing.T) {
+	f := newFixture(t)
+	f.Office.Delete("/work-orders/" + f.workOrder.ID.String()).RequireStatus(http.StatusOK)
+
+	f.sendTick(f.Field, f.buildTick(true, "10:00"))
+
+	assert.True(t, f.listItems()[0].Done)
+}
+
 func TestTickOfARemovedStepIsDropped(t *testing.T) {
 	f := newFixture(t)
 	f.saveSteps(2, f.fix).RequireStatus(http.StatusOK)

@@ -44,6 +44,16 @@ func TestUnapprovedEntryEarlierInTheWeekIsNotCountedInTheRange(t *testing.T) {
 	assert.Zero(t, f.getRow("2026-06-11", periodTo).UnapprovedEntryCount)
 }
 
+func TestActivityIsPaidLikeAWorkOrder(t *testing.T) {
+	f := newFixture(t)
+	f.addEntry(8, "07:00", "15:00")
+	f.addEntry(8, "15:00", "16:00", func(entry *model.TimeEntry) { entry.WorkOrderID, entry.Activity = nil, new(model.Activity("travel")) })
+
+	row := f.getRow(periodFrom, periodTo)
+
+	assert.Equal(t, []string{"160.00", "30.00"}, []string{*row.RegularPay, *row.OvertimePay})
+}
+
 func TestDeletedEntryIsNotPaid(t *testing.T) {
 	f := newFixture(t)
 	entry := f.addEntry(8, "08:00", "12:00")

@@ -64,6 +64,16 @@ func TestUpdateAndPhotoOfACancelledJobAreKept(t *testing.T) {
 	assert.Len(t, getUpdate(f.Office, update).PhotoUrls, 1)
 }
 
+func TestUpdateAndPhotoOfAnArchivedProjectAreKept(t *testing.T) {
+	f := newFixture(t)
+	f.Admin.Delete("/projects/" + f.workOrder.ProjectID.String()).RequireStatus(http.StatusOK)
+
+	update := f.createUpdate(f.Field, nil)
+	uploadPhoto(f.Field, update, uuid.New()).RequireStatus(http.StatusCreated)
+
+	assert.Len(t, getUpdate(f.Office, update).PhotoUrls, 1)
+}
+
 func (f fixture) createMixedFeed() {
 	f.createUpdate(f.Office, testserver.JSON{"text": "own"})
 	f.createUpdate(f.Office, testserver.JSON{"text": "sibling", "workOrderId": f.createSiblingWorkOrder().ID})

@@ -41,7 +41,11 @@ func CreateEmptyDatabase(t testing.TB) string {
 func createDatabase(t testing.TB, templateName string) string {
 	t.Helper()
 	name := "crewsquare_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, executeOnServer("CREATE DATABASE "+name+" TEMPLATE "+templateName))
+	require.NoError(t, executeOnServer(
+		"CREATE DATABASE "+name+" TEMPLATE "+templateName,
+		// No company is in this zone, so a query that reads a date in the database's zone fails its test.
+		"ALTER DATABASE "+name+" SET timezone = 'Pacific/Chatham'",
+	))
 	t.Cleanup(func() { require.NoError(t, executeOnServer("DROP DATABASE "+name+" WITH (FORCE)")) })
 	return buildDatabaseURL(name)
 }

@@ -40,6 +40,16 @@ func TestAdminEditShowsWhoAndWhy(t *testing.T) {
 	assert.Equal(t, []string{"Ada Admin changed your time on Mon Jun 15: Left early"}, f.Field.ListNoticeTexts())
 }
 
+func TestApprovedEntryStaysApprovedAfterAnAdminsEdit(t *testing.T) {
+	f := newFixture(t)
+	timerID := f.recordTimer("08:00", "11:00")
+	f.approveEntry(timerID)
+
+	f.setEndAsAdmin(timerID, "10:00")
+
+	f.requireEntries("08:00-10:00 approved")
+}
+
 func TestStaleEditGetsTheCurrentEntry(t *testing.T) {
 	f := newFixture(t)
 	entryID := f.addManualEntry("08:00", "11:00")

@@ -108,6 +108,14 @@ func TestSkewedClockFlagsTheTimer(t *testing.T) {
 	}
 }
 
+func TestStartSentFromASkewedClockFlagsTheTimer(t *testing.T) {
+	f := newFixture(t)
+
+	f.startTimer("08:00", JSON{"sentAt": toInstant("11:54")})
+
+	f.requireEntries("08:00- running clock_skew")
+}
+
 func TestReplayFromASkewedClockAddsNoFlag(t *testing.T) {
 	f := newFixture(t)
 	timerID := f.recordTimer("08:00", "11:00")

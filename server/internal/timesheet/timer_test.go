@@ -128,6 +128,15 @@ func TestOfficeUserTracksAnyWorkOrderWithoutAFlag(t *testing.T) {
 	assert.Empty(t, f.getEntry(timerID).Flags)
 }
 
+func TestTimeOnAnArchivedWorkOrderIsKept(t *testing.T) {
+	f := newFixture(t)
+	f.Admin.Delete("/work-orders/" + f.workOrder.ID.String()).RequireStatus(http.StatusOK)
+
+	f.recordTimer("08:00", "11:00")
+
+	f.requireEntries("08:00-11:00 submitted")
+}
+
 func TestFieldUserCannotTrackAWorkOrderThatWasNeverTheirs(t *testing.T) {
 	f := newFixture(t)
 

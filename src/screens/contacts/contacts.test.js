@@ -1,5 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildContact, buildRequirement} from '../../../dev/fakeServer/contacts';
+import {buildProject} from '../../../dev/fakeServer/projects';
+import {buildQuote} from '../../../dev/fakeServer/quotes';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {
   enterText,
@@ -8,7 +10,10 @@ import {
 } from '../../../dev/jest/renderScreen';
 import {createTestPhone} from '../../../dev/jest/testPhone';
 
-const openApp = async (link, {signInAs = 'office', contact} = {}) => {
+const openApp = async (
+  link,
+  {signInAs = 'office', contact, editDatabase} = {},
+) => {
   const phone = createTestPhone();
   phone.server.db.contacts.push(
     buildContact(contact),
@@ -20,6 +25,7 @@ const openApp = async (link, {signInAs = 'office', contact} = {}) => {
     }),
   );
   phone.server.db.requirements.push(buildRequirement());
+  editDatabase?.(phone.server.db);
   await renderApp(phone, {signInAs, link});
   return phone;
 };
@@ -43,6 +49,28 @@ describe('Contacts', () => {
 
     expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
     expect(screen.queryByText('Cascade Glass')).toBeNull();
+  });
+
+  test('saves every field of a new contact', async () => {
+    const {server} = await openApp('contacts');
+    await pressButton('Add contact');
+
+    await enterText('Name', 'Erik Lindqvist');
+    await enterText('Company', 'Lindqvist Bakery');
+    await enterText('Phone', '555 0156');
+    await enterText('Email', 'erik@example.com');
+    await enterText('Address', '840 SE Division St');
+    await pressByRole('radio', 'Supplier');
+    await pressButton('Save');
+
+    expect(server.db.contacts.at(-1)).toMatchObject({
+      name: 'Erik Lindqvist',
+      companyName: 'Lindqvist Bakery',
+      phone: '555 0156',
+      email: 'erik@example.com',
+      address: '840 SE Division St',
+      type: 'supplier',
+    });
   });
 
   test('warns of a likely duplicate', async () => {
@@ -117,6 +145,29 @@ describe('an offline edit of a contact that someone else changed', () => {
 });
 
 describe('Contact detail', () => {
+  test('lists the contact’s quotes', async () => {
+    const {server} = await openApp('contacts/dana', {
+      editDatabase: db => db.quotes.push(buildQuote()),
+    });
+
+    expect(screen.getByRole('button', {name: /Q-0001/})).toBeOnTheScreen();
+    expect(server.getRequests('GET /quotes')[0].query.contactId).toBe('dana');
+  });
+
+  test('lists only the contact’s projects', async () => {
+    const projects = [
+      buildProject({contactId: 'dana'}),
+      buildProject({id: 'other', contactId: 'glass', name: 'Showroom'}),
+    ];
+
+    await openApp('contacts/dana', {
+      editDatabase: db => db.projects.push(...projects),
+    });
+
+    expect(screen.getByText('Alder Street kitchen')).toBeOnTheScreen();
+    expect(screen.queryByText('Showroom')).toBeNull();
+  });
+
   test.each([
     ['Call', 'openUrl', 'tel:5035550142'],
     ['Email', 'openUrl', 'mailto:dana@example.com'],
@@ -214,60 +265,5 @@ describe('Contact detail', () => {
       {description: 'Glass panel', quantity: '2', taxRate: '0.1'},
     ]);
     expect(await screen.findByText(/1 item has no price/)).toBeOnTheScreen();
-  });
-});
-
-describe('Import', () => {
-  const openAddressBook = async result => {
-    const {device} = await openApp('contacts');
-    device.addressBook.readContacts.mockResolvedValue(result);
-    await pressButton('More actions');
-    await pressButton('Import from address book');
-  };
-
-  test('fills the form from one address book entry', async () => {
-    await openAddressBook({
-      status: 'granted',
-      contacts: [buildContact({id: '7', name: 'Hana Sato'})],
-    });
-
-    await pressByRole('checkbox', /Hana Sato/);
-    await pressButton('Continue with 1');
-
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
-      'Hana Sato',
-    );
-  });
-
-  test('links to Settings when the address book is denied', async () => {
-    await openAddressBook({status: 'denied', contacts: []});
-
-    expect(
-      await screen.findByRole('button', {name: 'Open Settings'}),
-    ).toBeOnTheScreen();
-  });
-
-  test('names the line that makes a file unreadable', async () => {
-    const {device, server} = await openApp('contacts');
-    const file = {path: 'outbox/list.csv', name: 'list.csv', type: 'text/csv'};
-    await device.fileStore.writeText(file.path, 'Name');
-    device.documentPicker.pickFiles.mockResolvedValue({
-      status: 'picked',
-      files: [file],
-    });
-    server.failNext('POST /contacts/import', {
-      status: 422,
-      code: 'invalid_input',
-      errors: [{field: 'file', code: 'csv_unclosed_quote'}],
-      lineNumber: 7,
-    });
-
-    await pressButton('More actions');
-    await pressButton('Import a CSV file');
-    await pressButton('Choose a file');
-
-    expect(
-      await screen.findByText(/Line 7 has a quotation mark/),
-    ).toBeOnTheScreen();
   });
 });

@@ -77,6 +77,14 @@ test('sends the name, the strokes and the version on screen', async () => {
   ]);
 });
 
+test('returns to the job after saving', async () => {
+  await openSignature();
+
+  await signAndSave();
+
+  expect(screen.getByRole('button', {name: 'Start'})).toBeVisible();
+});
+
 test('needs a name and a stroke', async () => {
   await openSignature();
 

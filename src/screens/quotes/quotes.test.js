@@ -46,6 +46,15 @@ describe('Quotes', () => {
     expect(await screen.findByText('No accepted quotes')).toBeOnTheScreen();
   });
 
+  test('records that a sent quote was declined', async () => {
+    const {server} = await openQuote({status: 'sent'});
+
+    await pressButton('Declined');
+    await pressButton('Mark as declined');
+
+    expect(server.db.quotes[0].status).toBe('declined');
+  });
+
   test('starts a quote for a contact added in the picker', async () => {
     const {server} = await openQuote({}, {link: 'quotes'});
     await pressButton('New quote');
@@ -69,6 +78,19 @@ describe('Line editor', () => {
     await enterText('Unit price', '10,50');
 
     expect(screen.getByText('$341.55')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Quantity', '0', 'Enter more than 0.'],
+    ['Unit price', '-1', 'Enter 0 or more.'],
+  ])('refuses a %s of %s', async (label, text, expectedMessage) => {
+    await openQuote();
+    await pressButton(/^Glass panel/);
+
+    await enterText(label, text);
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('takes the price and tax of a suggestion', async () => {

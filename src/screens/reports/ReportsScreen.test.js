@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Rect} from 'react-native-svg';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
 import {
@@ -37,6 +38,20 @@ test('shows the current pay period with each employee’s hours and pay', async 
   expect(
     screen.getAllByRole('button', {name: /Felix Grant/}).at(-1),
   ).toHaveTextContent(/\$1,320\.00Assigned36hWorked40hRegular32hOvertime8h/);
+});
+
+test('draws worked, regular and assigned time on one scale', async () => {
+  await openReports();
+
+  const bar = screen.getByRole('button', {name: /40h of 36h/});
+  // The rectangles before these are the bar's clip path and track.
+  const [worked, regular, assigned] = within(bar)
+    .UNSAFE_getAllByType(Rect)
+    .slice(-3)
+    .map(({props}) => parseFloat(props.x ?? props.width));
+
+  expect(regular / worked).toBeCloseTo(32 / 40);
+  expect(assigned / worked).toBeCloseTo(36 / 40);
 });
 
 test('an office user sees assigned time in place of pay, and cannot close', async () => {

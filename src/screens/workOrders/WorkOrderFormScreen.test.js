@@ -8,6 +8,7 @@ import {addOutboxFile} from '../../../dev/jest/fakeDevice';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {
   enterText,
+  pickInstant,
   pressButton,
   pressByRole,
 } from '../../../dev/jest/renderScreen';
@@ -60,6 +61,15 @@ test('defaults to tomorrow’s working day at the project’s site', async () =>
     plannedEnd: '2027-01-13T00:00:00Z',
     estimatedHours: 8,
   });
+});
+
+test('refuses a planned end at the planned start', async () => {
+  const phone = await openNewForm();
+
+  await pickInstant(/^Planned end time/, '2027-01-12T16:00:00Z');
+
+  expect(await saveWorkOrder(phone)).toBeUndefined();
+  expect(screen.getByText(/after the start/)).toBeOnTheScreen();
 });
 
 test('saves the checklist without its blank steps', async () => {

@@ -1,0 +1,63 @@
+import {screen} from '@testing-library/react-native';
+import {buildContact} from '../../../dev/fakeServer/contacts';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
+import {createTestPhone} from '../../../dev/jest/testPhone';
+
+const openContacts = async () => {
+  const phone = createTestPhone();
+  phone.server.db.contacts.push(buildContact());
+  await renderApp(phone, {signInAs: 'office', link: 'contacts'});
+  return phone;
+};
+
+const openAddressBook = async result => {
+  const {device} = await openContacts();
+  device.addressBook.readContacts.mockResolvedValue(result);
+  await pressButton('More actions');
+  await pressButton('Import from address book');
+};
+
+test('fills the form from one address book entry', async () => {
+  await openAddressBook({
+    status: 'granted',
+    contacts: [buildContact({id: '7', name: 'Hana Sato'})],
+  });
+
+  await pressByRole('checkbox', /Hana Sato/);
+  await pressButton('Continue with 1');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Hana Sato');
+});
+
+test('links to Settings when the address book is denied', async () => {
+  await openAddressBook({status: 'denied', contacts: []});
+
+  expect(
+    await screen.findByRole('button', {name: 'Open Settings'}),
+  ).toBeOnTheScreen();
+});
+
+test('names the line that makes a file unreadable', async () => {
+  const {device, server} = await openContacts();
+  const file = {path: 'outbox/list.csv', name: 'list.csv', type: 'text/csv'};
+  await device.fileStore.writeText(file.path, 'Name');
+  device.documentPicker.pickFiles.mockResolvedValue({
+    status: 'picked',
+    files: [file],
+  });
+  server.failNext('POST /contacts/import', {
+    status: 422,
+    code: 'invalid_input',
+    errors: [{field: 'file', code: 'csv_unclosed_quote'}],
+    lineNumber: 7,
+  });
+
+  await pressButton('More actions');
+  await pressButton('Import a CSV file');
+  await pressButton('Choose a file');
+
+  expect(
+    await screen.findByText(/Line 7 has a quotation mark/),
+  ).toBeOnTheScreen();
+});

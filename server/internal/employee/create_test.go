@@ -76,3 +76,19 @@ func TestCreateRefusesAnActiveEmployeesEmailInAnyCase(t *testing.T) {
 
 	server.CreateCompany().Admin.Post("/employees", body).RequireProblem(http.StatusConflict, "email_taken")
 }
+
+func TestCreateRefusesAnActiveEmployeesSignInID(t *testing.T) {
+	server := testserver.New(t)
+	body := buildEmployeeBody()
+	body["authSubject"] = server.CreateCompany().Field.AuthSubject
+
+	server.CreateCompany().Admin.Post("/employees", body).RequireProblem(http.StatusConflict, "auth_subject_taken")
+}
+
+func TestCreateAcceptsAnInactiveEmployeesEmailAndSignInID(t *testing.T) {
+	company, body := testserver.New(t).CreateCompany(), buildEmployeeBody()
+	company.Admin.Patch("/employees/"+company.Field.ID.String(), testserver.JSON{"version": 1, "active": false}).RequireStatus(http.StatusOK)
+	body["email"], body["authSubject"] = company.Field.Email, company.Field.AuthSubject
+
+	company.Admin.Post("/employees", body).RequireStatus(http.StatusCreated)
+}

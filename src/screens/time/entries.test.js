@@ -209,6 +209,20 @@ describe('an own entry', () => {
     expect(await screen.findByText('No time yet this week')).toBeOnTheScreen();
   });
 
+  test('is deleted offline, and says so when it is sent', async () => {
+    await openEntry({});
+    await phone.setOffline(true);
+    await pressButton('Delete');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong day');
+    await pressButton('Delete entry');
+
+    await phone.setOffline(false);
+
+    expect(server.getRequests('DELETE /time-entries/:id')).toMatchObject([
+      {query: {isOffline: 'true'}},
+    ]);
+  });
+
   test.each([
     [{status: 'approved'}, /This time is approved/],
     [{isLocked: true}, /That pay period is closed/],

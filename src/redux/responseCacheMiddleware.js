@@ -1,10 +1,6 @@
 import {isFulfilled, isPending, isRejectedWithValue} from '@reduxjs/toolkit';
 import {api} from '~services/api';
-import {
-  responseReceived,
-  responseRevoked,
-  selectCachedJson,
-} from './slices/responseCacheSlice';
+import {getCacheSlice} from './slices/responseCacheSlice';
 import {syncedEndpoints} from './syncedSlices';
 
 const REVOKING_STATUSES = [403, 404];
@@ -15,7 +11,10 @@ const isCacheableQuery = action =>
 
 const preloadQuery = ({dispatch, getState}, query) => {
   const {endpointName, originalArgs: arg, queryCacheKey} = query;
-  const json = selectCachedJson(getState(), queryCacheKey);
+  const json = getCacheSlice(endpointName).selectors.selectJson(
+    getState(),
+    queryCacheKey,
+  );
   const {data} = api.endpoints[endpointName].select(arg)(getState());
   if (json && data === undefined) {
     const entry = {endpointName, arg, value: JSON.parse(json)};
@@ -33,7 +32,9 @@ export const responseCacheMiddleware = store => next => action => {
   if (!isCacheableQuery(action)) {
     return result;
   }
-  const key = action.meta.arg.queryCacheKey;
+  const {endpointName, queryCacheKey: key} = action.meta.arg;
+  const {responseReceived, responseRevoked} =
+    getCacheSlice(endpointName).actions;
   if (isPending(action)) {
     preloadQuery(store, action.meta.arg);
   } else if (isFulfilled(action) && action.payload !== undefined) {

@@ -1,3 +1,5 @@
+import {scheduleApi} from '~services/scheduleService';
+import {buildAssignment} from '../../dev/fakeServer/schedule';
 import {
   addNoteRoutes,
   noteApi,
@@ -99,6 +101,32 @@ test('evicts the oldest responses past the size cap', async () => {
 
   expect((await loadNotes({search: 'oldest'})).data).toBeUndefined();
   expect((await loadNotes({search: 'newest'})).data).toBeDefined();
+});
+
+describe('a calendar week of 1.5 million characters', () => {
+  const loadWeek = () =>
+    app.dispatch(
+      scheduleApi.endpoints.getCalendar.initiate({
+        from: '2027-01-11',
+        to: '2027-01-17',
+      }),
+    );
+
+  beforeEach(async () => {
+    phone.server.db.assignments.push(
+      buildAssignment({address: 'x'.repeat(1_500_000)}),
+    );
+    await loadWeek();
+    await restartOffline();
+  });
+
+  test('is there offline after a restart', async () => {
+    expect((await loadWeek()).data.assignments).toHaveLength(1);
+  });
+
+  test('evicts no other response', async () => {
+    expect((await loadNotes()).data).toBeDefined();
+  });
 });
 
 test.each([

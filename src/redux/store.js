@@ -14,8 +14,9 @@ import {
 import {notificationsSlice} from './slices/notificationsSlice';
 import {pendingActionsSlice} from './slices/pendingActionsSlice';
 import {preferencesSlice} from './slices/preferencesSlice';
-import {responseCacheSlice} from './slices/responseCacheSlice';
+import {responseCacheSlices} from './slices/responseCacheSlice';
 import {sessionSlice} from './slices/sessionSlice';
+import {topicsSlice} from './slices/topicsSlice';
 import {startStore} from './startStore';
 import {syncedSlices} from './syncedSlices';
 import {expireSession} from './thunks/session';
@@ -26,8 +27,9 @@ const SLICES = [
   notificationsSlice,
   pendingActionsSlice,
   preferencesSlice,
-  responseCacheSlice,
   sessionSlice,
+  topicsSlice,
+  ...responseCacheSlices,
   ...syncedSlices,
 ];
 

@@ -11,19 +11,20 @@ const ASSIGNMENT_TOPICS = [
   'projects',
   'employees',
 ];
-const LOAD_TOPICS = [...ASSIGNMENT_TOPICS, 'timeOff', 'timeEntries', 'company'];
+const CALENDAR_TOPICS = [...ASSIGNMENT_TOPICS, 'timeOff', 'company'];
 
 export const scheduleApi = api.injectEndpoints({
   endpoints: builder => ({
     /** @returns {Schemas['Calendar']} */
     getCalendar: builder.query({
       query: params => ({url: '/calendar', params}),
-      providesTags: LOAD_TOPICS,
+      // Every timer changes `timeEntries`, so useCalendar follows it only in view.
+      providesTags: CALENDAR_TOPICS,
     }),
     /** @param {Schemas['AvailabilityQuery']} data */
     getAvailability: builder.query({
       query: data => ({method: 'POST', url: '/availability', data}),
-      providesTags: LOAD_TOPICS,
+      providesTags: [...CALENDAR_TOPICS, 'timeEntries'],
     }),
     /** @returns {Schemas['AssignmentList']} */
     listAssignments: builder.query({

@@ -8,8 +8,8 @@ function getResult(request) {
 }
 
 /** Opens the IndexedDB store of `{path, blob}` records. */
-export async function openBlobDatabase() {
-  const request = indexedDB.open('preview');
+export async function openBlobDatabase(name = 'preview') {
+  const request = indexedDB.open(name);
   request.onupgradeneeded = () =>
     request.result.createObjectStore(STORE_NAME, {keyPath: 'path'});
   const database = await getResult(request);
@@ -17,6 +17,7 @@ export async function openBlobDatabase() {
     database.transaction(STORE_NAME, 'readwrite').objectStore(STORE_NAME);
 
   return {
+    get: path => getResult(getStore().get(path)),
     getAll: () => getResult(getStore().getAll()),
     put: record => getResult(getStore().put(record)),
     delete: path => getResult(getStore().delete(path)),

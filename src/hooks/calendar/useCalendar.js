@@ -1,14 +1,30 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {buildCalendarRows} from '~domain/calendarRows';
 import {addDays, getToday, listWeekDates} from '~domain/localDate';
 import useCompany from '~hooks/useCompany';
 import useIsTablet from '~hooks/useIsTablet';
 import useNow from '~hooks/useNow';
+import useRefetchInView from '~hooks/useRefetchInView';
 import {
   scheduleApi,
   useListWorkOrdersToScheduleQuery,
 } from '~services/scheduleService';
 import useCalendarWeek, {getWeekRange} from './useCalendarWeek';
+
+// A notice turns undelivered by time passing, which no live event announces.
+const DELIVERY_POLLING_INTERVAL_MS = 15_000;
+
+const useDeliveryPolling = ({data, refetch}) => {
+  const isPolling =
+    useIsFocused() &&
+    data?.serverAssignments.some(({delivery}) => delivery === 'pending');
+  useEffect(() => {
+    const interval =
+      isPolling && setInterval(refetch, DELIVERY_POLLING_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [isPolling, refetch]);
+};
 
 /**
  * The Calendar's position, filter and rows. A new `params` object, {date?,
@@ -39,6 +55,8 @@ const useCalendar = params => {
 
   const date = position.date ?? today;
   const query = useCalendarWeek(date);
+  useRefetchInView(query, 'timeEntries');
+  useDeliveryPolling(query);
   const {from: weekStart} = getWeekRange(date, periodAnchor);
   const dates = useMemo(
     () => listWeekDates(weekStart, periodAnchor),

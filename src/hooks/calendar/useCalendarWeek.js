@@ -1,13 +1,10 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {isCancelled} from '~domain/assignments';
 import {addDays, getWeekStart} from '~domain/localDate';
 import useCompany from '~hooks/useCompany';
 import {useGetCalendarQuery} from '~services/scheduleService';
-import {getQueryData} from '~utils/queryResult';
+import {getQueryData, withCurrentData} from '~utils/queryResult';
 import useQueuedAssignments from './useQueuedAssignments';
-
-// A notice turns undelivered by time passing, which no live event announces.
-const DELIVERY_POLLING_INTERVAL_MS = 15_000;
 
 export const getWeekRange = (date, periodAnchor) => {
   const from = getWeekStart(date, periodAnchor);
@@ -20,23 +17,9 @@ export const getWeekRange = (date, periodAnchor) => {
  */
 const useCalendarWeek = (date, {skip = false} = {}) => {
   const {periodAnchor} = useCompany();
-  const [isPolling, setIsPolling] = useState(false);
-  const {currentData, error, refetch} = useGetCalendarQuery(
-    getWeekRange(date, periodAnchor),
-    {
-      skip,
-      pollingInterval: isPolling ? DELIVERY_POLLING_INTERVAL_MS : 0,
-    },
-  );
-  const calendar = getQueryData({data: currentData, error});
+  const query = useGetCalendarQuery(getWeekRange(date, periodAnchor), {skip});
+  const calendar = getQueryData(withCurrentData(query));
   const assignments = useQueuedAssignments(calendar?.assignments);
-
-  const hasPendingNotice = Boolean(
-    calendar?.assignments.some(({delivery}) => delivery === 'pending'),
-  );
-  if (hasPendingNotice !== isPolling) {
-    setIsPolling(hasPendingNotice);
-  }
 
   const data = useMemo(
     () =>
@@ -47,7 +30,8 @@ const useCalendarWeek = (date, {skip = false} = {}) => {
       },
     [calendar, assignments],
   );
-  return {data, error, refetch};
+  const {error, isFetching, startedTimeStamp, refetch} = query;
+  return {data, error, isFetching, startedTimeStamp, refetch};
 };
 
 export default useCalendarWeek;

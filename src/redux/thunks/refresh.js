@@ -7,6 +7,7 @@ import {
   selectOwnActions,
 } from '../slices/pendingActionsSlice';
 import {selectIsSignedIn} from '../slices/sessionSlice';
+import {topicsRefreshed} from '../slices/topicsSlice';
 import {syncedSlices} from '../syncedSlices';
 
 /** Removes actions from the queue, and then their files from the outbox. */
@@ -49,6 +50,7 @@ export const refreshTopics =
         action.isAccepted &&
         action.topics.every(topic => topics.includes(topic)),
     );
+    dispatch(topicsRefreshed({topics, time: Date.now()}));
     dispatch(api.util.invalidateTags(topics));
     await waitForQueries(dispatch);
     if (

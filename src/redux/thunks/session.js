@@ -9,7 +9,7 @@ import {createLocalError} from '~services/apiError';
 import {computeCodeChallenge, createRandomSecret} from '~services/pkce';
 import {arrivalsSlice} from '../slices/arrivalsSlice';
 import {notificationsSlice} from '../slices/notificationsSlice';
-import {responseCacheSlice} from '../slices/responseCacheSlice';
+import {responseCacheSlices} from '../slices/responseCacheSlice';
 import {
   accountDataErased,
   accountNotLinked,
@@ -36,7 +36,7 @@ const eraseAccountData =
     const slices = [
       arrivalsSlice,
       notificationsSlice,
-      responseCacheSlice,
+      ...responseCacheSlices,
       ...syncedSlices,
     ];
     dispatch(accountDataErased());

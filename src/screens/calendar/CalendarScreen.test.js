@@ -191,6 +191,47 @@ test('opens next week offline without having shown it', async () => {
   expect(screen.getByText('Hang doors')).toBeVisible();
 });
 
+describe('when someone starts a timer', () => {
+  const startTimer = async () => {
+    findEmployee('field').runningTimer = {};
+    await act(async () => phone.device.pushGateway.emitChange(['timeEntries']));
+    await advanceTime(1000);
+  };
+
+  beforeEach(async () => {
+    await openCalendar();
+    await advanceTime(1000);
+  });
+
+  test('shows them on the clock', async () => {
+    await startTimer();
+
+    expect(screen.getByLabelText(/^Felix Grant.*on the clock/)).toBeVisible();
+  });
+
+  test('is not refetched behind another tab', async () => {
+    await pressByRole('tab', /^Contacts/);
+    const requestCount = phone.server.getRequests('GET /calendar').length;
+
+    await startTimer();
+
+    expect(phone.server.getRequests('GET /calendar')).toHaveLength(
+      requestCount,
+    );
+  });
+
+  test('catches up on the return from another tab', async () => {
+    await pressByRole('tab', /^Contacts/);
+    await startTimer();
+
+    await pressByRole('tab', /^Calendar/);
+
+    expect(
+      await screen.findByLabelText(/^Felix Grant.*on the clock/),
+    ).toBeVisible();
+  });
+});
+
 test('denies a field user', async () => {
   await openCalendar({signInAs: 'field', link: 'calendar'});
 

@@ -19,4 +19,4 @@ async function holdOver(source, target, {isHorizontal = false} = {}) {
   });
 }
 
-module.exports = {holdOver};
+module.exports = {LONG_PRESS_MS, holdOver};

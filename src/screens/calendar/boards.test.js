@@ -106,8 +106,8 @@ describe('with 100 employees and 1,500 assignments', () => {
   });
 
   test.each([
-    ['week', TABLET_WIDTH, 'Fitter1 · Tue, Jan 12'],
-    ['day', undefined, /^Fitter2 · /],
+    ['week', TABLET_WIDTH, 'Fitter1 Doe · Tue, Jan 12'],
+    ['day', undefined, /^Fitter2 Doe · /],
   ])(
     'a drag on the %s board re-renders only the dragged block',
     async (_, width, expectedTarget) => {

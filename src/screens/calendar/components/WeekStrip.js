@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {IconButton} from '~components';
 import DayButton from '~components/calendar/DayButton';
@@ -20,11 +21,17 @@ const WeekStrip = ({dates, date, today, onSelect, onChangeWeek}) => {
   const isOnHeader = !useIsTablet();
   const stepWeek = weekCount => onChangeWeek(addDays(date, 7 * weekCount));
 
+  // The gesture's own translation starts only where it activates.
+  const startX = useSharedValue(0);
   const swipeGesture = usePanGesture({
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
-    onDeactivate: ({velocityX, translationX, canceled}) => {
-      if (!canceled) {
-        scheduleOnRN(stepWeek, (translationX || velocityX) < 0 ? 1 : -1);
+    onBegin: ({absoluteX}) => {
+      startX.value = absoluteX;
+    },
+    onDeactivate: ({absoluteX, canceled}) => {
+      const distance = absoluteX - startX.value;
+      if (!canceled && Math.abs(distance) >= SWIPE_DISTANCE) {
+        scheduleOnRN(stepWeek, distance < 0 ? 1 : -1);
       }
     },
   });

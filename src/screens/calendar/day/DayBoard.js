@@ -5,9 +5,10 @@ import {countSecondsBetween, SECONDS_PER_HOUR} from '~domain/localDate';
 import useFormat from '~hooks/useFormat';
 import useRefreshControl from '~hooks/useRefreshControl';
 import {createStyles} from '~theme';
-import {getFirstName, joinDetails} from '~utils/textFormat';
+import {joinDetails} from '~utils/textFormat';
 import DragArea from '../drag/DragArea';
-import {getEdgeOffset, LIST_WINDOW_SIZE} from '../drag/edgeScrolling';
+import {DRAG_LIST_PROPS} from '../drag/dragListProps';
+import {getEdgeOffset} from '../drag/edgeScrolling';
 import useBoardSize from '../useBoardSize';
 import ColumnHeader from './ColumnHeader';
 import DayColumn from './DayColumn';
@@ -16,6 +17,9 @@ import useDayLayout from './useDayLayout';
 import useDayScrolling from './useDayScrolling';
 
 const INITIAL_COLUMN_COUNT = 8;
+
+// Animated.FlatList takes no CellRendererComponent.
+const AnimatedFlatList = Animated.createAnimatedComponent(FlatList);
 
 /** One day on a time axis, with a column for each employee. `tray` goes below it. */
 const DayBoard = ({calendar, actions, tray}) => {
@@ -46,7 +50,7 @@ const DayBoard = ({calendar, actions, tray}) => {
       employee,
       window,
       label: joinDetails(
-        getFirstName(employee.name),
+        employee.name,
         assignment
           ? formatTimeRange(window.start, window.end)
           : formatTime(window.start),
@@ -63,17 +67,15 @@ const DayBoard = ({calendar, actions, tray}) => {
     };
   };
 
-  const scrollNearEdge = (drag, point) => {
+  const scrollNearEdge = point => {
     const offset = scrolling.getOffset();
-    const x = getEdgeOffset(drag, {
-      axis: 'x',
+    const x = getEdgeOffset({
       position: point.x,
       start: gutterWidth / 2,
       end: size.width,
       offset: offset.x,
     });
-    const y = getEdgeOffset(drag, {
-      axis: 'y',
+    const y = getEdgeOffset({
       position: point.y,
       start: headerHeight,
       end: size.height,
@@ -88,11 +90,11 @@ const DayBoard = ({calendar, actions, tray}) => {
   };
 
   const listProps = {
+    ...DRAG_LIST_PROPS,
     horizontal: true,
     data: columns,
     getItemLayout: (_, index) => spans[index],
     initialNumToRender: INITIAL_COLUMN_COUNT,
-    windowSize: LIST_WINDOW_SIZE,
     showsHorizontalScrollIndicator: false,
     bounces: false,
   };
@@ -117,6 +119,7 @@ const DayBoard = ({calendar, actions, tray}) => {
                 column={item}
                 width={spans[index].length}
                 height={headerHeight}
+                showsSurname={layout.showsSurnames}
                 onPress={actions.openEmployeeMenu}
               />
             )}
@@ -131,7 +134,7 @@ const DayBoard = ({calendar, actions, tray}) => {
           style={styles.hours}
           contentContainerStyle={styles.hoursContent}>
           <HourGutter axis={axis} width={gutterWidth} hourHeight={hourHeight} />
-          <Animated.FlatList
+          <AnimatedFlatList
             {...listProps}
             ref={scrolling.columnsRef}
             scrollEventThrottle={16}

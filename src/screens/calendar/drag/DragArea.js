@@ -9,7 +9,7 @@ import useDragController from './useDragController';
  * `grabOffset`; a `point` is relative to the area.
  *
  * @param {(drag: object, point: object) => {frame: object, label: string} | undefined} props.findTarget
- * @param {(drag: object, point: object) => void} props.scrollNearEdge Runs on every frame of a drag.
+ * @param {(point: object) => void} props.scrollNearEdge Runs on every frame of a drag.
  * @param {(item: object, target: object) => void} props.onDrop
  */
 const DragArea = ({children, ...handlers}) => {

@@ -36,7 +36,7 @@ const useDragController = ({areaRef, previewRef, handlers}) => {
       const point = pointer.value;
       previewRef.current.showTarget(findTarget(point));
       if (drag.hasMoved) {
-        handlersRef.current.scrollNearEdge(drag, toAreaPoint(point));
+        handlersRef.current.scrollNearEdge(toAreaPoint(point));
       }
     };
 
@@ -57,13 +57,7 @@ const useDragController = ({areaRef, previewRef, handlers}) => {
       startDrag: ({item, content, size, point, grabOffset}) => {
         cancelDrag();
         const interval = setInterval(trackPointer, TRACKING_INTERVAL_MS);
-        drag = {
-          item,
-          grabOffset,
-          firstPoint: point,
-          firstOffsets: {},
-          interval,
-        };
+        drag = {item, grabOffset, firstPoint: point, interval};
         previewRef.current.showContent({
           element: content,
           frame: {

@@ -7,10 +7,11 @@ import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import useRefreshControl from '~hooks/useRefreshControl';
 import {createStyles, spacing} from '~theme';
-import {getFirstName, joinDetails} from '~utils/textFormat';
+import {joinDetails} from '~utils/textFormat';
 import GridText from '../components/GridText';
 import DragArea from '../drag/DragArea';
-import {getEdgeOffset, LIST_WINDOW_SIZE} from '../drag/edgeScrolling';
+import {DRAG_LIST_PROPS} from '../drag/dragListProps';
+import {getEdgeOffset} from '../drag/edgeScrolling';
 import useBoardSize from '../useBoardSize';
 import useWeekLayout from './useWeekLayout';
 import WeekBoardRow from './WeekBoardRow';
@@ -46,7 +47,7 @@ const WeekBoard = ({calendar, actions, tray}) => {
       employee,
       date: targetDate,
       window: assignment && moveWindowToDate(assignment, targetDate, timeZone),
-      label: joinDetails(getFirstName(employee.name), formatDay(targetDate)),
+      label: joinDetails(employee.name, formatDay(targetDate)),
       frame: {
         left: gridLeft + daySpan.offset,
         top: gridTop + rowSpan.offset,
@@ -56,9 +57,8 @@ const WeekBoard = ({calendar, actions, tray}) => {
     };
   };
 
-  const scrollNearEdge = (drag, point) => {
-    const offset = getEdgeOffset(drag, {
-      axis: 'y',
+  const scrollNearEdge = point => {
+    const offset = getEdgeOffset({
       position: point.y,
       start: headerHeight / 2,
       end: size.height,
@@ -99,12 +99,12 @@ const WeekBoard = ({calendar, actions, tray}) => {
           {dates.map(renderDayHeader)}
         </View>
         <FlatList
+          {...DRAG_LIST_PROPS}
           ref={listRef}
           testID="week-rows"
           data={rows}
           getItemLayout={(_, index) => rowSpans[index]}
           initialNumToRender={INITIAL_ROW_COUNT}
-          windowSize={LIST_WINDOW_SIZE}
           refreshControl={refreshControl}
           scrollEventThrottle={16}
           onScroll={event => {

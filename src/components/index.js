@@ -50,6 +50,7 @@ export {default as CheckboxRow} from './list/CheckboxRow';
 export {default as Group} from './list/Group';
 export {default as List} from './list/List';
 export {default as ListRow} from './list/ListRow';
+export {default as NoResults} from './list/NoResults';
 export {default as PagedList} from './list/PagedList';
 export {default as ReorderableList} from './list/ReorderableList';
 export {default as BottomSheet} from './overlay/BottomSheet';

@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import range from 'lodash-es/range';
 import {buildAssignment} from '../../../dev/fakeServer/schedule';
 import {buildWorkOrder} from '../../../dev/fakeServer/workOrders';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {
+  enterText,
   pickInstant,
   pressButton,
   pressByRole,
@@ -159,4 +161,38 @@ test('shows an assignment made offline at once, and sends it on reconnection', a
   expect(
     screen.getByLabelText(/^Fit wall units, Farah.*Delivered$/),
   ).toBeVisible();
+});
+
+test('keeps someone who was found by a search at the top of the crew', async () => {
+  db.employees.push(
+    ...range(12).map(index => ({
+      id: `${index}`,
+      name: `Fitter ${index}`,
+      role: 'field',
+      active: true,
+    })),
+  );
+  await openFromToSchedule();
+  await enterText('Search people', 'fitter 11');
+  await pickEmployee('Fitter 11');
+
+  await enterText('Search people', '');
+
+  expect(
+    screen.getAllByRole('checkbox', {name: /Fitter|Farah|Felix/})[0],
+  ).toHaveTextContent(/Fitter 11/);
+});
+
+test('searches a long To schedule list', async () => {
+  db.workOrders.push(
+    ...range(9).map(index =>
+      buildWorkOrder({id: `${index}`, title: `Snag ${index}`}),
+    ),
+  );
+  await act(async () => phone.device.pushGateway.emitChange(['workOrders']));
+  await pressButton('To schedule · 10');
+
+  await enterText('Search work orders', 'snag 7');
+
+  expect(screen.getAllByText(/^Snag/)).toHaveLength(1);
 });

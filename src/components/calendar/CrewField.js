@@ -30,7 +30,7 @@ const describeLoad = ({weekSeconds}, weekName) =>
   weekSeconds !== undefined &&
   `${weekSeconds > 0 ? formatDuration(weekSeconds) : 'No hours'} ${weekName}`;
 
-/** Picks `employeeIds` for the result of useScheduleForm. Whoever was picked at first stays on top. */
+/** Picks `employeeIds` for the result of useScheduleForm. Whoever was picked at first, or before the latest search, stays on top. */
 const CrewField = ({label, schedule: {availability, values}, isSingle}) => {
   const isThisWeek = listWeekDates(
     useToday(),
@@ -42,10 +42,15 @@ const CrewField = ({label, schedule: {availability, values}, isSingle}) => {
       availability.data?.some(({employeeId}) => ids.includes(employeeId)) ||
       'Choose who does the job.',
   });
-  const [firstIds] = useState(field.value);
+  const [pinnedIds, setPinnedIds] = useState(field.value);
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const isPicked = ({employeeId}) => field.value.includes(employeeId);
+
+  const changeSearch = text => {
+    setSearch(text);
+    setPinnedIds(field.value);
+  };
 
   const renderEmployee = item => (
     <CheckboxRow
@@ -69,7 +74,7 @@ const CrewField = ({label, schedule: {availability, values}, isSingle}) => {
   const renderList = items => {
     const matches = sortBy(
       items.filter(({name}) => matchesSearch(name, search)),
-      ({employeeId}) => !firstIds.includes(employeeId),
+      ({employeeId}) => !pinnedIds.includes(employeeId),
     );
     const shown = matches.filter(
       (item, index) => index < shownCount || isPicked(item),
@@ -80,7 +85,7 @@ const CrewField = ({label, schedule: {availability, values}, isSingle}) => {
           <SearchField
             label="Search people"
             value={search}
-            onChange={setSearch}
+            onChange={changeSearch}
           />
         )}
         {matches.length === 0 && <Text variant="caption">Nobody matches.</Text>}

@@ -1,5 +1,6 @@
 import {ScrollView} from 'react-native';
 import {createStyles} from '~theme';
+import {formatNumber} from '~utils/numberFormat';
 import Chip from './Chip';
 
 /** One choice of `options` ({value, label, count?}), scrolling to the screen's edges. */
@@ -21,7 +22,9 @@ const FilterChips = ({label = 'Filter', options, value, onChange}) => {
           role="radio"
           aria-checked={option.value === value}
           label={
-            option.count ? `${option.label} ${option.count}` : option.label
+            option.count
+              ? `${option.label} ${formatNumber(option.count)}`
+              : option.label
           }
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,13 +1,12 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {ActivityIndicator} from 'react-native';
 import {useTheme} from '~theme';
 import {getErrorMessage} from '~utils/errorMessages';
 import {getQueryData} from '~utils/queryResult';
 import Banner from '../common/Banner';
-import EmptyState from '../screen/EmptyState';
 import ErrorState from '../screen/ErrorState';
 import Skeleton from '../screen/Skeleton';
 import List from './List';
+import NoResults from './NoResults';
 
 /**
  * A List of a usePagedQuery result, or of a query for {items} or an array, with
@@ -35,15 +34,7 @@ const PagedList = ({
         <Skeleton variant={isGrouped ? 'rows' : 'cards'} />
       );
     }
-    return search?.trim() ? (
-      <EmptyState
-        icon={SearchX}
-        title="No results"
-        message={`Nothing matches “${search.trim()}”. Check the spelling, or try fewer words.`}
-      />
-    ) : (
-      empty
-    );
+    return search?.trim() ? <NoResults search={search} /> : empty;
   };
 
   const renderFooter = () => {

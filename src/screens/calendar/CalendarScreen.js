@@ -84,6 +84,7 @@ const CalendarScreen = ({route}) => {
           view === 'day' ? 'time' : 'day'
         }`}
         onPress={workOrder => actions.assign({workOrder})}
+        onShowAll={actions.openToSchedule}
       />
     );
     return <Board calendar={calendar} actions={actions} tray={tray} />;

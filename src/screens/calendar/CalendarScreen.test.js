@@ -123,6 +123,14 @@ test('shows office staff only in a week that involves them', async () => {
   expect(screen.queryByText('Alice')).toBeNull();
 });
 
+test('adds surnames to the day’s columns when two people share a first name', async () => {
+  findEmployee('field2').name = 'Felix Idris';
+  await openCalendar();
+
+  expect(screen.getByText('Grant')).toBeVisible();
+  expect(screen.getByText('Idris')).toBeVisible();
+});
+
 test('filters by person', async () => {
   await openCalendar();
 

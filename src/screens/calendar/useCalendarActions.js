@@ -25,6 +25,7 @@ const listProjectOptions = assignments =>
   sortBy(uniqBy(assignments, 'projectId'), 'projectName').map(assignment => ({
     value: assignment.projectId,
     label: assignment.projectName,
+    subtitle: assignment.address,
   }));
 
 /** Returns what the Calendar's controls and boards can do. `calendar` is the result of useCalendar. */

@@ -3,11 +3,14 @@ import {FlatList, View} from 'react-native';
 import {Card, Icon, SectionHeader, Stack, Text} from '~components';
 import useFormat from '~hooks/useFormat';
 import {createStyles} from '~theme';
+import {formatNumber} from '~utils/numberFormat';
 import {describeWorkOrder} from '~utils/scheduleFormat';
 import Draggable from '../drag/Draggable';
 
+const VISIBLE_CARD_COUNT = 3;
+
 /** The open work orders below a tablet's board, to drag onto it or tap. */
-const ToScheduleTray = ({workOrders, hint, onPress}) => {
+const ToScheduleTray = ({workOrders, hint, onPress, onShowAll}) => {
   const styles = useStyles();
   const format = useFormat();
 
@@ -37,6 +40,12 @@ const ToScheduleTray = ({workOrders, hint, onPress}) => {
       <SectionHeader
         title="To schedule"
         detail={workOrders.length > 0 ? hint : 'Every work order has a crew'}
+        action={
+          workOrders.length > VISIBLE_CARD_COUNT && {
+            label: `See all ${formatNumber(workOrders.length)}`,
+            onPress: onShowAll,
+          }
+        }
         style={styles.header}
       />
       <FlatList

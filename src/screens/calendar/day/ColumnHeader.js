@@ -15,8 +15,15 @@ const describeLoad = ({timeOff, loadSeconds}) => {
   return loadSeconds > 0 ? formatDuration(loadSeconds) : 'Free';
 };
 
-const ColumnHeader = ({column: {employee, day}, width, height, onPress}) => {
+const ColumnHeader = ({
+  column: {employee, day},
+  width,
+  height,
+  showsSurname,
+  onPress,
+}) => {
   const styles = useStyles();
+  const firstName = getFirstName(employee.name);
   const load = describeLoad(day);
   const hasOvertime = day.overtimeSeconds > 0;
 
@@ -27,7 +34,12 @@ const ColumnHeader = ({column: {employee, day}, width, height, onPress}) => {
       style={[styles.header, {width, height}]}>
       <EmployeeAvatar employee={employee} size={30} />
       <View style={styles.texts}>
-        <GridText variant="label">{getFirstName(employee.name)}</GridText>
+        <GridText variant="label">{firstName}</GridText>
+        {showsSurname && (
+          <GridText color="text">
+            {employee.name.replace(firstName, '').trim()}
+          </GridText>
+        )}
         <Row gap="xs">
           <GridText color={hasOvertime ? 'warning' : undefined}>
             {load}

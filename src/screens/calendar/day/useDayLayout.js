@@ -1,8 +1,10 @@
 import maxBy from 'lodash-es/maxBy';
 import sum from 'lodash-es/sum';
+import uniqBy from 'lodash-es/uniqBy';
 import {useMemo} from 'react';
 import {buildDayAxis, buildSpans, layOutBlocks} from '~domain/calendarLayout';
 import useCompany from '~hooks/useCompany';
+import {getFirstName} from '~utils/textFormat';
 import useGridScale from '../useGridScale';
 import {
   GUTTER_WIDTH,
@@ -11,6 +13,7 @@ import {
   MIN_BLOCK_HOURS,
   MIN_COLUMN_WIDTH,
   MIN_LANE_WIDTH,
+  SURNAME_HEIGHT,
 } from './dayMetrics';
 
 /** Returns the day's axis, one column for each row with its span, and the scaled sizes. */
@@ -33,12 +36,17 @@ const useDayLayout = (rows, date, boardWidth) => {
       ),
     );
     const stretch = Math.max(1, (boardWidth - gutterWidth) / sum(minWidths));
+    // First names alone head the columns until two people share one.
+    const showsSurnames =
+      uniqBy(rows, row => getFirstName(row.employee.name)).length < rows.length;
     return {
       axis,
       columns,
       spans: buildSpans(minWidths.map(width => width * stretch)),
       gutterWidth,
-      headerHeight: HEADER_HEIGHT * scale,
+      showsSurnames,
+      headerHeight:
+        (HEADER_HEIGHT + (showsSurnames ? SURNAME_HEIGHT : 0)) * scale,
       hourHeight: HOUR_HEIGHT * scale,
     };
   }, [rows, date, boardWidth, timeZone, scale]);

@@ -1,10 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {BottomSheet, EmptyState, List, ListRow, QueryState} from '~components';
+import {View} from 'react-native';
+import {
+  BottomSheet,
+  EmptyState,
+  List,
+  ListRow,
+  NoResults,
+  QueryState,
+} from '~components';
 import useFormat from '~hooks/useFormat';
+import useListSearch from '~hooks/useListSearch';
 import useAddWorkOrder from '~hooks/workOrders/useAddWorkOrder';
 import {useListWorkOrdersToScheduleQuery} from '~services/scheduleService';
 import {createStyles} from '~theme';
 import {describeWorkOrder} from '~utils/scheduleFormat';
+import {joinDetails, matchesSearch} from '~utils/textFormat';
 
 /** The work orders with no assignment. It closes with the one to assign. */
 const ToScheduleSheet = ({close}) => {
@@ -12,16 +22,23 @@ const ToScheduleSheet = ({close}) => {
   const format = useFormat();
   const addWorkOrder = useAddWorkOrder();
   const query = useListWorkOrdersToScheduleQuery();
+  const [search, searchField] = useListSearch(
+    query.data?.items.length,
+    'Search work orders',
+  );
+  const isMatch = ({title, projectName, address}) =>
+    matchesSearch(joinDetails(title, projectName, address), search);
 
   return (
     <BottomSheet
       title="To schedule"
       subtitle="Work orders with nobody assigned"
       isScrollable={!query.data}>
+      {searchField && <View style={styles.search}>{searchField}</View>}
       <QueryState query={query} skeleton="rows" isCompact>
         {({items}) => (
           <List
-            items={items}
+            items={items.filter(isMatch)}
             contentContainerStyle={styles.list}
             renderItem={workOrder => (
               <ListRow
@@ -32,20 +49,24 @@ const ToScheduleSheet = ({close}) => {
               />
             )}
             empty={
-              <EmptyState
-                isCompact
-                icon={CircleCheck}
-                tone="success"
-                title="Nothing is waiting for a crew"
-                message="New work orders wait here until you assign them."
-                action={{
-                  label: 'Add a work order',
-                  onPress: () => {
-                    close();
-                    addWorkOrder();
-                  },
-                }}
-              />
+              search ? (
+                <NoResults search={search} />
+              ) : (
+                <EmptyState
+                  isCompact
+                  icon={CircleCheck}
+                  tone="success"
+                  title="Nothing is waiting for a crew"
+                  message="New work orders wait here until you assign them."
+                  action={{
+                    label: 'Add a work order',
+                    onPress: () => {
+                      close();
+                      addWorkOrder();
+                    },
+                  }}
+                />
+              )
             }
           />
         )}
@@ -55,6 +76,7 @@ const ToScheduleSheet = ({close}) => {
 };
 
 const useStyles = createStyles(({spacing}) => ({
+  search: {paddingHorizontal: spacing.xl, paddingBottom: spacing.md},
   list: {paddingTop: 0, paddingHorizontal: spacing.xl},
 }));
 

@@ -41,6 +41,10 @@ paths:
         - admin
         - office
       parameters:
+        - name: type
+          in: query
+          schema:
+            $ref: '#/components/schemas/AlertType'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -3719,6 +3723,7 @@ components:
         - items
         - nextCursor
         - totalCount
+        - countsByType
       properties:
         items:
           type: array
@@ -3728,6 +3733,10 @@ components:
           $ref: '#/components/schemas/NextCursor'
         totalCount:
           type: integer
+        countsByType:
+          type: object
+          additionalProperties:
+            type: integer
     Assignment:
       type: object
       required:

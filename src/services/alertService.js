@@ -7,7 +7,7 @@ const alertApi = api.injectEndpoints({
     /** @returns {Schemas['AlertList']} */
     listAlerts: builder.infiniteQuery(
       definePagedQuery({
-        query: () => ({url: '/alerts'}),
+        query: type => ({url: '/alerts', params: {type}}),
         providesTags: [
           'assignments',
           'payPeriods',

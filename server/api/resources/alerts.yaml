@@ -8,6 +8,9 @@ paths:
         is fixed. Only admins get late_time, reopened_period and flagged_time.
       x-roles: [admin, office]
       parameters:
+        - name: type
+          in: query
+          schema: {$ref: '#/components/schemas/AlertType'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -63,8 +66,9 @@ components:
         to: {$ref: '#/components/schemas/Date'}
     AlertList:
       type: object
-      required: [items, nextCursor, totalCount]
+      required: [items, nextCursor, totalCount, countsByType]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Alert'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
         totalCount: {type: integer}
+        countsByType: {type: object, additionalProperties: {type: integer}}

@@ -39,7 +39,7 @@ type alertRow struct {
 	FromDate      *localdate.Date
 	ToDate        *localdate.Date
 	SortKey       string
-	TotalCount    int
+	CountsByType  map[string]int `gorm:"serializer:json"`
 }
 
 var byUrgency = pagination.Order[alertRow, string]{
@@ -61,6 +61,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	alerts := db.Raw(selectAlerts, map[string]any{
 		"companyID":     caller.CompanyID,
 		"isAdmin":       caller.IsAdmin(),
+		"type":          string(lo.FromPtr(params.Type)),
 		"now":           now,
 		"startDeadline": now.Add(-startGracePeriod),
 		"todayStart":    today.StartIn(caller.Location),
@@ -70,10 +71,12 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 		"weekAgo":       now.Add(-week),
 	})
 	page, err := byUrgency.FindPage(db.Table("(?) AS sorted", alerts), params.Cursor, params.Limit)
+	countsByType := lo.CoalesceMapOrEmpty(lo.FirstOrEmpty(page.Rows).CountsByType)
 	return openapi.AlertList{
-		Items:      pagination.MapRows(page.Rows, func(row alertRow) openapi.Alert { return toResponse(caller, row) }),
-		NextCursor: page.NextCursor,
-		TotalCount: lo.FirstOrEmpty(page.Rows).TotalCount,
+		Items:        pagination.MapRows(page.Rows, func(row alertRow) openapi.Alert { return toResponse(caller, row) }),
+		NextCursor:   page.NextCursor,
+		TotalCount:   lo.Sum(lo.Values(countsByType)),
+		CountsByType: countsByType,
 	}, err
 }
 

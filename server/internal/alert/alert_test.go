@@ -157,3 +157,17 @@ func TestPagesFollowUrgencyAndCountOnlyTheCallersCompany(t *testing.T) {
 	assert.Equal(t, openapi.AlertTypeUnscheduled, firstPage.Items[0].Type)
 	assert.Equal(t, openapi.AlertTypeQuoteAccepted, lastPage.Items[0].Type)
 }
+
+func TestListsOneTypeAndCountsEach(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	createQuote(company, "Q-0001", model.QuoteAccepted, 0)
+	company.CreateWorkOrder()
+	company.CreateWorkOrder()
+
+	firstPage := testserver.Decode[openapi.AlertList](company.Office.Get("/alerts?limit=1"))
+	quotes := testserver.Decode[openapi.AlertList](company.Office.Get("/alerts?type=quote_accepted"))
+
+	assert.Equal(t, map[string]int{"unscheduled": 2, "quote_accepted": 1}, firstPage.CountsByType)
+	require.Len(t, quotes.Items, 1)
+	assert.Equal(t, "Q-0001", quotes.Items[0].Context)
+}

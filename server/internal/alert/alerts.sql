@@ -74,10 +74,12 @@ WITH current_assignments AS (
     SELECT 9, 'quote_unanswered', id, name, number, sent_at, NULL, phone, NULL, NULL, NULL, NULL
     FROM current_quotes
     WHERE status = 'sent' AND sent_at <= @weekAgo
+), selected AS (
+    SELECT * FROM alerts
+    -- Only an admin can approve time or close a pay period.
+    WHERE (@isAdmin OR type NOT IN ('late_time', 'reopened_period', 'flagged_time')) AND @type IN ('', type)
 )
 SELECT *,
     priority || to_char(at AT TIME ZONE 'UTC', 'YYYYMMDDHH24MISS') AS sort_key,
-    count(*) OVER () AS total_count
-FROM alerts
--- Only an admin can approve time or close a pay period.
-WHERE @isAdmin OR type NOT IN ('late_time', 'reopened_period', 'flagged_time')
+    (SELECT json_object_agg(type, count) FROM (SELECT type, count(*) FROM selected GROUP BY type) counts) AS counts_by_type
+FROM selected

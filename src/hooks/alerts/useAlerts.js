@@ -4,12 +4,13 @@ import {useListAlertsInfiniteQuery} from '~services/alertService';
 // Some alerts arise from time passing, which no live event announces.
 const POLLING_INTERVAL_MS = 60_000;
 
-/** Returns the paged query of alerts, with their `totalCount`. */
-const useAlerts = () => {
-  const query = usePagedQuery(useListAlertsInfiniteQuery, undefined, {
+/** Returns the paged query of alerts, of one `type` or all, with their `totalCount` and `countsByType`. */
+const useAlerts = type => {
+  const query = usePagedQuery(useListAlertsInfiniteQuery, type, {
     pollingInterval: POLLING_INTERVAL_MS,
   });
-  return {...query, totalCount: query.data?.pages[0].totalCount};
+  const {totalCount, countsByType = {}} = query.data?.pages[0] ?? {};
+  return {...query, totalCount, countsByType};
 };
 
 export default useAlerts;

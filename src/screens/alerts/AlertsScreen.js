@@ -1,11 +1,21 @@
 import groupBy from 'lodash-es/groupBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {CallButton, EmptyState, ListRow, PagedList, Screen} from '~components';
+import {useState} from 'react';
+import {
+  CallButton,
+  EmptyState,
+  FilterChips,
+  ListRow,
+  PagedList,
+  Screen,
+} from '~components';
 import useAlerts from '~hooks/alerts/useAlerts';
 import useCompany from '~hooks/useCompany';
 import useFormat from '~hooks/useFormat';
 import {formatCount} from '~utils/numberFormat';
 import {ALERT_TYPES} from './alertTypes';
+
+const MAX_ROWS_WITHOUT_FILTER = 12;
 
 export const describeAlertCount = totalCount =>
   totalCount === 0
@@ -22,8 +32,23 @@ const groupByType = alerts =>
       data,
     }));
 
+const listFilters = countsByType => [
+  {label: 'All'},
+  ...Object.entries(ALERT_TYPES)
+    .filter(([type]) => countsByType[type])
+    .map(([type, {filterLabel}]) => ({
+      value: type,
+      label: filterLabel,
+      count: countsByType[type],
+    })),
+];
+
 const AlertsScreen = ({navigation}) => {
-  const query = useAlerts();
+  const {totalCount, countsByType} = useAlerts();
+  const [chosenType, setChosenType] = useState();
+  // Fixing the last alert of a type shows all of the others.
+  const type = countsByType[chosenType] ? chosenType : undefined;
+  const query = useAlerts(type);
   const format = useFormat();
   const {timeZone} = useCompany();
 
@@ -50,10 +75,19 @@ const AlertsScreen = ({navigation}) => {
   return (
     <Screen
       title="Needs attention"
-      subtitle={describeAlertCount(query.totalCount)}
+      subtitle={describeAlertCount(totalCount)}
       isScrollable={false}>
       <PagedList
         query={query}
+        header={
+          (totalCount > MAX_ROWS_WITHOUT_FILTER || type) && (
+            <FilterChips
+              options={listFilters(countsByType)}
+              value={type}
+              onChange={setChosenType}
+            />
+          )
+        }
         getSections={groupByType}
         renderItem={renderAlert}
         empty={

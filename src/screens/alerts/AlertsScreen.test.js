@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import range from 'lodash-es/range';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton} from '../../../dev/jest/renderScreen';
+import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
 import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const LATE_START = {
@@ -56,5 +57,34 @@ describe('Needs attention', () => {
     await advanceTime(61_000);
 
     expect(screen.getByText('1 thing to look at')).toBeOnTheScreen();
+  });
+});
+
+describe('a long list', () => {
+  const lateStarts = range(20).map(index => ({...LATE_START, id: `${index}`}));
+  const unscheduled = {
+    ...LATE_START,
+    type: 'unscheduled',
+    subject: 'Fit blinds',
+  };
+
+  test('narrows to one type', async () => {
+    await openAlerts([...lateStarts, unscheduled]);
+
+    await pressByRole('radio', 'No crew 1');
+
+    expect(await screen.findByText('Fit blinds')).toBeOnTheScreen();
+    expect(screen.queryByText('Felix Grant')).toBeNull();
+  });
+
+  test('shows every type again once the chosen one is fixed', async () => {
+    const {device, server} = await openAlerts([...lateStarts, unscheduled]);
+    await pressByRole('radio', 'No crew 1');
+
+    server.db.alerts = lateStarts;
+    act(() => device.pushGateway.emitChange(['workOrders']));
+    await advanceTime(1000);
+
+    expect(screen.getByRole('radio', {name: 'All'})).toBeChecked();
   });
 });

@@ -30,6 +30,7 @@ const getQuoteRoute = ({recordId}) => ['QuoteDetail', {quoteId: recordId}];
 export const ALERT_TYPES = {
   not_started: {
     heading: 'Not started',
+    filterLabel: 'Not started',
     icon: ClockAlert,
     tone: 'danger',
     describe: ({context, at}, format) =>
@@ -38,6 +39,7 @@ export const ALERT_TYPES = {
   },
   unacknowledged: {
     heading: 'Not acknowledged for tomorrow',
+    filterLabel: 'Not acknowledged',
     icon: BellRing,
     tone: 'warning',
     describe: ({context, at}, format) =>
@@ -46,6 +48,7 @@ export const ALERT_TYPES = {
   },
   late_time: {
     heading: 'Time that arrived after payroll',
+    filterLabel: 'Late time',
     icon: Receipt,
     tone: 'danger',
     describe: (alert, format) =>
@@ -57,6 +60,7 @@ export const ALERT_TYPES = {
   },
   reopened_period: {
     heading: 'Reopened pay periods',
+    filterLabel: 'Reopened',
     icon: LockOpen,
     tone: 'warning',
     getTitle: ({from, to}, format) => format.formatDateRange(from, to),
@@ -65,6 +69,7 @@ export const ALERT_TYPES = {
   },
   flagged_time: {
     heading: 'Time to review',
+    filterLabel: 'Time to review',
     icon: Flag,
     tone: 'warning',
     describe: (alert, format) =>
@@ -75,6 +80,7 @@ export const ALERT_TYPES = {
   },
   unscheduled: {
     heading: 'Due soon, with no crew',
+    filterLabel: 'No crew',
     icon: CalendarPlus,
     tone: 'info',
     describe: ({context, at}, format) =>
@@ -83,6 +89,7 @@ export const ALERT_TYPES = {
   },
   over_estimate: {
     heading: 'Over the estimate',
+    filterLabel: 'Over estimate',
     icon: Gauge,
     tone: 'warning',
     describe: ({context, excessSeconds}) =>
@@ -91,6 +98,7 @@ export const ALERT_TYPES = {
   },
   quote_accepted: {
     heading: 'Accepted, with no project',
+    filterLabel: 'No project',
     icon: FileCheck,
     tone: 'success',
     describe: ({context}) => `Quote ${context}`,
@@ -98,6 +106,7 @@ export const ALERT_TYPES = {
   },
   quote_unanswered: {
     heading: 'No answer for a week',
+    filterLabel: 'No answer',
     icon: FileClock,
     tone: 'info',
     describe: ({context, at}, format) =>

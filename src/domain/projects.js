@@ -18,6 +18,9 @@ const WORK_ORDER_STATUSES = {
   done: {label: 'Done', tone: 'neutral'},
 };
 
+/** A value of the work order list's `status` parameter. */
+export const UNFINISHED_STATUSES = 'open,scheduled,in_progress';
+
 const ARCHIVED_BADGE = {label: 'Archived', tone: 'neutral'};
 
 export const getProjectBadge = ({status, archivedAt}) =>

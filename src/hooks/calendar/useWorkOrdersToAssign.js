@@ -1,3 +1,4 @@
+import {UNFINISHED_STATUSES} from '~domain/projects';
 import usePagedQuery from '~hooks/usePagedQuery';
 import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 
@@ -5,7 +6,7 @@ import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 const useWorkOrdersToAssign = search =>
   usePagedQuery(useListWorkOrdersInfiniteQuery, {
     search,
-    status: 'open,scheduled,in_progress',
+    status: UNFINISHED_STATUSES,
     projectStatus: 'planned,active',
   });
 

@@ -2,8 +2,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildPhase, buildProject} from '../../../dev/fakeServer/projects';
 import {buildWorkOrder} from '../../../dev/fakeServer/workOrders';
 import {renderApp} from '../../../dev/jest/renderApp';
-import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
-import {createTestPhone} from '../../../dev/jest/testPhone';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+} from '../../../dev/jest/renderScreen';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const HOUR = 3600;
 const ARCHIVED_AT = '2027-01-04T16:00:00Z';
@@ -194,5 +198,42 @@ describe('archive', () => {
     await pressButton('Show 1 archived');
 
     expect(screen.getByText('Fit wall units')).toBeOnTheScreen();
+  });
+});
+
+describe('with many work orders', () => {
+  const openWorkOrders = async () => {
+    const server = await openProject(
+      {workOrderCount: 40, doneWorkOrderCount: 39},
+      {
+        workOrders: [
+          buildWorkOrder({id: 'done', title: 'Strip out', status: 'done'}),
+          buildWorkOrder({title: 'Hang doors'}),
+        ],
+      },
+    );
+    await pressByRole('radio', 'Work orders');
+    return server;
+  };
+
+  test('can leave out the finished ones', async () => {
+    await openWorkOrders();
+
+    await pressByRole('radio', 'Not done 1');
+
+    expect(await screen.findByText('Hang doors')).toBeOnTheScreen();
+    expect(screen.queryByText('Strip out')).toBeNull();
+  });
+
+  test('searches the project’s own', async () => {
+    const server = await openWorkOrders();
+
+    await enterText('Search work orders', 'doors');
+    await advanceTime(500);
+
+    expect(server.getRequests('GET /work-orders').at(-1).query).toMatchObject({
+      projectId: 'project',
+      search: 'doors',
+    });
   });
 });

@@ -2,7 +2,7 @@ import {Card, Row, Stack, Text} from '~components';
 import HoursProgress from '~components/projects/HoursProgress';
 import {getProjectBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
-import {formatCount, formatDuration} from '~utils/numberFormat';
+import {formatCount, formatDuration, formatNumber} from '~utils/numberFormat';
 
 const ProjectSummary = ({project}) => {
   const {formatMoney} = useFormat();
@@ -11,7 +11,7 @@ const ProjectSummary = ({project}) => {
   const hasHours = summary.assignedSeconds + summary.workedSeconds > 0;
   const quoteShare =
     Number(quoteSubtotal) > 0
-      ? ` (${Math.round((100 * labourCost) / quoteSubtotal)}%)`
+      ? ` (${formatNumber(Math.round((100 * labourCost) / quoteSubtotal))}%)`
       : '';
 
   return (

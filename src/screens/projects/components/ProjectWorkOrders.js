@@ -8,13 +8,20 @@ import {
   Badge,
   Button,
   EmptyState,
+  FilterChips,
   IconText,
   ListRow,
   PagedList,
   SectionHeader,
 } from '~components';
-import {getEstimatedSeconds, getWorkOrderBadge} from '~domain/projects';
+import {
+  getEstimatedSeconds,
+  getWorkOrderBadge,
+  UNFINISHED_STATUSES,
+} from '~domain/projects';
+import useDebouncedValue from '~hooks/useDebouncedValue';
 import useFormat from '~hooks/useFormat';
+import useListSearch from '~hooks/useListSearch';
 import usePagedQuery from '~hooks/usePagedQuery';
 import {useListWorkOrdersInfiniteQuery} from '~services/workOrderService';
 import {formatCount, formatDuration} from '~utils/numberFormat';
@@ -50,9 +57,24 @@ const ProjectWorkOrders = ({project, header}) => {
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const archivedCount = project.summary.archivedWorkOrderCount;
   const showsArchived = isArchiveSelected && archivedCount > 0;
+  const [searchText, searchField] = useListSearch(
+    project.workOrderCount,
+    'Search work orders',
+  );
+  const search = useDebouncedValue(searchText);
+  const [status, setStatus] = useState();
+  const unfinishedCount = project.workOrderCount - project.doneWorkOrderCount;
+  // A long project's finished work orders come first, and would hide the rest.
+  const hasStatusFilter =
+    searchField &&
+    !showsArchived &&
+    unfinishedCount > 0 &&
+    project.doneWorkOrderCount > 0;
   const query = usePagedQuery(useListWorkOrdersInfiniteQuery, {
     projectId: project.id,
     archived: showsArchived,
+    search: search || undefined,
+    status: hasStatusFilter ? status : undefined,
   });
   const addAction = !project.archivedAt && {
     label: 'Add work order',
@@ -63,10 +85,11 @@ const ProjectWorkOrders = ({project, header}) => {
   return (
     <PagedList
       query={query}
+      search={search}
       header={
         <>
           {header}
-          {query.items.length > 0 && (
+          {(query.items.length > 0 || searchField) && (
             <SectionHeader
               title={
                 showsArchived
@@ -74,6 +97,21 @@ const ProjectWorkOrders = ({project, header}) => {
                   : formatCount(project.workOrderCount, 'work order')
               }
               action={addAction}
+            />
+          )}
+          {searchField}
+          {hasStatusFilter && (
+            <FilterChips
+              options={[
+                {label: 'All'},
+                {
+                  value: UNFINISHED_STATUSES,
+                  label: 'Not done',
+                  count: unfinishedCount,
+                },
+              ]}
+              value={status}
+              onChange={setStatus}
             />
           )}
         </>

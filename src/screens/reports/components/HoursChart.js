@@ -9,17 +9,21 @@ const describeRow = ({workedSeconds, assignedSeconds}) =>
     ? `${formatHours(workedSeconds)} of ${formatHours(assignedSeconds)}`
     : formatHours(workedSeconds);
 
-/** Compares worked with assigned time. With no `rows`, it is the legend alone. */
+export const HoursLegend = () => (
+  <ChartLegend
+    baseLabel="Regular"
+    extraLabel="Overtime"
+    markerLabel="Assigned"
+  />
+);
+
+/** Compares worked with assigned time. */
 const HoursChart = ({rows, maxSeconds, onOpenEmployee}) => {
   const styles = useStyles();
 
   return (
     <Card gap="none">
-      <ChartLegend
-        baseLabel="Regular"
-        extraLabel="Overtime"
-        markerLabel="Assigned"
-      />
+      <HoursLegend />
       {rows.map(row => (
         <Touchable
           key={row.employeeId}

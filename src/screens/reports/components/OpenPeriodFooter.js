@@ -7,7 +7,7 @@ import useConfirm from '~hooks/useConfirm';
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
 import {useApproveUnflaggedTimeMutation} from '~services/timeReviewService';
-import {formatMoney} from '~utils/numberFormat';
+import {formatMoney, formatNumber} from '~utils/numberFormat';
 import {formatEntryCount} from '~utils/timeLabels';
 import {showToast} from '~utils/toast';
 
@@ -73,7 +73,7 @@ const OpenPeriodFooter = ({period, check, onClose}) => {
     return (
       <Button
         icon={CheckCheck}
-        label={`Approve ${unflaggedCount} unflagged`}
+        label={`Approve ${formatNumber(unflaggedCount)} unflagged`}
         isLoading={isApproving}
         onPress={approveUnflagged}
       />

@@ -1,8 +1,11 @@
+import orderBy from 'lodash-es/orderBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {EmptyState, ListRow} from '~components';
 import useFormat from '~hooks/useFormat';
+import useListSearch from '~hooks/useListSearch';
 import {useGetOvertimeReportQuery} from '~services/reportService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
+import {matchesSearch} from '~utils/textFormat';
 import {describeOvertime, formatHours} from '../reportText';
 import ReportList from './ReportList';
 
@@ -16,12 +19,24 @@ const toSection = ({employeeId, name, overtimeSeconds, days}) => ({
 const OvertimeView = ({dates, viewPicker, onOpenEmployee}) => {
   const {formatDay} = useFormat();
   const query = withCurrentData(useGetOvertimeReportQuery(dates));
+  const employees = getQueryData(query)?.employees ?? [];
+  const [search, searchField] = useListSearch(
+    employees.length,
+    'Search people',
+  );
+  const matches = employees.filter(({name}) => matchesSearch(name, search));
 
   return (
     <ReportList
       query={query}
-      header={viewPicker}
-      sections={getQueryData(query)?.employees.map(toSection) ?? []}
+      search={search}
+      header={
+        <>
+          {viewPicker}
+          {searchField}
+        </>
+      }
+      sections={orderBy(matches, 'overtimeSeconds', 'desc').map(toSection)}
       empty={
         <EmptyState
           icon={CircleCheck}

@@ -1,14 +1,12 @@
 import max from 'lodash-es/max';
 import partition from 'lodash-es/partition';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {useState} from 'react';
-import {EmptyState, SearchField} from '~components';
+import useListSearch from '~hooks/useListSearch';
 import useSelectedDetail from '~hooks/useSelectedDetail';
 import {useGetReportQuery} from '~services/reportService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
 import {matchesSearch} from '~utils/textFormat';
 import EmployeeReportRow from './EmployeeReportRow';
-import HoursChart from './HoursChart';
+import HoursChart, {HoursLegend} from './HoursChart';
 import NoTimeState from './NoTimeState';
 import ReportBanners from './ReportBanners';
 import ReportList from './ReportList';
@@ -25,14 +23,17 @@ const hasActivity = row =>
 
 const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
   const query = withCurrentData(useGetReportQuery(dates));
-  const [search, setSearch] = useState('');
   const selectedId = useSelectedDetail()?.employeeId;
   const report = getQueryData(query);
+  const [search, searchField] = useListSearch(
+    report?.employees.length,
+    'Search people',
+  );
   const [activeRows, idleRows] = partition(report?.employees, hasActivity);
   const isLarge = activeRows.length > MAX_CHART_ROW_COUNT;
   const maxSeconds = max(activeRows.map(getBarSeconds));
-  const rows = [...activeRows, ...idleRows].filter(
-    row => !isLarge || matchesSearch(row.name, search),
+  const rows = [...activeRows, ...idleRows].filter(row =>
+    matchesSearch(row.name, search),
   );
 
   const header = (
@@ -46,16 +47,16 @@ const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
             payPeriod={payPeriod}
             onOpenEmployee={onOpenEmployee}
           />
-          {isLarge && <SearchField value={search} onChange={setSearch} />}
-          {activeRows.length > 0 ? (
+          {activeRows.length === 0 && <NoTimeState />}
+          {activeRows.length > 0 && !isLarge && (
             <HoursChart
-              rows={isLarge ? [] : activeRows}
+              rows={activeRows}
               maxSeconds={maxSeconds}
               onOpenEmployee={onOpenEmployee}
             />
-          ) : (
-            <NoTimeState />
           )}
+          {searchField}
+          {isLarge && <HoursLegend />}
         </>
       )}
     </>
@@ -67,11 +68,7 @@ const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
       header={header}
       items={rows}
       keyExtractor={row => row.employeeId}
-      empty={
-        isLarge && (
-          <EmptyState isCompact icon={SearchX} title="No one by that name" />
-        )
-      }
+      search={search}
       renderItem={row => (
         <EmployeeReportRow
           row={row}

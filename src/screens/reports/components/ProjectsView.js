@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '~components';
+import useListSearch from '~hooks/useListSearch';
 import {useGetProjectReportQuery} from '~services/reportService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
+import {matchesSearch} from '~utils/textFormat';
 import {ACTIVITIES} from '~utils/timeLabels';
 import {formatHours} from '../reportText';
 import ChartLegend from './ChartLegend';
@@ -13,6 +15,11 @@ const ProjectsView = ({dates, viewPicker}) => {
   const navigation = useNavigation();
   const query = withCurrentData(useGetProjectReportQuery(dates));
   const {projects = [], activities = []} = getQueryData(query) ?? {};
+  const [search, searchField] = useListSearch(
+    projects.length,
+    'Search projects',
+  );
+  const matches = projects.filter(({name}) => matchesSearch(name, search));
 
   const renderRow = row =>
     row.projectId ? (
@@ -33,10 +40,12 @@ const ProjectsView = ({dates, viewPicker}) => {
   return (
     <ReportList
       query={query}
+      search={search}
       header={
         <>
           {viewPicker}
-          {projects.length > 0 && (
+          {searchField}
+          {matches.length > 0 && (
             <ChartLegend
               baseLabel="Worked to date"
               extraLabel="Over estimate"
@@ -46,8 +55,12 @@ const ProjectsView = ({dates, viewPicker}) => {
         </>
       }
       sections={[
-        {key: 'projects', data: projects},
-        {key: 'activities', title: 'Not on a project', data: activities},
+        {key: 'projects', data: matches},
+        {
+          key: 'activities',
+          title: 'Not on a project',
+          data: search ? [] : activities,
+        },
       ]}
       keyExtractor={row => row.projectId ?? row.activity}
       empty={<NoTimeState />}

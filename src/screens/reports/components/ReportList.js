@@ -1,12 +1,12 @@
-import {List, QueryState} from '~components';
+import {List, NoResults, QueryState} from '~components';
 
 /** A report view's List: `header` stays while `query` loads or fails, and `empty` waits for its data. */
-const ReportList = ({query, empty, ...props}) => (
+const ReportList = ({query, search, empty, ...props}) => (
   <List
     onRefresh={query.refetch}
     empty={
       <QueryState query={query} skeleton="rows">
-        {empty}
+        {search ? <NoResults search={search} /> : empty}
       </QueryState>
     }
     {...props}

@@ -1,0 +1,72 @@
+import {screen} from '@testing-library/react-native';
+import range from 'lodash-es/range';
+import {renderApp} from '../../../dev/jest/renderApp';
+import {enterText, pressByRole} from '../../../dev/jest/renderScreen';
+import {
+  buildReportDay,
+  buildReportRow,
+  HOUR,
+} from '../../../dev/jest/reportFixtures';
+import {createTestPhone} from '../../../dev/jest/testPhone';
+
+let phone;
+let db;
+
+beforeEach(() => {
+  phone = createTestPhone();
+  db = phone.server.db;
+  const rows = range(10).map(index =>
+    buildReportRow({
+      employeeId: `employee-${index}`,
+      name: `Row ${index}`,
+      overtimeSeconds: index * HOUR,
+      unapprovedEntryCount: 1,
+      flaggedEntryCount: Number(index === 5),
+      days: [buildReportDay()],
+    }),
+  );
+  db.report.employees = rows;
+  db.overtimeReport.employees = rows;
+  db.closeCheck.unready = rows;
+  db.projectReport.projects = rows.map(row => ({
+    ...row,
+    projectId: row.employeeId,
+    estimatedSeconds: HOUR,
+    totalWorkedSeconds: HOUR,
+  }));
+});
+
+const openLink = link => renderApp(phone, {signInAs: 'admin', link});
+
+const listNames = () =>
+  screen.getAllByText(/^Row \d$/).map(text => text.props.children);
+
+const enterSearch = text => enterText(/^Search/, text);
+
+test.each(['Overtime', 'Projects'])(
+  'the %s view finds a row by name',
+  async view => {
+    await openLink('reports');
+    await pressByRole('radio', view);
+
+    await enterSearch('row 7');
+
+    expect(listNames()).toEqual(['Row 7']);
+  },
+);
+
+test('a search with no match says so', async () => {
+  await openLink('reports');
+
+  await enterSearch('nobody');
+
+  expect(screen.getByText('No results')).toBeOnTheScreen();
+});
+
+test('the overtime view starts with the most overtime', async () => {
+  await openLink('reports');
+
+  await pressByRole('radio', 'Overtime');
+
+  expect(listNames().slice(0, 2)).toEqual(['Row 9', 'Row 8']);
+});

@@ -1,4 +1,4 @@
-const {holdOver} = require('../dev/browser/drag');
+const {dragOverTarget} = require('../dev/browser/drag');
 const {test, expect, VIEWPORTS, findButton, getButton} = require('./support');
 const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
 const {listAssignments, listNoticeTexts} = require('./support/schedule');
@@ -13,7 +13,7 @@ test('a drag to another person sends both notices', async ({
   await assignAsPlanned(company, workOrder, marco);
   const page = await openApp(company.admin);
 
-  await holdOver(
+  await dragOverTarget(
     findButton(page, /^Fit units, Marco/),
     findButton(page, /^Jess Tran, /),
     {isHorizontal: true},
@@ -39,7 +39,7 @@ test('a work order dragged from the tray opens the sheet on that person and day'
   await createWorkOrder(company, 'Fit units');
   const page = await openApp(company.admin, {viewport: VIEWPORTS.tablet});
 
-  await holdOver(
+  await dragOverTarget(
     findButton(page, /^Schedule Fit units/),
     findButton(page, /^Assign Marco Ortiz on Wed/),
   );

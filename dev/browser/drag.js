@@ -8,7 +8,7 @@ async function getCenter(locator) {
 }
 
 /** Long-presses `source` and holds it over `target`; `page.mouse.up()` drops it. */
-async function holdOver(source, target, {isHorizontal = false} = {}) {
+async function dragOverTarget(source, target, {isHorizontal = false} = {}) {
   const page = source.page();
   await source.hover();
   const [from, to] = await Promise.all([source, target].map(getCenter));
@@ -19,4 +19,4 @@ async function holdOver(source, target, {isHorizontal = false} = {}) {
   });
 }
 
-module.exports = {LONG_PRESS_MS, holdOver};
+module.exports = {LONG_PRESS_MS, dragOverTarget};

@@ -1,5 +1,5 @@
 const {getButton, pickTime} = require('../../browser/actions');
-const {holdOver} = require('../../browser/drag');
+const {dragOverTarget} = require('../../browser/drag');
 const {chooseOption, pressButtons} = require('../sceneSteps');
 const {FORM_STATES, LIST_STATES, SAVE_STATES} = require('../states');
 
@@ -118,7 +118,7 @@ const scenes = [
   {
     name: 'drag',
     steps: ({page}) =>
-      holdOver(
+      dragOverTarget(
         findButton(page, /^Fit base and wall units, Jess/),
         findButton(page, 'Assign Luis Barrera at 11:00 AM'),
       ),
@@ -127,7 +127,7 @@ const scenes = [
     name: 'drag-from-tray',
     variants: ['tablet'],
     steps: ({page}) =>
-      holdOver(
+      dragOverTarget(
         findButton(page, /^Schedule Fit mirrors/),
         findButton(page, /^Assign Luis Barrera on Mon/),
       ),

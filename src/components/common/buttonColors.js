@@ -5,6 +5,7 @@ const BUTTON_COLORS = {
   secondary: {background: 'surface', content: 'text', border: 'border'},
   tonal: {background: 'infoFill', content: 'info'},
   danger: {background: 'dangerFill', content: 'danger'},
+  destructive: {background: 'danger', content: 'surface'},
   plain: {background: 'transparent', content: 'textSecondary'},
   headerFill: {background: 'headerFill', content: 'onHeader'},
   headerOutline: {

@@ -13,7 +13,7 @@ const FormFooter = ({
     <Button
       label={saveLabel}
       icon={saveIcon}
-      variant={isDestructive ? 'danger' : 'primary'}
+      variant={isDestructive ? 'destructive' : 'primary'}
       isLoading={form.isSaving}
       onPress={onSave}
     />

@@ -48,7 +48,7 @@ const ConfirmDialog = ({
             style={styles.button}
           />
           <Button
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
             onPress={() => close(true)}
             style={styles.button}

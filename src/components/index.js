@@ -34,6 +34,7 @@ export {default as DateField} from './form/DateField';
 export {default as DateTimeField} from './form/DateTimeField';
 export {default as DecimalField} from './form/DecimalField';
 export {default as Field} from './form/Field';
+export {default as FieldRow} from './form/FieldRow';
 export {default as Form} from './form/Form';
 export {default as FormScreen} from './form/FormScreen';
 export {default as FormSheet} from './form/FormSheet';

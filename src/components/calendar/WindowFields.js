@@ -1,4 +1,4 @@
-import {DateField, Row, TimeField} from '~components';
+import {DateField, FieldRow, TimeField} from '~components';
 import {addMinutesToTime, countMinutesUntil} from '~domain/assignmentWindows';
 
 const EDIT = {shouldDirty: true, shouldValidate: true};
@@ -11,16 +11,15 @@ export const changeStartTime = (form, {startTime, endTime}, newStartTime) => {
 };
 
 const WindowFields = ({schedule: {form, values}, onChangeDate}) => (
-  <Row align="flex-start">
-    <DateField fill isShort name="date" label="Date" onChange={onChangeDate} />
+  <FieldRow>
+    <DateField isShort name="date" label="Date" onChange={onChangeDate} />
     <TimeField
-      fill
       name="startTime"
       label="From"
       onChange={time => changeStartTime(form, values, time)}
     />
-    <TimeField fill name="endTime" label="To" />
-  </Row>
+    <TimeField name="endTime" label="To" />
+  </FieldRow>
 );
 
 export default WindowFields;

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {createStyles} from '~theme';
-import {scaleLineLimit} from '~utils/lineLimit';
+import {scaleLineLimit} from '~utils/largeText';
 import Icon from './Icon';
 import Text from './Text';
 

@@ -73,6 +73,6 @@ const DateTimeField = ({
   );
 };
 
-const styles = StyleSheet.create({date: {flex: 3}, time: {flex: 2}});
+const styles = StyleSheet.create({date: {flex: 4}, time: {flex: 3}});
 
 export default DateTimeField;

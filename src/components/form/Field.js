@@ -4,12 +4,12 @@ import LinkButton from '../common/LinkButton';
 import Row from '../common/Row';
 import Text from '../common/Text';
 
-/** A control with its label above and its error or hint below. `fill` shares a Row's width. */
-const Field = ({label, action, hint, error, fill, children}) => {
+/** A control with its label above and its error or hint below. */
+const Field = ({label, action, hint, error, children}) => {
   const styles = useStyles();
 
   return (
-    <View style={[styles.field, fill && styles.fill]}>
+    <View style={styles.field}>
       <Row spread>
         <Text variant="label" style={styles.label}>
           {label}
@@ -30,7 +30,6 @@ const Field = ({label, action, hint, error, fill, children}) => {
 
 const useStyles = createStyles(({spacing}) => ({
   field: {gap: spacing.xs},
-  fill: {flex: 1, alignSelf: 'flex-start'},
   label: {flexShrink: 1},
 }));
 

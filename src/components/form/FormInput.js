@@ -5,7 +5,7 @@ import Field from './Field';
 import FocusOrderContext from './FocusOrderContext';
 
 /** The labelled Input of a useField `field`, whose return key moves to the next input. */
-const FormInput = ({field, error, label, action, hint, fill, ...props}) => {
+const FormInput = ({field, error, label, action, hint, ...props}) => {
   const {setFocus} = useFormContext();
   const {inputNames, registerInput} = useContext(FocusOrderContext);
   const {name} = field;
@@ -26,7 +26,7 @@ const FormInput = ({field, error, label, action, hint, fill, ...props}) => {
     : {enterKeyHint: 'done'};
 
   return (
-    <Field label={label} action={action} hint={hint} error={error} fill={fill}>
+    <Field label={label} action={action} hint={hint} error={error}>
       <Input
         ref={field.ref}
         aria-label={label}

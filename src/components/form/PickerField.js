@@ -12,7 +12,6 @@ const PickerField = ({
   required,
   validate,
   hint,
-  fill,
   isClearable,
   pickValue,
   formatValue,
@@ -45,8 +44,7 @@ const PickerField = ({
       label={label}
       action={isClearable && hasValue && !buttonProps.disabled && clearAction}
       hint={hint}
-      error={error}
-      fill={fill}>
+      error={error}>
       <PickerButton
         label={label}
         text={hasValue ? formatValue(field.value) : ''}

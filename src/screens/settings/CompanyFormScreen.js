@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {
   DecimalField,
+  FieldRow,
   FormScreen,
-  Row,
   SectionHeader,
   SelectField,
   TextField,
@@ -69,7 +69,7 @@ const CompanyFormScreen = () => {
         hint="Every day, job time and report uses this zone."
       />
       <SectionHeader title="Quotes" />
-      <Row align="flex-start">
+      <FieldRow>
         <TextField
           name="currency"
           label="Currency"
@@ -77,7 +77,6 @@ const CompanyFormScreen = () => {
           autoCapitalize="characters"
           required
           validate={validateCurrency}
-          fill
         />
         <DecimalField
           name="taxPercent"
@@ -86,9 +85,8 @@ const CompanyFormScreen = () => {
           decimalPlaces={3}
           max={100}
           required
-          fill
         />
-      </Row>
+      </FieldRow>
       <TextField
         name="quoteTerms"
         label="Quote terms"

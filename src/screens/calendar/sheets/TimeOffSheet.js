@@ -1,8 +1,8 @@
 import {
   Button,
   DateField,
+  FieldRow,
   FormSheet,
-  Row,
   SegmentedField,
   SelectField,
   TextField,
@@ -101,20 +101,14 @@ const TimeOffSheet = ({timeOff, employee, employeeOptions, date, close}) => {
         />
       )}
       <SegmentedField name="type" label="Reason" options={TYPES} />
-      <Row align="flex-start">
+      <FieldRow>
         <DateField
-          fill
           name="startDate"
           label="First day"
           onChange={keepEndAfterStart}
         />
-        <DateField
-          fill
-          name="endDate"
-          label="Last day"
-          minimumDate={startDate}
-        />
-      </Row>
+        <DateField name="endDate" label="Last day" minimumDate={startDate} />
+      </FieldRow>
       <TextField name="note" label="Note" />
       {timeOff && (
         <Button

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {Button, DateField, FormSheet, Row, TextField} from '~components';
+import {Button, DateField, FieldRow, FormSheet, TextField} from '~components';
 import {getNextPhaseDate} from '~domain/projects';
 import useAction from '~hooks/useAction';
 import useConfirm from '~hooks/useConfirm';
@@ -62,16 +62,15 @@ const PhaseSheet = ({project, phase, close}) => {
       form={form}
       successMessage="Phase saved">
       <TextField name="name" label="Phase name" required autoFocus={!phase} />
-      <Row>
-        <DateField fill name="start" label="Start" onChange={keepEndAfter} />
+      <FieldRow>
+        <DateField name="start" label="Start" onChange={keepEndAfter} />
         <DateField
-          fill
           name="end"
           label="End"
           minimumDate={form.watch('start')}
           validate={validateEnd}
         />
-      </Row>
+      </FieldRow>
       {phase && (
         <Button
           isCompact

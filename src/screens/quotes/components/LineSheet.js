@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {
   Button,
   DecimalField,
+  FieldRow,
   FormSheet,
   MoneyField,
   Row,
@@ -47,10 +48,9 @@ const LineSheet = ({quoteId, lineId, close}) => {
         required="Say what this item is."
       />
       <LineSuggestions form={form} />
-      <Row gap="md" align="flex-start">
-        <QuantityField fill />
+      <FieldRow>
+        <QuantityField />
         <DecimalField
-          fill
           name="taxPercent"
           label="Tax"
           suffix="%"
@@ -58,7 +58,7 @@ const LineSheet = ({quoteId, lineId, close}) => {
           decimalPlaces={3}
           max={100}
         />
-      </Row>
+      </FieldRow>
       <MoneyField
         name="unitPrice"
         label="Unit price"

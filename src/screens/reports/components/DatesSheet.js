@@ -1,4 +1,4 @@
-import {Chip, DateField, FormSheet, Row} from '~components';
+import {Chip, DateField, FieldRow, FormSheet, Row} from '~components';
 import {
   findDatesError,
   listDatePresets,
@@ -34,16 +34,15 @@ const DatesSheet = ({dates, close}) => {
           <Chip key={label} label={label} onPress={() => close(presetDates)} />
         ))}
       </Row>
-      <Row align="flex-start">
-        <DateField fill isShort name="from" label="First day" />
+      <FieldRow>
+        <DateField isShort name="from" label="First day" />
         <DateField
-          fill
           isShort
           name="to"
           label="Last day"
           validate={validateLastDay}
         />
-      </Row>
+      </FieldRow>
     </FormSheet>
   );
 };

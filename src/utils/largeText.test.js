@@ -1,5 +1,5 @@
 import {PixelRatio} from 'react-native';
-import {scaleLineLimit} from './lineLimit';
+import {scaleLineLimit} from './largeText';
 
 test.each([
   {fontScale: 1.3, lineCount: 1, expected: 1},

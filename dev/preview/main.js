@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {name as appName, version as appVersion} from '../../app.json';
 import App from '../../src/App';
+import {applyFontScale} from './applyFontScale';
 import {createDevice} from './device/createDevice';
 import {loadFonts} from './loadFonts';
 import './preview.css';
@@ -13,6 +14,7 @@ const config = {
 
 async function startPreview() {
   const [device] = await Promise.all([createDevice(config), loadFonts()]);
+  applyFontScale();
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     initialProps: {device, config},

@@ -1,4 +1,7 @@
 const moment = require('moment-timezone');
+const {FONT_SCALE_KEY} = require('../preview/storageKeys.json');
+
+const LARGE_FONT_SCALE = 2;
 
 /** Runs in the page. Native-only props never reach the DOM, so they are read from React's fibers. */
 function defineFindReactProp() {
@@ -12,16 +15,23 @@ function defineFindReactProp() {
   };
 }
 
-/** Imitates the system's text size, which react-native-web does not follow. Returns the function that undoes it. */
-async function scaleText(page, textScale) {
-  const restoreHandle = await page.evaluateHandle(scale => {
+/** Makes the app lay itself out for large text. Call it before the page loads. */
+const reportLargeText = ({page}) =>
+  page.addInitScript(
+    ([key, scale]) => localStorage.setItem(key, scale),
+    [FONT_SCALE_KEY, LARGE_FONT_SCALE],
+  );
+
+/** Enlarges the text on the page as a phone does, which react-native-web does not. */
+function enlargeText({page}) {
+  return page.evaluate(scale => {
     const elements = document.querySelectorAll(
       '#root :is([dir="auto"], [dir="auto"] span, input, textarea)',
     );
     // Read every size first: scaling a parent changes what its children inherit.
     const sizes = [...elements].map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
-      return {element, fontSize, lineHeight, cssText: element.style.cssText};
+      return {element, fontSize, lineHeight};
     });
     for (const {element, fontSize, lineHeight} of sizes) {
       const maxScale = window.findReactProp(element, 'maxFontSizeMultiplier');
@@ -29,10 +39,7 @@ async function scaleText(page, textScale) {
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
-    return () =>
-      sizes.forEach(({element, cssText}) => (element.style.cssText = cssText));
-  }, textScale);
-  return () => restoreHandle.evaluate(restore => restore());
+  }, LARGE_FONT_SCALE);
 }
 
 const STATUS_ICONS = `<svg width="58" height="13" fill="currentColor">
@@ -70,4 +77,4 @@ async function createDisplay(page, timeZone) {
   };
 }
 
-module.exports = {createDisplay, scaleText};
+module.exports = {createDisplay, enlargeText, reportLargeText};

@@ -1,7 +1,7 @@
 const {VIEWPORTS} = require('../browser/appPage');
 const {goOffline, goOnline} = require('../browser/network');
 const {lengthenNames} = require('./longNames');
-const {scaleText} = require('./phoneEmulation');
+const {enlargeText, reportLargeText} = require('./phoneEmulation');
 const {STATES} = require('./states');
 
 const PHONE = {viewport: VIEWPORTS.phone, insets: {top: 47, bottom: 34}};
@@ -19,8 +19,9 @@ const VARIANTS = {
   'long-names': {...SMALL, pageKey: 'phone', apply: lengthenNames},
   'large-text': {
     ...PHONE,
-    pageKey: 'phone',
-    apply: ({page}) => scaleText(page, 2),
+    pageKey: 'large-text',
+    beforeOpen: reportLargeText,
+    apply: enlargeText,
   },
   tall: {...PHONE, pageKey: 'phone', viewport: {width: 390, height: 1700}},
   offline: {

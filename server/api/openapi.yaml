@@ -692,7 +692,7 @@ paths:
       summary: Adds the new contacts of a CSV file, of up to 10 MiB and 20,000 rows
       description: A file that cannot be read is 422 on the field `file`, with the
         code csv_not_text, csv_no_header, csv_unclosed_quote (and lineNumber),
-        too_large or too_many.
+        file_empty, too_large or too_many.
       x-roles:
         - admin
         - office

@@ -6,7 +6,7 @@ paths:
       description: >-
         A file that cannot be read is 422 on the field `file`, with the code
         csv_not_text, csv_no_header, csv_unclosed_quote (and lineNumber),
-        too_large or too_many.
+        file_empty, too_large or too_many.
       x-roles: [admin, office]
       # The file and the form's framing.
       x-max-body-bytes: 10502144

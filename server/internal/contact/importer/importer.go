@@ -52,6 +52,9 @@ func Parse(content []byte) (File, error) {
 	if len(content) > MaxFileBytes {
 		return File{}, apperror.OverLimit("file", "too_large", MaxFileBytes)
 	}
+	if len(content) == 0 {
+		return File{}, apperror.Invalid("file", "file_empty", "file has no content")
+	}
 	text, isEncodingAssumed, err := decodeText(content)
 	if err != nil {
 		return File{}, err

@@ -154,6 +154,7 @@ func TestRefusedRowNamesItsCause(t *testing.T) {
 
 func TestRefusedFileNamesItsCause(t *testing.T) {
 	for expectedCode, content := range map[string]string{
+		"file_empty":         "",
 		"csv_not_text":       "PK\x03\x04\x14\x00\x06\x00",
 		"csv_no_header":      "Ann Lee,555 0100\nBen Ray,555 0101",
 		"csv_unclosed_quote": "Name,Phone\n\"Ann,555 0100\nBen,555 0101",

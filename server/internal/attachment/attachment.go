@@ -98,7 +98,7 @@ func toResponse(file model.File) openapi.Attachment {
 	return openapi.Attachment{
 		ID:          file.ID,
 		WorkOrderID: *file.WorkOrderID,
-		FileURL:     storage.GetURL(file),
+		FileURL:     storage.GetURL(file.ID),
 		FileName:    file.Name,
 		MimeType:    file.MimeType,
 		SizeBytes:   file.SizeBytes,

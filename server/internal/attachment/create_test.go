@@ -75,6 +75,13 @@ func TestMissingIDIsNamed(t *testing.T) {
 	f.upload("Elevations.pdf", pdfContent).RequireFieldError("id", "required")
 }
 
+func TestMissingFileIsNamed(t *testing.T) {
+	f := newFixture(t)
+	body := "--edge\r\nContent-Disposition: form-data; name=\"id\"\r\n\r\n" + f.fields["id"] + "\r\n--edge--"
+
+	f.Office.Send(http.MethodPost, "/attachments", "multipart/form-data; boundary=edge", []byte(body)).RequireFieldError("file", "required")
+}
+
 func TestUploadToAnotherCompanyStoresNothing(t *testing.T) {
 	f := newFixture(t)
 	f.fields["workOrderId"] = f.Server.CreateCompany().CreateWorkOrder().ID.String()

@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
@@ -18,10 +17,8 @@ import (
 )
 
 const (
-	maxDuplicateCount = 5
 	// The last digits of a number are the same with a country code, a trunk prefix or neither.
 	maxPhoneKeyLength = 9
-	minPhoneKeyLength = 6
 )
 
 var (
@@ -75,20 +72,4 @@ func matchPhoneDigits(db *gorm.DB, pattern string) *gorm.DB {
 func getPhoneKey(phone string) string {
 	digits := nonDigitPattern.ReplaceAllString(phone, "")
 	return strings.TrimLeft(digits[max(0, len(digits)-maxPhoneKeyLength):], "0")
-}
-
-// ListDuplicates returns the contacts that share a name, a phone number or an email with params.
-func (s *Service) ListDuplicates(ctx context.Context, caller access.Caller, params openapi.ListDuplicateContactsParams) (openapi.ContactList, error) {
-	db := s.db.WithContext(ctx)
-	condition := db.Where("folded_name = fold_text(?)", strings.TrimSpace(lo.FromPtr(params.Name)))
-	if email := strings.TrimSpace(lo.FromPtr(params.Email)); email != "" {
-		condition = condition.Or("lower(email) = lower(?)", email)
-	}
-	if phoneKey := getPhoneKey(lo.FromPtr(params.Phone)); len(phoneKey) >= minPhoneKeyLength {
-		condition = condition.Or(matchPhoneDigits(db, "%"+phoneKey))
-	}
-	var contacts []model.Contact
-	err := db.Scopes(database.InCompany(caller.CompanyID)).Where(condition).Where("id <> ?", lo.FromPtr(params.ExcludeID)).
-		Order("created_at, id").Limit(maxDuplicateCount).Find(&contacts).Error
-	return openapi.ContactList{Items: pagination.MapRows(contacts, ToResponse), NextCursor: nullable.NewNullNullable[string]()}, err
 }

@@ -10,7 +10,6 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/idempotent"
-	"crewsquare/internal/live"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -45,14 +44,10 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 		return err
 	}
 	summary := fmt.Sprintf("A signed copy of “%s” for %s is attached.", document.Title, document.ProjectName)
-	_, err = mail.Enqueue(tx, caller.Company, model.Email{
+	return mail.Enqueue(tx, caller.Company, model.Email{
 		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
 		Subject:        "Signed: " + document.Title,
 		Body:           mail.FormatLetter(caller, document.ClientName, lo.FromPtr(body.Message), summary),
 		AttachmentName: file.Name, Attachment: file.Content,
 	})
-	if err != nil {
-		return err
-	}
-	return live.PublishToOffice(tx, caller.CompanyID, live.Emails)
 }

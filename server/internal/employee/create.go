@@ -3,16 +3,13 @@ package employee
 import (
 	"context"
 	"fmt"
-	netmail "net/mail"
 	"strings"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
-	"crewsquare/internal/auth"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/live"
@@ -48,13 +45,13 @@ func (s *Service) insertEmployee(tx *gorm.DB, caller access.Caller, body openapi
 		Active:      true,
 	}
 	if err := tx.Create(&employee).Error; err != nil {
-		return explainDuplicate(err)
+		return mapUniqueViolation(err)
 	}
 	if err := saveRate(tx, newFirstRate(caller.CompanyID, employee.ID, body.HourlyRate)); err != nil {
 		return err
 	}
 	if s.isEmailConfigured {
-		_, err := mail.Enqueue(tx, caller.Company, model.Email{
+		err := mail.Enqueue(tx, caller.Company, model.Email{
 			ReferenceID: &employee.ID,
 			Recipient:   employee.Email,
 			Subject:     fmt.Sprintf("Join %s on Crewsquare", caller.Company.Name),
@@ -67,37 +64,9 @@ func (s *Service) insertEmployee(tx *gorm.DB, caller access.Caller, body openapi
 	return live.PublishToOffice(tx, caller.CompanyID, live.Employees)
 }
 
-// CreateFirstAdmin adds the admin of a new company, with no rate yet.
-func CreateFirstAdmin(tx *gorm.DB, companyID uuid.UUID, name, email string) error {
-	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
-		return apperror.Invalid("email", "invalid", "email %q is not an email address", email)
-	}
-	admin := model.Employee{Record: model.NewRecord(uuid.New(), companyID), Name: name, Email: email, Role: model.RoleAdmin, Active: true}
-	return explainDuplicate(tx.Create(&admin).Error)
-}
-
-// LinkAccount gives the active employee with email the sign-in id authSubject.
-func LinkAccount(tx *gorm.DB, email, authSubject string) error {
-	var employee model.Employee
-	query := database.ForUpdate(tx).Where("active AND lower(email) = lower(?)", email).Find(&employee)
-	if query.Error != nil {
-		return query.Error
-	}
-	if query.RowsAffected == 0 {
-		return apperror.NotFound("no active employee has email %q", email)
-	}
-	if lo.FromPtr(employee.AuthSubject) == authSubject {
-		return nil
-	}
-	if err := auth.EndSessions(tx, employee); err != nil {
-		return err
-	}
-	return explainDuplicate(database.Changes{"auth_subject": authSubject}.Save(tx, &employee))
-}
-
 func toAuthSubject(text string) *string { return lo.EmptyableToPtr(strings.TrimSpace(text)) }
 
-func explainDuplicate(err error) error {
+func mapUniqueViolation(err error) error {
 	switch {
 	case database.IsViolation(err, "employees_active_email"):
 		return apperror.FieldConflict("email", "email_taken", "another active employee has this email")

@@ -91,7 +91,7 @@ func applyChanges(tx *gorm.DB, caller access.Caller, employee model.Employee, ch
 		}
 	}
 	if err := changes.Save(tx, &employee); err != nil {
-		return explainDuplicate(err)
+		return mapUniqueViolation(err)
 	}
 	if err := live.PublishToOwners(tx, caller.CompanyID, live.Employees, employee.ID); err != nil {
 		return err

@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"context"
-
 	"gorm.io/gorm"
 
 	"crewsquare/internal/alert"
@@ -17,7 +15,6 @@ import (
 	"crewsquare/internal/job"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/notification"
-	"crewsquare/internal/openapi"
 	"crewsquare/internal/payroll"
 	"crewsquare/internal/project"
 	"crewsquare/internal/projectupdate"
@@ -76,8 +73,4 @@ func newHandlers(db *gorm.DB, config config.Config) *handlers {
 		workOrders:    workorder.NewService(db),
 		timesheets:    timesheet.NewService(db),
 	}
-}
-
-func (h *handlers) GetHealth(ctx context.Context, _ openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
-	return openapi.GetHealth200JSONResponse{Status: "ok"}, h.db.WithContext(ctx).Exec("SELECT 1").Error
 }

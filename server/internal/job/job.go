@@ -18,9 +18,6 @@ import (
 	"crewsquare/internal/pagination"
 )
 
-// A phone keeps this many past days, for late time entries, updates and signatures.
-const recentDayCount = 7
-
 // Service reads the caller's jobs.
 type Service struct {
 	db *gorm.DB
@@ -40,7 +37,7 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 	if isEarlier {
 		query = query.Where("start_at < ?", today.StartIn(caller.Location))
 	} else {
-		query = query.Where("start_at >= ?", today.AddDays(-recentDayCount).StartIn(caller.Location))
+		query = query.Where("start_at >= ?", today.AddDays(-model.RecentJobDayCount).StartIn(caller.Location))
 	}
 	order := pagination.Order[model.Assignment, time.Time]{
 		Column: "start_at", IDColumn: "id", IsDescending: isEarlier,

@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"slices"
 
+	"crewsquare/internal/model"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
@@ -103,11 +105,10 @@ func PublishToOwners(tx *gorm.DB, companyID uuid.UUID, topic Topic, employeeIDs 
 // PublishToCrew announces topics to the office, and topics with Jobs to the employees with
 // a recent or upcoming assignment to one of workOrderIDs, a slice of ids or a subquery.
 func PublishToCrew(tx *gorm.DB, companyID uuid.UUID, workOrderIDs any, topics ...Topic) error {
-	const recentDayCount = 7
 	var employeeIDs []uuid.UUID
 	err := tx.Table("assignments").Distinct().
 		Where("work_order_id IN (?) AND status <> 'cancelled'", workOrderIDs).
-		Where("end_at > ?", tx.NowFunc().AddDate(0, 0, -recentDayCount)).
+		Where("end_at > ?", tx.NowFunc().AddDate(0, 0, -model.RecentJobDayCount)).
 		Pluck("employee_id", &employeeIDs).Error
 	if err != nil {
 		return fmt.Errorf("find the crew: %w", err)

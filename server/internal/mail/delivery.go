@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"crewsquare/internal/database"
-	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 )
 
@@ -77,8 +76,8 @@ func recordAttempt(tx *gorm.DB, email model.Email, sendError error, isPermanent 
 	if sendError != nil {
 		slog.Warn("send email", "emailId", email.ID, "attemptCount", attemptCount, "error", sendError)
 	}
-	if err := tx.Model(&email).Updates(columns).Error; err != nil || email.ReferenceID == nil {
+	if err := tx.Model(&email).Updates(columns).Error; err != nil {
 		return err
 	}
-	return live.PublishToOffice(tx, email.CompanyID, live.Emails)
+	return publishChange(tx, email)
 }

@@ -28,7 +28,7 @@ func newOutboxFixture(t *testing.T, subject string) outboxFixture {
 	mailbox := testserver.NewMailbox(t)
 	server := testserver.New(t, mailbox.Configure)
 	company := server.CreateCompany()
-	_, err := mail.Enqueue(server.DB, company.Company, model.Email{
+	err := mail.Enqueue(server.DB, company.Company, model.Email{
 		ReferenceID: &company.ID, Recipient: "dana@example.com", Subject: subject, Body: "Hello",
 		AttachmentName: "Q-0001.pdf", Attachment: []byte("%PDF"),
 	})

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/pagination"
@@ -24,7 +25,7 @@ func NewNotConfiguredError() error {
 
 // Enqueue stores email, from company, in the transaction of the change that caused it.
 // The caller sets Recipient, Subject and Body, and optionally ID, ReferenceID and the attachment.
-func Enqueue(tx *gorm.DB, company model.Company, email model.Email) (openapi.Email, error) {
+func Enqueue(tx *gorm.DB, company model.Company, email model.Email) error {
 	if email.ID == uuid.Nil {
 		email.ID = uuid.New()
 	}
@@ -34,9 +35,17 @@ func Enqueue(tx *gorm.DB, company model.Company, email model.Email) (openapi.Ema
 	email.Status = model.EmailPending
 	email.NextAttemptAt = database.Now(tx)
 	if err := tx.Create(&email).Error; err != nil {
-		return openapi.Email{}, fmt.Errorf("enqueue email: %w", err)
+		return fmt.Errorf("enqueue email: %w", err)
 	}
-	return toResponse(email), nil
+	return publishChange(tx, email)
+}
+
+// publishChange leaves out an email that is about no record, since no list has it.
+func publishChange(tx *gorm.DB, email model.Email) error {
+	if email.ReferenceID == nil {
+		return nil
+	}
+	return live.PublishToOffice(tx, email.CompanyID, live.Emails)
 }
 
 // Get returns an email's delivery state.

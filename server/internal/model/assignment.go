@@ -8,6 +8,9 @@ import (
 	"crewsquare/internal/localdate"
 )
 
+// RecentJobDayCount is the number of past days whose jobs a phone keeps, for late time entries, updates and signatures.
+const RecentJobDayCount = 7
+
 // AssignmentStatus is an assignment's state. Any but cancelled counts as active.
 type AssignmentStatus string
 

@@ -17,7 +17,6 @@ type Notification struct {
 	// Link is the app's deep-link path that a tap opens, such as "jobs/<id>".
 	Link        string
 	DeliveredAt *time.Time
-	EmailedAt   *time.Time
 	ReadAt      *time.Time
 	CreatedAt   time.Time
 }

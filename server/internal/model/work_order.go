@@ -21,18 +21,17 @@ const (
 // WorkOrder is a piece of a project's work at one site.
 type WorkOrder struct {
 	Record
-	ProjectID         uuid.UUID
-	Title             string
-	Instructions      string
-	Address           string
-	Lat               *float64
-	Lng               *float64
-	LocationChangedAt *time.Time
-	PlannedStart      time.Time
-	PlannedEnd        time.Time
-	EstimatedHours    decimal.Decimal
-	Status            WorkOrderStatus
-	ArchivedAt        *time.Time
+	ProjectID      uuid.UUID
+	Title          string
+	Instructions   string
+	Address        string
+	Lat            *float64
+	Lng            *float64
+	PlannedStart   time.Time
+	PlannedEnd     time.Time
+	EstimatedHours decimal.Decimal
+	Status         WorkOrderStatus
+	ArchivedAt     *time.Time
 }
 
 // ChecklistItem is a step of a work order.

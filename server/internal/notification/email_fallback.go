@@ -59,10 +59,9 @@ func enqueueBatch(tx *gorm.DB, batch []model.Notification) error {
 		subject = fmt.Sprintf("%d notices from %s", len(batch), company.Name)
 	}
 	texts := lo.Map(batch, func(row model.Notification, _ int) string { return row.Text })
-	_, err = mail.Enqueue(tx, company, model.Email{
+	return mail.Enqueue(tx, company, model.Email{
 		Recipient: employee.Email,
 		Subject:   subject,
 		Body:      fmt.Sprintf("Hi %s,\n\n%s\n\nOpen Crewsquare for the details.\n", employee.Name, strings.Join(texts, "\n")),
 	})
-	return err
 }

@@ -65,8 +65,8 @@ func NewDayBounds(dates localdate.Range, location *time.Location) DayBounds {
 	return append(bounds, dates.To.EndIn(location).Unix())
 }
 
-// GetDay returns the interval of one day.
-func (b DayBounds) GetDay(dayIndex int) Interval {
+// getDay returns the interval of one day.
+func (b DayBounds) getDay(dayIndex int) Interval {
 	return Interval{Start: b[dayIndex], End: b[dayIndex+1]}
 }
 
@@ -77,7 +77,7 @@ func (b DayBounds) CutByDay(interval Interval) iter.Seq2[int, Interval] {
 		nextIndex, _ := slices.BinarySearch(b, interval.Start+1)
 		end := max(interval.End, interval.Start+1)
 		for dayIndex := max(nextIndex-1, 0); dayIndex < len(b)-1 && b[dayIndex] < end; dayIndex++ {
-			if !yield(dayIndex, interval.Clip(b.GetDay(dayIndex))) {
+			if !yield(dayIndex, interval.Clip(b.getDay(dayIndex))) {
 				return
 			}
 		}

@@ -21,16 +21,6 @@ import (
 	"crewsquare/internal/overtime"
 )
 
-// unionsByEmployee gives time that an employee's entries share to the one that started first.
-type unionsByEmployee map[uuid.UUID]overtime.Union
-
-func (u unionsByEmployee) add(employeeID uuid.UUID, interval overtime.Interval) overtime.Interval {
-	union := u[employeeID]
-	counted := union.Add(interval)
-	u[employeeID] = union
-	return counted
-}
-
 // workTotals is a range's time by what it was spent on.
 type workTotals struct {
 	assignedByWorkOrder map[uuid.UUID]int64

@@ -12,6 +12,7 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
+	"crewsquare/internal/idempotent"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/storage"
@@ -24,24 +25,19 @@ var photoTypes = []string{"image/jpeg", "image/png", "image/webp", "image/gif", 
 // AddPhoto stores the form's file as the next photo of one of the caller's updates.
 // Each photo is a request of its own, so that a lost connection repeats only one.
 func (s *Service) AddPhoto(ctx context.Context, caller access.Caller, updateID uuid.UUID, reader *multipart.Reader) (photo openapi.UpdatePhoto, err error) {
-	err = s.store.ReceiveForm(ctx, reader, 1, func(form storage.Form) error {
-		id, err := form.GetID("id")
-		if err != nil {
-			return err
-		}
-		photo = openapi.UpdatePhoto{ID: id, URL: getPhotoURL(id)}
-		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-			isReplay, err := database.ClaimID[model.File](tx, caller.CompanyID, caller.EmployeeID, id)
-			if err != nil || isReplay {
-				return err
-			}
-			return insertPhoto(tx, caller, updateID, id, form.Contents)
-		})
+	err = s.store.ReceiveForm(ctx, reader, func(form storage.Form) (err error) {
+		insert := func(tx *gorm.DB) error { return insertPhoto(tx, caller, updateID, form.ID, form.Content) }
+		photo, err = idempotent.Create[model.File](ctx, s.db, caller, form.ID, insert, getPhoto)
+		return err
 	})
 	return photo, err
 }
 
-func insertPhoto(tx *gorm.DB, caller access.Caller, updateID, id uuid.UUID, contents []model.Content) error {
+func getPhoto(_ *gorm.DB, _ access.Caller, id uuid.UUID) (openapi.UpdatePhoto, error) {
+	return openapi.UpdatePhoto{ID: id, URL: storage.GetURL(id)}, nil
+}
+
+func insertPhoto(tx *gorm.DB, caller access.Caller, updateID, id uuid.UUID, content model.Content) error {
 	update, err := database.Lock[model.Update](tx, caller.CompanyID, updateID)
 	if err != nil {
 		// The remaining photos of an update that was deleted during its upload are dropped with it.
@@ -55,17 +51,15 @@ func insertPhoto(tx *gorm.DB, caller access.Caller, updateID, id uuid.UUID, cont
 		return err
 	}
 	switch {
-	case len(contents) == 0:
-		return apperror.Invalid("file", "required", "file is required")
-	case !slices.Contains(photoTypes, contents[0].MimeType):
-		return apperror.Invalid("file", "not_a_photo", "file has type %s, expected one of %v", contents[0].MimeType, photoTypes)
+	case !slices.Contains(photoTypes, content.MimeType):
+		return apperror.Invalid("file", "not_a_photo", "file has type %s, expected one of %v", content.MimeType, photoTypes)
 	case storedCount >= maxPhotoCount:
 		return apperror.OverLimit("file", "too_many", maxPhotoCount)
 	}
 
 	err = storage.CreateFile(tx, &model.File{
 		ID: id, CompanyID: caller.CompanyID, ProjectID: update.ProjectID, WorkOrderID: update.WorkOrderID,
-		Kind: model.FilePhoto, Content: contents[0],
+		Kind: model.FilePhoto, Content: content,
 	})
 	if err != nil {
 		return err

@@ -104,10 +104,7 @@ func (s *Service) Get(ctx context.Context, caller access.Caller, id uuid.UUID) (
 	if err != nil {
 		return openapi.Update{}, err
 	}
-	if update.WorkOrderID != nil {
-		return update, access.WorkOrders.RequireRead(db, caller, *update.WorkOrderID)
-	}
-	return update, access.Projects.RequireRead(db, caller, update.ProjectID)
+	return update, access.RequireReadInProject(db, caller, update.ProjectID, update.WorkOrderID)
 }
 
 // findUpdate does not check the caller's assignments.
@@ -128,7 +125,7 @@ func buildUpdates(tx *gorm.DB, rows []updateRow) ([]openapi.Update, error) {
 	photosByUpdate := lo.GroupBy(photos, func(photo model.UpdatePhoto) uuid.UUID { return photo.UpdateID })
 
 	return pagination.MapRows(rows, func(row updateRow) openapi.Update {
-		photoURLs := pagination.MapRows(photosByUpdate[row.ID], func(photo model.UpdatePhoto) string { return getPhotoURL(photo.FileID) })
+		photoURLs := pagination.MapRows(photosByUpdate[row.ID], func(photo model.UpdatePhoto) string { return storage.GetURL(photo.FileID) })
 		return openapi.Update{
 			ID: row.ID, ProjectID: row.ProjectID, ProjectName: row.ProjectName,
 			WorkOrderID: row.WorkOrderID, WorkOrderTitle: row.WorkOrderTitle,
@@ -138,8 +135,6 @@ func buildUpdates(tx *gorm.DB, rows []updateRow) ([]openapi.Update, error) {
 		}
 	}), err
 }
-
-func getPhotoURL(fileID uuid.UUID) string { return storage.GetURL(model.File{ID: fileID}) }
 
 // publishChange tells the office and the crews whose feed holds update.
 func publishChange(tx *gorm.DB, update model.Update) error {

@@ -11,7 +11,6 @@ import (
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
-	"crewsquare/internal/live"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -52,16 +51,12 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	_, err = mail.Enqueue(tx, caller.Company, model.Email{
+	return mail.Enqueue(tx, caller.Company, model.Email{
 		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
 		Subject:        fmt.Sprintf("Quote %s from %s", quote.Number, caller.Company.Name),
 		Body:           formatEmailBody(caller, quote, lo.FromPtr(body.Message)),
 		AttachmentName: file.Name, Attachment: file.Content,
 	})
-	if err != nil {
-		return err
-	}
-	return live.PublishToOffice(tx, caller.CompanyID, live.Emails)
 }
 
 func formatEmailBody(caller access.Caller, quote openapi.Quote, message string) string {

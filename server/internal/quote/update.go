@@ -61,19 +61,6 @@ func addLineChanges(tx *gorm.DB, quote model.Quote, inputs *openapi.QuoteLinesIn
 	return lines, err
 }
 
-// Delete removes a draft.
-func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID) error {
-	return idempotent.Delete(ctx, s.db, caller, id, database.Lock[model.Quote], func(tx *gorm.DB, quote model.Quote) error {
-		if quote.Status != model.QuoteDraft {
-			return newNotDraftError(quote)
-		}
-		if err := tx.Delete(&quote).Error; err != nil {
-			return err
-		}
-		return live.PublishToOffice(tx, caller.CompanyID, live.Quotes)
-	})
-}
-
 func saveQuote(tx *gorm.DB, quote model.Quote, changes database.Changes) error {
 	if err := changes.Save(tx, &quote); err != nil {
 		return err

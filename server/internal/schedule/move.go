@@ -2,12 +2,10 @@ package schedule
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
@@ -83,28 +81,4 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 		return err
 	}
 	return publishChange(tx, caller, moved)
-}
-
-// precondition is the state of an assignment that a write was made to. Its bounds are optional.
-type precondition struct {
-	version    int
-	start, end *time.Time
-}
-
-// requireCurrent refuses a write made to another state, or to a cancelled assignment.
-func requireCurrent(tx *gorm.DB, caller access.Caller, assignment model.Assignment, expected precondition) error {
-	if assignment.Version != expected.version || !hasWindow(assignment, expected.start, expected.end) {
-		return apperror.StaleOr(getAssignment(tx, caller, assignment.ID))
-	}
-	if assignment.Status == model.AssignmentCancelled {
-		return apperror.Conflict("assignment_cancelled", "assignment %s is cancelled", assignment.ID)
-	}
-	return nil
-}
-
-// updateAssignments writes the columns of locked rows. An upsert is
-// GORM's one statement that gives each row values of its own.
-func updateAssignments(tx *gorm.DB, assignments []model.Assignment, columns ...string) error {
-	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(columns)}
-	return tx.Clauses(upsert).CreateInBatches(&assignments, database.BatchSize).Error
 }

@@ -10,10 +10,8 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/database"
-	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/notification"
-	"crewsquare/internal/workorderstatus"
 )
 
 // The values of a notification's type.
@@ -87,19 +85,4 @@ func formatNotice(caller access.Caller, noticeType, title string, assignments []
 		text += fmt.Sprintf(" (and %d more)", len(assignments)-1)
 	}
 	return text
-}
-
-// publishChange updates the status of the assignments' work orders and announces the change.
-func publishChange(tx *gorm.DB, caller access.Caller, assignments []model.Assignment) error {
-	workOrderIDs := listWorkOrderIDs(assignments)
-	if _, err := workorderstatus.Refresh(tx, workOrderIDs...); err != nil {
-		return err
-	}
-	if err := live.PublishToCrew(tx, caller.CompanyID, workOrderIDs, live.Assignments, live.WorkOrders); err != nil {
-		return err
-	}
-	// An employee whose assignment was cancelled is no longer in the crew.
-	return live.Publish(tx, live.Event{
-		CompanyID: caller.CompanyID, Topics: []live.Topic{live.Assignments, live.Jobs}, EmployeeIDs: listEmployeeIDs(assignments),
-	})
 }

@@ -8,12 +8,9 @@ import (
 	"mime/multipart"
 	"net"
 	"net/http"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/database"
@@ -23,44 +20,60 @@ import (
 const (
 	fileField = "file"
 	// Fits a long text of 20,000 characters in UTF-8.
-	maxFieldBytes     = 80_000
-	maxPartCount      = 50
-	maxFileNameLength = 200
+	maxFieldBytes = 80_000
+	maxPartCount  = 50
 	// Far longer than a request may last, so that the scan never takes an upload in progress.
 	uploadRetention = 24 * time.Hour
 )
 
-// Form is a multipart form whose "file" parts are on disk.
+// Form is a multipart form with the parts "id" and "file". The file is on disk.
 type Form struct {
-	Fields   map[string]string
-	Contents []model.Content
+	ID      uuid.UUID
+	Content model.Content
+	Fields  map[string]string
 }
 
-// ReceiveForm streams a form of up to maxFileCount files to disk and passes it to save.
+// ReceiveForm streams a form's file to disk and passes the form to save.
 // Content that save does not commit with CreateFile is removed again.
-func (s *Store) ReceiveForm(ctx context.Context, reader *multipart.Reader, maxFileCount int, save func(Form) error) error {
+func (s *Store) ReceiveForm(ctx context.Context, reader *multipart.Reader, save func(Form) error) (err error) {
 	form := Form{Fields: map[string]string{}}
 	defer func() {
-		for _, content := range form.Contents {
-			if err := s.removeIfUnreferenced(context.WithoutCancel(ctx), content.StorageKey); err != nil {
-				slog.Warn("discard an upload", "error", err)
-			}
+		if !form.hasFile() {
+			return
+		}
+		if err := s.removeIfUnreferenced(context.WithoutCancel(ctx), form.Content.StorageKey); err != nil {
+			slog.Warn("discard an upload", "error", err)
 		}
 	}()
+	if err := s.readParts(ctx, reader, &form); err != nil {
+		return err
+	}
+	if form.ID, err = form.GetID("id"); err != nil {
+		return err
+	}
+	if !form.hasFile() {
+		return apperror.Invalid(fileField, "required", "file is required")
+	}
+	return save(form)
+}
+
+func (f Form) hasFile() bool { return f.Content.StorageKey != uuid.Nil }
+
+func (s *Store) readParts(ctx context.Context, reader *multipart.Reader, form *Form) error {
 	for range maxPartCount + 1 {
 		part, err := reader.NextPart()
 		switch {
 		// A truncated body gives a wrapped io.EOF; only the bare one is the end of the form.
 		case err == io.EOF: //nolint:errorlint
-			return save(form)
+			return nil
 		case err != nil:
 			err = ToFormError(err)
 		case part.FormName() != fileField:
 			err = form.readField(part)
-		case len(form.Contents) == maxFileCount:
-			err = apperror.OverLimit(fileField, "too_many", int64(maxFileCount))
+		case form.hasFile():
+			err = apperror.OverLimit(fileField, "too_many", 1)
 		default:
-			err = s.receiveFile(ctx, &form, part)
+			err = s.receiveFile(ctx, form, part)
 		}
 		if err != nil {
 			return err
@@ -75,10 +88,8 @@ func (s *Store) receiveFile(ctx context.Context, form *Form, part *multipart.Par
 	if err := s.db.WithContext(ctx).Create(&unreferenced).Error; err != nil {
 		return err
 	}
-	content := model.Content{Name: CleanFileName(part.FileName()), StorageKey: storageKey}
-	err := s.writeContent(&content, part)
-	form.Contents = append(form.Contents, content)
-	return err
+	form.Content = model.Content{Name: CleanFileName(part.FileName()), StorageKey: storageKey}
+	return s.writeContent(&form.Content, part)
 }
 
 func (f *Form) readField(part *multipart.Part) error {
@@ -103,17 +114,6 @@ func (f Form) GetID(name string) (uuid.UUID, error) {
 		return uuid.Nil, apperror.Invalid(name, "invalid", "%s is not a UUID", name)
 	}
 	return id, nil
-}
-
-// CleanFileName returns name without directories, control characters or the formatting
-// characters that can disguise an extension. Of a long name it keeps the end, with the extension.
-func CleanFileName(name string) string {
-	baseName := name[strings.LastIndexAny(name, `/\`)+1:]
-	characters := lo.Reject([]rune(baseName), func(character rune, _ int) bool {
-		return unicode.IsControl(character) || unicode.Is(unicode.Bidi_Control, character)
-	})
-	characters = characters[max(0, len(characters)-maxFileNameLength):]
-	return lo.CoalesceOrEmpty(strings.Trim(string(characters), ". "), "file")
 }
 
 // ToFormError keeps the errors of an oversized or interrupted body; any other is a malformed form.

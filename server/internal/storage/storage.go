@@ -40,8 +40,8 @@ type Download struct {
 	ContentDisposition string
 }
 
-// GetURL returns the API path that serves file.
-func GetURL(file model.File) string { return "/files/" + file.ID.String() }
+// GetURL returns the API path that serves a file.
+func GetURL(fileID uuid.UUID) string { return "/files/" + fileID.String() }
 
 // FindReadable returns a file, unless the caller may not read its work order or project.
 func FindReadable(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.File, error) {
@@ -49,10 +49,7 @@ func FindReadable(tx *gorm.DB, caller access.Caller, id uuid.UUID) (model.File, 
 	if err != nil {
 		return file, err
 	}
-	if file.WorkOrderID != nil {
-		return file, access.WorkOrders.RequireRead(tx, caller, *file.WorkOrderID)
-	}
-	return file, access.Projects.RequireRead(tx, caller, file.ProjectID)
+	return file, access.RequireReadInProject(tx, caller, file.ProjectID, file.WorkOrderID)
 }
 
 // Open returns a file for download. Browsers save it instead of rendering it, as it may be HTML or SVG.

@@ -61,5 +61,5 @@ func (c *correction) splitEntry(body openapi.NewTimeEntryBreak) error {
 	if err := c.applyEdit(nil, secondPart, c.cause); err != nil {
 		return err
 	}
-	return c.announceEdit(c.caller, firstPart, c.cause)
+	return c.publishEdit(c.caller, firstPart, c.cause)
 }

@@ -64,5 +64,5 @@ func (w writer) createEntry(caller access.Caller, body openapi.NewTimeEntry) err
 	if err := w.refreshWorkOrders(entry.WorkOrderID); err != nil {
 		return err
 	}
-	return w.announceEdit(caller, entry, cause)
+	return w.publishEdit(caller, entry, cause)
 }

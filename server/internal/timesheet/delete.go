@@ -37,6 +37,6 @@ func (s *Service) Delete(ctx context.Context, caller access.Caller, id uuid.UUID
 				return err
 			}
 		}
-		return c.announceEdit(caller, deleted, c.cause)
+		return c.publishEdit(caller, deleted, c.cause)
 	})
 }

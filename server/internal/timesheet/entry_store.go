@@ -17,20 +17,21 @@ const touchesClosedPeriod = `EXISTS (SELECT 1 FROM pay_periods
 	AND (pay_periods.start_at < time_entries.end_at OR pay_periods.start_at <= time_entries.start_at))`
 
 // The derived table stands for an entry that is not stored yet.
-const selectSurroundings = `
+const selectIntervalState = `
 SELECT ` + touchesClosedPeriod + ` AS is_locked,
 	EXISTS (SELECT 1 FROM time_entries edited WHERE edited.employee_id = ? AND edited.start_at BETWEEN ? AND ?
 		AND (edited.source <> 'timer' OR edited.edited_by IS NOT NULL)) AS may_overlap
 FROM (SELECT ?::uuid AS company_id, ?::timestamptz AS start_at, ?::timestamptz AS end_at) time_entries`
 
-type surroundings struct {
+// intervalState says what else covers an entry's interval.
+type intervalState struct {
 	IsLocked bool
 	// MayOverlap is false if only uncorrected timer entries are near, which never overlap.
 	MayOverlap bool
 }
 
-func (w writer) inspectSurroundings(entry model.TimeEntry) (found surroundings, err error) {
-	err = w.tx.Raw(selectSurroundings,
+func (w writer) loadIntervalState(entry model.TimeEntry) (found intervalState, err error) {
+	err = w.tx.Raw(selectIntervalState,
 		entry.EmployeeID, entry.StartAt.Add(-model.MaxEntryDuration), entry.StartAt.Add(model.MaxEntryDuration),
 		entry.CompanyID, entry.StartAt, entry.EndAt,
 	).Find(&found).Error
@@ -42,9 +43,9 @@ func (w writer) saveEntry(before *model.TimeEntry, after model.TimeEntry) error 
 	affectedStates := listAffectedStates(before, after)
 	mayOverlap := isEdited(after)
 	for _, state := range affectedStates {
-		found, err := w.inspectSurroundings(state)
+		found, err := w.loadIntervalState(state)
 		if err != nil {
-			return fmt.Errorf("inspect the surroundings of entry %s: %w", after.ID, err)
+			return fmt.Errorf("load the interval state of entry %s: %w", after.ID, err)
 		}
 		mayOverlap = mayOverlap || found.MayOverlap
 		if found.IsLocked {
@@ -104,8 +105,8 @@ func (w writer) refreshOverlapFlags(changed model.TimeEntry) error {
 	}
 	for _, entry := range entries {
 		hasOverlap := slices.ContainsFunc(entries, func(other model.TimeEntry) bool { return areOverlapping(entry, other) })
-		isInReach := entry.StartAt.Sub(changed.StartAt).Abs() <= model.MaxEntryDuration
-		if !isInReach || hasOverlap == slices.Contains(entry.Flags, model.FlagOverlap) {
+		isInRange := entry.StartAt.Sub(changed.StartAt).Abs() <= model.MaxEntryDuration
+		if !isInRange || hasOverlap == slices.Contains(entry.Flags, model.FlagOverlap) {
 			continue
 		}
 		columns := map[string]any{"flags": setFlag(entry.Flags, model.FlagOverlap, hasOverlap), "version": entry.Version + 1}

@@ -58,5 +58,22 @@ func (c *correction) haltOwningTimerAt(end time.Time) error {
 	if err := c.haltTimer(timer, end, c.cause); err != nil {
 		return err
 	}
-	return c.announceEdit(c.caller, c.entry, c.cause)
+	return c.publishEdit(c.caller, c.entry, c.cause)
+}
+
+// StopRunningTimer stops an employee's timer now, if one is running.
+// reason, in the user's words, goes into the entry's history.
+func StopRunningTimer(tx *gorm.DB, admin access.Caller, employeeID uuid.UUID, reason string) error {
+	w, err := lockCurrentTimesheet(tx, admin.CompanyID, employeeID)
+	if err != nil {
+		return err
+	}
+	timer, err := w.findRunningTimer()
+	if err != nil || timer == nil {
+		return err
+	}
+	if err := w.haltTimer(timer, w.now, edit{editorID: admin.EmployeeID, reason: reason, isAdmin: true}); err != nil {
+		return err
+	}
+	return publishEntries(tx, admin.CompanyID, employeeID)
 }

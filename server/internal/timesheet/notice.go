@@ -21,8 +21,8 @@ var noticePhrases = map[model.ChangeType]string{
 	model.ChangeStopped:       "stopped your timer",
 }
 
-// announceEdit publishes a person's change, and tells the employee if someone else made it.
-func (w writer) announceEdit(editor access.Caller, entry model.TimeEntry, cause edit) error {
+// publishEdit publishes a person's change, and tells the employee if someone else made it.
+func (w writer) publishEdit(editor access.Caller, entry model.TimeEntry, cause edit) error {
 	if editor.EmployeeID != w.employee.ID {
 		_, err := notification.Create(w.tx, editor.CompanyID, notification.Draft{
 			EmployeeID: w.employee.ID,

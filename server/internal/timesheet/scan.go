@@ -5,10 +5,8 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"crewsquare/internal/access"
 	"crewsquare/internal/database"
 	"crewsquare/internal/model"
 )
@@ -33,21 +31,4 @@ func AdvanceTimers(ctx context.Context, db *gorm.DB) error {
 		}
 	}
 	return errors.Join(failures...)
-}
-
-// StopRunningTimer stops an employee's timer now, if one is running.
-// reason, in the user's words, goes into the entry's history.
-func StopRunningTimer(tx *gorm.DB, admin access.Caller, employeeID uuid.UUID, reason string) error {
-	w, err := lockCurrentTimesheet(tx, admin.CompanyID, employeeID)
-	if err != nil {
-		return err
-	}
-	timer, err := w.findRunningTimer()
-	if err != nil || timer == nil {
-		return err
-	}
-	if err := w.haltTimer(timer, w.now, edit{editorID: admin.EmployeeID, reason: reason, isAdmin: true}); err != nil {
-		return err
-	}
-	return publishEntries(tx, admin.CompanyID, employeeID)
 }

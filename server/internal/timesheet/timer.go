@@ -32,7 +32,7 @@ func (s *Service) runTimerAction(ctx context.Context, caller access.Caller, appl
 	if err != nil {
 		return openapi.Timer{}, err
 	}
-	s.announcer.scheduleEvent(caller.CompanyID, caller.EmployeeID)
+	s.eventBatcher.scheduleEvent(caller.CompanyID, caller.EmployeeID)
 	return toTimerResponse(timer), nil
 }
 

@@ -16,12 +16,12 @@ import (
 
 // Service serves timers and time entries.
 type Service struct {
-	db        *gorm.DB
-	announcer *announcer
+	db           *gorm.DB
+	eventBatcher *eventBatcher
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB) *Service { return &Service{db: db, announcer: newAnnouncer(db)} }
+func NewService(db *gorm.DB) *Service { return &Service{db: db, eventBatcher: newEventBatcher(db)} }
 
 // writer changes one employee's timers and entries, in a transaction that holds their row lock.
 type writer struct {

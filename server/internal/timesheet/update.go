@@ -72,7 +72,7 @@ func (c *correction) patchEntry(patch openapi.TimeEntryPatch) error {
 	if err := c.refreshWorkOrders(before.WorkOrderID, after.WorkOrderID); err != nil {
 		return err
 	}
-	return c.announceEdit(c.caller, after, c.cause)
+	return c.publishEdit(c.caller, after, c.cause)
 }
 
 func applyPatch(entry model.TimeEntry, patch openapi.TimeEntryPatch) model.TimeEntry {

@@ -46,7 +46,7 @@ func (w writer) requireNoNewOverlap(before *model.TimeEntry, after model.TimeEnt
 }
 
 func (w writer) requireOpenPeriod(entry model.TimeEntry) error {
-	found, err := w.inspectSurroundings(entry)
+	found, err := w.loadIntervalState(entry)
 	if err == nil && found.IsLocked {
 		return newPeriodClosedError(entry)
 	}

@@ -92,6 +92,18 @@ components:
       pattern: '^\s*[^\s\x00][^\x00]*$'
     ShortText: {type: string, maxLength: 200, pattern: '^[^\x00]*$'}
     LongText: {type: string, maxLength: 20000, pattern: '^[^\x00]*$'}
+    OptionalShortText:
+      description: null is the same as empty text
+      type: string
+      nullable: true
+      maxLength: 200
+      pattern: '^[^\x00]*$'
+    OptionalLongText:
+      description: null is the same as empty text
+      type: string
+      nullable: true
+      maxLength: 20000
+      pattern: '^[^\x00]*$'
     RequiredLongText:
       type: string
       minLength: 1
@@ -103,7 +115,9 @@ components:
       maxLength: 200
       pattern: '^[^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+$'
     OptionalEmailAddress:
+      description: null is the same as empty text
       type: string
+      nullable: true
       maxLength: 200
       pattern: '^([^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+)?$'
     Money:

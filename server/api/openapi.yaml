@@ -3579,6 +3579,18 @@ components:
       type: string
       maxLength: 20000
       pattern: ^[^\x00]*$
+    OptionalShortText:
+      description: null is the same as empty text
+      type: string
+      nullable: true
+      maxLength: 200
+      pattern: ^[^\x00]*$
+    OptionalLongText:
+      description: null is the same as empty text
+      type: string
+      nullable: true
+      maxLength: 20000
+      pattern: ^[^\x00]*$
     RequiredLongText:
       type: string
       minLength: 1
@@ -3590,7 +3602,9 @@ components:
       maxLength: 200
       pattern: ^[^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+$
     OptionalEmailAddress:
+      description: null is the same as empty text
       type: string
+      nullable: true
       maxLength: 200
       pattern: ^([^\s\x00@<>(),;:"]+@[^\s\x00@<>(),;:"]+\.[^\s\x00@<>(),;:"]+)?$
     Money:
@@ -4297,9 +4311,9 @@ components:
         name:
           $ref: '#/components/schemas/Name'
         address:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         phone:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         email:
           $ref: '#/components/schemas/OptionalEmailAddress'
         timeZone:
@@ -4310,7 +4324,7 @@ components:
         defaultTaxRate:
           $ref: '#/components/schemas/TaxRate'
         quoteTerms:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         periodAnchor:
           $ref: '#/components/schemas/Date'
         payPeriodDays:
@@ -4459,13 +4473,13 @@ components:
         name:
           $ref: '#/components/schemas/Name'
         companyName:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         phone:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         email:
           $ref: '#/components/schemas/OptionalEmailAddress'
         address:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         type:
           $ref: '#/components/schemas/ContactType'
     ContactPatch:
@@ -4478,13 +4492,13 @@ components:
         name:
           $ref: '#/components/schemas/Name'
         companyName:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         phone:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         email:
           $ref: '#/components/schemas/OptionalEmailAddress'
         address:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         type:
           $ref: '#/components/schemas/ContactType'
     ContactDependents:
@@ -4700,7 +4714,7 @@ components:
         recipient:
           $ref: '#/components/schemas/EmailAddress'
         message:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
     Role:
       type: string
       enum:
@@ -4795,13 +4809,13 @@ components:
         email:
           $ref: '#/components/schemas/EmailAddress'
         phone:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         role:
           $ref: '#/components/schemas/Role'
         hourlyRate:
           $ref: '#/components/schemas/HourlyRate'
         authSubject:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
     EmployeePatch:
       type: object
       description: Without rateEffectiveDate, an hourlyRate that differs from today's
@@ -4818,7 +4832,7 @@ components:
         email:
           $ref: '#/components/schemas/EmailAddress'
         phone:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
         role:
           $ref: '#/components/schemas/Role'
         active:
@@ -4828,7 +4842,7 @@ components:
         rateEffectiveDate:
           $ref: '#/components/schemas/Date'
         authSubject:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
     Job:
       description: An assignment as its employee sees it. `id` and `version` are the
         assignment's.
@@ -5615,9 +5629,9 @@ components:
         lines:
           $ref: '#/components/schemas/QuoteLinesInput'
         notes:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         terms:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
     QuotePatch:
       type: object
       required:
@@ -5628,9 +5642,9 @@ components:
         lines:
           $ref: '#/components/schemas/QuoteLinesInput'
         notes:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         terms:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
     QuoteSuggestion:
       type: object
       required:
@@ -5967,7 +5981,7 @@ components:
         quantity:
           $ref: '#/components/schemas/Quantity'
         notes:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
     RequirementPatch:
       type: object
       required:
@@ -5980,7 +5994,7 @@ components:
         quantity:
           $ref: '#/components/schemas/Quantity'
         notes:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
     Signature:
       type: object
       required:
@@ -6166,11 +6180,11 @@ components:
         end:
           $ref: '#/components/schemas/Instant'
         note:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         employeeId:
           $ref: '#/components/schemas/Id'
         editReason:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         isOffline:
           type: boolean
     TimeEntryPatch:
@@ -6193,9 +6207,9 @@ components:
         end:
           $ref: '#/components/schemas/Instant'
         note:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         editReason:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         occurredAt:
           $ref: '#/components/schemas/Instant'
         isOffline:
@@ -6334,7 +6348,7 @@ components:
         type:
           $ref: '#/components/schemas/TimeOffType'
         note:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
     TimeOffPatch:
       type: object
       required:
@@ -6349,7 +6363,7 @@ components:
         type:
           $ref: '#/components/schemas/TimeOffType'
         note:
-          $ref: '#/components/schemas/ShortText'
+          $ref: '#/components/schemas/OptionalShortText'
     TimeEntryReference:
       type: object
       required:
@@ -6599,7 +6613,7 @@ components:
         workOrderId:
           $ref: '#/components/schemas/Id'
         text:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         photoCount:
           type: integer
           minimum: 0
@@ -6790,9 +6804,9 @@ components:
         title:
           $ref: '#/components/schemas/Name'
         instructions:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         address:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         lat:
           $ref: '#/components/schemas/NullableLatitude'
         lng:
@@ -6815,9 +6829,9 @@ components:
         title:
           $ref: '#/components/schemas/Name'
         instructions:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         address:
-          $ref: '#/components/schemas/LongText'
+          $ref: '#/components/schemas/OptionalLongText'
         lat:
           $ref: '#/components/schemas/NullableLatitude'
         lng:

@@ -81,13 +81,13 @@ components:
       properties:
         version: {$ref: '#/components/schemas/Version'}
         name: {$ref: '#/components/schemas/Name'}
-        address: {$ref: '#/components/schemas/LongText'}
-        phone: {$ref: '#/components/schemas/ShortText'}
+        address: {$ref: '#/components/schemas/OptionalLongText'}
+        phone: {$ref: '#/components/schemas/OptionalShortText'}
         email: {$ref: '#/components/schemas/OptionalEmailAddress'}
         timeZone: {$ref: '#/components/schemas/Name'}
         currency: {type: string, pattern: '^[A-Z]{3}$'}
         defaultTaxRate: {$ref: '#/components/schemas/TaxRate'}
-        quoteTerms: {$ref: '#/components/schemas/LongText'}
+        quoteTerms: {$ref: '#/components/schemas/OptionalLongText'}
         periodAnchor: {$ref: '#/components/schemas/Date'}
         payPeriodDays: {$ref: '#/components/schemas/PayPeriodDays'}
         overtimeDailyHours: {$ref: '#/components/schemas/DailyThreshold'}

@@ -179,10 +179,10 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         name: {$ref: '#/components/schemas/Name'}
-        companyName: {$ref: '#/components/schemas/ShortText'}
-        phone: {$ref: '#/components/schemas/ShortText'}
+        companyName: {$ref: '#/components/schemas/OptionalShortText'}
+        phone: {$ref: '#/components/schemas/OptionalShortText'}
         email: {$ref: '#/components/schemas/OptionalEmailAddress'}
-        address: {$ref: '#/components/schemas/LongText'}
+        address: {$ref: '#/components/schemas/OptionalLongText'}
         type: {$ref: '#/components/schemas/ContactType'}
     ContactPatch:
       type: object
@@ -190,10 +190,10 @@ components:
       properties:
         version: {$ref: '#/components/schemas/Version'}
         name: {$ref: '#/components/schemas/Name'}
-        companyName: {$ref: '#/components/schemas/ShortText'}
-        phone: {$ref: '#/components/schemas/ShortText'}
+        companyName: {$ref: '#/components/schemas/OptionalShortText'}
+        phone: {$ref: '#/components/schemas/OptionalShortText'}
         email: {$ref: '#/components/schemas/OptionalEmailAddress'}
-        address: {$ref: '#/components/schemas/LongText'}
+        address: {$ref: '#/components/schemas/OptionalLongText'}
         type: {$ref: '#/components/schemas/ContactType'}
     ContactDependents:
       type: object

@@ -41,4 +41,4 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         recipient: {$ref: '#/components/schemas/EmailAddress'}
-        message: {$ref: '#/components/schemas/LongText'}
+        message: {$ref: '#/components/schemas/OptionalLongText'}

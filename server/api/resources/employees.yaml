@@ -166,10 +166,10 @@ components:
         id: {$ref: '#/components/schemas/Id'}
         name: {$ref: '#/components/schemas/Name'}
         email: {$ref: '#/components/schemas/EmailAddress'}
-        phone: {$ref: '#/components/schemas/ShortText'}
+        phone: {$ref: '#/components/schemas/OptionalShortText'}
         role: {$ref: '#/components/schemas/Role'}
         hourlyRate: {$ref: '#/components/schemas/HourlyRate'}
-        authSubject: {$ref: '#/components/schemas/ShortText'}
+        authSubject: {$ref: '#/components/schemas/OptionalShortText'}
     EmployeePatch:
       type: object
       description: >-
@@ -181,9 +181,9 @@ components:
         version: {$ref: '#/components/schemas/Version'}
         name: {$ref: '#/components/schemas/Name'}
         email: {$ref: '#/components/schemas/EmailAddress'}
-        phone: {$ref: '#/components/schemas/ShortText'}
+        phone: {$ref: '#/components/schemas/OptionalShortText'}
         role: {$ref: '#/components/schemas/Role'}
         active: {type: boolean}
         hourlyRate: {$ref: '#/components/schemas/HourlyRate'}
         rateEffectiveDate: {$ref: '#/components/schemas/Date'}
-        authSubject: {$ref: '#/components/schemas/ShortText'}
+        authSubject: {$ref: '#/components/schemas/OptionalShortText'}

@@ -207,16 +207,16 @@ components:
         id: {$ref: '#/components/schemas/Id'}
         contactId: {$ref: '#/components/schemas/Id'}
         lines: {$ref: '#/components/schemas/QuoteLinesInput'}
-        notes: {$ref: '#/components/schemas/LongText'}
-        terms: {$ref: '#/components/schemas/LongText'}
+        notes: {$ref: '#/components/schemas/OptionalLongText'}
+        terms: {$ref: '#/components/schemas/OptionalLongText'}
     QuotePatch:
       type: object
       required: [version]
       properties:
         version: {$ref: '#/components/schemas/Version'}
         lines: {$ref: '#/components/schemas/QuoteLinesInput'}
-        notes: {$ref: '#/components/schemas/LongText'}
-        terms: {$ref: '#/components/schemas/LongText'}
+        notes: {$ref: '#/components/schemas/OptionalLongText'}
+        terms: {$ref: '#/components/schemas/OptionalLongText'}
     QuoteSuggestion:
       type: object
       required: [description, unitPrice, taxRate]

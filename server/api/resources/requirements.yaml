@@ -98,7 +98,7 @@ components:
         contactId: {$ref: '#/components/schemas/Id'}
         description: {$ref: '#/components/schemas/RequiredLongText'}
         quantity: {$ref: '#/components/schemas/Quantity'}
-        notes: {$ref: '#/components/schemas/LongText'}
+        notes: {$ref: '#/components/schemas/OptionalLongText'}
     RequirementPatch:
       type: object
       required: [version]
@@ -106,4 +106,4 @@ components:
         version: {$ref: '#/components/schemas/Version'}
         description: {$ref: '#/components/schemas/RequiredLongText'}
         quantity: {$ref: '#/components/schemas/Quantity'}
-        notes: {$ref: '#/components/schemas/LongText'}
+        notes: {$ref: '#/components/schemas/OptionalLongText'}

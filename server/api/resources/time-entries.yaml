@@ -185,9 +185,9 @@ components:
         activity: {$ref: '#/components/schemas/Activity'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}
-        note: {$ref: '#/components/schemas/LongText'}
+        note: {$ref: '#/components/schemas/OptionalLongText'}
         employeeId: {$ref: '#/components/schemas/Id'}
-        editReason: {$ref: '#/components/schemas/LongText'}
+        editReason: {$ref: '#/components/schemas/OptionalLongText'}
         isOffline: {type: boolean}
     TimeEntryPatch:
       type: object
@@ -202,8 +202,8 @@ components:
         activity: {$ref: '#/components/schemas/Activity'}
         start: {$ref: '#/components/schemas/Instant'}
         end: {$ref: '#/components/schemas/Instant'}
-        note: {$ref: '#/components/schemas/LongText'}
-        editReason: {$ref: '#/components/schemas/LongText'}
+        note: {$ref: '#/components/schemas/OptionalLongText'}
+        editReason: {$ref: '#/components/schemas/OptionalLongText'}
         occurredAt: {$ref: '#/components/schemas/Instant'}
         isOffline: {type: boolean}
     TimeEntryHistory:

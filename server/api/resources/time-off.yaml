@@ -104,7 +104,7 @@ components:
         startDate: {$ref: '#/components/schemas/Date'}
         endDate: {$ref: '#/components/schemas/Date'}
         type: {$ref: '#/components/schemas/TimeOffType'}
-        note: {$ref: '#/components/schemas/ShortText'}
+        note: {$ref: '#/components/schemas/OptionalShortText'}
     TimeOffPatch:
       type: object
       required: [version]
@@ -113,4 +113,4 @@ components:
         startDate: {$ref: '#/components/schemas/Date'}
         endDate: {$ref: '#/components/schemas/Date'}
         type: {$ref: '#/components/schemas/TimeOffType'}
-        note: {$ref: '#/components/schemas/ShortText'}
+        note: {$ref: '#/components/schemas/OptionalShortText'}

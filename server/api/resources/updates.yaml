@@ -150,7 +150,7 @@ components:
         id: {$ref: '#/components/schemas/Id'}
         projectId: {$ref: '#/components/schemas/Id'}
         workOrderId: {$ref: '#/components/schemas/Id'}
-        text: {$ref: '#/components/schemas/LongText'}
+        text: {$ref: '#/components/schemas/OptionalLongText'}
         photoCount:
           {
             type: integer,

@@ -227,8 +227,8 @@ components:
         id: {$ref: '#/components/schemas/Id'}
         projectId: {$ref: '#/components/schemas/Id'}
         title: {$ref: '#/components/schemas/Name'}
-        instructions: {$ref: '#/components/schemas/LongText'}
-        address: {$ref: '#/components/schemas/LongText'}
+        instructions: {$ref: '#/components/schemas/OptionalLongText'}
+        address: {$ref: '#/components/schemas/OptionalLongText'}
         lat: {$ref: '#/components/schemas/NullableLatitude'}
         lng: {$ref: '#/components/schemas/NullableLongitude'}
         plannedStart: {$ref: '#/components/schemas/Instant'}
@@ -241,8 +241,8 @@ components:
       properties:
         version: {$ref: '#/components/schemas/Version'}
         title: {$ref: '#/components/schemas/Name'}
-        instructions: {$ref: '#/components/schemas/LongText'}
-        address: {$ref: '#/components/schemas/LongText'}
+        instructions: {$ref: '#/components/schemas/OptionalLongText'}
+        address: {$ref: '#/components/schemas/OptionalLongText'}
         lat: {$ref: '#/components/schemas/NullableLatitude'}
         lng: {$ref: '#/components/schemas/NullableLongitude'}
         plannedStart: {$ref: '#/components/schemas/Instant'}

@@ -59,12 +59,12 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, patch openap
 func listChanges(company model.Company, patch openapi.CompanyPatch) database.Changes {
 	changes := database.Changes{}
 	database.SetChange(changes, "name", company.Name, patch.Name)
-	database.SetChange(changes, "address", company.Address, patch.Address)
-	database.SetChange(changes, "phone", company.Phone, patch.Phone)
-	database.SetChange(changes, "email", company.Email, patch.Email)
+	database.SetTextChange(changes, "address", company.Address, patch.Address)
+	database.SetTextChange(changes, "phone", company.Phone, patch.Phone)
+	database.SetTextChange(changes, "email", company.Email, patch.Email)
 	database.SetChange(changes, "time_zone", company.TimeZone, patch.TimeZone)
 	database.SetChange(changes, "currency", company.Currency, patch.Currency)
-	database.SetChange(changes, "quote_terms", company.QuoteTerms, patch.QuoteTerms)
+	database.SetTextChange(changes, "quote_terms", company.QuoteTerms, patch.QuoteTerms)
 	database.SetChange(changes, "period_anchor", company.PeriodAnchor, patch.PeriodAnchor)
 	database.SetChange(changes, "pay_period_days", company.PayPeriodDays, (*int)(patch.PayPeriodDays))
 	if patch.DefaultTaxRate != nil {

@@ -5,7 +5,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
@@ -45,10 +44,10 @@ func insertContact(tx *gorm.DB, caller access.Caller, body openapi.NewContact) e
 	err := tx.Create(&model.Contact{
 		Record:      model.NewRecord(body.ID, caller.CompanyID),
 		Name:        body.Name,
-		CompanyName: lo.FromPtr(body.CompanyName),
-		Phone:       lo.FromPtr(body.Phone),
-		Email:       lo.FromPtr(body.Email),
-		Address:     lo.FromPtr(body.Address),
+		CompanyName: body.CompanyName.GetOrEmpty(),
+		Phone:       body.Phone.GetOrEmpty(),
+		Email:       body.Email.GetOrEmpty(),
+		Address:     body.Address.GetOrEmpty(),
 		Type:        model.ContactType(body.Type),
 	}).Error
 	if err != nil {
@@ -66,10 +65,10 @@ func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID
 func updateContact(tx *gorm.DB, contact model.Contact, patch openapi.ContactPatch) error {
 	changes := database.Changes{}
 	database.SetChange(changes, "name", contact.Name, patch.Name)
-	database.SetChange(changes, "company_name", contact.CompanyName, patch.CompanyName)
-	database.SetChange(changes, "phone", contact.Phone, patch.Phone)
-	database.SetChange(changes, "email", contact.Email, patch.Email)
-	database.SetChange(changes, "address", contact.Address, patch.Address)
+	database.SetTextChange(changes, "company_name", contact.CompanyName, patch.CompanyName)
+	database.SetTextChange(changes, "phone", contact.Phone, patch.Phone)
+	database.SetTextChange(changes, "email", contact.Email, patch.Email)
+	database.SetTextChange(changes, "address", contact.Address, patch.Address)
 	database.SetChange(changes, "type", contact.Type, (*model.ContactType)(patch.Type))
 	if changes.IsStale(contact, patch.Version) {
 		return idempotent.ErrStale

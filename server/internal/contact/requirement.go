@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
@@ -59,7 +58,7 @@ func insertRequirement(tx *gorm.DB, caller access.Caller, body openapi.NewRequir
 		ContactID:   body.ContactID,
 		Description: body.Description,
 		Quantity:    quantity,
-		Notes:       lo.FromPtr(body.Notes),
+		Notes:       body.Notes.GetOrEmpty(),
 	}).Error
 	if err != nil {
 		return err
@@ -78,7 +77,7 @@ func (s *Service) UpdateRequirement(ctx context.Context, caller access.Caller, i
 func updateRequirement(tx *gorm.DB, caller access.Caller, requirement model.Requirement, patch openapi.RequirementPatch) error {
 	changes := database.Changes{}
 	database.SetChange(changes, "description", requirement.Description, patch.Description)
-	database.SetChange(changes, "notes", requirement.Notes, patch.Notes)
+	database.SetTextChange(changes, "notes", requirement.Notes, patch.Notes)
 	if patch.Quantity != nil {
 		quantity, err := ParseQuantity("quantity", *patch.Quantity)
 		if err != nil {

@@ -3,6 +3,7 @@ package database
 import (
 	"maps"
 
+	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -14,6 +15,13 @@ type Changes map[string]any
 func SetChange[Value comparable](changes Changes, column string, stored Value, value *Value) {
 	if value != nil && !isEqual(stored, *value) {
 		changes[column] = *value
+	}
+}
+
+// SetTextChange is SetChange for optional text, which null clears.
+func SetTextChange(changes Changes, column, stored string, value nullable.Nullable[string]) {
+	if value.IsSpecified() {
+		SetChange(changes, column, stored, new(value.GetOrEmpty()))
 	}
 }
 

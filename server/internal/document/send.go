@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
@@ -47,7 +46,7 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 	return mail.Enqueue(tx, caller.Company, model.Email{
 		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
 		Subject:        "Signed: " + document.Title,
-		Body:           mail.FormatLetter(caller, document.ClientName, lo.FromPtr(body.Message), summary),
+		Body:           mail.FormatLetter(caller, document.ClientName, body.Message.GetOrEmpty(), summary),
 		AttachmentName: file.Name, Attachment: file.Content,
 	})
 }

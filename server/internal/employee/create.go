@@ -37,10 +37,10 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 func (s *Service) insertEmployee(tx *gorm.DB, caller access.Caller, body openapi.NewEmployee) error {
 	employee := model.Employee{
 		Record:      model.NewRecord(body.ID, caller.CompanyID),
-		AuthSubject: toAuthSubject(lo.FromPtr(body.AuthSubject)),
+		AuthSubject: toAuthSubject(body.AuthSubject.GetOrEmpty()),
 		Name:        body.Name,
 		Email:       body.Email,
-		Phone:       lo.FromPtr(body.Phone),
+		Phone:       body.Phone.GetOrEmpty(),
 		Role:        model.Role(body.Role),
 		Active:      true,
 	}

@@ -55,11 +55,11 @@ func listChanges(employee model.Employee, patch openapi.EmployeePatch) database.
 	changes := database.Changes{}
 	database.SetChange(changes, "name", employee.Name, patch.Name)
 	database.SetChange(changes, "email", employee.Email, patch.Email)
-	database.SetChange(changes, "phone", employee.Phone, patch.Phone)
+	database.SetTextChange(changes, "phone", employee.Phone, patch.Phone)
 	database.SetChange(changes, "role", employee.Role, (*model.Role)(patch.Role))
 	database.SetChange(changes, "active", employee.Active, patch.Active)
-	if patch.AuthSubject != nil {
-		database.SetNullableChange(changes, "auth_subject", employee.AuthSubject, toAuthSubject(*patch.AuthSubject))
+	if patch.AuthSubject.IsSpecified() {
+		database.SetNullableChange(changes, "auth_subject", employee.AuthSubject, toAuthSubject(patch.AuthSubject.GetOrEmpty()))
 	}
 	if changes["active"] == true {
 		changes["archived_at"] = nil

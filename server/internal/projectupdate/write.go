@@ -25,7 +25,7 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 func insertUpdate(tx *gorm.DB, caller access.Caller, body openapi.NewUpdate) error {
 	update := model.Update{
 		Record: model.NewRecord(body.ID, caller.CompanyID), ProjectID: body.ProjectID, WorkOrderID: body.WorkOrderID,
-		AuthorID: caller.EmployeeID, Text: lo.FromPtr(body.Text), PhotoCount: lo.FromPtr(body.PhotoCount),
+		AuthorID: caller.EmployeeID, Text: body.Text.GetOrEmpty(), PhotoCount: lo.FromPtr(body.PhotoCount),
 	}
 	// With a future time, an update would stay at the top of the feed.
 	if body.CreatedAt != nil && body.CreatedAt.Before(database.Now(tx)) {

@@ -32,7 +32,7 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 		}
 		return insertDraft(tx, caller, draft{
 			id: body.ID, contactID: body.ContactID, lines: lines,
-			notes: lo.FromPtr(body.Notes), terms: lo.FromPtrOr(body.Terms, caller.Company.QuoteTerms),
+			notes: body.Notes.GetOrEmpty(), terms: lo.Ternary(body.Terms.IsSpecified(), body.Terms.GetOrEmpty(), caller.Company.QuoteTerms),
 		})
 	}
 	return idempotent.Create[model.Quote](ctx, s.db, caller, body.ID, insert, getQuote)

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
@@ -54,7 +53,7 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 	return mail.Enqueue(tx, caller.Company, model.Email{
 		ID: body.ID, ReferenceID: &id, Recipient: body.Recipient,
 		Subject:        fmt.Sprintf("Quote %s from %s", quote.Number, caller.Company.Name),
-		Body:           formatEmailBody(caller, quote, lo.FromPtr(body.Message)),
+		Body:           formatEmailBody(caller, quote, body.Message.GetOrEmpty()),
 		AttachmentName: file.Name, Attachment: file.Content,
 	})
 }

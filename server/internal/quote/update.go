@@ -20,8 +20,8 @@ import (
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.QuotePatch) (openapi.Quote, error) {
 	return s.changeQuote(ctx, caller, id, func(tx *gorm.DB, quote model.Quote) error {
 		changes := database.Changes{}
-		database.SetChange(changes, "notes", quote.Notes, patch.Notes)
-		database.SetChange(changes, "terms", quote.Terms, patch.Terms)
+		database.SetTextChange(changes, "notes", quote.Notes, patch.Notes)
+		database.SetTextChange(changes, "terms", quote.Terms, patch.Terms)
 		newLines, err := addLineChanges(tx, quote, patch.Lines, changes)
 		if err != nil {
 			return err

@@ -55,7 +55,7 @@ func (s *Service) CreateTimeOff(ctx context.Context, caller access.Caller, body 
 func insertTimeOff(tx *gorm.DB, caller access.Caller, body openapi.NewTimeOff) error {
 	timeOff := model.TimeOff{
 		Record: model.NewRecord(body.ID, caller.CompanyID), EmployeeID: body.EmployeeID,
-		StartDate: body.StartDate, EndDate: body.EndDate, Type: model.TimeOffType(body.Type), Note: lo.FromPtr(body.Note),
+		StartDate: body.StartDate, EndDate: body.EndDate, Type: model.TimeOffType(body.Type), Note: body.Note.GetOrEmpty(),
 	}
 	if _, err := access.LockEmployees(tx, caller.CompanyID, body.EmployeeID); err != nil {
 		return err
@@ -80,7 +80,7 @@ func updateTimeOff(tx *gorm.DB, caller access.Caller, timeOff model.TimeOff, pat
 	database.SetChange(changes, "start_date", timeOff.StartDate, patch.StartDate)
 	database.SetChange(changes, "end_date", timeOff.EndDate, patch.EndDate)
 	database.SetChange(changes, "type", timeOff.Type, (*model.TimeOffType)(patch.Type))
-	database.SetChange(changes, "note", timeOff.Note, patch.Note)
+	database.SetTextChange(changes, "note", timeOff.Note, patch.Note)
 	if changes.IsStale(timeOff, patch.Version) {
 		return idempotent.ErrStale
 	}

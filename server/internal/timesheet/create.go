@@ -32,7 +32,7 @@ func (s *Service) Create(ctx context.Context, caller access.Caller, body openapi
 }
 
 func (w writer) createEntry(caller access.Caller, body openapi.NewTimeEntry) error {
-	cause, err := w.newEdit(caller, model.ChangeCreated, lo.FromPtr(body.EditReason), body.IsOffline)
+	cause, err := w.newEdit(caller, model.ChangeCreated, body.EditReason.GetOrEmpty(), body.IsOffline)
 	if err != nil {
 		return err
 	}
@@ -51,7 +51,7 @@ func (w writer) createEntry(caller access.Caller, body openapi.NewTimeEntry) err
 	entry := model.TimeEntry{
 		Record:     model.NewRecord(body.ID, caller.CompanyID),
 		EmployeeID: w.employee.ID, WorkOrderID: target.workOrderID, Activity: target.activity,
-		StartAt: start, EndAt: new(database.TruncateInstant(body.End)), Note: lo.FromPtr(body.Note),
+		StartAt: start, EndAt: new(database.TruncateInstant(body.End)), Note: body.Note.GetOrEmpty(),
 		Source: model.SourceManual, Status: model.EntrySubmitted,
 		Flags: setFlag(nil, model.FlagUnassigned, target.isUnassigned && !cause.isAdmin),
 	}

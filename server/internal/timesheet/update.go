@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
@@ -15,9 +14,9 @@ import (
 
 // Update corrects an entry.
 func (s *Service) Update(ctx context.Context, caller access.Caller, id uuid.UUID, patch openapi.TimeEntryPatch) (openapi.TimeEntry, error) {
-	reason := lo.FromPtr(patch.EditReason)
+	reason := patch.EditReason.GetOrEmpty()
 	if reason == "" && !caller.IsAdmin() {
-		reason = lo.FromPtr(patch.Note)
+		reason = patch.Note.GetOrEmpty()
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (openapi.TimeEntry, error) {
 		c, err := beginCorrection(tx, caller, id, model.ChangeEdited, reason, patch.IsOffline)
@@ -85,6 +84,8 @@ func applyPatch(entry model.TimeEntry, patch openapi.TimeEntryPatch) model.TimeE
 	if patch.End != nil {
 		entry.EndAt = new(database.TruncateInstant(*patch.End))
 	}
-	entry.Note = lo.FromPtrOr(patch.Note, entry.Note)
+	if patch.Note.IsSpecified() {
+		entry.Note = patch.Note.GetOrEmpty()
+	}
 	return entry
 }

@@ -31,8 +31,8 @@ func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrde
 	if err != nil {
 		return err
 	}
-	if body.Address != nil && *body.Address != site.Address {
-		site = openapi.Site{Address: *body.Address}
+	if address := body.Address.GetOrEmpty(); body.Address.IsSpecified() && address != site.Address {
+		site = openapi.Site{Address: address}
 	}
 	if site.Lat, site.Lng, err = mergeCoordinates(site.Lat, site.Lng, body.Lat, body.Lng); err != nil {
 		return err
@@ -42,7 +42,7 @@ func insertWorkOrder(tx *gorm.DB, caller access.Caller, body openapi.NewWorkOrde
 		Record:         model.NewRecord(body.ID, caller.CompanyID),
 		ProjectID:      project.ID,
 		Title:          body.Title,
-		Instructions:   lo.FromPtr(body.Instructions),
+		Instructions:   body.Instructions.GetOrEmpty(),
 		Address:        site.Address,
 		Lat:            site.Lat,
 		Lng:            site.Lng,

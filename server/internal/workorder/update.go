@@ -65,8 +65,8 @@ func listChanges(tx *gorm.DB, workOrder model.WorkOrder, patch openapi.WorkOrder
 
 	changes := database.Changes{}
 	database.SetChange(changes, "title", workOrder.Title, patch.Title)
-	database.SetChange(changes, "instructions", workOrder.Instructions, patch.Instructions)
-	database.SetChange(changes, "address", workOrder.Address, patch.Address)
+	database.SetTextChange(changes, "instructions", workOrder.Instructions, patch.Instructions)
+	database.SetTextChange(changes, "address", workOrder.Address, patch.Address)
 	database.SetChange(changes, "planned_start", workOrder.PlannedStart, &plannedStart)
 	database.SetChange(changes, "planned_end", workOrder.PlannedEnd, &plannedEnd)
 	database.SetNullableChange(changes, "lat", workOrder.Lat, lat)

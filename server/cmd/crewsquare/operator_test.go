@@ -35,17 +35,24 @@ func TestMigratePreparesAnEmptyDatabase(t *testing.T) {
 	assert.NoError(t, createCompany(t))
 }
 
-func TestCreateCompanyAddsAnActiveAdminAndDefaultsToUSD(t *testing.T) {
+func TestCreateCompanyAddsAnActiveAdmin(t *testing.T) {
+	db := connectDatabase(t, testserver.CreateDatabase(t))
+
+	require.NoError(t, createCompany(t))
+
+	var admin model.Employee
+	require.NoError(t, db.Where("active").Take(&admin).Error)
+	assert.Equal(t, model.RoleAdmin, admin.Role)
+}
+
+func TestCreateCompanyDefaultsToUSD(t *testing.T) {
 	db := connectDatabase(t, testserver.CreateDatabase(t))
 
 	require.NoError(t, createCompany(t))
 
 	var company model.Company
-	var admin model.Employee
 	require.NoError(t, db.Take(&company).Error)
-	require.NoError(t, db.Where("active AND company_id = ?", company.ID).Take(&admin).Error)
 	assert.Equal(t, "USD", company.Currency)
-	assert.Equal(t, model.RoleAdmin, admin.Role)
 }
 
 func TestCreateCompanyNamesAnInvalidOptionAndStoresNothing(t *testing.T) {

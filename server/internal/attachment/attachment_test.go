@@ -67,11 +67,11 @@ func TestBrowserDoesNotRenderADownload(t *testing.T) {
 	assert.Equal(t, "nosniff", actual.Get("X-Content-Type-Options"))
 }
 
-func TestFieldUserOffTheJobReachesNoAttachment(t *testing.T) {
+func TestUnassignedFieldUserCannotReadAnAttachment(t *testing.T) {
 	f := newFixture(t)
 	attachment := f.attachPDF()
 	f.assignField(testserver.CancelAssignment)
-	sibling := f.CreateWorkOrder(func(workOrder *model.WorkOrder) { workOrder.ProjectID = f.workOrder.ProjectID })
+	sibling := f.CreateWorkOrder(testserver.SetProject(f.workOrder.ProjectID))
 	f.CreateAssignment(f.Field, sibling, "2026-06-17T09:00:00-04:00", "2026-06-17T12:00:00-04:00")
 
 	f.Field.Get(attachment.FileURL).RequireProblem(http.StatusForbidden, "forbidden")

@@ -56,13 +56,20 @@ func TestTokenNotSignedWithTheServersSecretIsRefused(t *testing.T) {
 	}
 }
 
-func TestSignOutRevokesTheTokenAndClosesItsSocket(t *testing.T) {
+func TestSignOutRevokesTheToken(t *testing.T) {
+	user := testserver.New(t).CreateCompany().Field
+
+	user.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	user.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSignOutClosesTheSocket(t *testing.T) {
 	user := testserver.New(t).CreateCompany().Field
 	socket := user.Connect()
 
 	user.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 
-	user.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
 	assert.Equal(t, 4401, socket.WaitForClose())
 }
 

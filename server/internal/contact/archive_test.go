@@ -14,11 +14,11 @@ import (
 )
 
 func deleteContact(company *testserver.Company, id uuid.UUID) openapi.DeleteResultOutcome {
-	return testserver.Decode[openapi.DeleteResult](company.Admin.Delete(getContactPath(id))).Outcome
+	return company.Admin.DeleteRecord(getContactPath(id))
 }
 
 func createQuoteFor(company *testserver.Company, contact model.Contact, status model.QuoteStatus) {
-	testserver.Insert(company.Server, model.Quote{Record: company.NewRecord(), ContactID: contact.ID, Number: uuid.NewString(), Status: status})
+	company.CreateQuote(status, func(quote *model.Quote) { quote.ContactID = contact.ID })
 }
 
 func TestDeleteRemovesAContactWithOnlyDraftsAndUnscheduledWork(t *testing.T) {
@@ -75,7 +75,7 @@ func TestRestoreReturnsAContactToTheList(t *testing.T) {
 	assert.Equal(t, []string{contact.Name}, listNames(company.Admin, "/contacts"))
 }
 
-func TestRestoreBringsBackTheArchivedProjects(t *testing.T) {
+func TestRestoreAlsoRestoresTheArchivedProjects(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	contact := company.CreateContact()
 	createQuoteFor(company, contact, model.QuoteAccepted)

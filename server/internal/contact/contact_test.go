@@ -31,7 +31,7 @@ func createNamedContact(company *testserver.Company, name string) model.Contact 
 
 func createWorkOrderFor(company *testserver.Company, contact model.Contact) model.WorkOrder {
 	project := company.CreateProject(func(project *model.Project) { project.ContactID = contact.ID })
-	return company.CreateWorkOrder(func(workOrder *model.WorkOrder) { workOrder.ProjectID = project.ID })
+	return company.CreateWorkOrder(testserver.SetProject(project.ID))
 }
 
 func TestReplayOfACreateAddsOneContact(t *testing.T) {

@@ -14,11 +14,6 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-func (f fixture) cancelAssignment(t *testing.T) {
-	testserver.CancelAssignment(&f.assignment)
-	require.NoError(t, f.Server.DB.Save(&f.assignment).Error)
-}
-
 func assertUnreadable(t *testing.T, user *testserver.User, document openapi.Document, expectedStatus int) {
 	t.Helper()
 	for _, path := range []string{getPath(document), getPath(document) + "/pdf", "/signatures/" + document.Signature.ID.String()} {
@@ -31,21 +26,21 @@ func assertUnreadable(t *testing.T, user *testserver.User, document openapi.Docu
 func TestFieldUserCannotReadTheDocumentsOfAnotherJob(t *testing.T) {
 	f := newFixture(t)
 
-	assertUnreadable(t, f.CreateUser("Uma Unassigned", model.RoleField), f.createSigned(), http.StatusForbidden)
+	assertUnreadable(t, f.CreateUser("Uma Unassigned", model.RoleField), f.createSignedDocument(), http.StatusForbidden)
 }
 
 func TestCancelledAssignmentEndsReadAccess(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSigned()
+	document := f.createSignedDocument()
 
-	f.cancelAssignment(t)
+	f.CancelStoredAssignment(f.assignment)
 
 	assertUnreadable(t, f.Field, document, http.StatusForbidden)
 }
 
 func TestAnotherCompanysDocumentIsNotFound(t *testing.T) {
 	f := newFixture(t)
-	otherAdmin, document := f.Server.CreateCompany().Admin, f.createSigned()
+	otherAdmin, document := f.Server.CreateCompany().Admin, f.createSignedDocument()
 
 	assertUnreadable(t, otherAdmin, document, http.StatusNotFound)
 	signDocument(otherAdmin, document).RequireProblem(http.StatusNotFound, "not_found")
@@ -54,13 +49,13 @@ func TestAnotherCompanysDocumentIsNotFound(t *testing.T) {
 func TestFieldUserCannotSignForAnotherJob(t *testing.T) {
 	f := newFixture(t)
 
-	signDocument(f.CreateUser("Uma Unassigned", model.RoleField), f.createSent()).RequireProblem(http.StatusForbidden, "forbidden")
+	signDocument(f.CreateUser("Uma Unassigned", model.RoleField), f.createSentDocument()).RequireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestFieldUserSeesNoDraftOrArchivedDocument(t *testing.T) {
 	f := newFixture(t)
-	draft, archived, sent := f.createDraft(), f.createSent(), f.createSent()
-	deleteRecord(f.Office, getPath(archived))
+	draft, archived, sent := f.createDraft(), f.createSentDocument(), f.createSentDocument()
+	f.Office.DeleteRecord(getPath(archived))
 
 	f.Field.Get(getPath(draft)).RequireProblem(http.StatusForbidden, "forbidden")
 	f.Field.Get(getPath(archived)).RequireProblem(http.StatusForbidden, "forbidden")
@@ -71,7 +66,7 @@ func TestFieldUserSeesNoDraftOrArchivedDocument(t *testing.T) {
 func TestLoaderReturnsTheSentDocumentsOfEachProject(t *testing.T) {
 	f := newFixture(t)
 	f.createDraft()
-	sent, emptyProjectID := f.createSent(), f.CreateProject().ID
+	sent, emptyProjectID := f.createSentDocument(), f.CreateProject().ID
 
 	actual, err := document.LoadSentByProject(f.Server.DB, []uuid.UUID{f.project.ID, emptyProjectID})
 

@@ -29,7 +29,7 @@ type fixture struct {
 func newFixture(t *testing.T, configure ...func(*config.Config)) fixture {
 	f := fixture{Company: testserver.New(t, configure...).CreateCompany()}
 	f.project = f.CreateProject()
-	f.workOrder = f.CreateWorkOrder(func(row *model.WorkOrder) { row.ProjectID = f.project.ID })
+	f.workOrder = f.CreateWorkOrder(testserver.SetProject(f.project.ID))
 	f.assignment = f.CreateAssignment(f.Field, f.workOrder, "2026-06-15T08:00:00-04:00", "2026-06-15T16:00:00-04:00")
 	return f
 }
@@ -41,12 +41,12 @@ func (f fixture) createDraft() openapi.Document {
 	return testserver.Decode[openapi.Document](f.Office.Post("/documents", body))
 }
 
-func (f fixture) createSent() openapi.Document {
+func (f fixture) createSentDocument() openapi.Document {
 	return testserver.Decode[openapi.Document](f.Office.Post(getPath(f.createDraft())+"/request-signature", nil))
 }
 
-func (f fixture) createSigned() openapi.Document {
-	document := f.createSent()
+func (f fixture) createSignedDocument() openapi.Document {
+	document := f.createSentDocument()
 	signDocument(f.Field, document).RequireStatus(http.StatusCreated)
 	return f.getDocument(document.ID)
 }
@@ -71,8 +71,4 @@ func signDocument(user *testserver.User, document openapi.Document) testserver.R
 
 func listDocuments(user *testserver.User, query string) []openapi.Document {
 	return testserver.Decode[openapi.DocumentList](user.Get("/documents" + query)).Items
-}
-
-func deleteRecord(user *testserver.User, path string) openapi.DeleteResultOutcome {
-	return testserver.Decode[openapi.DeleteResult](user.Delete(path)).Outcome
 }

@@ -17,7 +17,7 @@ import (
 func TestPDFHasTheTextAndWhoSignedAtTheCompanysTime(t *testing.T) {
 	f := newFixture(t)
 
-	response := f.Field.Get(getPath(f.createSigned()) + "/pdf").RequireStatus(http.StatusOK)
+	response := f.Field.Get(getPath(f.createSignedDocument()) + "/pdf").RequireStatus(http.StatusOK)
 
 	actual := pdftest.ExtractText(t, response.Body)
 	for _, expected := range []string{"Sign-off", originalBody, "Dana Whitfield", "June 15, 2026 at 9:30 AM EDT", "Collected by Finn Field"} {
@@ -27,7 +27,7 @@ func TestPDFHasTheTextAndWhoSignedAtTheCompanysTime(t *testing.T) {
 
 func TestPDFOfALongTextWithAnEmojiAndADotEndsWithTheSigner(t *testing.T) {
 	f := newFixture(t)
-	document := testserver.Decode[openapi.Document](f.editBody(f.createSent(), strings.Repeat("Ελληνικά, русский 🙂\n", 120)))
+	document := testserver.Decode[openapi.Document](f.editBody(f.createSentDocument(), strings.Repeat("Ελληνικά, русский 🙂\n", 120)))
 	body := buildSignature(document)
 	body["strokesSvg"] = `<svg><path d="M5 5L5 5"/></svg>`
 	f.Field.Post(getPath(document)+"/signatures", body).RequireStatus(http.StatusCreated)
@@ -41,13 +41,13 @@ func TestPDFOfALongTextWithAnEmojiAndADotEndsWithTheSigner(t *testing.T) {
 func TestUnsignedDocumentHasNoPDF(t *testing.T) {
 	f := newFixture(t)
 
-	f.Office.Get(getPath(f.createSent())+"/pdf").RequireProblem(http.StatusConflict, "document_not_signed")
+	f.Office.Get(getPath(f.createSentDocument())+"/pdf").RequireProblem(http.StatusConflict, "document_not_signed")
 }
 
 func TestReplayedEmailSendsThePDFOnce(t *testing.T) {
 	mailbox := testserver.NewMailbox(t)
 	f := newFixture(t, mailbox.Configure)
-	path, body := getPath(f.createSigned())+"/emails", testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com"}
+	path, body := getPath(f.createSignedDocument())+"/emails", testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com"}
 
 	f.Office.Post(path, body).RequireStatus(http.StatusCreated)
 	f.Office.Post(path, body).RequireStatus(http.StatusCreated)
@@ -62,6 +62,6 @@ func TestReplayedEmailSendsThePDFOnce(t *testing.T) {
 func TestEmailIsRefusedWithoutSMTP(t *testing.T) {
 	f := newFixture(t)
 
-	f.Office.Post(getPath(f.createSigned())+"/emails", testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com"}).
+	f.Office.Post(getPath(f.createSignedDocument())+"/emails", testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com"}).
 		RequireProblem(http.StatusConflict, "email_not_configured")
 }

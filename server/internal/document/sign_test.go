@@ -11,7 +11,7 @@ import (
 )
 
 func TestSignatureSignsTheDocumentAtTheDevicesTime(t *testing.T) {
-	actual := newFixture(t).createSigned()
+	actual := newFixture(t).createSignedDocument()
 
 	assert.Equal(t, openapi.DocumentStatusSigned, actual.Status)
 	assert.Equal(t, testserver.ParseInstant(signedAt), actual.Signature.SignedAt)
@@ -21,7 +21,7 @@ func TestSignatureSignsTheDocumentAtTheDevicesTime(t *testing.T) {
 
 func TestSignatureIsRefusedWithInvalidInput(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 
 	for _, testCase := range []struct {
 		field        string
@@ -48,7 +48,7 @@ func TestDraftCannotBeSigned(t *testing.T) {
 
 func TestConcurrentReplaysStoreOneSignature(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 	body := buildSignature(document)
 
 	statuses := testserver.RunConcurrently(2, func(int) int { return f.Field.Post(getPath(document)+"/signatures", body).Status })
@@ -71,7 +71,7 @@ func TestSignatureOfAChangedDocumentIsFiledWithTheTextThatTheClientSaw(t *testin
 	for expectedReason, change := range changes {
 		t.Run(string(expectedReason), func(t *testing.T) {
 			f := newFixture(t)
-			document := f.createSent()
+			document := f.createSentDocument()
 			testserver.Decode[testserver.JSON](change(f, document))
 			expectedOriginal := f.getDocument(document.ID)
 
@@ -89,7 +89,7 @@ func TestSignatureOfAChangedDocumentIsFiledWithTheTextThatTheClientSaw(t *testin
 
 func TestOfficeIsNotifiedOfASignedCopy(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 	f.editBody(document, "Edited")
 
 	signDocument(f.Field, document)
@@ -102,7 +102,7 @@ func TestOfficeIsNotifiedOfASignedCopy(t *testing.T) {
 
 func TestSimultaneousSignaturesAreBothKept(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 
 	testserver.RunConcurrently(2, func(int) int { return signDocument(f.Field, document).Status })
 
@@ -112,9 +112,9 @@ func TestSimultaneousSignaturesAreBothKept(t *testing.T) {
 
 func TestSignatureIsAcceptedAfterTheJobWasCancelledAndTheProjectArchived(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 	testserver.Decode[testserver.JSON](f.Admin.Delete("/projects/" + f.project.ID.String()))
-	f.cancelAssignment(t)
+	f.CancelStoredAssignment(f.assignment)
 
 	signDocument(f.Field, document).RequireStatus(http.StatusCreated)
 
@@ -123,8 +123,8 @@ func TestSignatureIsAcceptedAfterTheJobWasCancelledAndTheProjectArchived(t *test
 
 func TestSignaturesAreListedByDocument(t *testing.T) {
 	f := newFixture(t)
-	expected := f.createSigned()
-	f.createSigned()
+	expected := f.createSignedDocument()
+	f.createSignedDocument()
 
 	actual := testserver.Decode[openapi.SignatureList](f.Field.Get("/signatures?documentId=" + expected.ID.String()))
 

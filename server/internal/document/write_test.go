@@ -28,7 +28,7 @@ func TestReplayedCreateAddsOneDraft(t *testing.T) {
 
 func TestArchivedProjectTakesNoNewDocument(t *testing.T) {
 	f := newFixture(t)
-	deleteRecord(f.Admin, "/projects/"+f.project.ID.String())
+	f.Admin.DeleteRecord("/projects/" + f.project.ID.String())
 
 	body := testserver.JSON{"id": uuid.New(), "projectId": f.project.ID, "title": "Sign-off", "body": originalBody}
 	f.Office.Post("/documents", body).RequireProblem(http.StatusConflict, "project_archived")
@@ -44,7 +44,7 @@ func TestStaleEditIsRefused(t *testing.T) {
 
 func TestEverySentVersionIsKept(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
+	document := f.createSentDocument()
 
 	edited := testserver.Decode[openapi.Document](f.editBody(document, "Edited"))
 
@@ -57,24 +57,30 @@ func TestEverySentVersionIsKept(t *testing.T) {
 func TestLateSignatureRequestLeavesASignedDocumentSigned(t *testing.T) {
 	f := newFixture(t)
 
-	actual := testserver.Decode[openapi.Document](f.Office.Post(getPath(f.createSigned())+"/request-signature", nil))
+	actual := testserver.Decode[openapi.Document](f.Office.Post(getPath(f.createSignedDocument())+"/request-signature", nil))
 
 	assert.Equal(t, openapi.DocumentStatusSigned, actual.Status)
 }
 
-func TestDraftIsDeletedAndItsDeletionCanBeReplayed(t *testing.T) {
+func TestDraftIsDeleted(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, f.Office.DeleteRecord(getPath(f.createDraft())))
+	assert.Zero(t, f.Server.CountRows("documents"))
+}
+
+func TestReplayedDeletionOfADraftSucceeds(t *testing.T) {
 	f := newFixture(t)
 	path := getPath(f.createDraft())
+	f.Office.DeleteRecord(path)
 
-	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, deleteRecord(f.Office, path))
-	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, deleteRecord(f.Office, path))
-	assert.Zero(t, f.Server.CountRows("documents"))
+	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, f.Office.DeleteRecord(path))
 }
 
 func TestSentDocumentIsArchivedInsteadOfDeleted(t *testing.T) {
 	f := newFixture(t)
 
-	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteRecord(f.Office, getPath(f.createSent())))
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, f.Office.DeleteRecord(getPath(f.createSentDocument())))
 
 	assert.Empty(t, listDocuments(f.Office, ""))
 	assert.Len(t, listDocuments(f.Office, "?archived=true"), 1)
@@ -82,8 +88,8 @@ func TestSentDocumentIsArchivedInsteadOfDeleted(t *testing.T) {
 
 func TestArchivedDocumentCanBeEditedOnlyOnceRestored(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSent()
-	deleteRecord(f.Office, getPath(document))
+	document := f.createSentDocument()
+	f.Office.DeleteRecord(getPath(document))
 	f.editBody(document, "Edited").RequireProblem(http.StatusConflict, "document_archived")
 
 	f.Office.Post(getPath(document)+"/restore", nil).RequireStatus(http.StatusOK)
@@ -95,14 +101,14 @@ func TestSignatureRequestReachesTheCrewLive(t *testing.T) {
 	f := newFixture(t)
 	socket := f.Field.Connect()
 
-	f.createSent()
+	f.createSentDocument()
 
 	assert.Contains(t, socket.WaitForTopic(live.Documents).Topics, live.Jobs)
 }
 
 func TestAPIRefusesToChangeASignedDocument(t *testing.T) {
 	f := newFixture(t)
-	document := f.createSigned()
+	document := f.createSignedDocument()
 
 	f.editBody(document, "Edited").RequireProblem(http.StatusConflict, "document_signed")
 	f.Admin.Delete(getPath(document)).RequireProblem(http.StatusConflict, "document_signed")
@@ -110,7 +116,7 @@ func TestAPIRefusesToChangeASignedDocument(t *testing.T) {
 
 func TestDatabaseRefusesToChangeSignedRecords(t *testing.T) {
 	f := newFixture(t)
-	expected := f.createSigned()
+	expected := f.createSignedDocument()
 
 	for _, statement := range []string{
 		"UPDATE documents SET body = 'Edited'", "UPDATE documents SET status = 'draft'", "DELETE FROM documents", "TRUNCATE documents CASCADE",
@@ -130,7 +136,7 @@ func TestDeletingAProjectArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
 	for stepCount := range 3 {
 		f.project = f.CreateProject()
 		f.advanceDraft(stepCount)
-		actual = append(actual, deleteRecord(f.Admin, "/projects/"+f.project.ID.String()))
+		actual = append(actual, f.Admin.DeleteRecord("/projects/"+f.project.ID.String()))
 	}
 
 	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
@@ -143,7 +149,7 @@ func TestDeletingAContactArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
 	for stepCount := range 3 {
 		f.project = f.CreateProject()
 		f.advanceDraft(stepCount)
-		actual = append(actual, deleteRecord(f.Admin, "/contacts/"+f.project.ContactID.String()))
+		actual = append(actual, f.Admin.DeleteRecord("/contacts/"+f.project.ContactID.String()))
 	}
 
 	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
@@ -162,7 +168,7 @@ func (f fixture) advanceDraft(stepCount int) {
 
 func TestDeletingTheEmployeeWhoCollectedASignatureArchivesThem(t *testing.T) {
 	f := newFixture(t)
-	signDocument(f.Office, f.createSent()).RequireStatus(http.StatusCreated)
+	signDocument(f.Office, f.createSentDocument()).RequireStatus(http.StatusCreated)
 
-	assert.Equal(t, openapi.DeleteResultOutcomeArchived, deleteRecord(f.Admin, "/employees/"+f.Office.ID.String()))
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, f.Admin.DeleteRecord("/employees/"+f.Office.ID.String()))
 }

@@ -28,14 +28,22 @@ func TestListContinuesFromTheCursor(t *testing.T) {
 	assert.True(t, lastPage.NextCursor.IsNull())
 }
 
-func TestSearchIgnoresCaseAndAccentsAndHasNoWildcards(t *testing.T) {
+func TestSearchIgnoresCaseAndAccents(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	company.CreateUser("Zoë Müller", model.RoleField)
 
-	for search, expected := range map[string][]string{"MULLER zoe": {"Zoë Müller"}, "%": {}, "z_e": {}, "％": {}} {
-		actual := testserver.Decode[openapi.EmployeeList](company.Office.Get("/employees?search=" + url.QueryEscape(search)))
+	actual := testserver.Decode[openapi.EmployeeList](company.Office.Get("/employees?search=MULLER+zoe"))
 
-		assert.Equal(t, expected, listNames(actual), search)
+	assert.Equal(t, []string{"Zoë Müller"}, listNames(actual))
+}
+
+func TestSearchHasNoWildcards(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	company.CreateUser("Zoë Müller", model.RoleField)
+
+	for _, search := range []string{"%", "z_e", "％"} {
+		actual := testserver.Decode[openapi.EmployeeList](company.Office.Get("/employees?search=" + url.QueryEscape(search)))
+		assert.Empty(t, actual.Items, search)
 	}
 }
 

@@ -25,8 +25,8 @@ func TestRateChangeDefaultsToTheStartOfTheCurrentPayPeriod(t *testing.T) {
 	assert.Equal(t, expected, *actual.Rates)
 }
 
-// raiseMidPeriod raises the field user to 30.00 from Wednesday, and moves the clock to Thursday.
-func raiseMidPeriod(company *testserver.Company) {
+// raiseRateMidPeriod raises the field user to 30.00 from Wednesday, and moves the clock to Thursday.
+func raiseRateMidPeriod(company *testserver.Company) {
 	company.Server.SetTime("2026-06-18T12:00:00-04:00")
 	patch := testserver.JSON{"version": 1, "hourlyRate": "30", "rateEffectiveDate": "2026-06-17"}
 	company.Admin.Patch(buildPath(company.Field), patch).RequireStatus(http.StatusOK)
@@ -34,7 +34,7 @@ func raiseMidPeriod(company *testserver.Company) {
 
 func TestResendingTodaysRateWithoutADateDoesNotBackdateIt(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	raiseMidPeriod(company)
+	raiseRateMidPeriod(company)
 
 	patch := testserver.JSON{"version": 2, "name": "Finn Fields", "hourlyRate": "30.00"}
 	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), patch))
@@ -45,7 +45,7 @@ func TestResendingTodaysRateWithoutADateDoesNotBackdateIt(t *testing.T) {
 
 func TestRateWithoutADateReplacesAnEarlierChangeOfThePeriod(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	raiseMidPeriod(company)
+	raiseRateMidPeriod(company)
 
 	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), testserver.JSON{"version": 2, "hourlyRate": "25"}))
 
@@ -55,7 +55,7 @@ func TestRateWithoutADateReplacesAnEarlierChangeOfThePeriod(t *testing.T) {
 
 func TestBackdatedRateKeepsALaterOne(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	raiseMidPeriod(company)
+	raiseRateMidPeriod(company)
 
 	patch := testserver.JSON{"version": 2, "hourlyRate": "25", "rateEffectiveDate": "2026-03-01"}
 	actual := testserver.Decode[openapi.Employee](company.Admin.Patch(buildPath(company.Field), patch))
@@ -100,13 +100,20 @@ func TestRoleChangeAppliesToTheNextRequest(t *testing.T) {
 	company.Office.Get("/employees").RequireProblem(http.StatusForbidden, "forbidden")
 }
 
-func TestDeactivationEndsTheSessionAndClosesItsSocket(t *testing.T) {
+func TestDeactivationEndsTheSession(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	company.Admin.Patch(buildPath(company.Field), testserver.JSON{"version": 1, "active": false}).RequireStatus(http.StatusOK)
+
+	company.Field.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestDeactivationClosesTheSocket(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	socket := company.Field.Connect()
 
 	company.Admin.Patch(buildPath(company.Field), testserver.JSON{"version": 1, "active": false}).RequireStatus(http.StatusOK)
 
-	company.Field.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
 	assert.Equal(t, 4401, socket.WaitForClose())
 }
 
@@ -127,38 +134,4 @@ func TestTwoAdminsCannotDemoteEachOtherAtOnce(t *testing.T) {
 	})
 
 	assert.ElementsMatch(t, []bool{true, false}, results)
-}
-
-func TestReplayOfADeleteSucceeds(t *testing.T) {
-	company := testserver.New(t).CreateCompany()
-	path := "/employees/" + testserver.Decode[openapi.Employee](company.Admin.Post("/employees", buildEmployeeBody())).ID.String()
-	company.Admin.Delete(path).RequireStatus(http.StatusOK)
-
-	actual := testserver.Decode[openapi.DeleteResult](company.Admin.Delete(path))
-
-	assert.Equal(t, openapi.DeleteResultOutcomeDeleted, actual.Outcome)
-}
-
-func archiveFieldUser(company *testserver.Company) openapi.DeleteResult {
-	company.CreateTimeEntry(company.Field, company.CreateWorkOrder(), "2026-06-12T08:00:00-04:00", "2026-06-12T12:00:00-04:00")
-	return testserver.Decode[openapi.DeleteResult](company.Admin.Delete(buildPath(company.Field)))
-}
-
-func TestDeleteArchivesAnEmployeeWithTime(t *testing.T) {
-	company := testserver.New(t).CreateCompany()
-
-	actual := archiveFieldUser(company)
-
-	assert.Equal(t, openapi.DeleteResultOutcomeArchived, actual.Outcome)
-	assert.Equal(t, []string{"Finn Field"}, listNames(testserver.Decode[openapi.EmployeeList](company.Admin.Get("/employees?archived=true"))))
-}
-
-func TestRestoreReactivatesAnArchivedEmployee(t *testing.T) {
-	company := testserver.New(t).CreateCompany()
-	archiveFieldUser(company)
-
-	actual := testserver.Decode[openapi.Employee](company.Admin.Post(buildPath(company.Field)+"/restore", nil))
-
-	assert.True(t, actual.Active)
-	assert.Nil(t, actual.ArchivedAt)
 }

@@ -25,7 +25,7 @@ func TestWorkedTimeIsTheUnionOfOneEmployeesPaidEntries(t *testing.T) {
 	addEntry("08:00", "12:00")
 	addEntry("09:00", "10:00")
 	addEntry("11:00", "13:00")
-	addEntry("16:00", "17:00", func(entry *model.TimeEntry) { entry.Status, entry.EndAt = model.EntryRunning, nil })
+	addEntry("16:00", "17:00", testserver.MarkRunning)
 	require.NoError(t, company.Server.DB.Delete(new(addEntry("14:00", "15:00"))).Error)
 
 	shares, err := labour.LoadShares(company.Server.DB, []uuid.UUID{workOrder.ID})

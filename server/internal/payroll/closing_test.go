@@ -41,7 +41,7 @@ func TestClosingNeedsApprovalOfAnEntryThatStartedTheNightBefore(t *testing.T) {
 
 func TestClosingNeedsNoRunningTimerInThePeriod(t *testing.T) {
 	f := newFixture(t)
-	f.addEntry(14, "23:00", "23:00", markRunning)
+	f.addEntry(14, "23:00", "23:00", testserver.MarkRunning)
 
 	f.postClosing(periodFrom, periodTo).RequireProblem(http.StatusConflict, "timers_running")
 }
@@ -49,7 +49,7 @@ func TestClosingNeedsNoRunningTimerInThePeriod(t *testing.T) {
 func TestEntriesOfNeighbouringPeriodsDoNotPreventClosing(t *testing.T) {
 	f := newFixture(t)
 	f.CreateTimeEntry(f.Field, f.workOrder, formatJuneTime(7, "22:00"), formatJuneTime(8, "00:00"))
-	f.addEntry(15, "00:00", "00:00", markRunning)
+	f.addEntry(15, "00:00", "00:00", testserver.MarkRunning)
 
 	f.postClosing(periodFrom, periodTo).RequireStatus(http.StatusCreated)
 }
@@ -152,7 +152,7 @@ func TestCloseCheckCountsARunningTimerAsTodaysTime(t *testing.T) {
 	f := newFixture(t)
 	f.Server.SetTime(formatJuneTime(12, "10:00"))
 	f.addAssignment(12, "08:00", "16:00")
-	f.addEntry(12, "08:00", "10:00", markRunning)
+	f.addEntry(12, "08:00", "10:00", testserver.MarkRunning)
 
 	assert.Empty(t, f.getCloseCheck().MissingDays)
 }

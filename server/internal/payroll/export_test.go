@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/model"
+	"crewsquare/internal/testserver"
 )
 
 const entryExportPath = "/reports/entries/export" + periodQuery
@@ -73,7 +74,7 @@ func TestEntryExportCountsOverlappingTimeOnce(t *testing.T) {
 
 func TestEntryExportListsARunningEntryWithNoEnd(t *testing.T) {
 	f := newFixture(t)
-	f.addEntry(14, "22:00", "22:00", markRunning)
+	f.addEntry(14, "22:00", "22:00", testserver.MarkRunning)
 
 	row := f.getCSV(f.Office, entryExportPath)[0]
 

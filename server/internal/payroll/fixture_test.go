@@ -46,8 +46,6 @@ func formatJuneTime(day int, clock string) string {
 
 func markApproved(entry *model.TimeEntry) { entry.Status = model.EntryApproved }
 
-func markRunning(entry *model.TimeEntry) { entry.Status, entry.EndAt = model.EntryRunning, nil }
-
 func (f *fixture) addEntry(day int, start, end string, edit ...func(*model.TimeEntry)) model.TimeEntry {
 	return f.CreateTimeEntry(f.Field, f.workOrder, formatJuneTime(day, start), formatJuneTime(day, end), edit...)
 }

@@ -153,7 +153,7 @@ func TestClosingsTogetherPayWhatOneClosingWould(t *testing.T) {
 	checkScenarios(t, func(t *rapid.T, s *scenario) {
 		period := s.getPeriod(s.drawDate(t, "closedDate").String())
 		expected := *s.getRangeRow(period.From, period.To).TotalPay
-		s.replaceEntries(s.intervals[:rapid.IntRange(1, len(s.intervals)).Draw(t, "punctualCount")])
+		s.replaceEntries(s.intervals[:rapid.IntRange(1, len(s.intervals)).Draw(t, "firstClosingEntryCount")])
 		firstClosing := s.closeDates(period.From.String(), period.To.String())
 		s.drawSettings(t, rapid.SampledFrom(clockChanges).Draw(t, "newZone").timeZone)
 		s.reopenPeriod(firstClosing)

@@ -17,7 +17,7 @@ import (
 
 func TestRunningEntryIsShownButNotPaid(t *testing.T) {
 	f := newFixture(t)
-	f.addEntry(15, "09:00", "09:00", markRunning)
+	f.addEntry(15, "09:00", "09:00", testserver.MarkRunning)
 
 	row := f.getRow("2026-06-15", "2026-06-21")
 
@@ -26,10 +26,10 @@ func TestRunningEntryIsShownButNotPaid(t *testing.T) {
 
 func TestUnapprovedTimeIsPaidAndCounted(t *testing.T) {
 	f := newFixture(t)
-	addFlag := func(entry *model.TimeEntry) { entry.Flags = []string{"overlap"} }
-	f.addEntry(8, "08:00", "09:00", markApproved, addFlag)
+	addOverlapFlag := func(entry *model.TimeEntry) { entry.Flags = []string{"overlap"} }
+	f.addEntry(8, "08:00", "09:00", markApproved, addOverlapFlag)
 	f.addEntry(9, "08:00", "10:00")
-	f.addEntry(10, "08:00", "12:00", addFlag)
+	f.addEntry(10, "08:00", "12:00", addOverlapFlag)
 
 	row := f.getRow(periodFrom, periodTo)
 
@@ -62,14 +62,20 @@ func TestDeletedEntryIsNotPaid(t *testing.T) {
 	assert.Zero(t, f.getRow(periodFrom, periodTo).WorkedSeconds)
 }
 
-func TestAssignedTimeSumsWindowsAndLeavesOutCancelledOnes(t *testing.T) {
+func TestAssignedTimeSumsTheWindowsInTheRange(t *testing.T) {
 	f := newFixture(t)
 	f.addAssignment(8, "09:00", "12:00")
 	f.addAssignment(8, "11:00", "13:00")
-	f.addAssignment(9, "09:00", "17:00", testserver.CancelAssignment)
 	f.addAssignment(15, "09:00", "17:00")
 
 	assert.Equal(t, 5*hour, f.getRow(periodFrom, periodTo).AssignedSeconds)
+}
+
+func TestAssignedTimeLeavesOutCancelledAssignments(t *testing.T) {
+	f := newFixture(t)
+	f.addAssignment(9, "09:00", "17:00", testserver.CancelAssignment)
+
+	assert.Zero(t, f.getRow(periodFrom, periodTo).AssignedSeconds)
 }
 
 func TestDeactivatedEmployeeAppearsOnlyWithHours(t *testing.T) {
@@ -197,8 +203,8 @@ func TestEmployeeReportListsTheTimeAtEachRate(t *testing.T) {
 
 func TestProjectReportComparesEstimatedAssignedAndWorkedTime(t *testing.T) {
 	f := newFixture(t)
-	f.CreateWorkOrder(func(untouched *model.WorkOrder) {
-		untouched.ProjectID, untouched.EstimatedHours = f.workOrder.ProjectID, decimal.NewFromInt(100)
+	f.CreateWorkOrder(func(unworked *model.WorkOrder) {
+		unworked.ProjectID, unworked.EstimatedHours = f.workOrder.ProjectID, decimal.NewFromInt(100)
 	})
 	f.addAssignment(8, "08:00", "14:00")
 	f.addApprovedDays("08:00", "13:00", 1, 8)

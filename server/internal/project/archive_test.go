@@ -13,7 +13,7 @@ import (
 )
 
 func deleteProject(company *testserver.Company, id uuid.UUID) openapi.DeleteResultOutcome {
-	return testserver.Decode[openapi.DeleteResult](company.Admin.Delete(getPath(id))).Outcome
+	return company.Admin.DeleteRecord(getPath(id))
 }
 
 func TestDeleteRemovesAnUnusedProjectWithItsWorkOrders(t *testing.T) {

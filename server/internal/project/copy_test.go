@@ -13,8 +13,8 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-// createSource returns a finished project that starts on 2026-06-14 with a phase, and has a work order a day later.
-func createSource(company *testserver.Company) model.Project {
+// createSourceProject returns a finished project that starts on 2026-06-14 with a phase, and has a work order a day later.
+func createSourceProject(company *testserver.Company) model.Project {
 	source := company.CreateProject()
 	createPhase(company, source.ID, testserver.JSON{"start": "2026-06-14", "end": "2026-06-16", "done": true})
 	workOrder := addWorkOrder(company, source.ID, func(workOrder *model.WorkOrder) {
@@ -45,7 +45,7 @@ func getOnlyWorkOrder(t *testing.T, company *testserver.Company, project openapi
 
 func TestCopyShiftsPhasesToTheStartDate(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	source := createSource(company)
+	source := createSourceProject(company)
 
 	actual := (*copyProject(company, source, source.ContactID).Phases)[0]
 
@@ -54,7 +54,7 @@ func TestCopyShiftsPhasesToTheStartDate(t *testing.T) {
 
 func TestReplayedDeleteOfACopiedRecordSucceeds(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	source := createSource(company)
+	source := createSourceProject(company)
 	project := copyProject(company, source, source.ContactID)
 	phasePath := "/plan-phases/" + (*project.Phases)[0].ID.String()
 	workOrderPath := "/work-orders/" + getOnlyWorkOrder(t, company, project).ID.String()
@@ -67,7 +67,7 @@ func TestReplayedDeleteOfACopiedRecordSucceeds(t *testing.T) {
 
 func TestCopyKeepsLocalTimesAcrossAClockChange(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	source := createSource(company)
+	source := createSourceProject(company)
 
 	actual := getOnlyWorkOrder(t, company, copyProject(company, source, source.ContactID))
 
@@ -77,7 +77,7 @@ func TestCopyKeepsLocalTimesAcrossAClockChange(t *testing.T) {
 
 func TestCopyHasTheStepsButNoProgress(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	source := createSource(company)
+	source := createSourceProject(company)
 
 	project := copyProject(company, source, source.ContactID)
 
@@ -90,7 +90,7 @@ func TestCopyHasTheStepsButNoProgress(t *testing.T) {
 
 func TestCopyForTheSameContactKeepsTheSite(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	source := createSource(company)
+	source := createSourceProject(company)
 
 	actual := getOnlyWorkOrder(t, company, copyProject(company, source, source.ContactID))
 
@@ -102,7 +102,7 @@ func TestCopyForAnotherContactTakesTheirAddress(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	contact := company.CreateContact(func(contact *model.Contact) { contact.Address = "7 Elm Ct" })
 
-	actual := getOnlyWorkOrder(t, company, copyProject(company, createSource(company), contact.ID))
+	actual := getOnlyWorkOrder(t, company, copyProject(company, createSourceProject(company), contact.ID))
 
 	assert.Equal(t, "7 Elm Ct", actual.Address)
 	assert.Nil(t, actual.Lat)

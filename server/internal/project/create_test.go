@@ -19,9 +19,8 @@ func buildProjectBody(contactID uuid.UUID) testserver.JSON {
 }
 
 func createQuote(company *testserver.Company, status model.QuoteStatus) model.Quote {
-	return testserver.Insert(company.Server, model.Quote{
-		Record: company.NewRecord(), ContactID: company.CreateContact().ID, Number: "Q-0038", Status: status,
-		Subtotal: decimal.NewFromInt(12480), Total: decimal.NewFromInt(12480),
+	return company.CreateQuote(status, func(quote *model.Quote) {
+		quote.Number, quote.Subtotal, quote.Total = "Q-0038", decimal.NewFromInt(12480), decimal.NewFromInt(12480)
 	})
 }
 

@@ -36,7 +36,7 @@ func createNamedProject(company *testserver.Company, name string, status model.P
 }
 
 func addWorkOrder(company *testserver.Company, projectID uuid.UUID, edit ...func(*model.WorkOrder)) model.WorkOrder {
-	return company.CreateWorkOrder(append(edit, func(workOrder *model.WorkOrder) { workOrder.ProjectID = projectID })...)
+	return company.CreateWorkOrder(append(edit, testserver.SetProject(projectID))...)
 }
 
 func TestListPagesFromNewestToOldest(t *testing.T) {
@@ -101,9 +101,9 @@ func TestFieldUserReadsOnlyProjectsOfActiveAssignments(t *testing.T) {
 
 func TestAnotherCompanysProjectIsNotFound(t *testing.T) {
 	server := testserver.New(t)
-	project, stranger := server.CreateCompany().CreateProject(), server.CreateCompany().Admin
+	project, otherAdmin := server.CreateCompany().CreateProject(), server.CreateCompany().Admin
 
-	stranger.Get(getPath(project.ID)).RequireProblem(http.StatusNotFound, "not_found")
-	stranger.Delete(getPath(project.ID)).RequireProblem(http.StatusNotFound, "not_found")
-	assert.Empty(t, listNames(stranger, ""))
+	otherAdmin.Get(getPath(project.ID)).RequireProblem(http.StatusNotFound, "not_found")
+	otherAdmin.Delete(getPath(project.ID)).RequireProblem(http.StatusNotFound, "not_found")
+	assert.Empty(t, listNames(otherAdmin, ""))
 }

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -34,13 +33,8 @@ func (f fixture) assignUser(user *testserver.User, workOrder model.WorkOrder) mo
 	return f.CreateAssignment(user, workOrder, "2026-06-15T08:00:00-04:00", "2026-06-15T16:00:00-04:00")
 }
 
-func (f fixture) cancelAssignment(t *testing.T) {
-	testserver.CancelAssignment(&f.assignment)
-	require.NoError(t, f.Server.DB.Save(&f.assignment).Error)
-}
-
 func (f fixture) createSiblingWorkOrder() model.WorkOrder {
-	return f.CreateWorkOrder(func(row *model.WorkOrder) { row.ProjectID = f.workOrder.ProjectID })
+	return f.CreateWorkOrder(testserver.SetProject(f.workOrder.ProjectID))
 }
 
 // sendUpdate posts to the work order, a second after the previous update. A nil value in fields removes that field.

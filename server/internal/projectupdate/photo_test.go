@@ -23,8 +23,17 @@ func TestPhotosAreServedInTheOrderOfUpload(t *testing.T) {
 
 	actual := getUpdate(f.Office, update)
 	assert.Equal(t, expected, actual.PhotoUrls)
-	assert.Equal(t, 4, actual.PhotoCount)
 	assert.Equal(t, encodePhoto(), f.Office.Get(actual.PhotoUrls[0]).Body)
+}
+
+func TestPhotoCountIncludesThePhotosStillToBeUploaded(t *testing.T) {
+	f := newFixture(t)
+	update := f.createUpdate(f.Field, testserver.JSON{"photoCount": 4})
+	uploadPhoto(f.Field, update, uuid.New()).RequireStatus(http.StatusCreated)
+
+	actual := getUpdate(f.Office, update)
+
+	assert.Equal(t, 4, actual.PhotoCount)
 }
 
 func TestReplayedPhotoIsStoredOnce(t *testing.T) {
@@ -70,7 +79,7 @@ func TestUpdateAndPhotoAreUnreadableOutsideTheJob(t *testing.T) {
 	photo := testserver.Decode[openapi.UpdatePhoto](uploadPhoto(f.Field, update, uuid.New()))
 	siblingCrew, otherAdmin := f.CreateUser("Sid Sibling", model.RoleField), f.Server.CreateCompany().Admin
 	f.assignUser(siblingCrew, f.createSiblingWorkOrder())
-	f.cancelAssignment(t)
+	f.CancelStoredAssignment(f.assignment)
 
 	for _, path := range []string{getPath(update), photo.URL} {
 		siblingCrew.Get(path).RequireProblem(http.StatusForbidden, "forbidden")

@@ -56,7 +56,7 @@ func TestFieldUserCannotPostToAnotherJob(t *testing.T) {
 
 func TestUpdateAndPhotoOfACancelledJobAreKept(t *testing.T) {
 	f := newFixture(t)
-	f.cancelAssignment(t)
+	f.CancelStoredAssignment(f.assignment)
 
 	update := f.createUpdate(f.Field, nil)
 	uploadPhoto(f.Field, update, uuid.New()).RequireStatus(http.StatusCreated)
@@ -157,7 +157,7 @@ func TestDeletingAnAuthorArchivesThem(t *testing.T) {
 	f := newFixture(t)
 	f.createUpdate(f.Office, nil)
 
-	actual := testserver.Decode[openapi.DeleteResult](f.Admin.Delete("/employees/" + f.Office.ID.String()))
+	actual := f.Admin.DeleteRecord("/employees/" + f.Office.ID.String())
 
-	assert.Equal(t, openapi.DeleteResultOutcomeArchived, actual.Outcome)
+	assert.Equal(t, openapi.DeleteResultOutcomeArchived, actual)
 }

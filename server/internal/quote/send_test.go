@@ -38,7 +38,7 @@ func TestPDFShowsTheTotalsOfEachSharedCase(t *testing.T) {
 
 func TestPDFShowsBothPartiesAndTheTerms(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	quote := createQuote(company, buildLine("Ντουλάπι 🔧", "1200.5", "1000", "0.0825"))
+	quote := createQuote(company, buildPanelLine())
 	company.Office.Patch(getPath(quote), testserver.JSON{"version": 1, "notes": "Side door", "terms": "Net 14"}).RequireStatus(http.StatusOK)
 
 	actual := getPDFText(t, company, quote)
@@ -46,6 +46,13 @@ func TestPDFShowsBothPartiesAndTheTerms(t *testing.T) {
 	for _, expected := range []string{"Cedar Installations", "Dana Whitfield", "Q-0001", "June 15, 2026", "Side door", "Net 14"} {
 		assert.Contains(t, actual, expected)
 	}
+}
+
+func TestPDFFormatsTheNumbersOfALine(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+
+	actual := getPDFText(t, company, createQuote(company, buildLine("Ντουλάπι 🔧", "1200.5", "1000", "0.0825")))
+
 	assert.Regexp(t, `Ντουλάπι +1,200\.5 +\$1,000\.00 +8\.25% +\$1,200,500\.00`, actual)
 }
 

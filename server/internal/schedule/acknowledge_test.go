@@ -18,16 +18,23 @@ func acknowledgeFirstVersion(user *testserver.User, id uuid.UUID) testserver.Res
 	return user.Post(buildPath(id)+"/acknowledge", testserver.JSON{"version": 1})
 }
 
-func TestAcknowledgementKeepsTheVersionAndCanBeReplayed(t *testing.T) {
+func TestAcknowledgementKeepsTheVersion(t *testing.T) {
 	f := newFixture(t)
 	assignment := f.insertAssignment(f.Field, "16T09:00", "16T12:00")
 
 	acknowledgeFirstVersion(f.Field, assignment.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, f.getAssignment(assignment.ID).Version)
+}
+
+func TestReplayedAcknowledgementSucceeds(t *testing.T) {
+	f := newFixture(t)
+	assignment := f.insertAssignment(f.Field, "16T09:00", "16T12:00")
 	acknowledgeFirstVersion(f.Field, assignment.ID).RequireStatus(http.StatusNoContent)
 
-	actual := f.getAssignment(assignment.ID)
-	assert.Equal(t, openapi.AssignmentStatusAcknowledged, actual.Status)
-	assert.Equal(t, 1, actual.Version)
+	acknowledgeFirstVersion(f.Field, assignment.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, openapi.AssignmentStatusAcknowledged, f.getAssignment(assignment.ID).Status)
 }
 
 func TestLateAcknowledgementDoesNotCoverAMovedWindow(t *testing.T) {

@@ -72,11 +72,9 @@ func TestCalendarAndAvailabilityHoldNothingOfAnotherCompany(t *testing.T) {
 	assert.Len(t, other.listAvailability(buildQuery(buildWindow("16T09:00", "16T12:00"))), 3)
 }
 
-func TestCalendarShowsWhoIsOnTheClock(t *testing.T) {
+func TestCalendarShowsRunningTimers(t *testing.T) {
 	f := newFixture(t)
-	f.CreateTimeEntry(f.Field, f.workOrder, formatInstant("15T09:00"), formatInstant("15T09:00"), func(entry *model.TimeEntry) {
-		entry.Status, entry.EndAt = model.EntryRunning, nil
-	})
+	f.CreateTimeEntry(f.Field, f.workOrder, formatInstant("15T09:00"), formatInstant("15T09:00"), testserver.MarkRunning)
 
 	actual := f.getCalendar("2026-06-15", "2026-06-21").Employees
 

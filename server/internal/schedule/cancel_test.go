@@ -116,13 +116,13 @@ func TestReassignmentToTheSameEmployeeIsRefused(t *testing.T) {
 
 func TestDeactivationCancelsOnlyTheEmployeesFutureAssignments(t *testing.T) {
 	f := newFixture(t)
-	started, colleagues := f.insertAssignment(f.Field, "15T09:00", "15T17:00"), f.insertAssignment(f.Office, "16T09:00", "16T12:00")
+	started, colleagueAssignment := f.insertAssignment(f.Field, "15T09:00", "15T17:00"), f.insertAssignment(f.Office, "16T09:00", "16T12:00")
 	f.insertAssignment(f.Field, "16T09:00", "16T12:00")
 
 	f.Admin.Patch("/employees/"+f.Field.ID.String(), testserver.JSON{"version": 1, "active": false}).RequireStatus(http.StatusOK)
 
 	actual := testserver.Decode[openapi.AssignmentList](f.Office.Get("/assignments"))
-	assert.Equal(t, []uuid.UUID{started.ID, colleagues.ID}, listAssignmentIDs(actual.Items))
+	assert.Equal(t, []uuid.UUID{started.ID, colleagueAssignment.ID}, listAssignmentIDs(actual.Items))
 }
 
 func TestCancelFutureForWorkOrdersSendsOneNoticeAnEmployee(t *testing.T) {

@@ -107,8 +107,8 @@ func TestClosedWorkOrderCannotBeAssigned(t *testing.T) {
 	archivedProject := f.CreateProject(func(row *model.Project) { row.ArchivedAt = new(f.Server.Now()) })
 	for _, edit := range []func(*model.WorkOrder){
 		func(row *model.WorkOrder) { row.ArchivedAt = new(f.Server.Now()) },
-		func(row *model.WorkOrder) { row.ProjectID = cancelledProject.ID },
-		func(row *model.WorkOrder) { row.ProjectID = archivedProject.ID },
+		testserver.SetProject(cancelledProject.ID),
+		testserver.SetProject(archivedProject.ID),
 	} {
 		f.workOrder = f.CreateWorkOrder(edit)
 

@@ -54,10 +54,10 @@ func TestFieldUserListsOnlyTheirOwnActiveAssignments(t *testing.T) {
 
 func TestFieldUserCannotGetAColleaguesAssignment(t *testing.T) {
 	f := newFixture(t)
-	own, colleagues := f.insertAssignment(f.Field, "16T09:00", "16T12:00"), f.insertAssignment(f.Office, "16T09:00", "16T12:00")
+	own, colleagueAssignment := f.insertAssignment(f.Field, "16T09:00", "16T12:00"), f.insertAssignment(f.Office, "16T09:00", "16T12:00")
 
 	f.Field.Get(buildPath(own.ID)).RequireStatus(http.StatusOK)
-	f.Field.Get(buildPath(colleagues.ID)).RequireProblem(http.StatusForbidden, "forbidden")
+	f.Field.Get(buildPath(colleagueAssignment.ID)).RequireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestAnotherCompanysAssignmentIsNotFound(t *testing.T) {

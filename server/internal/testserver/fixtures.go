@@ -7,11 +7,8 @@ import (
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/require"
 
-	"crewsquare/internal/auth"
 	"crewsquare/internal/company"
-	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
-	"crewsquare/internal/openapi"
 )
 
 // Company is a company with one signed-in user of each role. Its Create methods insert
@@ -20,12 +17,6 @@ type Company struct {
 	model.Company
 	Admin, Office, Field *User
 	Server               *Server
-}
-
-// User is a signed-in employee.
-type User struct {
-	model.Employee
-	*Client
 }
 
 // CreateCompany inserts a company in TimeZone with the default settings.
@@ -40,32 +31,21 @@ func (s *Server) CreateCompany() *Company {
 	return created
 }
 
-// CreateUser inserts an employee with a rate of 20.00 and signs them in.
-func (c *Company) CreateUser(name string, role model.Role) *User {
-	c.Server.t.Helper()
-	id := uuid.New()
-	employee := Insert(c.Server, model.Employee{
-		Record: model.NewRecord(id, c.ID), AuthSubject: new("subject-" + id.String()),
-		Name: name, Email: id.String() + "@example.com", Role: role, Active: true,
-	})
-	Insert(c.Server, model.EmployeeRate{CompanyID: c.ID, EmployeeID: id, EffectiveDate: localdate.Earliest, HourlyRate: decimal.NewFromInt(20)})
-	return &User{Employee: employee, Client: c.Server.SignIn(*employee.AuthSubject)}
-}
-
-// SignIn returns the client of a new session for the account authSubject.
-func (s *Server) SignIn(authSubject string) *Client {
-	s.t.Helper()
-	token, err := auth.NewService(s.DB, s.Config).CreateSession(s.t.Context(), authSubject, "account@example.com")
-	require.NoError(s.t, err)
-	return s.NewClient(token)
-}
-
 // NewRecord returns the common columns of a new row of the company.
 func (c *Company) NewRecord() model.Record { return model.NewRecord(uuid.New(), c.ID) }
 
 // CreateContact inserts a client.
 func (c *Company) CreateContact(edit ...func(*model.Contact)) model.Contact {
 	return Insert(c.Server, model.Contact{Record: c.NewRecord(), Name: "Dana Whitfield", Type: model.ContactClient}, edit...)
+}
+
+// CreateQuote inserts a quote with no lines, for a new contact unless edit sets ContactID.
+func (c *Company) CreateQuote(status model.QuoteStatus, edit ...func(*model.Quote)) model.Quote {
+	quote := applyEdits(model.Quote{Record: c.NewRecord(), Number: uuid.NewString(), Status: status}, edit)
+	if quote.ContactID == uuid.Nil {
+		quote.ContactID = c.CreateContact().ID
+	}
+	return Insert(c.Server, quote)
 }
 
 // CreateProject inserts a planned project, with a new contact unless edit sets ContactID.
@@ -89,6 +69,11 @@ func (c *Company) CreateWorkOrder(edit ...func(*model.WorkOrder)) model.WorkOrde
 	return Insert(c.Server, workOrder)
 }
 
+// SetProject returns an edit for CreateWorkOrder.
+func SetProject(projectID uuid.UUID) func(*model.WorkOrder) {
+	return func(workOrder *model.WorkOrder) { workOrder.ProjectID = projectID }
+}
+
 // CreateAssignment inserts an assignment between two RFC 3339 instants.
 func (c *Company) CreateAssignment(user *User, workOrder model.WorkOrder, start, end string, edit ...func(*model.Assignment)) model.Assignment {
 	return Insert(c.Server, model.Assignment{
@@ -103,6 +88,13 @@ func CancelAssignment(assignment *model.Assignment) {
 	assignment.CancelledAt = new(assignment.StartAt.AddDate(0, 0, -1))
 }
 
+// CancelStoredAssignment applies CancelAssignment to an assignment that has been inserted.
+func (c *Company) CancelStoredAssignment(assignment model.Assignment) {
+	c.Server.t.Helper()
+	CancelAssignment(&assignment)
+	require.NoError(c.Server.t, c.Server.DB.Save(&assignment).Error)
+}
+
 // CreateTimeEntry inserts a submitted manual entry between two RFC 3339 instants.
 func (c *Company) CreateTimeEntry(user *User, workOrder model.WorkOrder, start, end string, edit ...func(*model.TimeEntry)) model.TimeEntry {
 	return Insert(c.Server, model.TimeEntry{
@@ -112,14 +104,8 @@ func (c *Company) CreateTimeEntry(user *User, workOrder model.WorkOrder, start, 
 	}, edit...)
 }
 
-// ListNoticeTexts returns the text of the user's notices, oldest first.
-func (u *User) ListNoticeTexts() []string {
-	texts := []string{}
-	for _, notice := range Decode[openapi.NotificationList](u.Get("/notifications")).Items {
-		texts = append([]string{notice.Text}, texts...)
-	}
-	return texts
-}
+// MarkRunning is an edit for CreateTimeEntry: the entry has no end yet.
+func MarkRunning(entry *model.TimeEntry) { entry.Status, entry.EndAt = model.EntryRunning, nil }
 
 // Insert stores row, after the edits, and returns it.
 func Insert[Row any](server *Server, row Row, edit ...func(*Row)) Row {

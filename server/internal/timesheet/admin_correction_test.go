@@ -37,6 +37,14 @@ func TestAdminEditShowsWhoAndWhy(t *testing.T) {
 
 	entry := f.getEntry(timerID)
 	assert.Equal(t, []string{"admin_edit", "Ada Admin", "Left early"}, []string{string(entry.Source), *entry.EditedByName, entry.EditReason})
+}
+
+func TestAdminEditNotifiesTheEmployee(t *testing.T) {
+	f := newFixture(t)
+	timerID := f.recordTimer("08:00", "11:00")
+
+	f.setEndAsAdmin(timerID, "10:00")
+
 	assert.Equal(t, []string{"Ada Admin changed your time on Mon Jun 15: Left early"}, f.Field.ListNoticeTexts())
 }
 
@@ -165,9 +173,18 @@ func TestForgottenTimerStopsOnTheDayBefore(t *testing.T) {
 	runningID := listEntries(f.Field, "")[1].ID
 
 	f.stopForgottenTimer(runningID, "Sun 23:00").RequireStatus(http.StatusOK)
-	f.stopForgottenTimer(runningID, "Sun 23:00").RequireStatus(http.StatusOK)
 
 	f.requireEntries("Sun 21:00-Sun 23:00 submitted")
+}
+
+func TestReplayedStopOfAForgottenTimerSendsOneNotice(t *testing.T) {
+	f := newFixture(t)
+	f.startTimer("Sun 21:00")
+	runningID := listEntries(f.Field, "")[1].ID
+	f.stopForgottenTimer(runningID, "Sun 23:00").RequireStatus(http.StatusOK)
+
+	f.stopForgottenTimer(runningID, "Sun 23:00").RequireStatus(http.StatusOK)
+
 	assert.Equal(t, []string{"Ada Admin stopped your timer on Sun Jun 14: Forgot to finish"}, f.Field.ListNoticeTexts())
 }
 

@@ -11,7 +11,7 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-func (f *fixture) approveListed(entryIDs ...uuid.UUID) testserver.Response {
+func (f *fixture) approveEntries(entryIDs ...uuid.UUID) testserver.Response {
 	var entries []JSON
 	for _, entryID := range entryIDs {
 		entries = append(entries, JSON{"id": entryID, "version": 1})
@@ -31,8 +31,8 @@ func TestReplayedApprovalCountsNothing(t *testing.T) {
 	f := newFixture(t)
 	entryIDs := []uuid.UUID{f.addManualEntry("08:00", "09:00"), f.addManualEntry("09:00", "10:00")}
 
-	first := testserver.Decode[openapi.TimeApprovalResult](f.approveListed(entryIDs...))
-	second := testserver.Decode[openapi.TimeApprovalResult](f.approveListed(entryIDs...))
+	first := testserver.Decode[openapi.TimeApprovalResult](f.approveEntries(entryIDs...))
+	second := testserver.Decode[openapi.TimeApprovalResult](f.approveEntries(entryIDs...))
 
 	assert.Equal(t, []int64{2, 0}, []int64{first.ApprovedCount, second.ApprovedCount})
 }
@@ -42,7 +42,7 @@ func TestNothingIsApprovedIfOneEntryChangedSinceItWasReviewed(t *testing.T) {
 	unchangedID, changedID := f.addManualEntry("08:00", "09:00"), f.addManualEntry("09:00", "10:00")
 	f.patchEntry(f.Field, changedID, JSON{"end": toInstant("11:00")})
 
-	f.approveListed(unchangedID, changedID).RequireProblem(http.StatusConflict, "stale_version")
+	f.approveEntries(unchangedID, changedID).RequireProblem(http.StatusConflict, "stale_version")
 
 	f.requireEntries("08:00-09:00 submitted", "09:00-11:00 submitted")
 }
@@ -50,14 +50,14 @@ func TestNothingIsApprovedIfOneEntryChangedSinceItWasReviewed(t *testing.T) {
 func TestRunningEntryCannotBeApproved(t *testing.T) {
 	f := newFixture(t)
 
-	f.approveListed(f.startTimer("08:00")).RequireProblem(http.StatusConflict, "entry_running")
+	f.approveEntries(f.startTimer("08:00")).RequireProblem(http.StatusConflict, "entry_running")
 }
 
 func TestLateTimeStaysOnTheReviewListUntilItsPeriodIsReopened(t *testing.T) {
 	f := newFixture(t)
 	f.closeLastWeek()
 
-	f.approveListed(f.addManualEntry("Sun 08:00", "Sun 09:00", offline)).RequireProblem(http.StatusConflict, "period_closed")
+	f.approveEntries(f.addManualEntry("Sun 08:00", "Sun 09:00", offlineFields)).RequireProblem(http.StatusConflict, "period_closed")
 }
 
 func TestAnotherCompanysAdminCannotApprove(t *testing.T) {

@@ -12,7 +12,7 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-var offline = JSON{"isOffline": true}
+var offlineFields = JSON{"isOffline": true}
 
 func TestManualEntryIsSubmitted(t *testing.T) {
 	f := newFixture(t)
@@ -20,6 +20,13 @@ func TestManualEntryIsSubmitted(t *testing.T) {
 	entry := f.getEntry(f.addManualEntry("08:00", "10:00", JSON{"note": "Phone was flat"}))
 
 	assert.Equal(t, []string{"manual", "submitted", "Phone was flat", "Fit units"}, []string{string(entry.Source), string(entry.Status), entry.Note, *entry.WorkOrderTitle})
+}
+
+func TestManualEntryPutsTheWorkOrderInProgress(t *testing.T) {
+	f := newFixture(t)
+
+	f.addManualEntry("08:00", "10:00")
+
 	assert.Equal(t, model.WorkOrderInProgress, f.getWorkOrderStatus())
 }
 
@@ -91,9 +98,9 @@ func TestOfflineEntryIsFlaggedInsteadOfRefused(t *testing.T) {
 	f.closeLastWeek()
 	f.recordTimer("08:00", "10:00")
 
-	f.addManualEntry("Sun 08:00", "Sun 09:00", offline)
-	f.addManualEntry("09:00", "11:00", offline)
-	f.addManualEntry("12:00", "13:00", offline)
+	f.addManualEntry("Sun 08:00", "Sun 09:00", offlineFields)
+	f.addManualEntry("09:00", "11:00", offlineFields)
+	f.addManualEntry("12:00", "13:00", offlineFields)
 
 	f.requireEntries(
 		"Sun 08:00-Sun 09:00 submitted period_closed",
@@ -129,12 +136,19 @@ func TestIDOfASecondDaysEntryIsTaken(t *testing.T) {
 	f.postEntry(f.Office, "08:00", "10:00", JSON{"id": listEntries(f.Field, "")[1].ID}).RequireProblem(http.StatusConflict, "id_taken")
 }
 
-func TestAdminAddsTimeForAnEmployeeWhoIsTold(t *testing.T) {
+func TestTimeThatAnAdminAddsIsAnAdminEdit(t *testing.T) {
 	f := newFixture(t)
 
 	response := f.postEntry(f.Admin, "08:00", "10:00", JSON{"employeeId": f.Field.ID, "editReason": "Phone was lost"})
 
 	assert.EqualValues(t, model.SourceAdminEdit, testserver.Decode[openapi.TimeEntry](response).Source)
+}
+
+func TestTimeThatAnAdminAddsNotifiesTheEmployee(t *testing.T) {
+	f := newFixture(t)
+
+	f.postEntry(f.Admin, "08:00", "10:00", JSON{"employeeId": f.Field.ID, "editReason": "Phone was lost"}).RequireStatus(http.StatusCreated)
+
 	assert.Equal(t, []string{"Ada Admin added time for you on Mon Jun 15: Phone was lost"}, f.Field.ListNoticeTexts())
 }
 

@@ -51,7 +51,7 @@ func TestTimeOnAJobCancelledAfterTheStartIsNotFlagged(t *testing.T) {
 	f.requireEntries("08:00-11:00 submitted")
 }
 
-func TestOneActiveAssignmentIsEnough(t *testing.T) {
+func TestTimeIsNotFlaggedWhileOneAssignmentIsActive(t *testing.T) {
 	f := newFixture(t)
 	f.CreateAssignment(f.Field, f.workOrder, toInstant("Sun 08:00"), toInstant("Sun 12:00"), testserver.CancelAssignment)
 

@@ -17,6 +17,13 @@ func TestChangingTheTimesOfATimerEntryFlagsIt(t *testing.T) {
 	f.patchEntry(f.Field, timerID, JSON{"start": toInstant("07:30")}).RequireStatus(http.StatusOK)
 
 	f.requireEntries("07:30-11:00 submitted employee_edited")
+}
+
+func TestOwnCorrectionSendsNoNotice(t *testing.T) {
+	f := newFixture(t)
+
+	f.patchEntry(f.Field, f.recordTimer("08:00", "11:00"), JSON{"start": toInstant("07:30")}).RequireStatus(http.StatusOK)
+
 	assert.Empty(t, f.Field.ListNoticeTexts())
 }
 
@@ -83,7 +90,7 @@ func TestOfflineDeletionWinsOverAnApproval(t *testing.T) {
 	f.requireEntries()
 }
 
-func TestOfficeIsToldOnceOfApprovedTimeThatWasDeletedOffline(t *testing.T) {
+func TestOfficeIsNotifiedOnceOfApprovedTimeThatWasDeletedOffline(t *testing.T) {
 	f := newFixture(t)
 	entryID := f.addManualEntry("08:00", "11:00")
 	f.approveEntry(entryID)

@@ -50,8 +50,8 @@ func drawActions(t *rapid.T, origin time.Time) (actions []timerAction) {
 	return actions
 }
 
-// computeExpected states the timer rules over the whole set of actions at once.
-func computeExpected(actions []timerAction, location *time.Location) (entries []timerEntry) {
+// computeExpectedEntries states the timer rules over the whole set of actions at once.
+func computeExpectedEntries(actions []timerAction, location *time.Location) (entries []timerEntry) {
 	for _, start := range lo.Filter(actions, func(action timerAction, _ int) bool { return action.Type == "start" }) {
 		limit := start.OccurredAt.Add(16 * time.Hour)
 		end := limit.Add(time.Second)
@@ -93,7 +93,7 @@ func TestEntriesDoNotDependOnOrderReplaysOrTheScan(t *testing.T) {
 				replays := rapid.SliceOfN(rapid.SampledFrom(actions), 0, 3).Draw(t, "replays")
 				arrivals := rapid.Permutation(slices.Concat(actions, replays)).Draw(t, "arrivals")
 				// An action arrives no earlier than it occurred, and the last is followed by the scan.
-				waitFor := func(index int) {
+				advanceClockToAction := func(index int) {
 					next := origin.AddDate(0, 0, 4)
 					if index < len(arrivals) {
 						next = lo.Latest(server.Now(), arrivals[index].OccurredAt)
@@ -104,11 +104,11 @@ func TestEntriesDoNotDependOnOrderReplaysOrTheScan(t *testing.T) {
 					}
 				}
 				server.SetTime(origin.Format(time.RFC3339))
-				waitFor(0)
+				advanceClockToAction(0)
 
-				actual := replayActions(company, arrivals, func(index int) { waitFor(index + 1) })
+				actual := replayActions(company, arrivals, func(index int) { advanceClockToAction(index + 1) })
 
-				require.Equal(t, computeExpected(actions, location), actual)
+				require.Equal(t, computeExpectedEntries(actions, location), actual)
 			})
 		})
 	}

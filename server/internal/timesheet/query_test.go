@@ -80,11 +80,11 @@ func TestFieldUserSeesOnlyTheirOwnTime(t *testing.T) {
 func TestAnotherCompanysTimeIsNotFound(t *testing.T) {
 	f := newFixture(t)
 	path := getEntryPath(f.addManualEntry("08:00", "09:00"))
-	stranger := f.Server.CreateCompany().Admin
+	otherAdmin := f.Server.CreateCompany().Admin
 
-	assert.Empty(t, listEntries(stranger, ""))
+	assert.Empty(t, listEntries(otherAdmin, ""))
 	for _, foreignPath := range []string{path, path + "/history", "/time-entries?employeeId=" + f.Field.ID.String()} {
-		stranger.Get(foreignPath).RequireProblem(http.StatusNotFound, "not_found")
+		otherAdmin.Get(foreignPath).RequireProblem(http.StatusNotFound, "not_found")
 	}
 }
 
@@ -105,14 +105,14 @@ func TestHistoryHasEveryChangeInOrder(t *testing.T) {
 	f.approveEntry(entryID)
 	f.deleteEntry(f.Admin, entryID)
 
-	describe := func(snapshot *openapi.TimeEntrySnapshot) string {
+	describeSnapshot := func(snapshot *openapi.TimeEntrySnapshot) string {
 		if snapshot == nil {
 			return "none"
 		}
 		return fmt.Sprintf("%s until %s %s", *snapshot.WorkOrderTitle, formatInstant(*snapshot.End), snapshot.Status)
 	}
 	actual := lo.Map(f.getChanges(entryID), func(change openapi.TimeEntryChange, _ int) []string {
-		return []string{string(change.Type), change.ChangedByName, change.Reason, describe(change.Before), describe(change.After)}
+		return []string{string(change.Type), change.ChangedByName, change.Reason, describeSnapshot(change.Before), describeSnapshot(change.After)}
 	})
 
 	assert.Equal(t, [][]string{
@@ -125,12 +125,19 @@ func TestHistoryHasEveryChangeInOrder(t *testing.T) {
 
 func TestTimesheetCoversTheWeeksAroundToday(t *testing.T) {
 	f := newFixture(t)
+
+	timesheet := testserver.Decode[openapi.Timesheet](f.Field.Get("/timesheet"))
+
+	assert.Equal(t, []string{"2026-06-01", "2026-06-28"}, []string{timesheet.From.String(), timesheet.To.String()})
+}
+
+func TestTimesheetHasOnlyTheCallersEntries(t *testing.T) {
+	f := newFixture(t)
 	f.startTimer("08:00")
 	f.postEntry(f.Office, "09:00", "10:00").RequireStatus(http.StatusCreated)
 
 	timesheet := testserver.Decode[openapi.Timesheet](f.Field.Get("/timesheet"))
 
-	assert.Equal(t, []string{"2026-06-01", "2026-06-28"}, []string{timesheet.From.String(), timesheet.To.String()})
 	assert.Equal(t, []string{"08:00"}, listStarts(timesheet.Entries))
 }
 
@@ -155,7 +162,7 @@ func TestTimesheetKeepsAPausedTimerHoweverOld(t *testing.T) {
 	assert.Equal(t, []any{"Fit units", "10:00", false}, []any{*timers[0].WorkOrderTitle, formatInstant(*timers[0].StoppedAt), timers[0].IsFinished})
 }
 
-func TestTimesheetOfAnEarlierWeek(t *testing.T) {
+func TestTimesheetOfAnEarlierWeekHasOnlyItsEntries(t *testing.T) {
 	f := newFixture(t)
 	f.addManualEntry("Sun 08:00", "Sun 09:00")
 	f.addManualEntry("08:00", "09:00")

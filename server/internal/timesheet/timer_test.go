@@ -35,12 +35,21 @@ func TestLaterArrivalIsNextWithinOneSecond(t *testing.T) {
 func TestStopWaitsForItsStart(t *testing.T) {
 	f := newFixture(t)
 	timerID := uuid.New()
-	f.finishTimer(timerID, "11:00", JSON{"markDone": true})
+	f.finishTimer(timerID, "11:00")
 	f.requireEntries()
 
 	f.sendAction("start", timerID, "08:00").RequireStatus(http.StatusOK)
 
 	f.requireEntries("08:00-11:00 submitted")
+}
+
+func TestFinishThatArrivesBeforeItsStartMarksTheWorkOrderDone(t *testing.T) {
+	f := newFixture(t)
+	timerID := uuid.New()
+	f.finishTimer(timerID, "11:00", JSON{"markDone": true})
+
+	f.sendAction("start", timerID, "08:00").RequireStatus(http.StatusOK)
+
 	assert.Equal(t, model.WorkOrderDone, f.getWorkOrderStatus())
 }
 
@@ -176,7 +185,7 @@ func TestTimerActionIsAnnouncedToTheOffice(t *testing.T) {
 	assert.Contains(t, socket.WaitForTopic(live.TimeEntries).Topics, live.TimeEntries)
 }
 
-func TestEachEmployeeOfABurstHearsOfTheirOwnAction(t *testing.T) {
+func TestEachEmployeeOfABatchReceivesTheEventOfTheirAction(t *testing.T) {
 	f := newFixture(t)
 	colleague := f.CreateUser("Cleo Colleague", model.RoleField)
 	sockets := []testserver.Socket{f.Field.Connect(), colleague.Connect()}

@@ -7,7 +7,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
@@ -27,6 +26,5 @@ func TestScanRunsAgainAfterItFails(t *testing.T) {
 	require.NoError(t, err)
 	defer stop()
 
-	assert.Eventually(t, func() bool { return runCount.Load() >= 2 }, 30*time.Second, 50*time.Millisecond,
-		"the tests need Redis at REDIS_URL")
+	testserver.WaitUntil(t, "the scan runs twice, which needs Redis at REDIS_URL", func() bool { return runCount.Load() >= 2 })
 }

@@ -41,7 +41,7 @@ func TestPlannedEndMustBeAfterPlannedStart(t *testing.T) {
 	}
 }
 
-func TestLateReplayDoesNotBringADeletedWorkOrderBack(t *testing.T) {
+func TestLateReplayDoesNotRestoreADeletedWorkOrder(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	body := buildBody(company.CreateProject().ID, nil)
 	workOrder := testserver.Decode[openapi.WorkOrder](company.Office.Post("/work-orders", body))

@@ -11,7 +11,7 @@ import (
 	"crewsquare/internal/testserver"
 )
 
-func withCoordinates(workOrder *model.WorkOrder) {
+func setCoordinates(workOrder *model.WorkOrder) {
 	workOrder.Lat, workOrder.Lng = new(45.5), new(-122.6)
 }
 
@@ -40,7 +40,7 @@ func TestCoordinatesCarryOverAtTheSameAddressOnly(t *testing.T) {
 		{testserver.JSON{"lat": nil, "lng": nil}, nil},
 		{testserver.JSON{"lat": 0, "lng": 0}, new(0.0)},
 	} {
-		projectID := company.CreateWorkOrder(withCoordinates).ProjectID
+		projectID := company.CreateWorkOrder(setCoordinates).ProjectID
 
 		assert.Equal(t, test.expectedLat, createWorkOrder(company, projectID, test.fields).Lat, "fields %v", test.fields)
 	}
@@ -71,8 +71,8 @@ func TestFieldUserNeverAssignedCannotSaveTheLocation(t *testing.T) {
 func TestSavedLocationReachesWorkOrdersAtTheSameAddress(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	workOrder := company.CreateWorkOrder()
-	sameSite := company.CreateWorkOrder(inProject(workOrder.ProjectID))
-	otherSite := company.CreateWorkOrder(inProject(workOrder.ProjectID), func(row *model.WorkOrder) { row.Address = "7 Elm Ct" })
+	sameSite := company.CreateWorkOrder(testserver.SetProject(workOrder.ProjectID))
+	otherSite := company.CreateWorkOrder(testserver.SetProject(workOrder.ProjectID), func(row *model.WorkOrder) { row.Address = "7 Elm Ct" })
 
 	saveLocation(company.Office, workOrder.ID).RequireStatus(http.StatusNoContent)
 
@@ -82,7 +82,7 @@ func TestSavedLocationReachesWorkOrdersAtTheSameAddress(t *testing.T) {
 
 func TestSavedLocationReplacesNoCoordinates(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	workOrder := company.CreateWorkOrder(withCoordinates)
+	workOrder := company.CreateWorkOrder(setCoordinates)
 
 	saveLocation(company.Office, workOrder.ID).RequireStatus(http.StatusNoContent)
 

@@ -30,23 +30,19 @@ func listTitles(user *testserver.User, query string) []string {
 	return lo.Map(list.Items, func(workOrder openapi.WorkOrder, _ int) string { return workOrder.Title })
 }
 
-func createTitled(company *testserver.Company, title string, edit ...func(*model.WorkOrder)) model.WorkOrder {
+func createTitledWorkOrder(company *testserver.Company, title string, edit ...func(*model.WorkOrder)) model.WorkOrder {
 	company.Server.AdvanceTime(time.Second)
 	return company.CreateWorkOrder(append(edit, func(workOrder *model.WorkOrder) { workOrder.Title = title })...)
 }
 
-func inProject(projectID uuid.UUID) func(*model.WorkOrder) {
-	return func(workOrder *model.WorkOrder) { workOrder.ProjectID = projectID }
-}
-
-func withStatus(status model.WorkOrderStatus) func(*model.WorkOrder) {
+func setStatus(status model.WorkOrderStatus) func(*model.WorkOrder) {
 	return func(workOrder *model.WorkOrder) { workOrder.Status = status }
 }
 
 func TestListPagesByPlannedStartInEitherDirection(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	createTitled(company, "First")
-	createTitled(company, "Second")
+	createTitledWorkOrder(company, "First")
+	createTitledWorkOrder(company, "Second")
 
 	firstPage := testserver.Decode[openapi.WorkOrderList](company.Office.Get("/work-orders?limit=1"))
 
@@ -56,9 +52,9 @@ func TestListPagesByPlannedStartInEitherDirection(t *testing.T) {
 
 func TestListFiltersBySeveralStatuses(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	createTitled(company, "Open")
-	createTitled(company, "Scheduled", withStatus(model.WorkOrderScheduled))
-	createTitled(company, "Done", withStatus(model.WorkOrderDone))
+	createTitledWorkOrder(company, "Open")
+	createTitledWorkOrder(company, "Scheduled", setStatus(model.WorkOrderScheduled))
+	createTitledWorkOrder(company, "Done", setStatus(model.WorkOrderDone))
 
 	assert.Equal(t, []string{"Open", "Scheduled"}, listTitles(company.Office, "status=open,scheduled"))
 }
@@ -66,23 +62,23 @@ func TestListFiltersBySeveralStatuses(t *testing.T) {
 func TestListFiltersByProjectStatus(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	onHold := company.CreateProject(func(project *model.Project) { project.Status = model.ProjectOnHold })
-	createTitled(company, "Waiting", inProject(onHold.ID))
-	createTitled(company, "Ready")
+	createTitledWorkOrder(company, "Waiting", testserver.SetProject(onHold.ID))
+	createTitledWorkOrder(company, "Ready")
 
 	assert.Equal(t, []string{"Ready"}, listTitles(company.Office, "projectStatus=planned,active"))
 }
 
 func TestSearchCoversTheProjectName(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	createTitled(company, "Worktop")
-	createTitled(company, "Doors")
+	createTitledWorkOrder(company, "Worktop")
+	createTitledWorkOrder(company, "Doors")
 
 	assert.Equal(t, []string{"Worktop"}, listTitles(company.Office, "search=kitchen+workt"))
 }
 
 func TestSearchFollowsARenamedProject(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	workOrder := createTitled(company, "Worktop")
+	workOrder := createTitledWorkOrder(company, "Worktop")
 
 	company.Office.Patch("/projects/"+workOrder.ProjectID.String(), testserver.JSON{"version": 1, "name": "Laurel Way"}).RequireStatus(http.StatusOK)
 
@@ -92,7 +88,7 @@ func TestSearchFollowsARenamedProject(t *testing.T) {
 func TestArchivedProjectsWorkOrdersAreListedOnlyByItsID(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
 	project := company.CreateProject(func(project *model.Project) { project.ArchivedAt = new(company.Server.Now()) })
-	createTitled(company, "Worktop", inProject(project.ID))
+	createTitledWorkOrder(company, "Worktop", testserver.SetProject(project.ID))
 
 	assert.Empty(t, listTitles(company.Office, ""))
 	assert.Equal(t, []string{"Worktop"}, listTitles(company.Office, "projectId="+project.ID.String()))
@@ -100,8 +96,8 @@ func TestArchivedProjectsWorkOrdersAreListedOnlyByItsID(t *testing.T) {
 
 func TestFieldUserReadsOnlyAssignedWorkOrders(t *testing.T) {
 	company := testserver.New(t).CreateCompany()
-	own := createTitled(company, "Own")
-	sibling := createTitled(company, "Sibling", inProject(own.ProjectID))
+	own := createTitledWorkOrder(company, "Own")
+	sibling := createTitledWorkOrder(company, "Sibling", testserver.SetProject(own.ProjectID))
 	company.CreateAssignment(company.Field, own, futureStart, futureEnd)
 
 	assert.Equal(t, []string{"Own"}, listTitles(company.Field, ""))

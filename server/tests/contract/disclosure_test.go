@@ -13,30 +13,30 @@ import (
 
 var readOperations = lo.Filter(employeeOperations, func(o operation, _ int) bool { return o.isRead() })
 
-// listRecordTraces returns the strings that would show that a response holds one of the scenario's records.
-func (s *scenario) listRecordTraces() []string {
-	traces := []string{s.marker}
+// listRecordMarkers returns the strings that would show that a response holds one of the scenario's records.
+func (s *scenario) listRecordMarkers() []string {
+	markers := []string{s.marker}
 	for _, id := range s.idsByName {
-		traces = append(traces, id.String())
+		markers = append(markers, id.String())
 	}
-	return traces
+	return markers
 }
 
-func assertNoTrace(t *testing.T, body []byte, traces []string) {
+func assertNoMarker(t *testing.T, body []byte, markers []string) {
 	t.Helper()
-	assert.Empty(t, lo.Filter(traces, func(trace string, _ int) bool { return strings.Contains(string(body), trace) }), "%s", body)
+	assert.Empty(t, lo.Filter(markers, func(marker string, _ int) bool { return strings.Contains(string(body), marker) }), "%s", body)
 }
 
 func TestNoReadHoldsAnotherCompanysRecords(t *testing.T) {
 	server := newServer(t)
 	own, other := newFullScenario(t, server), newFullScenario(t, server)
-	traces := append(other.listRecordTraces(), other.ID.String(), other.Admin.ID.String())
+	markers := append(other.listRecordMarkers(), other.ID.String(), other.Admin.ID.String())
 
 	forEachOperation(t, readOperations, func(t *testing.T, o operation) {
 		request := own.buildRequest(o, nil)
 		request.path = strings.ReplaceAll(request.path, own.marker, other.marker) // Search for the other company's text.
 		for _, caller := range o.allowed {
-			assertNoTrace(t, request.send(own.users[caller].Client).Body, traces)
+			assertNoMarker(t, request.send(own.users[caller].Client).Body, markers)
 		}
 	})
 }
@@ -46,7 +46,7 @@ func TestNoReadShowsAnUnlinkedFieldUserAnyRecord(t *testing.T) {
 
 	forEachOperation(t, readOperations, func(t *testing.T, o operation) {
 		if slices.Contains(o.allowed, unlinkedField) {
-			assertNoTrace(t, s.buildRequest(o, nil).send(s.Field.Client).Body, s.listRecordTraces())
+			assertNoMarker(t, s.buildRequest(o, nil).send(s.Field.Client).Body, s.listRecordMarkers())
 		}
 	})
 }
@@ -54,11 +54,11 @@ func TestNoReadShowsAnUnlinkedFieldUserAnyRecord(t *testing.T) {
 func TestNoReadShowsAFieldUserADraftOrAnUnlinkedRecord(t *testing.T) {
 	s := newFullScenario(t, newServer(t))
 	hiddenNames := []string{"draftDocument", "unusedContact", "unusedProject", "unusedWorkOrder", "quote", "requirement", "timeOff"}
-	traces := lo.Map(hiddenNames, func(name string, _ int) string { return s.getID(name).String() })
+	markers := lo.Map(hiddenNames, func(name string, _ int) string { return s.getID(name).String() })
 
 	forEachOperation(t, readOperations, func(t *testing.T, o operation) {
 		if slices.Contains(o.allowed, linkedField) {
-			assertNoTrace(t, s.buildRequest(o, nil).send(s.users[linkedField].Client).Body, traces)
+			assertNoMarker(t, s.buildRequest(o, nil).send(s.users[linkedField].Client).Body, markers)
 		}
 	})
 }

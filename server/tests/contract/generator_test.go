@@ -123,7 +123,7 @@ func TestGeneratedRequestsCauseNoServerError(t *testing.T) {
 
 	for range *scale {
 		random.Shuffle(len(operations), func(i, j int) { operations[i], operations[j] = operations[j], operations[i] })
-		// Operations share a company, so that each also meets the odd values that the others stored.
+		// Operations share a company, so that each also reads the edge values that the others stored.
 		for group := range slices.Chunk(operations, operationsPerCompany) {
 			s := newFullScenario(t, server)
 			names := slices.Sorted(maps.Keys(s.idsByName))

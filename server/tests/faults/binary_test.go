@@ -64,7 +64,7 @@ type instance struct {
 	*testserver.Server
 	t        *testing.T
 	settings map[string]string
-	front    *proxy
+	ingress  *proxy
 	process  *exec.Cmd
 	logPath  string
 }
@@ -95,7 +95,7 @@ func (i *instance) start() {
 		match = listenAddressPattern.FindStringSubmatch(log)
 		return match != nil
 	})
-	i.front.setTarget(match[1])
+	i.ingress.setTarget(match[1])
 }
 
 var requestLogPattern = regexp.MustCompile(`.* INFO request .*\n`)
@@ -104,7 +104,7 @@ func (i *instance) readLog() string { return string(lo.Must(os.ReadFile(i.logPat
 
 func (i *instance) kill() {
 	// Another test's server may take the port next.
-	i.front.setTarget("")
+	i.ingress.setTarget("")
 	require.NoError(i.t, i.process.Process.Kill())
 	require.Error(i.t, i.process.Wait())
 }

@@ -93,10 +93,10 @@ func (d *deployment) getInstant(dayOffset int, sinceMidnight time.Duration) time
 
 // startInstance starts a server with the deployment's current settings.
 func (d *deployment) startInstance() *instance {
-	front := newProxy(d.t, "tcp", "")
-	serverURL := "http://" + front.address
+	ingress := newProxy(d.t, "tcp", "")
+	serverURL := "http://" + ingress.address
 	started := &instance{
-		Server: d.Server.Attach(serverURL), t: d.t, front: front,
+		Server: d.Server.Attach(serverURL), t: d.t, ingress: ingress,
 		settings: lo.Assign(d.settings, map[string]string{"PUBLIC_URL": serverURL}),
 	}
 	d.t.Cleanup(func() { d.deleteTaskQueue(started.settings) })

@@ -102,8 +102,8 @@ func (p phone) deliverAction(ctx context.Context, a action) error {
 	return fmt.Errorf("%s: no acknowledgement in %d attempts", a.path, maxAttemptCount)
 }
 
-// checkQueuesSurvive replays phoneCount queues, and calls causeFault after each quarter of the actions but the last.
-func (d *deployment) checkQueuesSurvive(server *instance, phoneCount int, causeFault func()) {
+// checkQueueReplay replays phoneCount queues, and calls causeFault after each quarter of the actions but the last.
+func (d *deployment) checkQueueReplay(server *instance, phoneCount int, causeFault func()) {
 	workOrder := d.CreateWorkOrder()
 	phones := lo.Times(phoneCount, func(index int) phone {
 		user := d.CreateUser(fmt.Sprintf("Installer %d", index), model.RoleField)
@@ -153,7 +153,7 @@ func TestFiftyPhonesLoseAndDuplicateNothingWhileTheServerIsKilled(t *testing.T) 
 	d := newDeployment(t)
 	server := d.startInstance()
 
-	d.checkQueuesSurvive(server, 50, func() {
+	d.checkQueueReplay(server, 50, func() {
 		server.kill()
 		server.start()
 	})
@@ -162,7 +162,7 @@ func TestFiftyPhonesLoseAndDuplicateNothingWhileTheServerIsKilled(t *testing.T) 
 func TestPhonesLoseAndDuplicateNothingWhilePostgresConnectionsAreCut(t *testing.T) {
 	d := newDeployment(t)
 
-	d.checkQueuesSurvive(d.startInstance(), 8, func() {
+	d.checkQueueReplay(d.startInstance(), 8, func() {
 		d.postgres.disconnect()
 		d.postgres.reconnect()
 	})

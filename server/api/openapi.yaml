@@ -5115,6 +5115,7 @@ components:
         expectedPayable:
           description: The check's payable; the request is refused if it has changed since
           type: string
+          pattern: ^-?\d+\.\d{2}$
           maxLength: 30
     CloseCheck:
       type: object

@@ -3,7 +3,7 @@ import {getButtonColors} from './buttonColors';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const ROUND_VARIANTS = ['tonal', 'danger', 'headerOutline'];
+const ROUND_VARIANTS = ['tonal', 'headerOutline'];
 
 /** `label` is the accessible name; `color` replaces the variant's icon colour. */
 const IconButton = ({

@@ -4,7 +4,7 @@ const BUTTON_COLORS = {
   accent: {background: 'accent', content: 'onAccent'},
   secondary: {background: 'surface', content: 'text', border: 'border'},
   tonal: {background: 'infoFill', content: 'info'},
-  danger: {background: 'dangerFill', content: 'danger'},
+  danger: {background: 'surface', content: 'danger', border: 'border'},
   destructive: {background: 'danger', content: 'surface'},
   plain: {background: 'transparent', content: 'textSecondary'},
   headerFill: {background: 'headerFill', content: 'onHeader'},

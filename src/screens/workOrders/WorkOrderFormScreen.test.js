@@ -192,6 +192,20 @@ describe('attachments', () => {
     expect(db.attachments.map(({id}) => id)).toEqual(['added-meanwhile']);
   });
 
+  test('links to Settings when the photo library is denied', async () => {
+    const {device} = await openNewForm();
+    device.photoPicker.pickPhotos.mockResolvedValue({
+      status: 'denied',
+      files: [],
+    });
+    await pressButton('Add attachment');
+    await pressButton('Choose photos');
+
+    await pressButton('Open Settings');
+
+    expect(device.systemBrowser.openSettings).toHaveBeenCalled();
+  });
+
   test('explains a denied camera', async () => {
     const {device} = await openNewForm();
     device.photoPicker.takePhoto.mockResolvedValue({

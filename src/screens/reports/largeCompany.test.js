@@ -6,8 +6,11 @@ import {
   buildReportDay,
   buildReportRow,
   HOUR,
+  LAST_PERIOD,
 } from '../../../dev/jest/reportFixtures';
 import {createTestPhone} from '../../../dev/jest/testPhone';
+
+const PAY_PERIOD_LINK = `pay-periods/${LAST_PERIOD.from}`;
 
 let phone;
 let db;
@@ -69,4 +72,18 @@ test('the overtime view starts with the most overtime', async () => {
   await pressByRole('radio', 'Overtime');
 
   expect(listNames().slice(0, 2)).toEqual(['Row 9', 'Row 8']);
+});
+
+test('a pay period finds a person by name', async () => {
+  await openLink(PAY_PERIOD_LINK);
+
+  await enterSearch('row 7');
+
+  expect(listNames()).toEqual(['Row 7']);
+});
+
+test('a pay period starts with the people who have flagged time', async () => {
+  await openLink(PAY_PERIOD_LINK);
+
+  expect(listNames().slice(0, 2)).toEqual(['Row 5', 'Row 0']);
 });

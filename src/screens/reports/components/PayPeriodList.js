@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, List} from '~components';
+import sortBy from 'lodash-es/sortBy';
+import {Avatar, List, NoResults} from '~components';
 import useFormat from '~hooks/useFormat';
-import {formatMoney} from '~utils/numberFormat';
+import useListSearch from '~hooks/useListSearch';
+import {formatMoney, formatNumber} from '~utils/numberFormat';
 import {TIME_OFF_LABELS} from '~utils/scheduleFormat';
-import {joinDetails} from '~utils/textFormat';
+import {joinDetails, matchesSearch} from '~utils/textFormat';
 import {
   describeEmployeeStatus,
   formatHours,
@@ -38,12 +40,29 @@ const PayPeriodList = ({period, check, onRefresh}) => {
   const navigation = useNavigation();
   const {formatDateRange, formatDay} = useFormat();
   const {from, to, status} = period;
+  const [search, searchField] = useListSearch(
+    Math.max(
+      check.unready.length,
+      status === 'closed' ? 0 : check.payments.length,
+    ),
+    'Search people',
+  );
+  // Flagged time is what approving everyone at once leaves behind.
+  const unready = sortBy(check.unready, row => row.flaggedEntryCount === 0);
 
-  const buildSection = (title, rows, describeRow) => ({
-    key: title,
-    title,
-    data: rows.map((row, index) => ({...row, id: `${index}`, describeRow})),
-  });
+  const buildSection = (title, rows, describeRow) => {
+    const matches = rows.filter(({name}) => matchesSearch(name, search));
+    return {
+      key: title,
+      title,
+      detail: searchField && formatNumber(matches.length),
+      data: matches.map((row, index) => ({
+        ...row,
+        id: `${index}`,
+        describeRow,
+      })),
+    };
+  };
 
   const renderPersonRow = row => (
     <SummaryRow
@@ -61,7 +80,7 @@ const PayPeriodList = ({period, check, onRefresh}) => {
   );
 
   const checkSections = [
-    buildSection('Needs approval', check.unready, describeUnready),
+    buildSection('Needs approval', unready, describeUnready),
     buildSection('No hourly rate', check.withoutRate, ({employeeId}) => ({
       subtitle: 'Their time is paid at zero',
       onPress: () => navigation.navigate('EmployeeDetail', {employeeId}),
@@ -86,9 +105,13 @@ const PayPeriodList = ({period, check, onRefresh}) => {
 
   const sections = [
     ...(status === 'closed'
-      ? [buildSection('Late time', check.unready, describeUnready)]
+      ? [buildSection('Late time', unready, describeUnready)]
       : checkSections),
-    {key: 'History', title: 'History', data: [...period.closings].reverse()},
+    {
+      key: 'History',
+      title: 'History',
+      data: search ? [] : [...period.closings].reverse(),
+    },
   ];
 
   return (
@@ -97,6 +120,7 @@ const PayPeriodList = ({period, check, onRefresh}) => {
         <>
           <ReportTiles {...check} />
           <PayPeriodBanners period={period} check={check} />
+          {searchField}
         </>
       }
       sections={sections}
@@ -107,7 +131,7 @@ const PayPeriodList = ({period, check, onRefresh}) => {
           <ClosingRow period={period} closing={row} />
         )
       }
-      empty={<NoTimeState />}
+      empty={search ? <NoResults search={search} /> : <NoTimeState />}
       onRefresh={onRefresh}
     />
   );

@@ -8,6 +8,7 @@ import (
 	"strconv"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"github.com/oapi-codegen/nullable"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
@@ -16,7 +17,11 @@ import (
 	"crewsquare/internal/apperror"
 )
 
-const defaultPageSize = 50
+const (
+	defaultPageSize = 50
+	// With more matches than this, a list that is read in order soon fills a page.
+	maxSortedMatchCount = 500
+)
 
 // Order sorts a list by one column, with the id as the tiebreaker.
 type Order[Row, Key any] struct {
@@ -64,6 +69,20 @@ func (o Order[Row, Key]) FindPage(query *gorm.DB, cursor *string, limit *int) (P
 	encoded, err := json.Marshal(position[Key]{Key: key, ID: id})
 	nextCursor := nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(encoded))
 	return Page[Row]{Rows: rows[:pageSize], NextCursor: nextCursor}, err
+}
+
+// FindSearchPage is FindPage for a search of a large table. The planner cannot tell a rare word from
+// a common one, and would read the whole table in order for its few matches, so those are found first.
+func (o Order[Row, Key]) FindSearchPage(query *gorm.DB, cursor *string, limit *int) (Page[Row], error) {
+	query = query.Session(&gorm.Session{})
+	var ids []uuid.UUID
+	if err := query.Model(new(Row)).Clauses(literalLimit(maxSortedMatchCount+1)).Pluck(o.IDColumn, &ids).Error; err != nil {
+		return Page[Row]{}, err
+	}
+	if len(ids) <= maxSortedMatchCount {
+		query = query.Where(o.IDColumn+" = ANY(?)", pq.Array(ids))
+	}
+	return o.FindPage(query, cursor, limit)
 }
 
 // literalLimit is a LIMIT clause with no parameter. For a parameter, a prepared statement's plan

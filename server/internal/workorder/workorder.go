@@ -53,7 +53,8 @@ func (s *Service) List(ctx context.Context, caller access.Caller, params openapi
 		Column: "planned_start", IDColumn: "work_orders.id", IsDescending: lo.FromPtr(params.LatestFirst),
 		GetKey: func(row model.WorkOrder) (time.Time, uuid.UUID) { return row.PlannedStart, row.ID },
 	}
-	page, err := byPlannedStart.FindPage(query, params.Cursor, params.Limit)
+	findPage := lo.Ternary(lo.FromPtr(params.Search) == "", byPlannedStart.FindPage, byPlannedStart.FindSearchPage)
+	page, err := findPage(query, params.Cursor, params.Limit)
 	if err != nil {
 		return openapi.WorkOrderList{}, err
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
@@ -30,8 +31,8 @@ func buildCalendar(tx *gorm.DB, caller access.Caller, params openapi.GetCalendar
 		return openapi.Calendar{}, err
 	}
 	// Overtime depends on the whole workweek, which may be longer than dates.
-	assignments, err := findAssignments(tx, caller, workload.dates, nil)
-	if err != nil {
+	var assignments []openapi.Assignment
+	if err := queryResponses(tx, caller).Scopes(keepActiveOn(workload.dates, caller)).Find(&assignments).Error; err != nil {
 		return openapi.Calendar{}, err
 	}
 	timeOff, err := findTimeOff(tx, caller, dates)
@@ -48,7 +49,7 @@ func buildCalendar(tx *gorm.DB, caller access.Caller, params openapi.GetCalendar
 
 func buildCalendarEmployees(tx *gorm.DB, caller access.Caller, dates localdate.Range, workload projection, assignments []openapi.Assignment) ([]openapi.CalendarEmployee, error) {
 	assignmentsByEmployee := lo.GroupBy(assignments, func(row openapi.Assignment) uuid.UUID { return row.EmployeeID })
-	employees, err := findEmployees(tx.Where("active OR id IN ?", lo.Keys(assignmentsByEmployee)), caller)
+	employees, err := findEmployees(tx.Where("active OR id = ANY(?)", pq.Array(lo.Keys(assignmentsByEmployee))), caller)
 	if err != nil {
 		return nil, err
 	}

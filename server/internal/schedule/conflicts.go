@@ -9,12 +9,16 @@ import (
 
 	"crewsquare/internal/access"
 	"crewsquare/internal/apperror"
+	"crewsquare/internal/database"
 	"crewsquare/internal/localdate"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
 
-// agenda is what one employee has in a date range.
+const agendaColumns = `assignments.id, assignments.employee_id, assignments.start_at AS start, assignments.end_at AS "end",
+	work_orders.title AS work_order_title`
+
+// agenda is what one employee has in a date range. Its assignments have only agendaColumns.
 type agenda struct {
 	assignments []openapi.Assignment
 	timeOff     []model.TimeOff
@@ -22,8 +26,13 @@ type agenda struct {
 
 // loadAgendas returns the agendas of employeeIDs, or of every employee if it is nil.
 func loadAgendas(tx *gorm.DB, caller access.Caller, dates localdate.Range, employeeIDs []uuid.UUID) (map[uuid.UUID]agenda, error) {
-	assignments, err := findAssignments(tx, caller, dates, employeeIDs)
-	if err != nil {
+	query := tx.Model(&model.Assignment{}).Select(agendaColumns).Joins("JOIN work_orders ON work_orders.id = assignments.work_order_id").
+		Scopes(database.InCompany(caller.CompanyID), keepActiveOn(dates, caller))
+	if employeeIDs != nil {
+		query = query.Where("assignments.employee_id IN ?", employeeIDs)
+	}
+	var assignments []openapi.Assignment
+	if err := query.Find(&assignments).Error; err != nil {
 		return nil, err
 	}
 	timeOff, err := findTimeOff(tx, caller, dates)
@@ -41,16 +50,12 @@ func loadAgendas(tx *gorm.DB, caller access.Caller, dates localdate.Range, emplo
 	return agendas, err
 }
 
-// findAssignments returns the active assignments that start on dates, in order of start.
-func findAssignments(tx *gorm.DB, caller access.Caller, dates localdate.Range, employeeIDs []uuid.UUID) (assignments []openapi.Assignment, err error) {
+// keepActiveOn is a scope that keeps the active assignments that start on dates, in order of start.
+func keepActiveOn(dates localdate.Range, caller access.Caller) func(*gorm.DB) *gorm.DB {
 	start, end := dates.BoundsIn(caller.Location)
-	query := queryResponses(tx, caller).Scopes(keepActive, orderByStart).
-		Where("assignments.start_at >= ? AND assignments.start_at < ?", start, end)
-	if employeeIDs != nil {
-		query = query.Where("assignments.employee_id IN ?", employeeIDs)
+	return func(query *gorm.DB) *gorm.DB {
+		return orderByStart(keepActive(query)).Where("assignments.start_at >= ? AND assignments.start_at < ?", start, end)
 	}
-	err = query.Find(&assignments).Error
-	return assignments, err
 }
 
 // listConflicts returns, in order and each once, the assignments and days off that a window of

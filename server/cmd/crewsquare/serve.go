@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"os"
+	"runtime/debug"
 	"time"
 
 	"gorm.io/gorm"
@@ -23,6 +25,8 @@ const (
 	transferTimeout = 10 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
+	// The heap is small, so at Go's default of 100 a busy server collects many times a second.
+	defaultGCPercent = 200
 )
 
 func runServe(ctx context.Context, args []string) error {
@@ -32,6 +36,9 @@ func runServe(ctx context.Context, args []string) error {
 	settings, err := config.Load()
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	return withDatabase(func(db *gorm.DB) error {
 		if err := database.RequireMigrated(ctx, db); err != nil {

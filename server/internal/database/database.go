@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -54,6 +55,8 @@ func Open(databaseURL string, clock func() time.Time) (*gorm.DB, error) {
 }
 
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// Otherwise each id is formatted as text and parsed again, a tenth of a timer action's CPU time.
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -1,6 +1,8 @@
 package access
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -11,23 +13,27 @@ import (
 // RecordKind is a kind of record that a field user reaches through their assignments.
 type RecordKind struct {
 	name string
-	// selectIDs selects the linked ids from assignments aliased own.
+	// selectIDs selects the linked ids, given a condition on assignments for its %s.
 	selectIDs string
 }
 
+// Each IN drops the repeated ids, which a join would look up again.
+const (
+	selectWorkOrderIDs = "SELECT work_order_id FROM assignments WHERE %s"
+	selectProjectIDs   = "SELECT project_id FROM work_orders WHERE id IN (" + selectWorkOrderIDs + ")"
+	selectContactIDs   = "SELECT contact_id FROM projects WHERE id IN (" + selectProjectIDs + ")"
+)
+
 // The record kinds.
 var (
-	WorkOrders = RecordKind{"work order", "SELECT own.work_order_id FROM assignments own"}
-	Projects   = RecordKind{"project", `SELECT linked.project_id FROM assignments own
-		JOIN work_orders linked ON linked.id = own.work_order_id`}
-	Contacts = RecordKind{"contact", `SELECT linked_project.contact_id FROM assignments own
-		JOIN work_orders linked ON linked.id = own.work_order_id
-		JOIN projects linked_project ON linked_project.id = linked.project_id`}
+	WorkOrders = RecordKind{"work order", selectWorkOrderIDs}
+	Projects   = RecordKind{"project", selectProjectIDs}
+	Contacts   = RecordKind{"contact", selectContactIDs}
 )
 
 const (
-	everAssigned     = " WHERE own.employee_id = ?"
-	activelyAssigned = everAssigned + " AND own.status <> 'cancelled'"
+	everAssigned     = "employee_id = ?"
+	activelyAssigned = everAssigned + " AND status <> 'cancelled'"
 )
 
 // Readable is a scope that keeps the rows of the caller's company whose
@@ -38,7 +44,7 @@ func (k RecordKind) Readable(caller Caller, idColumn string) func(*gorm.DB) *gor
 		if !caller.IsField() {
 			return query
 		}
-		return query.Where(idColumn+" IN ("+k.selectIDs+activelyAssigned+")", caller.EmployeeID)
+		return query.Where(idColumn+" IN ("+fmt.Sprintf(k.selectIDs, activelyAssigned)+")", caller.EmployeeID)
 	}
 }
 
@@ -67,7 +73,7 @@ func (k RecordKind) requireAssignment(tx *gorm.DB, caller Caller, id uuid.UUID, 
 		return nil
 	}
 	var isLinked bool
-	query := "SELECT EXISTS (SELECT 1 FROM (" + k.selectIDs + condition + ") ids (id) WHERE id = ?)"
+	query := "SELECT EXISTS (SELECT 1 FROM (" + fmt.Sprintf(k.selectIDs, condition) + ") ids (id) WHERE id = ?)"
 	if err := tx.Raw(query, caller.EmployeeID, id).Scan(&isLinked).Error; err != nil {
 		return err
 	}

@@ -55,7 +55,7 @@ ORDER BY employees.name, employee_id`
 // time on one of workOrderIDs, a slice of ids or a subquery.
 func LoadShares(tx *gorm.DB, workOrderIDs any) ([]Share, error) {
 	var shares []Share
-	if err := tx.Raw(selectShares, map[string]any{"workOrderIDs": workOrderIDs}).Scan(&shares).Error; err != nil {
+	if err := tx.Raw(selectShares, map[string]any{"workOrderIDs": workOrderIDs}).Find(&shares).Error; err != nil {
 		return nil, fmt.Errorf("load labour shares: %w", err)
 	}
 	return shares, nil
@@ -70,10 +70,23 @@ func SumShares(shares []Share) (assignedSeconds, workedSeconds int64) {
 	return assignedSeconds, workedSeconds
 }
 
+const selectWorkedSeconds = `
+SELECT work_order_id AS key, extract(epoch FROM sum(end_at - start_at))::bigint AS value
+FROM (` + selectWorkedIntervals + `) intervals GROUP BY work_order_id`
+
+// SumWorkedSeconds returns the paid time on each of workOrderIDs, a slice of ids or a subquery.
+func SumWorkedSeconds(tx *gorm.DB, workOrderIDs any) (map[uuid.UUID]int64, error) {
+	var sums []lo.Entry[uuid.UUID, int64]
+	if err := tx.Raw(selectWorkedSeconds, map[string]any{"workOrderIDs": workOrderIDs}).Find(&sums).Error; err != nil {
+		return nil, fmt.Errorf("sum worked time: %w", err)
+	}
+	return lo.FromEntries(sums), nil
+}
+
 // LoadWorkedIntervals returns the paid time on workOrderIDs, a slice of ids or a subquery.
 func LoadWorkedIntervals(tx *gorm.DB, workOrderIDs any) ([]Interval, error) {
 	var intervals []Interval
-	if err := tx.Raw(selectWorkedIntervals, map[string]any{"workOrderIDs": workOrderIDs}).Scan(&intervals).Error; err != nil {
+	if err := tx.Raw(selectWorkedIntervals, map[string]any{"workOrderIDs": workOrderIDs}).Find(&intervals).Error; err != nil {
 		return nil, fmt.Errorf("load worked intervals: %w", err)
 	}
 	return intervals, nil

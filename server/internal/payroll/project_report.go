@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
+	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
@@ -75,23 +76,19 @@ func sumWork(tx *gorm.DB, selected selection, interval overtime.Interval) (workT
 }
 
 func listProjectRows(tx *gorm.DB, totals workTotals) ([]openapi.ProjectReportRow, error) {
-	workOrderIDs := slices.AppendSeq(slices.Collect(maps.Keys(totals.assignedByWorkOrder)), maps.Keys(totals.workedByWorkOrder))
 	// An array is one parameter; a list could exceed the limit on their number.
-	workOrders := tx.Table("work_orders").Where("work_orders.id = ANY(?)", pq.Array(workOrderIDs)).Session(&gorm.Session{})
-	shares, err := labour.LoadShares(tx, workOrders.Select("id"))
+	workOrderIDs := gorm.Expr("SELECT unnest(?::uuid[])", pq.Array(lo.UniqKeys(totals.assignedByWorkOrder, totals.workedByWorkOrder)))
+	totalWorkedByWorkOrder, err := labour.SumWorkedSeconds(tx, workOrderIDs)
 	if err != nil {
 		return nil, err
-	}
-	totalWorkedByWorkOrder := map[uuid.UUID]int64{}
-	for _, share := range shares {
-		totalWorkedByWorkOrder[share.WorkOrderID] += share.WorkedSeconds
 	}
 
 	rowsByProject := map[uuid.UUID]openapi.ProjectReportRow{}
 	var workOrderID, projectID uuid.UUID
 	var projectName string
 	var estimatedHours decimal.Decimal
-	query := workOrders.Select("work_orders.id, project_id, name, estimated_hours").Joins("JOIN projects ON projects.id = project_id")
+	query := tx.Table("work_orders").Select("work_orders.id, project_id, name, estimated_hours").
+		Joins("JOIN projects ON projects.id = project_id").Where("work_orders.id IN (?)", workOrderIDs)
 	err = database.ScanRows(query, []any{&workOrderID, &projectID, &projectName, &estimatedHours}, func() error {
 		row := rowsByProject[projectID]
 		row.ProjectID, row.Name = projectID, projectName

@@ -18,6 +18,8 @@ const KEY_PREFIX = 'crewsquare:';
  * @property {number} [throttle] Milliseconds between unforced writes.
  * @property {Function} [migrate] Defaults to discarding another version.
  * @property {boolean} [isIrreplaceable] The server has no copy of the data.
+ * @property {(device: object) => Promise<object>} [createRecoveryState] The
+ *   fields to start with after an unparseable value has been set aside.
  */
 
 const discardOtherVersion = async (storedState, version) =>
@@ -27,7 +29,8 @@ const discardOtherVersion = async (storedState, version) =>
  * Wraps redux-persist, which on its own writes the initial state over a value
  * that it failed to read, and whose `flush` resolves after a failed write.
  */
-export const createPersistence = ({keyValueStore, crashReporter}) => {
+export const createPersistence = device => {
+  const {keyValueStore, crashReporter} = device;
   const chunkedStorage = createChunkedStorage(keyValueStore);
   const configs = new Map();
   // Keys that refuse writes because their stored value could not be read.
@@ -64,7 +67,7 @@ export const createPersistence = ({keyValueStore, crashReporter}) => {
 
   /**
    * An irreplaceable value that cannot be parsed would lock its key for good.
-   * It moves to a key of its own instead, and the slice starts empty.
+   * It moves to a key of its own instead, and the slice starts anew.
    */
   const readStoredState = async config => {
     const text = await chunkedStorage.getItem(config.storageKey);
@@ -82,7 +85,10 @@ export const createPersistence = ({keyValueStore, crashReporter}) => {
         text,
       );
       crashReporter.recordError(error);
-      return undefined;
+      return {
+        ...(await config.createRecoveryState?.(device)),
+        _persist: {version: config.version},
+      };
     }
   };
 

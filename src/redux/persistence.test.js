@@ -31,6 +31,8 @@ beforeEach(async () => {
 
 const enqueueNote = id => app.dispatch(enqueueAction(buildNoteAction(id)));
 
+const listPaths = () => [...phone.device.fileStore.files.keys()];
+
 const setUnreadableKey = unreadableKey =>
   keyValueStore.getItem.mockImplementation(async key => {
     if (key === unreadableKey) {
@@ -139,6 +141,7 @@ describe('a corrupt queue', () => {
 
   beforeEach(async () => {
     await app.stop();
+    addOutboxFile(phone.device, 'queued.jpg');
     keyValueStore.rows.set(QUEUE_KEY, CORRUPT_TEXT);
     app = await startStoreOn(phone);
   });
@@ -159,6 +162,14 @@ describe('a corrupt queue', () => {
     expect(keys).toEqual([expect.stringContaining(':corrupt:')]);
   });
 
+  test('keeps its files, but not those abandoned later', async () => {
+    addOutboxFile(phone.device, 'abandoned.jpg');
+
+    await restartApp();
+
+    expect(listPaths()).toEqual(['outbox/queued.jpg']);
+  });
+
   test('is reported', () => {
     expect(phone.device.crashReporter.recordError).toHaveBeenCalledTimes(1);
   });
@@ -172,8 +183,6 @@ describe('the outbox at startup', () => {
     file = addOutboxFile(phone.device, 'queued.jpg');
     await app.dispatch(enqueueAction(buildNoteAction('a', {photos: [file]})));
   });
-
-  const listPaths = () => [...phone.device.fileStore.files.keys()];
 
   test('loses the files that no action holds', async () => {
     addOutboxFile(phone.device, 'abandoned.jpg');

@@ -31,6 +31,9 @@ import {selectEmployeeId} from './sessionSlice';
  * }} PendingAction
  */
 
+/** Holds the picked files until they are uploaded. */
+export const OUTBOX_DIRECTORY = 'outbox';
+
 // Searches the plain array, since Immer would create a proxy for each element.
 const findIndexById = (draftList, id) =>
   original(draftList).findIndex(action => action.id === id);
@@ -52,7 +55,13 @@ const adoptServerVersion = action => {
 
 const slice = createSlice({
   name: 'pendingActions',
-  initialState: {actions: [], failedActions: [], upload: null},
+  initialState: {
+    actions: [],
+    failedActions: [],
+    // The files that a corrupt queue may name, kept so that it can be recovered.
+    retainedFilePaths: [],
+    upload: null,
+  },
   reducers: {
     actionAdded(state, {payload: action}) {
       state.actions.push(action);
@@ -95,8 +104,11 @@ export const pendingActionsSlice = {
     version: 1,
     // A new version needs its migration here: the queue is never discarded.
     migrate: createMigrate({}),
-    whitelist: ['actions', 'failedActions'],
+    whitelist: ['actions', 'failedActions', 'retainedFilePaths'],
     isIrreplaceable: true,
+    createRecoveryState: async ({fileStore}) => ({
+      retainedFilePaths: await fileStore.listFiles(OUTBOX_DIRECTORY),
+    }),
     // A new action is written at once. Only acceptances wait, and replaying
     // one after a crash is harmless.
     throttle: 500,
@@ -139,9 +151,14 @@ export const listFilePaths = actions =>
     .flatMap(action => action.requests)
     .flatMap(request => request.file?.path ?? []);
 
-/** Returns the paths that the actions of every account on this phone hold. */
-export const selectQueuedFilePaths = ({pendingActions}) =>
-  listFilePaths([...pendingActions.actions, ...pendingActions.failedActions]);
+/** Returns the paths that the queue holds for every account on this phone. */
+export const selectQueuedFilePaths = ({pendingActions}) => [
+  ...listFilePaths([
+    ...pendingActions.actions,
+    ...pendingActions.failedActions,
+  ]),
+  ...pendingActions.retainedFilePaths,
+];
 
 /** Counts the unsent and failed actions of every account on this phone. */
 export const selectDeviceUnsentCount = ({pendingActions}) =>

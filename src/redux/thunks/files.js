@@ -1,6 +1,7 @@
 import difference from 'lodash-es/difference';
 import uuid from 'react-native-uuid';
 import {
+  OUTBOX_DIRECTORY,
   pendingActionsSlice,
   selectQueuedFilePaths,
 } from '../slices/pendingActionsSlice';
@@ -8,7 +9,6 @@ import {
 /** Erased at sign-out. */
 export const DOWNLOAD_DIRECTORY = 'downloads';
 
-const OUTBOX_DIRECTORY = 'outbox';
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w.-]+/g;
 const MAX_FILE_NAME_LENGTH = 100;
 

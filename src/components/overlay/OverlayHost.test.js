@@ -158,3 +158,31 @@ test('a picker that is its own dialog answers without a sheet', async () => {
 
   expect(onResult).toHaveBeenCalledWith('2027-01-14');
 });
+
+describe('a sheet that throws', () => {
+  const error = new Error('render failed');
+  const BrokenSheet = () => {
+    throw error;
+  };
+
+  // React logs the error that the boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+
+  test('is reported', async () => {
+    const {device, open} = await renderHost();
+
+    await open('openOverlay', BrokenSheet);
+
+    expect(device.crashReporter.recordError).toHaveBeenCalledWith(error);
+  });
+
+  test('closes to the screen that opened it', async () => {
+    const {open} = await renderHost();
+    await open('openOverlay', BrokenSheet);
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
+  });
+});

@@ -3,14 +3,28 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useDevice} from '~providers/DeviceProvider';
 import {ANIMATION_DURATION_MS} from '~theme';
+import CrashState from '../screen/CrashState';
+import ErrorBoundary from '../screen/ErrorBoundary';
+import BottomSheet from './BottomSheet';
 import {OverlayLayerContext} from './overlayContexts';
 
 const TIMING = {duration: ANIMATION_DURATION_MS};
 
-/** Renders one overlay with its opener's navigation, and removes it after its closing animation. */
+const renderCrashSheet = resetError => (
+  <BottomSheet title="Crewsquare">
+    <CrashState isCompact onRetry={resetError} />
+  </BottomSheet>
+);
+
+/**
+ * Renders one overlay with its opener's navigation, and removes it after its
+ * closing animation. A render error stays inside it, so the screen keeps its input.
+ */
 const OverlayLayer = ({overlay, isTopmost}) => {
   const {Component, props, navigation, close, remove, isClosing} = overlay;
+  const {crashReporter} = useDevice();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -26,7 +40,11 @@ const OverlayLayer = ({overlay, isTopmost}) => {
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
       <NavigationContext value={navigation}>
         <OverlayLayerContext value={{close, isTopmost, isClosing, progress}}>
-          <Component {...props} close={close} />
+          <ErrorBoundary
+            onError={crashReporter.recordError}
+            renderFallback={renderCrashSheet}>
+            <Component {...props} close={close} />
+          </ErrorBoundary>
         </OverlayLayerContext>
       </NavigationContext>
     </View>

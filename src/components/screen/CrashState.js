@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EmptyState from './EmptyState';
 
-const CrashState = ({onRetry}) => (
+const CrashState = ({isCompact, onRetry}) => (
   <EmptyState
+    isCompact={isCompact}
     icon={CircleAlert}
     tone="danger"
     title="Something went wrong"

@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import TimeEntryRow from '~components/time/TimeEntryRow';
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {buildWorkOrder} from '../../../dev/fakeServer/workOrders';
+import {createProblem} from '../../../dev/jest/fakeRoutes';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton, pressByRole} from '../../../dev/jest/renderScreen';
 import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
@@ -250,4 +251,37 @@ test('lets an office user track any work order', async () => {
   await startTimer('Site survey');
 
   expect(server.db.timerEvents).toMatchObject([{workOrderId: 'survey'}]);
+});
+
+describe('before the timesheet has ever loaded', () => {
+  const openTimeOffline = async () => {
+    server.setRoute('GET /timesheet', () => {
+      throw createProblem(503, 'offline');
+    });
+    await openTime();
+  };
+
+  test('does not say that no timer runs while it loads', async () => {
+    await renderApp(phone, {link: 'time'});
+    await pressButton('Sign in with your company');
+    server.holdNextResponse('GET /timesheet');
+
+    await phone.completeLogin('field');
+
+    expect(await screen.findByText('Checking for a timer…')).toBeOnTheScreen();
+  });
+
+  test('speaks only for this device when offline', async () => {
+    await openTimeOffline();
+
+    expect(screen.getByText('No timer on this device')).toBeOnTheScreen();
+  });
+
+  test('starts a timer', async () => {
+    await openTimeOffline();
+
+    await startTimer('Travel');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
 });

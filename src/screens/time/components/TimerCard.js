@@ -5,9 +5,26 @@ import Clock from '~components/time/Clock';
 import TimerButtons from '~components/time/TimerButtons';
 import useTimer from '~hooks/time/useTimer';
 import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
+import useSyncedQuery from '~hooks/useSyncedQuery';
+import {timesheetSlice} from '~redux/slices/timesheetSlice';
 import {getTargetTitle, STATUS_BADGES} from '~utils/timeLabels';
 
+/** Until the timesheet has loaded once, a timer may be running on another device. */
+const getIdleText = ({data, error}) => {
+  if (data) {
+    return {
+      title: 'No timer running',
+      hint: 'Track a job, travel or other work.',
+    };
+  }
+  return {
+    title: error ? 'No timer on this device' : 'Checking for a timer…',
+    hint: 'You can still start one. It syncs later.',
+  };
+};
+
 const TimerCard = () => {
+  const timesheetQuery = useSyncedQuery(timesheetSlice);
   const controls = useTimer();
   const pickTarget = useTimeTargetPicker();
   const {timer, startTarget} = controls;
@@ -23,11 +40,12 @@ const TimerCard = () => {
   };
 
   if (!timer) {
+    const {title, hint} = getIdleText(timesheetQuery);
     return (
       <Card gap="md">
         <Stack gap="none">
-          <Text variant="subheading">No timer running</Text>
-          <Text variant="caption">Track a job, travel or other work.</Text>
+          <Text variant="subheading">{title}</Text>
+          <Text variant="caption">{hint}</Text>
         </Stack>
         <Button
           variant="accent"

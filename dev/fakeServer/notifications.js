@@ -10,8 +10,11 @@ export const routes = {
   }),
 
   'POST /notifications/read': ({db, body}) => {
+    const {fromSequence = 0, throughSequence} = body;
     db.notifications
-      .filter(({sequence}) => sequence <= body.throughSequence)
+      .filter(
+        ({sequence}) => sequence >= fromSequence && sequence <= throughSequence,
+      )
       .forEach(notification => {
         notification.readAt ??= new Date().toISOString();
       });

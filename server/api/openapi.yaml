@@ -1557,7 +1557,7 @@ paths:
   /notifications/read:
     post:
       operationId: markNotificationsRead
-      summary: Marks the caller's notices as read
+      summary: Marks the caller's notices in a range of sequences as read
       x-roles:
         - admin
         - office
@@ -1571,6 +1571,10 @@ paths:
               required:
                 - throughSequence
               properties:
+                fromSequence:
+                  type: integer
+                  format: int64
+                  description: By default the first notice's
                 throughSequence:
                   type: integer
                   format: int64
@@ -1585,15 +1589,28 @@ paths:
     get:
       operationId: openLiveConnection
       summary: The WebSocket that carries notices and change events
-      description: |
+      description: >
         Frames are JSON objects with a `type`.
 
+
         From the app: `authenticate {token, afterSequence?}` as the first frame,
+
         `confirm {ids}` for each notice received, and `ping` every 25 s.
 
-        From the server: `ready`, `notification {notification}` for each notice
-        that is after `afterSequence` or unconfirmed, `change {topics}`, and
-        `pong`. Close code 4401 means that the session has ended.
+
+        From the server: `ready {unchangedMs}`, `notification {notification}`
+        for
+
+        each notice that is after `afterSequence` or unconfirmed, `change
+        {topics}`,
+
+        and `pong`. Close code 4401 means that the session has ended.
+
+
+        `unchangedMs` gives, by topic, the milliseconds before `ready` in which
+
+        nothing changed, up to 15,000. Data requested within that time is
+        current.
       x-roles:
         - public
       security: []

@@ -4,11 +4,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import keyBy from 'lodash-es/keyBy';
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import OverlayHost from '~components/overlay/OverlayHost';
-import useOpenLink from '~hooks/useOpenLink';
 import {createStyles, useTheme} from '~theme';
+import LinkOpener from './LinkOpener';
 import {ScreensContext} from './routeContexts';
 import TabNavigator from './TabNavigator';
 
@@ -21,16 +21,6 @@ const useNavigationTheme = () => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return {...base, colors: {...base.colors, background: colors.background}};
   }, [colors, isDark]);
-};
-
-const LinkOpener = ({link, onOpened}) => {
-  const openLink = useOpenLink();
-  const openPendingLink = useEffectEvent(() => {
-    openLink(link);
-    onOpened();
-  });
-  useEffect(() => openPendingLink(), [link]);
-  return null;
 };
 
 const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {

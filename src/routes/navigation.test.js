@@ -1,4 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {Button, Screen, Text} from '~components';
 import {ADMIN_ROLES, OFFICE_ROLES} from '~domain/roles';
 import {renderApp} from '../../dev/jest/renderApp';
@@ -14,6 +15,7 @@ const defineScreen = (name, options) => ({
   component: ({navigation, route}) => (
     <Screen title={name}>
       <Text>{`${name} content ${route.params?.id ?? ''}`.trim()}</Text>
+      <TextInput aria-label="Note" />
       <Button
         label={`Open from ${name}`}
         onPress={() => navigation.navigate('Detail', {id: '7'})}
@@ -36,6 +38,8 @@ const SCREENS = [
   defineScreen('Contacts', {roles: OFFICE_ROLES, detailRoute: 'Detail'}),
   defineScreen('Settings', {roles: ADMIN_ROLES}),
   defineScreen('Detail', {path: 'details/:id'}),
+  defineScreen('Contact', {path: 'contacts/:id', tab: 'Contacts'}),
+  defineScreen('Job', {path: 'jobs/:id', tab: 'Jobs'}),
 ];
 
 const startApp = async options => {
@@ -119,6 +123,55 @@ describe('links', () => {
     await startApp({signInAs: 'field', link: 'time'});
 
     expect(screen.getByRole('tab', {name: 'Time'})).toBeSelected();
+  });
+
+  test.each([
+    ['contacts/1', undefined, 'Contacts', 'Contacts content'],
+    ['jobs/1', undefined, 'More', 'Jobs content'],
+    ['jobs/1', TABLET_WIDTH, 'Jobs', 'Jobs content'],
+  ])(
+    'Back from the link %s at width %s leads to the list in %s',
+    async (link, width, tabName, expectedText) => {
+      await startApp({signInAs: 'office', link, width});
+
+      await pressButton('Back');
+
+      expect(screen.getByRole('tab', {name: tabName})).toBeSelected();
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('a link to a row of More selects More', async () => {
+    await startApp({signInAs: 'office', link: 'time'});
+
+    expect(screen.getByText('Time content')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', {name: 'More'})).toBeSelected();
+  });
+
+  test('a link that selects a tab hides the tab bar for a detail screen', async () => {
+    await startApp({signInAs: 'office', link: 'jobs/1'});
+
+    expect(getTabLabels()).toEqual([]);
+  });
+
+  test('a link keeps the screens that are open in its tab', async () => {
+    const {device} = await startApp({signInAs: 'field', link: 'jobs/1'});
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Unsaved');
+    await act(async () => device.notifier.emitPress('jobs/2'));
+    expect(await screen.findByText('Job content 2')).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved');
+  });
+
+  test('a link to the open screen does not open it again', async () => {
+    const {device} = await startApp({signInAs: 'field', link: 'jobs/1'});
+    await act(async () => device.notifier.emitPress('jobs/1'));
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Jobs content')).toBeOnTheScreen();
   });
 
   test('a tapped notice opens its screen', async () => {

@@ -12,10 +12,10 @@ const notificationApi = api.injectEndpoints({
       }),
     ),
     markNotificationsRead: builder.mutation({
-      query: throughSequence => ({
+      query: data => ({
         method: 'POST',
         url: '/notifications/read',
-        data: {throughSequence},
+        data,
       }),
       invalidatesTags: ['notifications'],
     }),

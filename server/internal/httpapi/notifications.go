@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"crewsquare/internal/access"
 	"crewsquare/internal/openapi"
 )
@@ -13,5 +15,6 @@ func (h *handlers) ListNotifications(ctx context.Context, request openapi.ListNo
 }
 
 func (h *handlers) MarkNotificationsRead(ctx context.Context, request openapi.MarkNotificationsReadRequestObject) (openapi.MarkNotificationsReadResponseObject, error) {
-	return openapi.MarkNotificationsRead204Response{}, h.notifications.MarkRead(ctx, access.GetCaller(ctx), request.Body.ThroughSequence)
+	err := h.notifications.MarkRead(ctx, access.GetCaller(ctx), lo.FromPtr(request.Body.FromSequence), request.Body.ThroughSequence)
+	return openapi.MarkNotificationsRead204Response{}, err
 }

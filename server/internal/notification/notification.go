@@ -112,13 +112,15 @@ func (s *Service) Confirm(ctx context.Context, caller access.Caller, ids []uuid.
 	return s.markDelivered(ctx, caller, s.queryOwn(ctx, caller).Where("id IN ?", ids))
 }
 
-// MarkRead marks the caller's notices up to throughSequence as read, and so as delivered.
-func (s *Service) MarkRead(ctx context.Context, caller access.Caller, throughSequence int64) error {
-	if err := s.markDelivered(ctx, caller, s.queryOwn(ctx, caller).Where("sequence <= ?", throughSequence)); err != nil {
+// MarkRead marks the caller's notices from fromSequence to throughSequence as read, and so as delivered.
+func (s *Service) MarkRead(ctx context.Context, caller access.Caller, fromSequence, throughSequence int64) error {
+	queryRange := func() *gorm.DB {
+		return s.queryOwn(ctx, caller).Where("sequence BETWEEN ? AND ?", fromSequence, throughSequence)
+	}
+	if err := s.markDelivered(ctx, caller, queryRange()); err != nil {
 		return err
 	}
-	return s.queryOwn(ctx, caller).Where("sequence <= ? AND read_at IS NULL", throughSequence).
-		Update("read_at", database.Now(s.db)).Error
+	return queryRange().Where("read_at IS NULL").Update("read_at", database.Now(s.db)).Error
 }
 
 func (s *Service) markDelivered(ctx context.Context, caller access.Caller, query *gorm.DB) error {

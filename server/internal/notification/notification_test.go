@@ -47,6 +47,17 @@ func TestMarkReadLeavesLaterNoticesUnread(t *testing.T) {
 	assert.EqualValues(t, 1, listNotices(company.Field).UnreadCount)
 }
 
+func TestMarkReadLeavesNoticesBeforeFromSequenceUnread(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	notifyFieldUser(t, company, "First", "Second", "Third")
+	sequence := listNotices(company.Field).Items[0].Sequence
+
+	company.Field.Post("/notifications/read", testserver.JSON{"fromSequence": sequence, "throughSequence": sequence}).
+		RequireStatus(http.StatusNoContent)
+
+	assert.EqualValues(t, 2, listNotices(company.Field).UnreadCount)
+}
+
 func TestNoticeIsNotEmailedBeforeTheConfirmationTimeout(t *testing.T) {
 	mailbox := testserver.NewMailbox(t)
 	server := testserver.New(t, mailbox.Configure)

@@ -14,7 +14,7 @@ const useNotifications = () => {
     unreadCount,
     markAllRead: async () => {
       if (unreadCount > 0) {
-        await markRead(query.items[0].sequence);
+        await markRead({throughSequence: query.items[0].sequence});
       }
     },
   };

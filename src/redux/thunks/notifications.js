@@ -1,4 +1,5 @@
 import noop from 'lodash-es/noop';
+import {buildBannerLink} from '~domain/bannerLinks';
 import {showToast} from '~utils/toast';
 import {
   notificationShown,
@@ -7,10 +8,12 @@ import {
 } from '../slices/notificationsSlice';
 
 /** Uses a system notification, or a toast where that is not allowed or fails. */
-const showNotification = async ({id, text, link}, device) => {
+const showNotification = async (notification, device) => {
+  const {id, text} = notification;
   const {notifier, crashReporter} = device;
   try {
     if ((await notifier.getPermission()) === 'granted') {
+      const link = buildBannerLink(notification);
       await notifier.display({id, title: 'Crewsquare', body: text, link});
       return;
     }

@@ -43,7 +43,7 @@ test('displays a notification with its link, and confirms it', async () => {
   const {id} = await pushNotification({text: 'New job: Sink', link: 'jobs/1'});
 
   expect(notifier.display).toHaveBeenCalledWith(
-    expect.objectContaining({body: 'New job: Sink', link: 'jobs/1'}),
+    expect.objectContaining({body: 'New job: Sink', link: 'jobs/1?notice=1'}),
   );
   expect(pushGateway.confirm).toHaveBeenCalledWith([id]);
 });

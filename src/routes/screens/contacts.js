@@ -19,6 +19,7 @@ export default [
     name: 'ArchivedContacts',
     component: ArchivedContactsScreen,
     path: 'contacts/archived',
+    tab: 'Contacts',
     detailRoute: 'ContactDetail',
     keepsTabBar: true,
   },
@@ -30,6 +31,7 @@ export default [
     component: ContactDetailScreen,
     DeniedComponent: JobContactsScreen,
     path: 'contacts/:contactId',
+    tab: 'Contacts',
     keepsTabBar: true,
   },
 ].map(screen => ({...screen, roles: OFFICE_ROLES}));

@@ -13,18 +13,21 @@ export default [
     name: 'DocumentDetail',
     component: DocumentDetailScreen,
     path: 'documents/:documentId',
+    tab: 'Projects',
   },
   {name: 'DocumentForm', component: DocumentFormScreen, roles: OFFICE_ROLES},
   {
     name: 'Signature',
     component: SignatureScreen,
     path: 'documents/:documentId/signature',
+    tab: 'Projects',
   },
   {
     name: 'DocumentTemplates',
     component: TemplatesScreen,
     roles: OFFICE_ROLES,
     path: 'document-templates',
+    tab: 'Projects',
     keepsTabBar: true,
   },
   {

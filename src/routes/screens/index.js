@@ -15,6 +15,7 @@ import time from './time';
  * @property {Function} component
  * @property {string[]} [roles] Who may open it; by default everyone.
  * @property {string} [path] Its deep link, such as `jobs/:assignmentId`.
+ * @property {string} [tab] The tab that its deep link selects, if the role has it.
  * @property {boolean} [keepsTabBar] Always true for the screen of a tab.
  * @property {string} [detailRoute] The route that opens beside it on a tablet.
  * @property {Function} [DeniedComponent] Replaces the plain access denied screen.

@@ -6,9 +6,12 @@ import JobsScreen from '~screens/jobs/JobsScreen';
 import {formatCount} from '~utils/numberFormat';
 
 const useJobsSubtitle = () => {
-  const jobCount = useJobs().todayJobs.length;
-  return jobCount > 0
-    ? `${formatCount(jobCount, 'job')} today`
+  const {query, todayJobs} = useJobs();
+  if (!query.data) {
+    return 'Your assigned work';
+  }
+  return todayJobs.length > 0
+    ? `${formatCount(todayJobs.length, 'job')} today`
     : 'No jobs today';
 };
 
@@ -25,8 +28,14 @@ export default [
     name: 'EarlierJobs',
     component: EarlierJobsScreen,
     path: 'earlier-jobs',
+    tab: 'Jobs',
     detailRoute: 'JobDetail',
     keepsTabBar: true,
   },
-  {name: 'JobDetail', component: JobDetailScreen, path: 'jobs/:assignmentId'},
+  {
+    name: 'JobDetail',
+    component: JobDetailScreen,
+    path: 'jobs/:assignmentId',
+    tab: 'Jobs',
+  },
 ];

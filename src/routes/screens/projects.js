@@ -16,6 +16,7 @@ export default [
     name: 'ProjectDetail',
     component: ProjectDetailScreen,
     path: 'projects/:projectId',
+    tab: 'Projects',
     keepsTabBar: true,
   },
   {name: 'ProjectForm', component: ProjectFormScreen},
@@ -23,6 +24,7 @@ export default [
     name: 'WorkOrderDetail',
     component: WorkOrderDetailScreen,
     path: 'work-orders/:workOrderId',
+    tab: 'Projects',
   },
   {name: 'WorkOrderForm', component: WorkOrderFormScreen},
 ].map(screen => ({...screen, roles: OFFICE_ROLES}));

@@ -27,5 +27,6 @@ export default [
     component: QuoteDetailScreen,
     roles: OFFICE_ROLES,
     path: 'quotes/:quoteId',
+    tab: 'Quotes',
   },
 ];

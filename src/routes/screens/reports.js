@@ -16,11 +16,13 @@ export default [
     component: EmployeePeriodScreen,
     roles: OFFICE_ROLES,
     path: 'reports/employees/:employeeId',
+    tab: 'Reports',
   },
   {
     name: 'PayPeriod',
     component: PayPeriodScreen,
     roles: ADMIN_ROLES,
     path: 'pay-periods/:date',
+    tab: 'Reports',
   },
 ];

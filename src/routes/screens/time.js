@@ -7,9 +7,12 @@ import TimeScreen from '~screens/time/TimeScreen';
 import {formatDuration} from '~utils/numberFormat';
 
 const useTimeSubtitle = () => {
-  const workedSeconds = useTimesheetWeek().query.data?.workedSeconds;
-  return workedSeconds
-    ? `${formatDuration(workedSeconds)} this week`
+  const week = useTimesheetWeek().query.data;
+  if (!week) {
+    return 'Your timer and hours';
+  }
+  return week.workedSeconds > 0
+    ? `${formatDuration(week.workedSeconds)} this week`
     : 'No time this week';
 };
 
@@ -27,6 +30,7 @@ export default [
     name: 'OwnTimeEntry',
     component: OwnTimeEntryScreen,
     path: 'time/entries/:entryId',
+    tab: 'Time',
   },
   {name: 'TimeEntryForm', component: TimeEntryFormScreen},
 ];

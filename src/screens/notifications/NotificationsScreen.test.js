@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {renderApp} from '../../../dev/jest/renderApp';
 import {pressButton} from '../../../dev/jest/renderScreen';
-import {createTestPhone} from '../../../dev/jest/testPhone';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const NOTIFICATION = {
   id: 'notification',
@@ -44,6 +44,20 @@ test('a notice opens its link', async () => {
   await pressButton(/New job/);
 
   expect(screen.getByText('Appearance')).toBeOnTheScreen();
+});
+
+test('a tap on the system banner marks only that notice read', async () => {
+  const latest = {...NOTIFICATION, id: 'latest', sequence: 2};
+  const {device} = await openMe([{...NOTIFICATION}, latest]);
+  device.pushGateway.emitNotification(latest);
+  await advanceTime(1000);
+  const [{link}] = device.notifier.display.mock.lastCall;
+
+  await act(async () => device.notifier.emitPress(link));
+
+  expect(
+    await screen.findByRole('button', {name: 'Notices, 1 unread'}),
+  ).toBeOnTheScreen();
 });
 
 test('an empty list says what will show', async () => {

@@ -2,7 +2,9 @@ import noop from 'lodash-es/noop';
 import {api, TOPICS} from '~services/api';
 import {savePushToken} from '~services/notificationService';
 import {limitRefreshRate} from './limitRefreshRate';
+import {selectIsOffline} from './slices/networkSlice';
 import {selectLastSequence} from './slices/notificationsSlice';
+import {selectOwnActions} from './slices/pendingActionsSlice';
 import {selectEmployeeId} from './slices/sessionSlice';
 import {syncedEndpoints} from './syncedSlices';
 import {
@@ -21,6 +23,8 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
   const {crashReporter, pushGateway} = device;
   const changedTopics = new Set();
   let savedPushToken = null;
+  // No subscribed query was requested before this time.
+  let refreshedAt = Date.now();
 
   const refreshChangedTopics = limitRefreshRate(() => {
     dispatch(refreshTopics([...changedTopics]));
@@ -33,6 +37,24 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
       .filter(topic => TOPICS.includes(topic))
       .forEach(topic => changedTopics.add(topic));
     refreshChangedTopics();
+  };
+
+  /** Lists the topics to refresh when the socket opens, since earlier changes were not announced. */
+  const listMissedTopics = ({unchangedMs}) => {
+    const state = getState();
+    if (selectIsOffline(state)) {
+      return TOPICS;
+    }
+    const elapsedMs = Date.now() - refreshedAt;
+    // An action accepted before a restart leaves the queue only with a refresh.
+    const acceptedTopics = selectOwnActions(state)
+      .filter(action => action.isAccepted)
+      .flatMap(action => action.topics);
+    return TOPICS.filter(
+      topic =>
+        (unchangedMs?.[topic] ?? 0) <= elapsedMs ||
+        acceptedTopics.includes(topic),
+    );
   };
 
   const registerGateway = async () => {
@@ -54,8 +76,7 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
 
   const unsubscribe = pushGateway.onMessage(message => {
     if (message.type === 'ready') {
-      // Changes made while the socket was down were not announced.
-      markChanged(TOPICS);
+      markChanged(listMissedTopics(message));
       dispatch(sendPendingActions());
     } else if (message.type === 'change') {
       markChanged(message.topics);
@@ -76,6 +97,7 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
   return {
     resume: () => {
       connect();
+      refreshedAt = Date.now();
       dispatch(refreshTopics(TOPICS));
     },
     stop: () => {

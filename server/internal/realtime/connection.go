@@ -33,9 +33,10 @@ type outgoingFrame struct {
 	Type         string                `json:"type"`
 	Notification *openapi.Notification `json:"notification,omitempty"`
 	Topics       []live.Topic          `json:"topics,omitempty"`
+	UnchangedMs  map[live.Topic]int64  `json:"unchangedMs,omitempty"`
 }
 
-// connection is one authenticated WebSocket. Only the goroutine in run writes to it.
+// connection is one authenticated WebSocket. Only the goroutine that calls run writes to it.
 type connection struct {
 	hub    *Hub
 	socket *websocket.Conn
@@ -89,9 +90,6 @@ func (c *connection) run(ctx context.Context) error {
 	frames := make(chan incomingFrame)
 	go func() { cancel(c.readFrames(ctx, frames)) }()
 
-	if err := c.writeFrame(outgoingFrame{Type: "ready"}); err != nil {
-		return err
-	}
 	err := c.deliverNotifications(ctx)
 	for err == nil {
 		select {

@@ -61,8 +61,11 @@ func (h *Hub) serveSocket(ctx context.Context, socket *websocket.Conn) error {
 	} else if c.lastSequence, err = h.notifications.GetLatestSequence(ctx, caller); err != nil {
 		return err
 	}
-	h.addConnection(c)
+	readyFrame := h.addConnection(c)
 	defer h.removeConnection(c)
+	if err := c.writeFrame(readyFrame); err != nil {
+		return err
+	}
 	return c.run(ctx)
 }
 

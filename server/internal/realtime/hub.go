@@ -13,6 +13,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"crewsquare/internal/access"
 	"crewsquare/internal/auth"
 	"crewsquare/internal/live"
 	"crewsquare/internal/notification"
@@ -31,6 +32,7 @@ type Hub struct {
 
 	mutex                sync.Mutex
 	connectionsByCompany map[uuid.UUID]map[*connection]struct{}
+	history              eventHistory
 }
 
 // NewHub returns a Hub. It routes events while Listen runs.
@@ -63,6 +65,7 @@ func (h *Hub) receiveEvents(ctx context.Context, databaseURL string) error {
 		return err
 	}
 	// Events sent while nobody listened are lost, so everything may have changed.
+	h.restartHistory()
 	h.forEachConnection(func(c *connection) { c.enqueueTopics(live.AllTopics) })
 
 	for {
@@ -88,27 +91,39 @@ func (h *Hub) receiveEvent(ctx context.Context, listener *pgx.Conn) error {
 
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	h.history.addEvent(event, time.Now())
 	for c := range h.connectionsByCompany[event.CompanyID] {
-		if isRecipient(c, event) {
+		if isRecipient(c.caller, event) {
 			c.enqueueTopics(event.Topics)
 		}
 	}
 	return nil
 }
 
-func isRecipient(c *connection, event live.Event) bool {
+func isRecipient(caller access.Caller, event live.Event) bool {
+	if event.CompanyID != caller.CompanyID {
+		return false
+	}
 	return event.Audience == live.Everyone ||
-		event.Audience == live.Office && !c.caller.IsField() ||
-		slices.Contains(event.EmployeeIDs, c.caller.EmployeeID)
+		event.Audience == live.Office && !caller.IsField() ||
+		slices.Contains(event.EmployeeIDs, caller.EmployeeID)
 }
 
-func (h *Hub) addConnection(c *connection) {
+func (h *Hub) restartHistory() {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.history = eventHistory{startedAt: time.Now()}
+}
+
+// addConnection routes later events to c, and returns the ready frame, which covers the earlier ones.
+func (h *Hub) addConnection(c *connection) outgoingFrame {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	if h.connectionsByCompany[c.caller.CompanyID] == nil {
 		h.connectionsByCompany[c.caller.CompanyID] = map[*connection]struct{}{}
 	}
 	h.connectionsByCompany[c.caller.CompanyID][c] = struct{}{}
+	return outgoingFrame{Type: "ready", UnchangedMs: h.history.getUnchangedMs(c.caller, time.Now())}
 }
 
 func (h *Hub) removeConnection(c *connection) {

@@ -3,6 +3,7 @@ package realtime_test
 import (
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -116,6 +117,21 @@ func TestOfficeEventReachesOnlyThatCompanysOffice(t *testing.T) {
 	assert.Contains(t, officeSocket.WaitForFrame("change").Topics, live.Quotes)
 	assert.Equal(t, []live.Topic{live.Company}, fieldSocket.WaitForFrame("change").Topics)
 	assert.Equal(t, []live.Topic{live.Company}, otherSocket.WaitForFrame("change").Topics)
+}
+
+func TestReadyFrameReportsAChangeMadeBeforeTheConnection(t *testing.T) {
+	server := testserver.New(t)
+	user := server.CreateCompany().Office
+	earlierSocket := user.Connect()
+	require.NoError(t, live.PublishToOffice(server.DB, user.CompanyID, live.Contacts))
+	earlierSocket.WaitForTopic(live.Contacts)
+	time.Sleep(10 * time.Millisecond) // The frame's resolution is 1 ms.
+	require.NoError(t, live.PublishToOffice(server.DB, user.CompanyID, live.Quotes))
+	earlierSocket.WaitForTopic(live.Quotes)
+
+	ready := server.OpenSocket(testserver.JSON{"type": "authenticate", "token": user.Token}).WaitForFrame("ready")
+
+	assert.Less(t, ready.UnchangedMs[live.Quotes], ready.UnchangedMs[live.Contacts])
 }
 
 func TestEventForMoreEmployeesThanOnePayloadHoldsReachesTheLast(t *testing.T) {

@@ -26,6 +26,7 @@ type Frame struct {
 	Type         string
 	Notification openapi.Notification
 	Topics       []live.Topic
+	UnchangedMs  map[live.Topic]int64
 }
 
 // Connect opens a WebSocket and waits until it is ready.

@@ -52,6 +52,15 @@ module.exports = [
     steps: ({page}) => getButton(page, 'Sign out').click(),
   },
   {
+    name: 'sign-out-timer',
+    login: 'marco',
+    link: 'me',
+    async steps({page}) {
+      await page.getByRole('timer').waitFor();
+      await getButton(page, 'Sign out').click();
+    },
+  },
+  {
     name: 'more',
     screen: 'More',
     login: 'admin',

@@ -114,6 +114,19 @@ describe('signing out', () => {
     expect(screen.getByText('Sign in with your company')).toBeOnTheScreen();
   });
 
+  test('asks first while a timer runs', async () => {
+    await renderApp(createTestPhone(), {signInAs: 'field', link: 'time'});
+    await pressButton('Start a timer');
+    await pressByRole('radio', /Travel/);
+    await pressByRole('tab', 'Me');
+
+    await pressButton('Sign out');
+
+    expect(
+      screen.getByText('Sign out with a timer running?'),
+    ).toBeOnTheScreen();
+  });
+
   test('asks first when actions are unsent', async () => {
     await openMeWithAction(goOffline);
 

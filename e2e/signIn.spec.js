@@ -12,6 +12,8 @@ const {
 } = require('./support');
 const {signInAs} = require('./support/accounts');
 
+const LOGIN_URL_PATTERN = '**/api/auth/login?*';
+
 const getSignInButton = page => getButton(page, 'Sign in with your company');
 const getMeTab = page => page.getByRole('tab', {name: 'Me', exact: true});
 
@@ -24,6 +26,27 @@ async function signOut(page) {
 async function expectSignedInAs(page, name) {
   await openTab(page, 'Me');
   await expect(getVisibleText(page, name, {exact: true})).toBeVisible();
+}
+
+/** Signs in as a phone does: the login opens in `browserPage`, and the app keeps running. */
+async function signInBesideApp(page, browserPage, email) {
+  // A 204 cancels the preview's navigation.
+  await page.route(LOGIN_URL_PATTERN, route => route.fulfill({status: 204}));
+  const loginRequest = page.waitForRequest(LOGIN_URL_PATTERN);
+  await getSignInButton(page).click();
+  await browserPage.goto((await loginRequest).url());
+  await browserPage.getByLabel('Another email').fill(email);
+  const redirectUri = new URL((await loginRequest).url()).searchParams.get(
+    'redirectUri',
+  );
+  const returnRequest = browserPage.waitForRequest(request =>
+    request.url().startsWith(redirectUri),
+  );
+  await getButton(browserPage, 'Continue').click();
+  await page.evaluate(
+    detail => window.dispatchEvent(new CustomEvent('deeplink', {detail})),
+    (await returnRequest).url(),
+  );
 }
 
 test('the first sign-in links the employee by email', async ({
@@ -122,6 +145,23 @@ test('a 401 returns to Sign-in', async ({company, openApp}) => {
   await page.goto('/');
 
   await expect(page.getByText('Your session has ended.')).toBeVisible();
+});
+
+test('a form keeps its input through a 401 and the next sign-in', async ({
+  company,
+  openApp,
+}) => {
+  const installer = await company.addEmployee();
+  const page = await openApp(installer, {link: 'time'});
+  await getButton(page, 'Add time').click();
+  await page.getByLabel('Note').fill('Picked up hinges');
+  await installer.api.post('/auth/sign-out');
+
+  await signInBesideApp(page, await openApp(), installer.email);
+
+  await expect(page.getByRole('textbox', {name: 'Note'})).toHaveValue(
+    'Picked up hinges',
+  );
 });
 
 test('deactivation signs an open app out', async ({company, openApp}) => {

@@ -12,8 +12,17 @@ import useExclusiveTask from './useExclusiveTask';
 const MESSAGES = {
   invalidFields: 'Check the marked fields.',
   offline: 'Saving this needs a connection. What you typed is still here.',
+  signedOut: 'You were signed out before this was saved. Save it again.',
   staleVersion:
     'Someone else changed this while you were editing. Your edits are still here: check the other fields, then save again.',
+};
+
+const getFailureMessage = error => {
+  // The user reads this only after signing in again.
+  if (error.status === 401) {
+    return MESSAGES.signedOut;
+  }
+  return isConnectionError(error) ? MESSAGES.offline : getErrorMessage(error);
 };
 
 const trimStrings = values =>
@@ -100,9 +109,7 @@ const useSaveForm = ({
       form.setError(name, {message}, {shouldFocus: index === 0}),
     );
     if (fieldErrors.length === 0) {
-      setFailureMessage(
-        isConnectionError(error) ? MESSAGES.offline : getErrorMessage(error),
-      );
+      setFailureMessage(getFailureMessage(error));
     }
   };
 

@@ -90,7 +90,11 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
   });
 
   crashReporter.setEmployeeId(selectEmployeeId(getState()));
-  syncedEndpoints.forEach(endpoint => dispatch(endpoint.initiate()));
+  // After a 401, the screens still hold the previous session's queries.
+  dispatch(api.util.invalidateTags(TOPICS));
+  const subscriptions = syncedEndpoints.map(endpoint =>
+    dispatch(endpoint.initiate()),
+  );
   connect();
   dispatch(requestNotificationPermission());
 
@@ -105,7 +109,7 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
       refreshChangedTopics.cancel();
       pushGateway.unregister();
       crashReporter.setEmployeeId(null);
-      dispatch(api.util.resetApiState());
+      subscriptions.forEach(subscription => subscription.unsubscribe());
     },
   };
 };

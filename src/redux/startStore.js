@@ -1,5 +1,6 @@
 import {AppState} from 'react-native';
 import {checkHealth} from '~services/accountService';
+import {api} from '~services/api';
 import {
   connectionChanged,
   selectIsApiReachable,
@@ -78,6 +79,13 @@ export const startStore = (store, extra) => {
     accountSync = employeeId ? startAccountSync(store, extra) : null;
   };
 
+  // The queries outlast a 401, as `me` does, since a form may depend on them.
+  const handleMeChange = (_id, previousId) => {
+    if (previousId) {
+      dispatch(api.util.resetApiState());
+    }
+  };
+
   // The stored responses may hold what only the previous role could see.
   const handleRoleChange = (role, previousRole) => {
     if (role && previousRole) {
@@ -123,6 +131,7 @@ export const startStore = (store, extra) => {
   const cleanups = [
     () => appStateSubscription.remove(),
     watchState(store, selectEmployeeId, handleAccountChange),
+    watchState(store, state => selectMe(state)?.id, handleMeChange),
     watchState(store, state => selectMe(state)?.role, handleRoleChange),
     watchReachability(store, http, resumeSync),
     device.networkMonitor.subscribe(handleConnectionChange),
@@ -137,6 +146,7 @@ export const startStore = (store, extra) => {
     cleanups.forEach(cleanup => cleanup());
     http.setToken(null);
     handleAccountChange(null);
+    dispatch(api.util.resetApiState());
     persistence.flushSlices();
   };
 };

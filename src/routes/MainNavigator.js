@@ -23,7 +23,7 @@ const useNavigationTheme = () => {
   }, [colors, isDark]);
 };
 
-const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
+const MainNavigator = ({screens, isSignedIn, pendingLink, onLinkOpened}) => {
   const styles = useStyles();
   const theme = useNavigationTheme();
   const screensByName = useMemo(() => keyBy(screens, 'name'), [screens]);
@@ -40,11 +40,12 @@ const MainNavigator = ({screens, pendingLink, onLinkOpened}) => {
             <TabNavigator />
           </SafeAreaView>
         </OverlayHost>
-        {isReady && pendingLink && (
+        {isSignedIn && isReady && pendingLink && (
           <LinkOpener link={pendingLink} onOpened={onLinkOpened} />
         )}
       </NavigationContainer>
-      {screens.map(({name, Effects}) => Effects && <Effects key={name} />)}
+      {isSignedIn &&
+        screens.map(({name, Effects}) => Effects && <Effects key={name} />)}
     </ScreensContext>
   );
 };

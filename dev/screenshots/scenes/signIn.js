@@ -28,6 +28,12 @@ module.exports = [
     },
   },
   {
+    name: 'session-ended',
+    login: 'marco',
+    beforeOpen: ({page}) =>
+      failRequests(page, '/me', {status: 401, code: 'unauthenticated'}),
+  },
+  {
     name: 'not-linked',
     async steps({page, stack}) {
       const {token} = await signIn(stack, TEST_LOGINS.unlinked.email);

@@ -80,7 +80,10 @@ const slice = createSlice({
       shouldPromptLogin: true,
     }),
     /** Every slice that holds an account's data resets on this action. */
-    accountDataErased() {},
+    accountDataErased(state) {
+      state.me = null;
+      state.company = null;
+    },
   },
   extraReducers: builder =>
     // An admin can unlink the sign-in id, or move it to another employee.

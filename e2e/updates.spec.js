@@ -53,6 +53,28 @@ test('the office’s photo shows on the job after a restart with no signal', asy
   await expectLoadedPhoto(page);
 });
 
+test('an unfinished update is posted after the app was killed', async ({
+  company,
+  openApp,
+}) => {
+  const {installer, jobLink} = await createJob(company);
+  const page = await openApp(installer, {link: jobLink});
+  await getButton(page, 'Add update').click();
+  await page
+    .getByRole('textbox', {name: 'Update'})
+    .pressSequentially('Units in');
+  await pickFiles(getButton(page, 'Take photo'), PHOTO_PATH);
+  await expectLoadedPhoto(page);
+
+  await page.goto('/');
+  await getButton(page, 'Unfinished update: Fit units').click();
+  await getButton(page, 'Post update').click();
+
+  await expect
+    .poll(async () => (await company.admin.api.get('/updates')).items)
+    .toMatchObject([{text: 'Units in', photoUrls: [expect.any(String)]}]);
+});
+
 test('a swipe in the viewer turns the page, unless it is zoomed in', async ({
   company,
   openApp,

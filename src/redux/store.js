@@ -6,6 +6,7 @@ import {createLane} from './createLane';
 import {createPersistence} from './persistence';
 import {responseCacheMiddleware} from './responseCacheMiddleware';
 import {arrivalsSlice} from './slices/arrivalsSlice';
+import {draftsSlice} from './slices/draftsSlice';
 import {
   networkSlice,
   reachabilityChanged,
@@ -23,6 +24,7 @@ import {expireSession} from './thunks/session';
 
 const SLICES = [
   arrivalsSlice,
+  draftsSlice,
   networkSlice,
   notificationsSlice,
   pendingActionsSlice,

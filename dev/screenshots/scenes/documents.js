@@ -184,6 +184,16 @@ module.exports = [
   },
   {
     ...job,
+    name: 'update-draft',
+    variants: ['phone', 'dark', 'long-names', 'large-text', 'tablet'],
+    async steps({page}) {
+      await composeUpdate({page});
+      await page.goto('/');
+      await getButton(page, /^Unfinished update/).waitFor();
+    },
+  },
+  {
+    ...job,
     name: 'update-edit',
     sheet: 'EditUpdateSheet',
     extraVariants: FORM_STATES,

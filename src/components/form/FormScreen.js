@@ -9,6 +9,7 @@ import FormFooter from './FormFooter';
 /**
  * A Screen for the useSaveForm result `form`, with Save pinned above the keyboard.
  * After a save it shows `successMessage` and calls `onSaved(result)`, or goes back.
+ * It calls `onDiscard()` when the user chooses to leave unsaved input.
  */
 const FormScreen = ({
   form,
@@ -16,6 +17,7 @@ const FormScreen = ({
   saveIcon,
   successMessage,
   onSaved,
+  onDiscard,
   ...screenProps
 }) => {
   const navigation = useNavigation();
@@ -24,6 +26,7 @@ const FormScreen = ({
 
   usePreventRemove(form.isDirty, async ({data}) => {
     if (await askToDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -1,30 +1,72 @@
-import {useDispatch} from 'react-redux';
+import isEqual from 'lodash-es/isEqual';
+import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import useMe from '~hooks/useMe';
-import usePickedFiles from '~hooks/usePickedFiles';
 import useSaveForm from '~hooks/useSaveForm';
+import {useDevice} from '~providers/DeviceProvider';
+import {draftRemoved, draftSaved, selectDraft} from '~redux/slices/draftsSlice';
 import {enqueueAction} from '~redux/thunks/queue';
 import {buildPostUpdateAction} from '~services/updateService';
 
-/** The form of a new update. */
-const useUpdateForm = ({projectId, workOrderId, subject}) => {
+const EMPTY_VALUES = {text: '', photos: []};
+
+/**
+ * Returns the `form` of a new update in `feed`, and `discardDraft`. Each change
+ * is stored as a draft, since Android often ends the app while the camera is open.
+ */
+const useUpdateForm = feed => {
   const dispatch = useDispatch();
+  const {fileStore} = useDevice();
   const author = useMe();
-  const queueFiles = usePickedFiles(() =>
-    form.getValues('photos').map(({file}) => file),
-  );
+  const draftValues =
+    useSelector(state => selectDraft(state, feed))?.values ?? EMPTY_VALUES;
+  const draftKey = {ownerId: author.id, feed};
 
   const form = useSaveForm({
-    toFormValues: () => ({text: '', photos: []}),
-    onSave: ({text, photos}, {id}) => {
+    toFormValues: () => EMPTY_VALUES,
+    onSave: async ({text, photos}, {id}) => {
+      const {projectId, workOrderId, subject} = feed;
       const action = buildPostUpdateAction(
         {id, projectId, workOrderId, text},
         {photos, author, subject},
       );
-      return queueFiles(() => dispatch(enqueueAction(action)));
+      await dispatch(enqueueAction(action));
+      dispatch(draftRemoved(draftKey));
     },
   });
+  const {getValues, reset, watch} = form;
 
-  return form;
+  // The form follows the draft, which the same composer in another tab can post.
+  useLayoutEffect(() => {
+    if (!isEqual(getValues(), draftValues)) {
+      reset(draftValues, {keepDefaultValues: true});
+    }
+  }, [draftValues, getValues, reset]);
+
+  const storeDraft = useEffectEvent(values =>
+    dispatch(
+      isEqual(values, EMPTY_VALUES)
+        ? draftRemoved(draftKey)
+        : draftSaved({...draftKey, values}),
+    ),
+  );
+  useEffect(() => {
+    const subscription = watch((values, {type}) => {
+      if (type === 'change') {
+        storeDraft({...values});
+      }
+    });
+    return subscription.unsubscribe;
+  }, [watch]);
+
+  const discardDraft = () => {
+    dispatch(draftRemoved(draftKey));
+    Promise.allSettled(
+      draftValues.photos.map(({file}) => fileStore.remove(file.path)),
+    );
+  };
+
+  return {form, discardDraft};
 };
 
 export default useUpdateForm;

@@ -1,5 +1,6 @@
 import difference from 'lodash-es/difference';
 import uuid from 'react-native-uuid';
+import {draftsSlice, selectDraftFilePaths} from '../slices/draftsSlice';
 import {
   OUTBOX_DIRECTORY,
   pendingActionsSlice,
@@ -54,20 +55,23 @@ export const shareDownload =
   };
 
 /**
- * Deletes the picked files that no action holds, which a killed form leaves
- * behind. Call it only at startup, when no form holds any.
+ * Deletes the picked files that no action or draft holds, which a killed form
+ * leaves behind. Call it only at startup, when no form holds any.
  */
 export const removeOrphanedFiles =
   () =>
   async (_dispatch, getState, {device, persistence}) => {
-    // An unread queue may hold any of them.
-    if (persistence.isLocked(pendingActionsSlice.name)) {
+    // An unread slice may hold any of them.
+    if (
+      [pendingActionsSlice.name, draftsSlice.name].some(persistence.isLocked)
+    ) {
       return;
     }
     const paths = await device.fileStore.listFiles(OUTBOX_DIRECTORY);
-    await Promise.all(
-      difference(paths, selectQueuedFilePaths(getState())).map(path =>
-        device.fileStore.remove(path),
-      ),
+    const orphanedPaths = difference(
+      paths,
+      selectQueuedFilePaths(getState()),
+      selectDraftFilePaths(getState()),
     );
+    await Promise.all(orphanedPaths.map(path => device.fileStore.remove(path)));
   };

@@ -1,3 +1,4 @@
+import UpdateDraftBar from '~components/updates/UpdateDraftBar';
 import {OFFICE_ROLES} from '~domain/roles';
 import DocumentDetailScreen from '~screens/documents/DocumentDetailScreen';
 import DocumentFormScreen from '~screens/documents/DocumentFormScreen';
@@ -43,5 +44,9 @@ export default [
     useSubtitle: () => 'Notes and photos from every project',
   },
   {name: 'Updates', component: UpdatesScreen, keepsTabBar: true},
-  {name: 'UpdateForm', component: UpdateFormScreen},
+  {
+    name: 'UpdateForm',
+    component: UpdateFormScreen,
+    TabBarAccessory: UpdateDraftBar,
+  },
 ];

@@ -9,7 +9,7 @@ const validateContent = (text, {photos}) =>
 /** `subject` names the work order, or the project if there is no `workOrderId`. */
 const UpdateFormScreen = ({route}) => {
   const {workOrderId, subject} = route.params;
-  const form = useUpdateForm(route.params);
+  const {form, discardDraft} = useUpdateForm(route.params);
 
   const revalidateText = () =>
     form.getFieldState('text').invalid && form.trigger('text');
@@ -19,6 +19,7 @@ const UpdateFormScreen = ({route}) => {
       title="Add update"
       subtitle={subject}
       form={form}
+      onDiscard={discardDraft}
       saveLabel="Post update"
       saveIcon={Send}
       successMessage="Update saved">

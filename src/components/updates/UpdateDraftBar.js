@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import last from 'lodash-es/last';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import {useSelector} from 'react-redux';
+import {Banner} from '~components';
+import {selectOwnDrafts} from '~redux/slices/draftsSlice';
+import {createStyles} from '~theme';
+
+/** Leads back to the latest unposted update, above the tabs, even if its job is no longer listed. */
+const UpdateDraftBar = () => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const feed = useSelector(state => last(selectOwnDrafts(state))?.feed);
+
+  if (!feed) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={PencilLine}
+      message={`Unfinished update: ${feed.subject}`}
+      onPress={() => navigation.navigate('UpdateForm', feed)}
+      style={styles.frame}
+    />
+  );
+};
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  frame: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));
+
+export default UpdateDraftBar;

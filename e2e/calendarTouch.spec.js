@@ -40,7 +40,7 @@ test('a swipe that returns to its start keeps the week', async ({
   const page = await openWeekBeforeJob({company, openApp});
 
   await swipeWeekStrip(page, [-120, 115]);
-  await getButton(page, 'Next week').tap();
+  await swipeWeekStrip(page, [-120]);
 
   await expect(findButton(page, /^Fit units, Marco/)).toBeVisible();
 });

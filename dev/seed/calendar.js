@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const moment = require('moment-timezone');
+const {runQuery} = require('../stack/database');
 
 // Theo's phone has received nothing, so his jobs show as not delivered.
 const UNREACHABLE_KEY = 'theo';
@@ -72,6 +73,16 @@ async function acknowledgeAssignments(context, key, assignments) {
   }
 }
 
+// A notice shows as not delivered only after 45 s, and the API cannot give it an age.
+function backdateUndeliveredNotices({stack, employees}) {
+  return runQuery(
+    stack.database,
+    `UPDATE notifications SET created_at = created_at - interval '1 minute'
+     WHERE employee_id = $1`,
+    [employees[UNREACHABLE_KEY].id],
+  );
+}
+
 /** Assigns each work order's planned crew, and returns all `assignments`. */
 module.exports = async function seedCalendar(context) {
   const assignments = [];
@@ -82,6 +93,7 @@ module.exports = async function seedCalendar(context) {
   }
   assignments.push(await assignOverlap(context));
   await seedTimeOff(context);
+  await backdateUndeliveredNotices(context);
   await Promise.all(
     Object.keys(context.employees).map(key =>
       acknowledgeAssignments(context, key, assignments),

@@ -18,6 +18,8 @@ import {OverlayLayerContext} from './overlayContexts';
 import SheetScrollView from './SheetScrollView';
 
 const DISMISS_DISTANCE = 80;
+// In points per second.
+const DISMISS_VELOCITY = 800;
 
 /**
  * The frame of a component that useOverlay opens. It fits its content, which
@@ -47,8 +49,10 @@ const BottomSheet = ({
     onUpdate: ({translationY}) => {
       dragOffset.value = Math.max(0, translationY);
     },
-    onDeactivate: () => {
-      if (dragOffset.value > DISMISS_DISTANCE) {
+    onDeactivate: ({canceled, velocityY}) => {
+      const isDismissal =
+        dragOffset.value > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isDismissal && !canceled) {
         scheduleOnRN(dismissSheet);
       }
       dragOffset.value = withTiming(0);

@@ -67,7 +67,7 @@ test('an unfinished update is posted after the app was killed', async ({
   await expectLoadedPhoto(page);
 
   await page.goto('/');
-  await getButton(page, 'Unfinished update: Fit units').click();
+  await getButton(page, 'Unfinished update').click();
   await getButton(page, 'Post update').click();
 
   await expect

@@ -19,7 +19,7 @@ const UpdateDraftBar = () => {
     <Banner
       tone="warning"
       icon={PencilLine}
-      message={`Unfinished update: ${feed.subject}`}
+      message="Unfinished update"
       onPress={() => navigation.navigate('UpdateForm', feed)}
       style={styles.frame}
     />

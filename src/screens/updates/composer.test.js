@@ -109,7 +109,7 @@ describe('the composer', () => {
 });
 
 describe('a draft', () => {
-  const DRAFT_BAR = /^Unfinished update: Fit wall units/;
+  const DRAFT_BAR = 'Unfinished update';
 
   const restartApp = async options => {
     const {rows} = device.keyValueStore;

@@ -19,7 +19,7 @@ const getIdleText = ({data, error}) => {
   }
   return {
     title: error ? 'No timer on this device' : 'Checking for a timer…',
-    hint: 'You can still start one. It syncs later.',
+    hint: 'You can still start one.',
   };
 };
 

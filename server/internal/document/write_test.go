@@ -129,40 +129,28 @@ func TestDatabaseRefusesToChangeSignedRecords(t *testing.T) {
 	assert.Equal(t, expected, f.getDocument(expected.ID))
 }
 
-func TestDeletingAProjectArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
-	f := newFixture(t)
-	var actual []openapi.DeleteResultOutcome
-
-	for stepCount := range 3 {
-		f.project = f.CreateProject()
-		f.advanceDraft(stepCount)
-		actual = append(actual, f.Admin.DeleteRecord("/projects/"+f.project.ID.String()))
-	}
-
-	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
+// createSignedInOffice needs no assignment, which would itself prevent a deletion.
+func createSignedInOffice(f fixture) openapi.Document {
+	document := f.createSentDocument()
+	signDocument(f.Office, document).RequireStatus(http.StatusCreated)
+	return document
 }
 
-func TestDeletingAContactArchivesItOnlyForASentOrSignedDocument(t *testing.T) {
+func TestOnlyASentOrSignedDocumentTurnsItsParentsDeletionIntoArchiving(t *testing.T) {
 	f := newFixture(t)
-	var actual []openapi.DeleteResultOutcome
 
-	for stepCount := range 3 {
-		f.project = f.CreateProject()
-		f.advanceDraft(stepCount)
-		actual = append(actual, f.Admin.DeleteRecord("/contacts/"+f.project.ContactID.String()))
-	}
+	for parentName, getParentPath := range map[string]func(model.Project) string{
+		"project": func(project model.Project) string { return "/projects/" + project.ID.String() },
+		"contact": func(project model.Project) string { return "/contacts/" + project.ContactID.String() },
+	} {
+		var actual []openapi.DeleteResultOutcome
+		for _, createDocument := range []func(fixture) openapi.Document{fixture.createDraft, fixture.createSentDocument, createSignedInOffice} {
+			f.project = f.CreateProject()
+			createDocument(f)
+			actual = append(actual, f.Admin.DeleteRecord(getParentPath(f.project)))
+		}
 
-	assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual)
-}
-
-// advanceDraft creates a document that is a draft after 0 steps, sent after 1 and signed after 2.
-func (f fixture) advanceDraft(stepCount int) {
-	document := f.createDraft()
-	if stepCount >= 1 {
-		f.Office.Post(getPath(document)+"/request-signature", nil).RequireStatus(http.StatusOK)
-	}
-	if stepCount >= 2 {
-		signDocument(f.Office, document).RequireStatus(http.StatusCreated)
+		assert.Equal(t, []openapi.DeleteResultOutcome{"deleted", "archived", "archived"}, actual, parentName)
 	}
 }
 

@@ -39,8 +39,5 @@ func cancelAssignments(tx *gorm.DB, caller access.Caller, query *gorm.DB) error 
 	if err != nil || len(cancelled) == 0 {
 		return err
 	}
-	if err := notifyEmployees(tx, caller, noticeCancelled, cancelled); err != nil {
-		return err
-	}
-	return publishChange(tx, caller, cancelled)
+	return publishChange(tx, caller, noticeCancelled, cancelled)
 }

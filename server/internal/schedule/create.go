@@ -67,10 +67,7 @@ func insertAssignments(tx *gorm.DB, caller access.Caller, body openapi.NewAssign
 			return err
 		}
 	}
-	if err := notifyEmployees(tx, caller, noticeCreated, assignments); err != nil {
-		return err
-	}
-	return publishChange(tx, caller, assignments)
+	return publishChange(tx, caller, noticeCreated, assignments)
 }
 
 // requireAssignable refuses an inactive employee, and a work order that is archived or whose

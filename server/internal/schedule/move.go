@@ -77,8 +77,5 @@ func moveAssignments(tx *gorm.DB, caller access.Caller, ids []uuid.UUID, patch o
 			return err
 		}
 	}
-	if err := notifyEmployees(tx, caller, noticeMoved, moved); err != nil {
-		return err
-	}
-	return publishChange(tx, caller, moved)
+	return publishChange(tx, caller, noticeMoved, moved)
 }

@@ -11,8 +11,11 @@ import (
 	"crewsquare/internal/workorderstatus"
 )
 
-// publishChange updates the status of the assignments' work orders and announces the change.
-func publishChange(tx *gorm.DB, caller access.Caller, assignments []model.Assignment) error {
+// publishChange notifies the assignments' employees, updates the status of their work orders and announces the change.
+func publishChange(tx *gorm.DB, caller access.Caller, noticeType string, assignments []model.Assignment) error {
+	if err := notifyEmployees(tx, caller, noticeType, assignments); err != nil {
+		return err
+	}
 	workOrderIDs := listWorkOrderIDs(assignments)
 	if _, err := workorderstatus.Refresh(tx, workOrderIDs...); err != nil {
 		return err

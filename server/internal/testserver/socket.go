@@ -54,12 +54,12 @@ func (s *Server) startListening() {
 	if s.hub != nil { // An attached process runs its own.
 		go s.hub.Listen(s.t.Context(), s.Config.DatabaseURL)
 	}
-	require.Eventually(s.t, func() bool {
+	WaitUntil(s.t, "the hub listens", func() bool {
 		var isListening bool
 		s.DB.Raw(`SELECT EXISTS (SELECT 1 FROM pg_stat_activity
 			WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN %')`).Scan(&isListening)
 		return isListening
-	}, socketTimeout, 10*time.Millisecond)
+	})
 }
 
 // ReadFrame returns the next frame.

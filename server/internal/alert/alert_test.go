@@ -31,10 +31,7 @@ func createScheduledWorkOrder(company *testserver.Company) model.WorkOrder {
 }
 
 func createQuote(company *testserver.Company, number string, status model.QuoteStatus, age time.Duration) model.Quote {
-	return testserver.Insert(company.Server, model.Quote{
-		Record: company.NewRecord(), ContactID: company.CreateContact().ID,
-		Number: number, Status: status, SentAt: new(company.Server.Now().Add(-age)),
-	})
+	return company.CreateQuote(status, func(quote *model.Quote) { quote.Number, quote.SentAt = number, new(company.Server.Now().Add(-age)) })
 }
 
 func flagEntry(entry *model.TimeEntry) { entry.Flags = []string{"long_duration"} }
@@ -73,7 +70,8 @@ func TestOnlyTomorrowsActiveJobsNeedAnAcknowledgement(t *testing.T) {
 	assert.Equal(t, []string{"unacknowledged Finn Field / Fit units"}, describeAlerts(company))
 }
 
-func TestFlaggedTimeCountsUnapprovedEntriesAndOpensTheEarliestPeriod(t *testing.T) {
+// createFlaggedTimeAlert flags an approved entry and two later, unapproved ones in different weeks.
+func createFlaggedTimeAlert(t *testing.T) openapi.Alert {
 	company := testserver.New(t).CreateCompany()
 	workOrder := createScheduledWorkOrder(company)
 	company.CreateTimeEntry(company.Field, workOrder, "2026-06-01T08:00:00-04:00", "2026-06-01T09:00:00-04:00", flagEntry,
@@ -81,12 +79,19 @@ func TestFlaggedTimeCountsUnapprovedEntriesAndOpensTheEarliestPeriod(t *testing.
 	company.CreateTimeEntry(company.Field, workOrder, "2026-06-02T08:00:00-04:00", "2026-06-02T09:00:00-04:00")
 	company.CreateTimeEntry(company.Field, workOrder, "2026-06-10T08:00:00-04:00", "2026-06-10T09:00:00-04:00", flagEntry)
 	company.CreateTimeEntry(company.Field, workOrder, "2026-06-15T08:00:00-04:00", "2026-06-15T09:00:00-04:00", flagEntry)
-
 	alerts := listAlerts(company)
-
 	require.Len(t, alerts, 1)
-	assert.Equal(t, 2, *alerts[0].EntryCount)
-	assert.Equal(t, "2026-06-08 2026-06-14", alerts[0].From.String()+" "+alerts[0].To.String())
+	return alerts[0]
+}
+
+func TestFlaggedTimeCountsOnlyUnapprovedFlaggedEntries(t *testing.T) {
+	assert.Equal(t, 2, *createFlaggedTimeAlert(t).EntryCount)
+}
+
+func TestFlaggedTimeOpensThePeriodOfItsEarliestEntry(t *testing.T) {
+	actual := createFlaggedTimeAlert(t)
+
+	assert.Equal(t, "2026-06-08 2026-06-14", actual.From.String()+" "+actual.To.String())
 }
 
 func TestOpenWorkOrderIsDueWithinAWeek(t *testing.T) {
@@ -143,12 +148,19 @@ func TestAcceptedQuoteIsListedUntilItHasAProject(t *testing.T) {
 	assert.Empty(t, describeAlerts(company))
 }
 
-func TestPagesFollowUrgencyAndCountOnlyTheCallersCompany(t *testing.T) {
+func TestTotalCountLeavesOutOtherCompanies(t *testing.T) {
 	server := testserver.New(t)
 	company := server.CreateCompany()
-	createQuote(company, "Q-0001", model.QuoteAccepted, 0)
 	company.CreateWorkOrder()
 	server.CreateCompany().CreateWorkOrder()
+
+	assert.Equal(t, 1, testserver.Decode[openapi.AlertList](company.Office.Get("/alerts")).TotalCount)
+}
+
+func TestPagesFollowUrgency(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	createQuote(company, "Q-0001", model.QuoteAccepted, 0)
+	company.CreateWorkOrder()
 
 	firstPage := testserver.Decode[openapi.AlertList](company.Office.Get("/alerts?limit=1"))
 	lastPage := testserver.Decode[openapi.AlertList](company.Office.Get("/alerts?limit=1&cursor=" + firstPage.NextCursor.MustGet()))

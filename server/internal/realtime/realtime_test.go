@@ -39,17 +39,27 @@ func TestSocketWithAnInvalidTokenIsClosed(t *testing.T) {
 	assert.Equal(t, 4401, socket.WaitForClose())
 }
 
-func TestEachNoticeIsSentOnceAndOnlyToItsEmployee(t *testing.T) {
+func TestUnconfirmedNoticeIsSentOnceOnASocket(t *testing.T) {
+	server := testserver.New(t)
+	user := server.CreateCompany().Field
+	socket := user.Connect()
+	notifyUser(t, server.DB, user, "First")
+	require.Equal(t, "First", readNotice(socket).Text)
+
+	notifyUser(t, server.DB, user, "Second")
+
+	assert.Equal(t, "Second", readNotice(socket).Text)
+}
+
+func TestNoticeIsSentOnlyToItsEmployee(t *testing.T) {
 	server := testserver.New(t)
 	company := server.CreateCompany()
 	socket := company.Field.Connect()
 
-	notifyUser(t, server.DB, company.Field, "First")
-	assert.Equal(t, "First", readNotice(socket).Text)
-
 	notifyUser(t, server.DB, company.Office, "For the office")
-	notifyUser(t, server.DB, company.Field, "Second")
-	assert.Equal(t, "Second", readNotice(socket).Text)
+	notifyUser(t, server.DB, company.Field, "For the field")
+
+	assert.Equal(t, "For the field", readNotice(socket).Text)
 }
 
 func TestNoticeOfARolledBackChangeIsNotSent(t *testing.T) {

@@ -26,7 +26,12 @@ paths:
               type: object
               required: [throughSequence]
               properties:
-                fromSequence: {type: integer, format: int64, description: By default the first notice's}
+                fromSequence:
+                  {
+                    type: integer,
+                    format: int64,
+                    description: By default the first notice's,
+                  }
                 throughSequence: {type: integer, format: int64}
       responses:
         '204': {description: Marked}

@@ -42,7 +42,9 @@ const useContacts = ({search = '', type, archived} = {}) => {
 
   // With nothing loaded, the number of contacts is unknown rather than zero.
   const totalCount =
-    isOffline && hasData ? items.length : query.data?.pages[0].totalCount;
+    isOffline && hasData
+      ? items.length
+      : query.currentData?.pages[0].totalCount;
   return !hasData && items.length > 0
     ? {data: {items}, items, totalCount, refetch: query.refetch}
     : {...query, items, totalCount};

@@ -8,7 +8,7 @@ import {
   pressButton,
   pressByRole,
 } from '../../../dev/jest/renderScreen';
-import {createTestPhone} from '../../../dev/jest/testPhone';
+import {advanceTime, createTestPhone} from '../../../dev/jest/testPhone';
 
 const openApp = async (
   link,
@@ -101,6 +101,29 @@ describe('Contacts', () => {
       phone: '555 0149',
       version: 2,
     });
+  });
+
+  test('says nothing of earlier quotes for a contact that was added offline', async () => {
+    const phone = await openApp('contacts');
+    await phone.setOffline(true);
+    await pressButton('Add contact');
+    await enterText('Name', 'Mei Chen');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('New quote')).toBeOnTheScreen();
+    expect(screen.queryByText(/Any earlier ones/)).toBeNull();
+  });
+
+  test('counts no matches until the search is answered', async () => {
+    const {server} = await openApp('contacts');
+    await screen.findByText('Cascade Glass');
+    server.holdNextResponse('GET /contacts');
+
+    await enterText('Search contacts', 'zinc');
+    await advanceTime(1000);
+
+    expect(screen.queryByText(/\d+ match/)).toBeNull();
   });
 
   test('shares the export', async () => {

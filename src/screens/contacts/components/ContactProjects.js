@@ -15,6 +15,7 @@ const ContactProjects = ({contact}) => {
 
   return (
     <ContactSection
+      contact={contact}
       title="Projects"
       query={query}
       renderItem={project => (

@@ -14,6 +14,7 @@ const ContactQuotes = ({contact}) => {
 
   return (
     <ContactSection
+      contact={contact}
       title="Quotes"
       query={query}
       renderItem={quote => (

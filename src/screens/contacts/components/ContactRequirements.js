@@ -17,6 +17,7 @@ const ContactRequirements = ({contact}) => {
 
   return (
     <ContactSection
+      contact={contact}
       title="Requirements"
       action={
         canQuote && {

@@ -14,9 +14,18 @@ const describeMissingData = error =>
     : 'These couldn’t be loaded. Pull down to try again.';
 
 /** The `items` of `query`, on the contact's screen. Its add row stays, whatever the query's state. */
-const ContactSection = ({title, action, query, renderItem, addRow}) => {
+const ContactSection = ({
+  contact,
+  title,
+  action,
+  query,
+  renderItem,
+  addRow,
+}) => {
   const {items} = query;
-  const isLoaded = query.currentData !== undefined;
+  // The server has nothing on a contact that it has not received yet.
+  const isNewContact = contact.isUnsent && contact.version === 1;
+  const isLoaded = isNewContact || query.currentData !== undefined;
   const isLoading = !isLoaded && !query.error;
 
   return (

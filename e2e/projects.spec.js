@@ -167,7 +167,7 @@ test('archives a project that has a job instead of deleting it', async ({
 
   await pressMenuItem(page, 'Delete project');
   await expect(getVisibleText(page, /cancels 1 upcoming job/)).toBeVisible();
-  await getButton(page, 'Delete').click();
+  await getButton(page, 'Archive').click();
 
   await expect(getVisibleText(page, /was archived/)).toBeVisible();
   await expect(getButton(page, 'Restore')).toBeVisible();

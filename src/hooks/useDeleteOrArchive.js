@@ -7,6 +7,11 @@ import useConfirm from './useConfirm';
 export const describeCancelledJobs = count =>
   `This cancels ${formatCount(count, 'upcoming job')} and tells the crew.`;
 
+const describeArchiving = jobCount =>
+  `It has jobs, so it is kept and can be restored. ${describeCancelledJobs(
+    jobCount,
+  )}`;
+
 /** Says what the server did. `possessive` is "its" or "their". */
 export const showDeletionToast = (name, outcome, possessive) =>
   showToast(
@@ -25,15 +30,12 @@ const useDeleteOrArchive = (requestDeletion, message) => {
 
   const [deleteRecord] = useAction(
     async ({id, name, futureAssignmentCount}) => {
+      const hasJobs = futureAssignmentCount > 0;
+      const verb = hasJobs ? 'Archive' : 'Delete';
       const isConfirmed = await askConfirmation({
-        title: `Delete ${name}?`,
-        message:
-          futureAssignmentCount > 0
-            ? `It has jobs, so it is archived and can be restored. ${describeCancelledJobs(
-                futureAssignmentCount,
-              )}`
-            : message,
-        confirmLabel: 'Delete',
+        title: `${verb} ${name}?`,
+        message: hasJobs ? describeArchiving(futureAssignmentCount) : message,
+        confirmLabel: verb,
         isDestructive: true,
       });
       if (!isConfirmed) {

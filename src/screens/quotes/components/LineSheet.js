@@ -50,22 +50,22 @@ const LineSheet = ({quoteId, lineId, close}) => {
       <LineSuggestions form={form} />
       <FieldRow>
         <QuantityField />
-        <DecimalField
-          name="taxPercent"
-          label="Tax"
-          suffix="%"
-          placeholder="0"
-          decimalPlaces={3}
-          max={100}
+        <MoneyField
+          name="unitPrice"
+          label="Unit price"
+          max={MAX_UNIT_PRICE}
+          required="Enter a price, or 0."
         />
       </FieldRow>
-      <MoneyField
-        name="unitPrice"
-        label="Unit price"
-        max={MAX_UNIT_PRICE}
-        required="Enter a price, or 0."
+      <DecimalField
+        name="taxPercent"
+        label="Tax"
+        suffix="%"
+        placeholder="0"
+        decimalPlaces={3}
+        max={100}
       />
-      <Row wrap gap="md">
+      <Row wrap>
         <StatTile label="Item before tax" value={formatMoney(lineTotal)} />
         <StatTile label="Quote total" value={formatMoney(quoteTotal)} />
       </Row>

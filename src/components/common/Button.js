@@ -1,5 +1,6 @@
 import {ActivityIndicator} from 'react-native';
 import {createStyles, MAX_FONT_SCALE, useTheme} from '~theme';
+import {isTextLarge} from '~utils/largeText';
 import {getButtonColors} from './buttonColors';
 import Icon from './Icon';
 import Text from './Text';
@@ -21,6 +22,8 @@ const Button = ({
   const styles = useStyles();
   const {colors} = useTheme();
   const {contentColor, frameStyle} = getButtonColors(variant, colors);
+  // Large text needs the icon's room.
+  const hasIcon = icon && !isLoading && !isTextLarge();
 
   return (
     <Touchable
@@ -38,9 +41,7 @@ const Button = ({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[contentColor]} />
       )}
-      {icon && !isLoading && (
-        <Icon icon={icon} color={contentColor} size={18} />
-      )}
+      {hasIcon && <Icon icon={icon} color={contentColor} size={18} />}
       <Text
         variant={isCompact ? 'label' : 'subheading'}
         color={contentColor}

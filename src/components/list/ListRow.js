@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {createStyles} from '~theme';
-import {scaleLineLimit} from '~utils/largeText';
+import {isTextLarge, scaleLineLimit} from '~utils/largeText';
 import Icon from '../common/Icon';
 import IconCircle from '../common/IconCircle';
 import Text from '../common/Text';
@@ -32,6 +32,7 @@ const ListRow = ({
   ...props
 }) => {
   const styles = useStyles();
+  const valueText = Boolean(value) && <Text variant="subheading">{value}</Text>;
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -56,9 +57,10 @@ const ListRow = ({
               {subtitle}
             </Text>
           )}
+          {isTextLarge() && valueText}
           {children ? <View style={styles.extra}>{children}</View> : null}
         </View>
-        {Boolean(value) && <Text variant="subheading">{value}</Text>}
+        {!isTextLarge() && valueText}
         {trailing}
         {hasChevron && <Icon icon={ChevronRight} size={18} />}
       </Touchable>

@@ -41,7 +41,7 @@ export default [
     component: LatestUpdatesScreen,
     roles: OFFICE_ROLES,
     path: 'updates',
-    useSubtitle: () => 'Notes and photos from every project',
+    useSubtitle: () => 'Notes and photos from site',
   },
   {name: 'Updates', component: UpdatesScreen, keepsTabBar: true},
   {

@@ -20,6 +20,11 @@ body,
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+#root textarea:not([rows]) {
+  field-sizing: content;
+}
+
 #splash-screen {
   position: fixed;
   inset: 0;

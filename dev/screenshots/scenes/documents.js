@@ -121,7 +121,7 @@ module.exports = [
     screen: 'Signature',
     login: 'marco',
     link: linkToDocument('awaiting_signature', '/signature'),
-    extraVariants: FORM_STATES,
+    extraVariants: ['field-errors'],
     steps: ({page}) => fillSignature(page, 'Dana Whitfield'),
   },
   {
@@ -167,7 +167,6 @@ module.exports = [
     ...job,
     name: 'update-form',
     screen: 'UpdateForm',
-    extraVariants: SAVE_STATES,
     steps: composeUpdate,
   },
   {
@@ -196,7 +195,7 @@ module.exports = [
     ...job,
     name: 'update-edit',
     sheet: 'EditUpdateSheet',
-    extraVariants: FORM_STATES,
+    extraVariants: SAVE_STATES,
     steps: pressButtons(/^Actions for Marco/, 'Edit text'),
   },
   {

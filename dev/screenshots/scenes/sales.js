@@ -26,6 +26,14 @@ async function importClientList({page}) {
   });
 }
 
+/** The seed archives nobody. */
+const listSuppliersAsArchived = ({page}) =>
+  page.route('**/api/contacts?archived=true*', route =>
+    route.fallback({
+      url: route.request().url().replace('archived=true', 'type=supplier'),
+    }),
+  );
+
 const contacts = {link: 'contacts'};
 const ridgeway = {link: linkToRecord('contacts', 'ridgeway')};
 const draftQuote = {link: linkToRecord('quotes', 'ridgeway')};
@@ -42,6 +50,7 @@ module.exports = [
     name: 'contacts-archived',
     screen: 'ArchivedContacts',
     link: 'contacts/archived',
+    beforeOpen: listSuppliersAsArchived,
     extraVariants: [...QUERY_STATES, 'empty'],
   },
   {

@@ -66,6 +66,16 @@ test('a search with no match says so', async () => {
   expect(screen.getByText('No results')).toBeOnTheScreen();
 });
 
+test('a search hides the totals above its results', async () => {
+  db.report.totals.totalPay = '100.00';
+  await openLink('reports');
+  expect(screen.getByText('Gross pay')).toBeOnTheScreen();
+
+  await enterSearch('row 7');
+
+  expect(screen.queryByText('Gross pay')).toBeNull();
+});
+
 test('the overtime view starts with the most overtime', async () => {
   await openLink('reports');
 

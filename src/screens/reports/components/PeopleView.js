@@ -39,7 +39,8 @@ const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
   const header = (
     <>
       {viewPicker}
-      {report && (
+      {/* A search hides the summary, so that its results are above the keyboard. */}
+      {report && !search && (
         <>
           {activeRows.length > 0 && <ReportTiles {...report} />}
           <ReportBanners
@@ -55,10 +56,10 @@ const PeopleView = ({dates, payPeriod, viewPicker, onOpenEmployee}) => {
               onOpenEmployee={onOpenEmployee}
             />
           )}
-          {searchField}
-          {isLarge && <HoursLegend />}
         </>
       )}
+      {searchField}
+      {isLarge && <HoursLegend />}
     </>
   );
 

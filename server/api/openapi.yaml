@@ -6791,6 +6791,10 @@ components:
           type: integer
           format: int64
           description: Absent for field users
+        hasRunningTimer:
+          type: boolean
+          description: Present while their timer runs on this work order. Absent for field
+            users
     WorkOrderList:
       type: object
       required:

@@ -211,6 +211,9 @@ components:
           {type: integer, format: int64, description: Absent for field users}
         workedSeconds:
           {type: integer, format: int64, description: Absent for field users}
+        hasRunningTimer:
+          type: boolean
+          description: Present while their timer runs on this work order. Absent for field users
     WorkOrderList:
       type: object
       required: [items, nextCursor]

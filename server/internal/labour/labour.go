@@ -26,6 +26,7 @@ type Share struct {
 	WorkOrderID, EmployeeID        uuid.UUID
 	Name, Phone                    string
 	AssignedSeconds, WorkedSeconds int64
+	HasRunningTimer                bool
 }
 
 // Each entry starts no earlier than the latest end before it, so that an overlap counts once.
@@ -40,18 +41,22 @@ SELECT * FROM (
 const selectShares = `
 SELECT work_order_id, employee_id, employees.name, employees.phone,
 	extract(epoch FROM sum(assigned))::bigint AS assigned_seconds,
-	extract(epoch FROM sum(worked))::bigint AS worked_seconds
+	extract(epoch FROM sum(worked))::bigint AS worked_seconds,
+	bool_or(is_running) AS has_running_timer
 FROM (
-	SELECT work_order_id, employee_id, end_at - start_at AS assigned, interval '0' AS worked
+	SELECT work_order_id, employee_id, end_at - start_at AS assigned, interval '0' AS worked, false AS is_running
 	FROM assignments WHERE work_order_id IN (@workOrderIDs) AND status <> 'cancelled'
 	UNION ALL
-	SELECT work_order_id, employee_id, interval '0', end_at - start_at FROM (` + selectWorkedIntervals + `) intervals
+	SELECT work_order_id, employee_id, interval '0', end_at - start_at, false FROM (` + selectWorkedIntervals + `) intervals
+	UNION ALL
+	SELECT work_order_id, employee_id, interval '0', interval '0', true
+	FROM time_entries WHERE work_order_id IN (@workOrderIDs) AND status = 'running' AND deleted_at IS NULL
 ) durations
 JOIN employees ON employees.id = employee_id
 GROUP BY work_order_id, employee_id, employees.name, employees.phone
 ORDER BY employees.name, employee_id`
 
-// LoadShares returns, by name, the share of everyone with an active assignment to or paid
+// LoadShares returns, by name, the share of everyone with an active assignment to or
 // time on one of workOrderIDs, a slice of ids or a subquery.
 func LoadShares(tx *gorm.DB, workOrderIDs any) ([]Share, error) {
 	var shares []Share

@@ -141,6 +141,7 @@ func toResponse(caller access.Caller, workOrder model.WorkOrder, project model.P
 			return openapi.WorkOrderCrewMember{
 				ID: share.EmployeeID, Name: share.Name, Phone: share.Phone,
 				AssignedSeconds: hideFromField(share.AssignedSeconds), WorkedSeconds: hideFromField(share.WorkedSeconds),
+				HasRunningTimer: lo.EmptyableToPtr(share.HasRunningTimer && !caller.IsField()),
 			}
 		}),
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
@@ -115,6 +116,19 @@ func TestCrewHasEachPersonsHours(t *testing.T) {
 		{ID: company.Field.ID, Name: "Finn Field", AssignedSeconds: new(int64(3 * 3600)), WorkedSeconds: new(int64(0))},
 	}
 	assert.Equal(t, expected, getWorkOrder(company.Office, workOrder.ID).Crew)
+}
+
+func TestCrewSaysWhoseTimerIsRunning(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	workOrder := company.CreateWorkOrder()
+	company.CreateTimeEntry(company.Admin, workOrder, pastStart, pastEnd)
+	company.CreateTimeEntry(company.Field, workOrder, pastStart, pastEnd, testserver.MarkRunning)
+
+	crew := getWorkOrder(company.Office, workOrder.ID).Crew
+
+	require.Len(t, crew, 2)
+	assert.Nil(t, crew[0].HasRunningTimer)
+	assert.Equal(t, new(true), crew[1].HasRunningTimer)
 }
 
 func TestFieldUserSeesTheCrewWithoutHours(t *testing.T) {

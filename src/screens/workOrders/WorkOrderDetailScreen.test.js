@@ -36,6 +36,14 @@ test('shows each crew member’s hours', async () => {
   expect(screen.getByText('1h 30m worked · 4h assigned')).toBeOnTheScreen();
 });
 
+test('shows who is working on it now', async () => {
+  await openWorkOrder({
+    crew: [{id: 'field', name: 'Felix Grant', hasRunningTimer: true}],
+  });
+
+  expect(screen.getByText('Working')).toBeOnTheScreen();
+});
+
 test('shows who ticked a step and when', async () => {
   await openWorkOrder({
     checklist: [

@@ -1,4 +1,12 @@
-import {Avatar, Card, Group, ListRow, SectionHeader, Text} from '~components';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Group,
+  ListRow,
+  SectionHeader,
+  Text,
+} from '~components';
 import {formatDuration} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
@@ -33,6 +41,9 @@ const WorkOrderCrew = ({workOrder: {crew, assignedSeconds}}) => (
             title={member.name}
             subtitle={describeHours(member)}
             subtitleLines={2}
+            trailing={
+              member.hasRunningTimer && <Badge tone="success" label="Working" />
+            }
           />
         ))}
       </Group>

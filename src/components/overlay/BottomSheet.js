@@ -116,7 +116,11 @@ const BottomSheet = ({
         ) : (
           children
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, !isScrollable && styles.dividedFooter]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -159,6 +163,7 @@ const useStyles = createStyles(({colors, radii, sizes}) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
+  dividedFooter: {borderTopWidth: 1, borderTopColor: colors.border},
 }));
 
 export default BottomSheet;

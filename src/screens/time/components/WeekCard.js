@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Card, IconButton, Row, Stack, Text} from '~components';
 import {createStyles} from '~theme';
+import {isTextLarge} from '~utils/largeText';
 import {formatDuration} from '~utils/numberFormat';
 import WeekChart from './WeekChart';
 
@@ -20,7 +21,10 @@ const WeekCard = ({week}) => {
           {WEEK_TITLES[weeksAgo] ?? `${weeksAgo} weeks ago`}
         </Text>
         {totals && (
-          <Stack accessible gap="none" align="flex-end">
+          <Stack
+            accessible
+            gap="none"
+            align={isTextLarge() ? 'flex-start' : 'flex-end'}>
             <Text variant="label" color="info">
               {formatDuration(totals.workedSeconds)} worked
             </Text>

@@ -53,7 +53,8 @@ const STATES = {
   'save-failed': {
     async apply({page, scene}) {
       await scene.fillForm?.({page});
-      await failRequests(page, '/');
+      // After a 500, a form that works offline would queue its request and close.
+      await failRequests(page, '/', {status: 400});
       await pressSave(page);
     },
   },

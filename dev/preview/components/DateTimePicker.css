@@ -49,8 +49,8 @@
 }
 
 .picker-days button {
-  width: 42px;
-  height: 42px;
+  width: 44px;
+  height: 44px;
   border-radius: 50%;
 }
 

@@ -39,7 +39,7 @@ const useUpdateForm = feed => {
   // The form follows the draft, which the same composer in another tab can post.
   useLayoutEffect(() => {
     if (!isEqual(getValues(), draftValues)) {
-      reset(draftValues, {keepDefaultValues: true});
+      reset(draftValues, {keepDefaultValues: draftValues !== EMPTY_VALUES});
     }
   }, [draftValues, getValues, reset]);
 

@@ -1,4 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
+import {useState} from 'react';
 import {FormScreen, TextField} from '~components';
 import useUpdateForm from '~hooks/updates/useUpdateForm';
 import PhotosField from './components/PhotosField';
@@ -10,6 +11,8 @@ const validateContent = (text, {photos}) =>
 const UpdateFormScreen = ({route}) => {
   const {workOrderId, subject} = route.params;
   const {form, discardDraft} = useUpdateForm(route.params);
+  // The form shows again while the picker resizes, and a post would leave those photos out.
+  const [isPicking, setIsPicking] = useState(false);
 
   const revalidateText = () =>
     form.getFieldState('text').invalid && form.trigger('text');
@@ -18,7 +21,7 @@ const UpdateFormScreen = ({route}) => {
     <FormScreen
       title="Add update"
       subtitle={subject}
-      form={form}
+      form={{...form, isSaving: form.isSaving || isPicking}}
       onDiscard={discardDraft}
       saveLabel="Post update"
       saveIcon={Send}
@@ -35,7 +38,11 @@ const UpdateFormScreen = ({route}) => {
         multiline
         validate={validateContent}
       />
-      <PhotosField name="photos" onAdd={revalidateText} />
+      <PhotosField
+        name="photos"
+        onAdd={revalidateText}
+        onPickingChange={setIsPicking}
+      />
     </FormScreen>
   );
 };

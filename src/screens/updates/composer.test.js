@@ -62,6 +62,17 @@ describe('the composer', () => {
     expect(screen.getByText('Write something or add a photo.')).toBeVisible();
   });
 
+  test('does not post while a photo is being added', async () => {
+    await openComposer();
+    await enterText('Update', 'Units are in');
+    device.photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
+    await pressButton('Take photo');
+
+    await pressButton('Post update');
+
+    expect(server.db.updates).toEqual([]);
+  });
+
   test('takes no more than 10 photos', async () => {
     await openComposer();
     await choosePhotos(9);

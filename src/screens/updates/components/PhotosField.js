@@ -1,7 +1,7 @@
 import noop from 'lodash-es/noop';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {
   ActionTile,
@@ -22,7 +22,7 @@ const DENIAL_MESSAGES = {
 };
 
 /** A form field whose value is an array of `{id, file}`, with the files in the outbox. */
-const PhotosField = ({name, onAdd}) => {
+const PhotosField = ({name, onAdd, onPickingChange}) => {
   const {photoPicker, fileStore} = useDevice();
   const {field} = useField({name});
   const [deniedSource, setDeniedSource] = useState();
@@ -37,6 +37,8 @@ const PhotosField = ({name, onAdd}) => {
     field.onChange([...photos, ...files.map(file => ({id: uuid.v4(), file}))]);
     onAdd();
   });
+
+  useEffect(() => onPickingChange(isPicking), [isPicking, onPickingChange]);
 
   const removePhoto = photo => {
     field.onChange(photos.filter(({id}) => id !== photo.id));

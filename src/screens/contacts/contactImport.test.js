@@ -38,24 +38,43 @@ test('links to Settings when the address book is denied', async () => {
   ).toBeOnTheScreen();
 });
 
-test('names the line that makes a file unreadable', async () => {
-  const {device, server} = await openContacts();
+const chooseFile = async ({device}) => {
   const file = {path: 'outbox/list.csv', name: 'list.csv', type: 'text/csv'};
   await device.fileStore.writeText(file.path, 'Name');
   device.documentPicker.pickFiles.mockResolvedValue({
     status: 'picked',
     files: [file],
   });
-  server.failNext('POST /contacts/import', {
+  await pressButton('More actions');
+  await pressButton('Import a CSV file');
+  await pressButton('Choose a file');
+};
+
+test('counts the rows of a long file', async () => {
+  const phone = await openContacts();
+  phone.server.setRoute('POST /contacts/import', () => ({
+    addedCount: 1200,
+    duplicateCount: 3,
+    refusedCount: 0,
+    ignoredColumns: [],
+    rows: [],
+  }));
+
+  await chooseFile(phone);
+
+  expect(await screen.findByText('New 1,200')).toBeOnTheScreen();
+});
+
+test('names the line that makes a file unreadable', async () => {
+  const phone = await openContacts();
+  phone.server.failNext('POST /contacts/import', {
     status: 422,
     code: 'invalid_input',
     errors: [{field: 'file', code: 'csv_unclosed_quote'}],
     lineNumber: 7,
   });
 
-  await pressButton('More actions');
-  await pressButton('Import a CSV file');
-  await pressButton('Choose a file');
+  await chooseFile(phone);
 
   expect(
     await screen.findByText(/Line 7 has a quotation mark/),

@@ -54,6 +54,14 @@ describe('summary', () => {
 
     expect(await screen.findByText('Labor $630.00 (25%)')).toBeOnTheScreen();
   });
+
+  test('shows the quote to the office, which gets no labour cost', async () => {
+    await openProject({
+      summary: {workedSeconds: 21 * HOUR, quoteSubtotal: '2520.00'},
+    });
+
+    expect(await screen.findByText('Quoted $2,520.00')).toBeOnTheScreen();
+  });
 });
 
 describe('next step', () => {

@@ -8,7 +8,7 @@ import {
   ListRow,
   Text,
 } from '~components';
-import {formatCount, formatNumber} from '~utils/numberFormat';
+import {formatCount} from '~utils/numberFormat';
 import {formatList, joinDetails} from '~utils/textFormat';
 
 const OUTCOMES = {
@@ -30,13 +30,9 @@ const REFUSAL_MESSAGES = {
 
 const listFilters = ({addedCount, duplicateCount, refusedCount}) => [
   {value: undefined, label: 'All'},
-  {value: 'added', label: 'New', count: formatNumber(addedCount)},
-  {
-    value: 'duplicate',
-    label: 'Duplicates',
-    count: formatNumber(duplicateCount),
-  },
-  {value: 'refused', label: 'Refused', count: formatNumber(refusedCount)},
+  {value: 'added', label: 'New', count: addedCount},
+  {value: 'duplicate', label: 'Duplicates', count: duplicateCount},
+  {value: 'refused', label: 'Refused', count: refusedCount},
 ];
 
 const renderRow = row => (

@@ -4,15 +4,16 @@ import {getProjectBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
 import {formatCount, formatDuration, formatNumber} from '~utils/numberFormat';
 
+const formatQuoteShare = ({labourCost, quoteSubtotal}) =>
+  Number(quoteSubtotal) > 0
+    ? ` (${formatNumber(Math.round((100 * labourCost) / quoteSubtotal))}%)`
+    : '';
+
 const ProjectSummary = ({project}) => {
   const {formatMoney} = useFormat();
   const {summary, doneWorkOrderCount, workOrderCount} = project;
   const {labourCost, quoteSubtotal} = summary;
   const hasHours = summary.assignedSeconds + summary.workedSeconds > 0;
-  const quoteShare =
-    Number(quoteSubtotal) > 0
-      ? ` (${formatNumber(Math.round((100 * labourCost) / quoteSubtotal))}%)`
-      : '';
 
   return (
     <Card>
@@ -39,7 +40,7 @@ const ProjectSummary = ({project}) => {
             {labourCost && (
               <Text variant="caption">
                 Labor {formatMoney(labourCost)}
-                {quoteShare}
+                {formatQuoteShare(summary)}
               </Text>
             )}
           </Row>

@@ -25,6 +25,11 @@ body,
   field-sizing: content;
 }
 
+/* Unlike CSS, a phone's layout never shrinks an icon by default. */
+#root svg {
+  flex-shrink: 0;
+}
+
 #splash-screen {
   position: fixed;
   inset: 0;

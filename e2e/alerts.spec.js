@@ -4,6 +4,7 @@ const {
   findButton,
   getButton,
   getVisibleText,
+  openTab,
 } = require('./support');
 const {buildLine, createQuote, submitSheet} = require('./support/sales');
 const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
@@ -92,6 +93,7 @@ test('a reopened pay period goes once it is closed again', async ({
   await getButton(page, 'Reopen').click();
   await submitSheet(page, {Reason: 'Closed too early'}, 'Reopen period');
   await getButton(page, 'Back').click();
+  await openTab(page, 'Calendar');
   await getButton(page, 'Needs attention, 1').click();
 
   await findButton(page, /Close it again/).click();

@@ -21,3 +21,15 @@ test.each(Object.values(fonts))('iOS bundles the font %s', fontFamily => {
     `<string>${fontFamily}.ttf</string>`,
   );
 });
+
+// With a missing class, iOS shows a black screen and no error.
+test('iOS compiles the scene delegate that Info.plist names', () => {
+  const [, className] = readProjectFile('ios/Crewsquare/Info.plist').match(
+    /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+
+  expect(xcodeProject).toContain(`${className}.swift in Sources`);
+  expect(readProjectFile(`ios/Crewsquare/${className}.swift`)).toContain(
+    `class ${className}:`,
+  );
+});

@@ -82,14 +82,23 @@ export const createNotifier = () => {
   };
 
   const pressListeners = new Set();
+  // On iOS, the press that starts the app is only an event, and can precede the first listener.
+  let undeliveredLink = null;
   const handleEvent = async ({type, detail}) => {
     const link = getLink(detail);
     if (type === EventType.PRESS && link) {
+      undeliveredLink = pressListeners.size === 0 ? link : null;
       pressListeners.forEach(listener => listener(link));
     }
   };
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+
+  const getInitialLink = async () => {
+    const link = undeliveredLink;
+    undeliveredLink = null;
+    return getLink(await notifee.getInitialNotification()) ?? link;
+  };
 
   return {
     getPermission,
@@ -101,7 +110,7 @@ export const createNotifier = () => {
     hideTimer: () =>
       enqueueOperation(() => notifee.cancelNotification(TIMER_NOTIFICATION_ID)),
     clearAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
-    getInitialLink: async () => getLink(await notifee.getInitialNotification()),
+    getInitialLink,
     onPress: listener => {
       pressListeners.add(listener);
       return () => {

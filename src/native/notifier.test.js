@@ -134,6 +134,17 @@ describe('presses', () => {
     },
   );
 
+  test('returns a press before the first listener as the initial link', async () => {
+    await emitEvent('onForegroundEvent', EventType.PRESS);
+    expect(await notifier.getInitialLink()).toBe('jobs/1');
+  });
+
+  test('does not repeat a delivered press as the initial link', async () => {
+    notifier.onPress(jest.fn());
+    await emitEvent('onForegroundEvent', EventType.PRESS);
+    expect(await notifier.getInitialLink()).toBeNull();
+  });
+
   test('ignores a dismissal', async () => {
     const listener = jest.fn();
     notifier.onPress(listener);

@@ -16,7 +16,7 @@ import {notificationsSlice} from './slices/notificationsSlice';
 import {pendingActionsSlice} from './slices/pendingActionsSlice';
 import {preferencesSlice} from './slices/preferencesSlice';
 import {responseCacheSlices} from './slices/responseCacheSlice';
-import {sessionSlice} from './slices/sessionSlice';
+import {selectIsSignedIn, sessionSlice} from './slices/sessionSlice';
 import {topicsSlice} from './slices/topicsSlice';
 import {startStore} from './startStore';
 import {syncedSlices} from './syncedSlices';
@@ -68,7 +68,7 @@ const showActionFailure = action =>
 /**
  * Creates the store. `start()`, called once, loads the stored state, begins syncing, and
  * returns the function that stops it. Thunks receive
- * `{device, config, http, persistence}` as their extra argument.
+ * `{device, config, http, lanes, persistence, isSignedIn}` as their extra argument.
  */
 export const createStore = ({device, config}) => {
   const persistence = createPersistence(device);
@@ -88,6 +88,7 @@ export const createStore = ({device, config}) => {
   const buildLane = name =>
     createLane({name, store, http, onActionFailed: showActionFailure});
   extra.http = http;
+  extra.isSignedIn = () => selectIsSignedIn(store.getState());
   extra.lanes = {main: buildLane('main'), uploads: buildLane('uploads')};
 
   return {store, start: () => startStore(store, extra)};

@@ -75,6 +75,35 @@ describe('after a 401', () => {
     expect(screen.getByText('Fit wall units')).toBeOnTheScreen();
   });
 
+  test('the hidden screens do not poll with another account’s token', async () => {
+    await renderApp(phone, {signInAs: 'office'});
+    await expireSession();
+    phone.server.failNext('GET /me', {status: 500});
+    await signIn('admin');
+    const requestCount = phone.server.getRequests('GET /alerts').length;
+
+    await advanceTime(120_000);
+
+    expect(phone.server.getRequests('GET /alerts')).toHaveLength(requestCount);
+  });
+
+  test('the edit of an unsent contact keeps its input', async () => {
+    await renderApp(phone, {signInAs: 'office', link: 'contacts'});
+    await phone.setOffline(true);
+    await pressButton('Add contact');
+    await enterText('Name', 'Mei Chen');
+    await pressButton('Save');
+    await pressButton(/^Edit/);
+    await enterText('Name', NAME);
+    phone.server.db.sessions = {};
+    await phone.setOffline(false);
+    await signIn('office');
+
+    await pressButton('Save');
+
+    expect(phone.server.db.contacts).toMatchObject([{name: NAME}]);
+  });
+
   test('a link waits for the next sign-in', async () => {
     await renderApp(phone, {signInAs: 'field'});
     await expireSession();

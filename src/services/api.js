@@ -1,4 +1,5 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
+import {createResponseError} from './apiError';
 
 /** The server's live change topics, which are also the cache tags. */
 export const TOPICS = [
@@ -38,7 +39,11 @@ const requestAllPages = async (http, request) => {
 /**
  * @param {string | import('./httpClient').ApiRequest & {allPages?: boolean}} query
  */
-const baseQuery = async (query, {extra: {http}}) => {
+const baseQuery = async (query, {extra: {http, isSignedIn}}) => {
+  // Screens stay mounted below Sign-in, where the token can be another account's.
+  if (!isSignedIn()) {
+    return {error: createResponseError(401)};
+  }
   const request = typeof query === 'string' ? {url: query} : query;
   try {
     const data = request.allPages

@@ -134,6 +134,22 @@ test('stays on the form when the phone cannot store the signature', async () => 
   expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
 });
 
+test('keeps a signature in progress through a 401', async () => {
+  await openSignature();
+  enterName();
+  await drawStroke();
+  phone.server.db.sessions = {};
+  await editOnServer();
+  await pressButton('Sign in with your company');
+  await phone.completeLogin('field');
+
+  await pressButton('Save signature');
+
+  expect(listSentSignatures()).toMatchObject([
+    {documentVersion: 1, strokesSvg: expect.stringContaining('M10 20L60 90')},
+  ]);
+});
+
 test('shows an edit that arrives before the client starts', async () => {
   await openSignature();
 

@@ -1,7 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useDevice} from '~providers/DeviceProvider';
+import {selectIsSignedIn} from '~redux/slices/sessionSlice';
 
 const useIsInForeground = () => {
   const [appState, setAppState] = useState(AppState.currentState);
@@ -20,8 +22,10 @@ const usePosition = ({isEnabled, mayRequestPermission}) => {
   const {crashReporter, geolocation} = useDevice();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
+  // After a 401, the screen stays focused below Sign-in.
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [position, setPosition] = useState(null);
-  const isWatching = isEnabled && isFocused && isInForeground;
+  const isWatching = isEnabled && isFocused && isInForeground && isSignedIn;
 
   useEffect(() => {
     if (!isWatching) {

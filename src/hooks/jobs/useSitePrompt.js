@@ -21,11 +21,11 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
   const dispatch = useDispatch();
   const answeredIds = useSelector(selectAnsweredJobIds);
   const runningWorkOrderId = useRunningWorkOrderId();
-  const candidateJobs = jobs.filter(
+  const locatedJobs = jobs.filter(
     job => hasCoordinates(job.workOrder) && !isDone(job),
   );
   const position = usePosition({
-    isEnabled: candidateJobs.length > 0,
+    isEnabled: locatedJobs.length > 0,
     mayRequestPermission,
   });
 
@@ -34,7 +34,7 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
 
   useEffect(() => {
     const startedJobs = jobs.filter(job => isRunning(job) && !isAnswered(job));
-    const leftJobs = candidateJobs.filter(
+    const leftJobs = locatedJobs.filter(
       job =>
         position &&
         hasLeftSite(position, job.workOrder) &&
@@ -49,16 +49,18 @@ const useSitePrompt = (jobs, {mayRequestPermission = false} = {}) => {
     }
   });
 
-  const nearbyJobs = candidateJobs.filter(
+  const nearbyJobs = locatedJobs.filter(
     job => position && isAtSite(position, job.workOrder),
   );
-  const candidates = nearbyJobs.some(isRunning)
+  const unansweredJobs = nearbyJobs.some(isRunning)
     ? []
     : nearbyJobs.filter(job => !isAnswered(job));
 
   return {
-    job: candidates.find(job => !hasEnded(job, Date.now())) ?? candidates[0],
-    dismissPrompt: () => dispatch(arrivalAnswered(getIds(candidates))),
+    job:
+      unansweredJobs.find(job => !hasEnded(job, Date.now())) ??
+      unansweredJobs[0],
+    dismissPrompt: () => dispatch(arrivalAnswered(getIds(unansweredJobs))),
   };
 };
 

@@ -104,6 +104,18 @@ describe('on Jobs', () => {
 
     expect(stopWatching).toHaveBeenCalled();
   });
+
+  test('stops following the position when the session ends', async () => {
+    const stopWatching = jest.fn();
+    geolocation.watchPosition.mockReturnValue(stopWatching);
+    await openJobs();
+
+    phone.server.db.sessions = {};
+    act(() => setAppState('active'));
+    await flushPromises();
+
+    expect(stopWatching).toHaveBeenCalled();
+  });
 });
 
 describe('on Job Detail', () => {

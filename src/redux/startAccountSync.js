@@ -42,10 +42,11 @@ export const startAccountSync = ({dispatch, getState}, {device, http}) => {
   /** Lists the topics to refresh when the socket opens, since earlier changes were not announced. */
   const listMissedTopics = ({unchangedMs}) => {
     const state = getState();
-    if (selectIsOffline(state)) {
+    const elapsedMs = Date.now() - refreshedAt;
+    // `elapsedMs` is negative after the device clock was set back.
+    if (selectIsOffline(state) || elapsedMs < 0) {
       return TOPICS;
     }
-    const elapsedMs = Date.now() - refreshedAt;
     // An action accepted before a restart leaves the queue only with a refresh.
     const acceptedTopics = selectOwnActions(state)
       .filter(action => action.isAccepted)

@@ -66,6 +66,21 @@ describe('a socket that becomes ready', () => {
     expect(countJobRequests()).toBe(2);
   });
 
+  test('refetches when the server sends no unchangedMs', async () => {
+    phone.device.pushGateway.emitMessage({type: 'ready'});
+    await advanceTime(500);
+
+    expect(countJobRequests()).toBe(2);
+  });
+
+  test('refetches after the device clock was set back', async () => {
+    jest.setSystemTime(Date.now() - 60_000);
+
+    await emitReady({unchangedMs: {jobs: 900}});
+
+    expect(countJobRequests()).toBe(2);
+  });
+
   test('refetches when the requests before it got no answer', async () => {
     phone.server.isOffline = true;
     setAppState('active');

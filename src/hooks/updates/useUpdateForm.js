@@ -5,6 +5,7 @@ import useMe from '~hooks/useMe';
 import useSaveForm from '~hooks/useSaveForm';
 import {useDevice} from '~providers/DeviceProvider';
 import {draftRemoved, draftSaved, selectDraft} from '~redux/slices/draftsSlice';
+import {removeDraft} from '~redux/thunks/drafts';
 import {enqueueAction} from '~redux/thunks/queue';
 import {buildPostUpdateAction} from '~services/updateService';
 
@@ -31,7 +32,7 @@ const useUpdateForm = feed => {
         {photos, author, subject},
       );
       await dispatch(enqueueAction(action));
-      dispatch(draftRemoved(draftKey));
+      dispatch(removeDraft(draftKey));
     },
   });
   const {getValues, reset, watch} = form;
@@ -60,7 +61,7 @@ const useUpdateForm = feed => {
   }, [watch]);
 
   const discardDraft = () => {
-    dispatch(draftRemoved(draftKey));
+    dispatch(removeDraft(draftKey));
     Promise.allSettled(
       draftValues.photos.map(({file}) => fileStore.remove(file.path)),
     );

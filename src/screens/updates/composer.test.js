@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildJob} from '../../../dev/fakeServer/jobs';
 import {addOutboxFile} from '../../../dev/jest/fakeDevice';
 import {renderApp} from '../../../dev/jest/renderApp';
@@ -162,6 +162,18 @@ describe('a draft', () => {
     expect(screen.queryByText(DRAFT_BAR)).toBeNull();
   });
 
+  test('leaves the disk once queued, even while Android pauses timers', async () => {
+    const {rows} = device.keyValueStore;
+    await phone.setOffline(true);
+
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', {name: 'Post update'})),
+    );
+
+    expect(rows.get('crewsquare:pendingActions')).toContain('Units are in');
+    expect(rows.get('crewsquare:drafts')).not.toContain('Units are in');
+  });
+
   test('is deleted with its files on Discard', async () => {
     await restartApp();
     await pressButton(DRAFT_BAR);
@@ -192,13 +204,35 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Update')).toHaveDisplayValue('');
   });
 
-  test('is hidden from another account, which keeps its files', async () => {
+  test('is not offered to another account', async () => {
+    await restartApp({signInAs: 'field2'});
+
+    expect(screen.queryByText(DRAFT_BAR)).toBeNull();
+  });
+
+  test('does not fill the composer of another account', async () => {
     await restartApp({signInAs: 'field2', link: 'jobs/job'});
 
     await pressButton('Add update');
 
     expect(screen.getByLabelText('Update')).toHaveDisplayValue('');
+  });
+
+  test('keeps its files while another account is signed in', async () => {
+    await restartApp({signInAs: 'field2'});
+
     expect(listOutboxPaths()).toHaveLength(2);
+  });
+
+  test('returns after a sign-out', async () => {
+    await restartApp({link: 'me'});
+    await pressButton('Sign out');
+    await pressButton('Sign in with your company');
+    await phone.completeLogin('field');
+
+    await pressButton(DRAFT_BAR);
+
+    expect(screen.getByLabelText('Update')).toHaveDisplayValue('Units are in');
   });
 
   test('keeps its files while the drafts are unreadable', async () => {

@@ -50,9 +50,9 @@ func NewSender(smtpURL, mailFrom string) (*Sender, error) {
 		options = append(options, gomail.WithPort(port))
 	}
 	if password, ok := server.User.Password(); ok {
-		// The connection is encrypted or local. Left to choose, go-mail prefers NTLM and CRAM-MD5,
-		// which a server can advertise without being able to check every account with them.
-		options = append(options, gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin),
+		// Left to choose, go-mail prefers NTLM and CRAM-MD5, which a server can advertise without being able to
+		// check every account with them. TLS is required above except on loopback, of which go-mail knows only localhost.
+		options = append(options, gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlainNoEnc, gomail.SMTPAuthLoginNoEnc),
 			gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
 	}
 	return &Sender{host: server.Hostname(), options: options, from: from}, nil

@@ -72,6 +72,15 @@ func TestLoopbackServerGetsTheLoginWithoutTLS(t *testing.T) {
 	assert.Len(t, server.deliveries, 1)
 }
 
+func TestLoopbackAddressOtherThanLocalhostGetsTheLoginWithoutTLS(t *testing.T) {
+	server := startSubmissionServer(t, noTLS, "CRAM-MD5", "PLAIN")
+
+	_, err := sendTestEmail(t, buildURL("smtp", "127.0.1.1", password), server.redirectDial())
+
+	require.NoError(t, err)
+	assert.Len(t, server.deliveries, 1)
+}
+
 func TestRemoteServerWithoutSTARTTLSIsRefused(t *testing.T) {
 	server := startSubmissionServer(t, noTLS, "PLAIN")
 

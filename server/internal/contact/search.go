@@ -16,10 +16,8 @@ import (
 	"crewsquare/internal/pagination"
 )
 
-const (
-	// The last digits of a number are the same with a country code, a trunk prefix or neither.
-	maxPhoneKeyLength = 9
-)
+// The last digits of a number are the same with a country code, a trunk prefix or neither.
+const maxPhoneKeyLength = 9
 
 var (
 	phoneSearchPattern = regexp.MustCompile(`^[\d\s()+./-]+$`)

@@ -6,11 +6,11 @@ import (
 	"fmt"
 	"slices"
 
-	"crewsquare/internal/model"
-
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+
+	"crewsquare/internal/model"
 )
 
 // Channel is the PostgreSQL NOTIFY channel that carries events.

@@ -19,6 +19,18 @@ func TestNewCompanyHasTheDefaultOvertimeRules(t *testing.T) {
 	assert.Equal(t, time.Monday, actual.PeriodAnchor.Weekday())
 }
 
+func TestEmailIsNotConfiguredWithoutAnSMTPServer(t *testing.T) {
+	admin := testserver.New(t).CreateCompany().Admin
+
+	assert.False(t, testserver.Decode[openapi.Company](admin.Get("/company")).IsEmailConfigured)
+}
+
+func TestEmailIsConfiguredWithAnSMTPServer(t *testing.T) {
+	admin := testserver.New(t, testserver.NewMailbox(t).Configure).CreateCompany().Admin
+
+	assert.True(t, testserver.Decode[openapi.Company](admin.Get("/company")).IsEmailConfigured)
+}
+
 func TestUpdateChangesOnlyTheGivenSettings(t *testing.T) {
 	admin := testserver.New(t).CreateCompany().Admin
 	expected := testserver.Decode[openapi.Company](admin.Get("/company"))

@@ -2,6 +2,7 @@ package notification_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -82,6 +83,28 @@ func TestUndeliveredNoticesGoOutOnceInOneEmail(t *testing.T) {
 	require.Len(t, messages, 1)
 	assert.Equal(t, company.Field.Email, messages[0].Recipient)
 	assert.Contains(t, messages[0].Source, "New job: Fit units\r\nNew job: Hang doors")
+}
+
+func TestEachEmployeesEmailHasOnlyTheirOwnNotices(t *testing.T) {
+	mailbox := testserver.NewMailbox(t)
+	server := testserver.New(t, mailbox.Configure)
+	company := server.CreateCompany()
+	notifyFieldUser(t, company, "New job: Fit units")
+	require.NoError(t, notification.CreateForOffice(server.DB, company.ID, notification.Draft{Type: "test", Text: "Handover signed"}))
+
+	server.AdvanceTime(notification.ConfirmationTimeout)
+	server.RunScans()
+
+	actual := map[string][]string{}
+	for _, message := range mailbox.ListMessages() {
+		for _, text := range []string{"Fit units", "Handover signed"} {
+			if strings.Contains(message.Source, text) {
+				actual[text] = append(actual[text], message.Recipient)
+			}
+		}
+	}
+	assert.Equal(t, []string{company.Field.Email}, actual["Fit units"])
+	assert.ElementsMatch(t, []string{company.Admin.Email, company.Office.Email}, actual["Handover signed"])
 }
 
 func TestNoticeReadInTheAppIsNotEmailed(t *testing.T) {

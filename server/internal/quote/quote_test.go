@@ -115,11 +115,26 @@ func TestInvalidLinesAreRefused(t *testing.T) {
 	postQuote(company, buildLine("Item", "1.0005", "1", "0")).RequireFieldError("lines.0.quantity", "invalid")
 	postQuote(company, buildLine("Item", "1", "-1", "0")).RequireFieldError("lines.0.unitPrice", "invalid")
 	postQuote(company, buildLine("Item", "1", "1", "10")).RequireFieldError("lines.0.taxRate", "invalid")
+	postQuote(company, buildLine("Item", "1", "1.005", "0")).RequireFieldError("lines.0.unitPrice", "invalid")
+	postQuote(company, buildLine("Item", "1", "1", "0.099755")).RequireFieldError("lines.0.taxRate", "invalid")
+	postQuote(company, lo.Assign(line, testserver.JSON{"unitPrice": 1.5})).RequireFieldError("lines.0.unitPrice", "invalid")
 	postQuote(company, line, line).RequireFieldError("lines.1.id", "invalid")
 	postQuote(company, slices.Repeat([]testserver.JSON{line}, 501)...).RequireFieldError("lines", "too_many")
 	postQuote(company, buildLine("Item", "1", "500000000000", "1")).RequireFieldError("total", "too_large")
 
 	assert.Zero(t, company.Server.CountRows("quotes"))
+}
+
+func TestQuoteHolds500Lines(t *testing.T) {
+	lines := lo.Times(500, func(int) testserver.JSON { return buildPanelLine() })
+
+	assert.Len(t, createQuote(testserver.New(t).CreateCompany(), lines...).Lines, 500)
+}
+
+func TestLargestTotalIsExact(t *testing.T) {
+	actual := createQuote(testserver.New(t).CreateCompany(), buildLine("Item", "1", "999999999999.99", "0"))
+
+	assert.Equal(t, "999999999999.99", actual.Total)
 }
 
 func TestCreateRefusesAnArchivedContact(t *testing.T) {

@@ -66,12 +66,42 @@ func TestCancellingTheLastAssignmentReopensTheWorkOrder(t *testing.T) {
 	assert.Equal(t, model.WorkOrderOpen, f.getWorkOrderStatus())
 }
 
+func TestWorkOrderStaysScheduledWhileAnotherAssignmentIsActive(t *testing.T) {
+	f := newFixture(t)
+	assignment := f.postAssignment(f.Field, "16T09:00", "16T12:00")
+	f.postAssignment(f.Field, "17T09:00", "17T12:00")
+
+	f.Office.Delete(buildPath(assignment.ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, model.WorkOrderScheduled, f.getWorkOrderStatus())
+}
+
+func TestWorkOrderWithTimeIsInProgressWithoutAnAssignment(t *testing.T) {
+	f := newFixture(t)
+	assignment := f.postAssignment(f.Field, "16T09:00", "16T12:00")
+	f.CreateTimeEntry(f.Field, f.workOrder, formatInstant("15T09:00"), formatInstant("15T10:00"))
+
+	f.Office.Delete(buildPath(assignment.ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, model.WorkOrderInProgress, f.getWorkOrderStatus())
+}
+
 func TestCancellationOfAnEarlierVersionIsStale(t *testing.T) {
 	f := newFixture(t)
 	path := buildPath(f.insertAssignment(f.Field, "16T09:00", "16T12:00").ID)
 	f.Admin.Patch(path, buildMove(1, "17T09:00", "17T12:00")).RequireStatus(http.StatusOK)
 
 	f.Office.Delete(path+"?version=1").RequireProblem(http.StatusConflict, "stale_version")
+}
+
+func TestReassignmentCancelsTheAssignmentAndCreatesAnotherInItsWindow(t *testing.T) {
+	f := newFixture(t)
+	original := f.insertAssignment(f.Field, "16T09:00", "16T12:00")
+
+	actual := testserver.Decode[openapi.Assignment](f.Office.Post(buildPath(original.ID)+"/reassign", buildReassignment(f.Office)))
+
+	assert.Equal(t, openapi.AssignmentStatusCancelled, f.getAssignment(original.ID).Status)
+	assert.Equal(t, []any{f.Office.ID, f.workOrder.ID, original.StartAt, original.EndAt}, []any{actual.EmployeeID, actual.WorkOrderID, actual.Start, actual.End})
 }
 
 func TestReassignmentSendsBothNoticesOnceWhenReplayed(t *testing.T) {
@@ -112,6 +142,18 @@ func TestReassignmentToTheSameEmployeeIsRefused(t *testing.T) {
 	assignment := f.insertAssignment(f.Field, "16T09:00", "16T12:00")
 
 	f.Office.Post(buildPath(assignment.ID)+"/reassign", buildReassignment(f.Field)).RequireFieldError("employeeId", "invalid")
+}
+
+func TestEmployeeCountsTheAssignmentsThatDeactivationCancels(t *testing.T) {
+	f := newFixture(t)
+	f.insertAssignment(f.Field, "15T09:00", "15T17:00")
+	f.insertAssignment(f.Field, "16T09:00", "16T12:00")
+	f.insertAssignment(f.Field, "17T09:00", "17T12:00", testserver.CancelAssignment)
+	f.insertAssignment(f.Office, "16T09:00", "16T12:00")
+
+	actual := testserver.Decode[openapi.Employee](f.Admin.Get("/employees/" + f.Field.ID.String()))
+
+	assert.Equal(t, new(1), actual.FutureAssignmentCount)
 }
 
 func TestDeactivationCancelsOnlyTheEmployeesFutureAssignments(t *testing.T) {

@@ -91,6 +91,15 @@ func TestFirstTimeOnADoneWorkOrderMakesItsProjectActive(t *testing.T) {
 	assert.Equal(t, model.ProjectActive, testserver.Reload[model.Project](f.Server, f.workOrder.ProjectID).Status)
 }
 
+func TestFirstTimeLeavesAProjectOnHold(t *testing.T) {
+	f := newFixture(t)
+	f.Office.Patch("/projects/"+f.workOrder.ProjectID.String(), JSON{"version": 1, "status": "on_hold"}).RequireStatus(http.StatusOK)
+
+	f.startTimer("08:00")
+
+	assert.Equal(t, model.ProjectOnHold, testserver.Reload[model.Project](f.Server, f.workOrder.ProjectID).Status)
+}
+
 func TestFinishWhilePausedMarksTheWorkOrderDone(t *testing.T) {
 	f := newFixture(t)
 	timerID := f.startTimer("08:00")

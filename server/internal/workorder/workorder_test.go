@@ -141,3 +141,13 @@ func TestFieldUserSeesTheCrewWithoutHours(t *testing.T) {
 	assert.Contains(t, string(response.Body), "Finn Field")
 	assert.NotContains(t, string(response.Body), "Seconds")
 }
+
+func TestFieldUserDoesNotSeeWhoseTimerIsRunning(t *testing.T) {
+	company := testserver.New(t).CreateCompany()
+	workOrder := createScheduledWorkOrder(company)
+	company.CreateTimeEntry(company.Admin, workOrder, pastStart, pastEnd, testserver.MarkRunning)
+
+	response := company.Field.Get(getPath(workOrder.ID)).RequireStatus(http.StatusOK)
+
+	assert.NotContains(t, string(response.Body), "hasRunningTimer")
+}

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/apperror"
+	"crewsquare/internal/model"
 	"crewsquare/internal/testserver"
 )
 
@@ -81,7 +82,7 @@ func TestNULInAnyTextIsRefusedWithItsField(t *testing.T) {
 func TestJSONBodyPastOneMebibyteIsRefused(t *testing.T) {
 	padding := strings.Repeat("a", mebibyte)
 	checkRefusals(t, func(t *testing.T, o operation, send sendFunc) {
-		if o.isCreate() && len(o.getBodySchema().Properties) > 0 {
+		if o.body != "" && len(o.getBodySchema().Properties) > 0 {
 			assertOverLimit(t, send(func(r *request) { r.body["padding"] = padding }), "body", mebibyte)
 		}
 	})
@@ -100,6 +101,14 @@ func TestRangePast366DaysIsRefused(t *testing.T) {
 		// A list is bounded by its page size instead.
 		if parameters := o.listQueryParameters(); parameters["to"] != nil && parameters["cursor"] == nil {
 			assertOverLimit(t, send(func(r *request) { r.setParameter("to", "2027-06-02") }), "to", 366)
+		}
+	})
+}
+
+func TestRangePast366DaysInABodyIsRefused(t *testing.T) {
+	checkRefusals(t, func(t *testing.T, o operation, send sendFunc) {
+		if o.getKey() == "POST /time-entries/approve-unflagged" {
+			assertOverLimit(t, send(func(r *request) { r.body["from"], r.body["to"] = "2026-06-01", "2027-06-02" }), "to", 366)
 		}
 	})
 }
@@ -149,4 +158,21 @@ func TestEleventhPhotoOfAnUpdateIsRefused(t *testing.T) {
 	assertOverLimit(t, addPhoto(), "file", 10)
 
 	assert.Equal(t, expectedRows, s.readRows())
+}
+
+func TestExportsHoldMoreRowsThanAPage(t *testing.T) {
+	const rowCount = 201
+	company := newServer(t).CreateCompany()
+	workOrder := company.CreateWorkOrder()
+	for range rowCount {
+		company.CreateContact(func(contact *model.Contact) { contact.Name = "Exported" })
+		user := company.CreateUser("Exported", model.RoleField)
+		company.CreateTimeEntry(user, workOrder, "2026-06-12T13:00:00Z", "2026-06-12T16:00:00Z")
+	}
+
+	for _, path := range []string{"/contacts/export", "/reports/export?from=2026-06-08&to=2026-06-14", "/reports/entries/export?from=2026-06-08&to=2026-06-14"} {
+		actual := company.Admin.Get(path).RequireStatus(http.StatusOK).Body
+
+		assert.Equal(t, rowCount, strings.Count(string(actual), "Exported"), path)
+	}
 }

@@ -1,11 +1,15 @@
 package contract_test
 
 import (
+	"net/http"
+	"path"
+	"strings"
 	"testing"
 	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"crewsquare/internal/testserver"
 )
@@ -44,4 +48,26 @@ func TestSimultaneousCopiesOfAWriteSucceedAndApplyOnce(t *testing.T) {
 	forEachOperation(t, replayableWrites, func(t *testing.T, o operation) {
 		assert.Equal(t, countRowsAfterCopies(t, o, 1), countRowsAfterCopies(t, o, 3))
 	})
+}
+
+var versionedEdits = lo.Filter(employeeOperations, func(o operation, _ int) bool {
+	return strings.HasPrefix(o.route, http.MethodPatch) && o.getBodySchema().Properties["version"] != nil
+})
+
+func TestStaleEditGetsTheCurrentRecordAndChangesNothing(t *testing.T) {
+	s := newFullScenario(t, newServer(t))
+	expectedRows := s.readRows()
+	require.NotEmpty(t, versionedEdits)
+
+	forEachOperation(t, versionedEdits, func(t *testing.T, o operation) {
+		request := s.buildRequest(o, nil)
+		request.body["version"] = 99
+		expectedID := lo.Ternary(request.path == "/company", s.ID.String(), path.Base(request.path))
+
+		problem := request.send(s.users[o.allowed[0]].Client).RequireProblem(http.StatusConflict, "stale_version")
+
+		assert.Subset(t, problem["current"], testserver.JSON{"id": expectedID, "version": 1.0})
+	})
+
+	assert.Equal(t, expectedRows, s.readRows())
 }

@@ -1,5 +1,5 @@
 const {LONG_PRESS_MS} = require('../dev/browser/drag');
-const {createFinger} = require('../dev/browser/touch');
+const {createTouchPointer} = require('../dev/browser/touch');
 const {test, expect, findButton, getButton} = require('./support');
 const {assignAsPlanned, createWorkOrder} = require('./support/jobs');
 const {listAssignments} = require('./support/schedule');
@@ -8,12 +8,12 @@ const TOUCH_SCREEN = {hasTouch: true, isMobile: true};
 
 /** Swipes by each of `distances` in turn, from the middle of the week strip. */
 async function swipeWeekStrip(page, distances) {
-  const finger = await createFinger(page);
-  await finger.press(page.getByRole('radio').nth(3));
+  const pointer = await createTouchPointer(page);
+  await pointer.pressCenter(page.getByRole('radio').nth(3));
   for (const distance of distances) {
-    await finger.moveSideways(distance);
+    await pointer.moveBy({x: distance});
   }
-  await finger.release();
+  await pointer.release();
 }
 
 async function openWeekBeforeJob({company, openApp}) {
@@ -62,13 +62,13 @@ test('a drag held at the edge scrolls to a person many screens away', async ({
   const page = await openApp(company.admin, TOUCH_SCREEN);
   const block = findButton(page, /^Fit units, Ana/);
   await block.scrollIntoViewIfNeeded();
-  const finger = await createFinger(page);
+  const pointer = await createTouchPointer(page);
 
-  await finger.press(block);
+  await pointer.pressCenter(block);
   await page.waitForTimeout(LONG_PRESS_MS);
-  await finger.moveSideways(270);
+  await pointer.moveBy({x: 270});
   await expect(page.getByText(/^Zoe Ward · /)).toBeVisible({timeout: 30_000});
-  await finger.release();
+  await pointer.release();
 
   await expect
     .poll(() => listAssignments(company))

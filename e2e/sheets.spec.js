@@ -1,31 +1,15 @@
+const {createTouchPointer} = require('../dev/browser/touch');
 const {test, expect, getButton} = require('./support');
 
-const TOUCH_STEP_COUNT = 6;
-
-/** Drags a finger down from the sheet's title, pausing `stepMs` between its moves. */
-async function dragSheetDown(sheet, {distance, stepMs = 80}) {
-  const page = sheet.page();
+/** Drags down from the sheet's title. */
+async function dragSheetDown(sheet, {distance, durationMs}) {
   const title = sheet.getByRole('heading');
   // Waits for the opening animation to end.
   await title.tap({trial: true});
-  const {x, y} = await title.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const startedAt = Date.now();
-  const sendTouch = (type, step) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      timestamp: (startedAt + step * stepMs) / 1000,
-      touchPoints:
-        type === 'touchEnd'
-          ? []
-          : [{x: x + 10, y: y + 10 + (distance * step) / TOUCH_STEP_COUNT}],
-    });
-
-  await sendTouch('touchStart', 0);
-  for (let step = 1; step <= TOUCH_STEP_COUNT; step += 1) {
-    await sendTouch('touchMove', step);
-  }
-  await sendTouch('touchEnd', TOUCH_STEP_COUNT);
+  const pointer = await createTouchPointer(sheet.page());
+  await pointer.pressCenter(title);
+  await pointer.moveBy({y: distance, durationMs});
+  await pointer.release();
 }
 
 async function openTimerSheet({company, openApp}) {
@@ -46,7 +30,7 @@ test('a long drag closes a sheet', async ({company, openApp}) => {
 test('a short flick closes a sheet', async ({company, openApp}) => {
   const sheet = await openTimerSheet({company, openApp});
 
-  await dragSheetDown(sheet, {distance: 72, stepMs: 8});
+  await dragSheetDown(sheet, {distance: 72, durationMs: 50});
 
   await expect(sheet).toBeHidden();
 });

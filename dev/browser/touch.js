@@ -1,21 +1,30 @@
 const STEP_COUNT = 10;
 
-/** Returns one finger on a page that was opened with `hasTouch`. Playwright itself can only tap. */
-async function createFinger(page) {
+/** Returns one touch pointer on a page that was opened with `hasTouch`. Playwright itself can only tap. */
+async function createTouchPointer(page) {
   const session = await page.context().newCDPSession(page);
-  const sendEvent = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
   let position;
+  // The events carry their own times, so that their velocity does not depend on the machine's load.
+  let timeMs;
+  const sendEvent = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: timeMs / 1000,
+    });
 
   return {
-    async press(locator) {
+    async pressCenter(locator) {
       const {x, y, width, height} = await locator.boundingBox();
       position = {x: x + width / 2, y: y + height / 2};
+      timeMs = Date.now();
       await sendEvent('touchStart', [position]);
     },
-    async moveSideways(distance) {
+    async moveBy({x = 0, y = 0, durationMs = 500}) {
       for (let step = 0; step < STEP_COUNT; step += 1) {
-        position.x += distance / STEP_COUNT;
+        position.x += x / STEP_COUNT;
+        position.y += y / STEP_COUNT;
+        timeMs += durationMs / STEP_COUNT;
         await sendEvent('touchMove', [position]);
       }
     },
@@ -23,4 +32,4 @@ async function createFinger(page) {
   };
 }
 
-module.exports = {createFinger};
+module.exports = {createTouchPointer};

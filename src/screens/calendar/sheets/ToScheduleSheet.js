@@ -33,7 +33,8 @@ const ToScheduleSheet = ({close}) => {
     <BottomSheet
       title="To schedule"
       subtitle="Work orders with nobody assigned"
-      isScrollable={!query.data}>
+      isScrollable={!query.data}
+      isFullHeight={Boolean(searchField)}>
       {searchField && <View style={styles.search}>{searchField}</View>}
       <QueryState query={query} skeleton="rows" isCompact>
         {({items}) => (

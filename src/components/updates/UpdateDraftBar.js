@@ -3,14 +3,14 @@ import last from 'lodash-es/last';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useSelector} from 'react-redux';
 import {Banner} from '~components';
-import {selectOwnDrafts} from '~redux/slices/draftsSlice';
+import {selectDrafts} from '~redux/slices/draftsSlice';
 import {createStyles} from '~theme';
 
 /** Leads back to the latest unposted update, above the tabs, even if its job is no longer listed. */
 const UpdateDraftBar = () => {
   const styles = useStyles();
   const navigation = useNavigation();
-  const feed = useSelector(state => last(selectOwnDrafts(state))?.feed);
+  const feed = useSelector(state => last(selectDrafts(state))?.feed);
 
   if (!feed) {
     return null;

@@ -21,7 +21,6 @@ const useUpdateForm = feed => {
   const author = useMe();
   const draftValues =
     useSelector(state => selectDraft(state, feed))?.values ?? EMPTY_VALUES;
-  const draftKey = {ownerId: author.id, feed};
 
   const form = useSaveForm({
     toFormValues: () => EMPTY_VALUES,
@@ -32,7 +31,7 @@ const useUpdateForm = feed => {
         {photos, author, subject},
       );
       await dispatch(enqueueAction(action));
-      dispatch(removeDraft(draftKey));
+      dispatch(removeDraft(feed));
     },
   });
   const {getValues, reset, watch} = form;
@@ -47,8 +46,8 @@ const useUpdateForm = feed => {
   const storeDraft = useEffectEvent(values =>
     dispatch(
       isEqual(values, EMPTY_VALUES)
-        ? draftRemoved(draftKey)
-        : draftSaved({...draftKey, values}),
+        ? draftRemoved(feed)
+        : draftSaved({feed, values}),
     ),
   );
   useEffect(() => {
@@ -61,7 +60,7 @@ const useUpdateForm = feed => {
   }, [watch]);
 
   const discardDraft = () => {
-    dispatch(removeDraft(draftKey));
+    dispatch(removeDraft(feed));
     Promise.allSettled(
       draftValues.photos.map(({file}) => fileStore.remove(file.path)),
     );

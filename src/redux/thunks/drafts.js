@@ -1,12 +1,12 @@
 import {draftRemoved} from '../slices/draftsSlice';
 
 /**
- * Removes a draft and starts its write at once. A posted draft that stayed on
+ * Removes the draft of `feed` and starts its write at once. A posted draft that stayed on
  * disk would return after a restart, and share its files with the queue.
  */
 export const removeDraft =
-  draftKey =>
+  feed =>
   (dispatch, _getState, {persistence}) => {
-    dispatch(draftRemoved(draftKey));
+    dispatch(draftRemoved(feed));
     persistence.flushSlices();
   };

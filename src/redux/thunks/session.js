@@ -8,6 +8,7 @@ import {
 import {createLocalError} from '~services/apiError';
 import {computeCodeChallenge, createRandomSecret} from '~services/pkce';
 import {arrivalsSlice} from '../slices/arrivalsSlice';
+import {draftsSlice, selectDraftFilePaths} from '../slices/draftsSlice';
 import {notificationsSlice} from '../slices/notificationsSlice';
 import {responseCacheSlices} from '../slices/responseCacheSlice';
 import {
@@ -32,18 +33,20 @@ const rejectWithCode = code => () => Promise.reject(createLocalError(code));
 /** Erases everything of an account except its queue and the queue's files. */
 const eraseAccountData =
   () =>
-  async (dispatch, _getState, {device, persistence}) => {
+  async (dispatch, getState, {device, persistence}) => {
     const slices = [
       arrivalsSlice,
+      draftsSlice,
       notificationsSlice,
       ...responseCacheSlices,
       ...syncedSlices,
     ];
+    const paths = [DOWNLOAD_DIRECTORY, ...selectDraftFilePaths(getState())];
     dispatch(accountDataErased());
     await Promise.all(
       [
         persistence.eraseSlices(slices.map(slice => slice.name)),
-        device.fileStore.remove(DOWNLOAD_DIRECTORY),
+        ...paths.map(path => device.fileStore.remove(path)),
         device.notifier.clearAll(),
       ].map(erasure => erasure.catch(device.crashReporter.recordError)),
     );
@@ -143,7 +146,7 @@ export const completeLogin =
     await dispatch(loadAccount());
   };
 
-/** Returns to Sign-in after a 401. The queue and the cache stay. */
+/** Returns to Sign-in after a 401. The queue, the drafts and the cache stay. */
 export const expireSession = () => async (dispatch, _getState, extra) => {
   dispatch(sessionExpired());
   await clearToken(extra);

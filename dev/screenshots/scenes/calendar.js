@@ -1,6 +1,6 @@
 const {getButton, pickTime} = require('../../browser/actions');
 const {dragOverTarget} = require('../../browser/drag');
-const {chooseOption, pressButtons} = require('../sceneSteps');
+const {chooseOption, editResponses, pressButtons} = require('../sceneSteps');
 const {FORM_STATES, LIST_STATES, SAVE_STATES} = require('../states');
 
 const findButton = (page, name) => page.getByRole('button', {name}).first();
@@ -81,6 +81,20 @@ const scenes = [
     name: 'to-schedule',
     sheet: 'ToScheduleSheet',
     steps: ({page}) => findButton(page, /^To schedule/).click(),
+  },
+  {
+    name: 'to-schedule-search',
+    beforeOpen: ({page}) =>
+      editResponses(page, '**/api/work-orders?status=open&*', body => ({
+        ...body,
+        items: ['a', 'b', 'c', 'd', 'e'].flatMap(suffix =>
+          body.items.map(item => ({...item, id: item.id + suffix})),
+        ),
+      })),
+    async steps({page}) {
+      await findButton(page, /^To schedule/).click();
+      await page.getByLabel('Search work orders').fill('mirrors');
+    },
   },
   {
     name: 'assignment',

@@ -3,10 +3,11 @@ import min from 'lodash-es/min';
 import sortBy from 'lodash-es/sortBy';
 import {addSeconds, countSecondsBetween, SECONDS_PER_HOUR} from './localDate';
 
-const MAX_ENTRY_SECONDS = 24 * SECONDS_PER_HOUR;
+export const MAX_ENTRY_SECONDS = 24 * SECONDS_PER_HOUR;
 const DEFAULT_ENTRY_SECONDS = SECONDS_PER_HOUR;
 const MIN_GAP_SECONDS = 5 * 60;
 const MAX_GAP_SECONDS = 8 * SECONDS_PER_HOUR;
+const FORGOTTEN_TIMER_FLAGS = ['auto_stopped', 'long_duration'];
 
 const truncateToMinute = instant =>
   addSeconds(instant, -new Date(instant).getUTCSeconds());
@@ -69,6 +70,19 @@ export const suggestTimes = (entries, now) => {
 
 export const needsReview = entry =>
   entry.flags.length > 0 && entry.status !== 'approved';
+
+/** Returns the part of a forgotten timer after midnight, if moving the end of `original` to `end` cuts it off. */
+export const findTimerRemainder = (end, {entries, original}) =>
+  original && end < original.end
+    ? entries.find(
+        entry =>
+          entry.timerId === original.timerId &&
+          entry.start === original.end &&
+          entry.status === 'submitted' &&
+          !entry.isLocked &&
+          entry.flags.some(flag => FORGOTTEN_TIMER_FLAGS.includes(flag)),
+      )
+    : undefined;
 
 /** Returns why the employee cannot correct their own entry, as an error code, or null. */
 export const findLockCode = (entry, activeTimer) => {

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {DateTimeField, PickerField, TextField} from '~components';
+import {DateTimeField, PickerField, SwitchField, TextField} from '~components';
 import {
   addDays,
   combineDateAndTime,
@@ -10,7 +10,12 @@ import {
   getLocalTime,
   toInstant,
 } from '~domain/localDate';
-import {alignStart, findTimesError} from '~domain/timeEntryRules';
+import {
+  alignStart,
+  findTimerRemainder,
+  findTimesError,
+  MAX_ENTRY_SECONDS,
+} from '~domain/timeEntryRules';
 import {getTarget} from '~domain/timers';
 import useTimeTargetPicker from '~hooks/time/useTimeTargetPicker';
 import useCompany from '~hooks/useCompany';
@@ -30,10 +35,11 @@ export const toEntryFormValues = entry => ({
   end: entry.end ?? '',
   note: entry.note ?? '',
   editReason: '',
+  deletesRemainder: true,
 });
 
 /** The inverse of toEntryFormValues. A target member is null where it must replace an entry's. */
-export const toEntryFields = ({target, ...values}) => ({
+export const toEntryFields = ({target, deletesRemainder, ...values}) => ({
   workOrderId: null,
   workOrderTitle: null,
   projectName: null,
@@ -42,13 +48,18 @@ export const toEntryFields = ({target, ...values}) => ({
   ...values,
 });
 
+/** Returns the entry that the form's `values` ask to delete with their correction, if any. */
+export const findRemainderToDelete = (values, {entries, original}) =>
+  values.deletesRemainder &&
+  findTimerRemainder(values.end, {entries, original});
+
 /**
  * The job, start, end and note of an entry, inside a Form. The times are checked
  * against `entries`, the employee's others; `original` is the entry being corrected.
  */
 const TimeEntryFields = ({entries, original}) => {
   const {timeZone} = useCompany();
-  const {formatTimeRange} = useFormat();
+  const {formatDay, formatTimeRange} = useFormat();
   const {formState, setValue, trigger} = useFormContext();
   const [start, end] = useWatch({name: ['start', 'end']});
   const pickTarget = useTimeTargetPicker();
@@ -66,25 +77,37 @@ const TimeEntryFields = ({entries, original}) => {
     return error && getErrorMessage(error);
   };
 
+  const getDate = instant => getLocalDate(instant, timeZone);
+  const setEnd = (date, instant) =>
+    setValue(
+      'end',
+      combineDateAndTime(date, getLocalTime(instant, timeZone), timeZone),
+      {shouldDirty: true, shouldValidate: formState.isSubmitted},
+    );
+
   // A new start date takes the end's date along.
   const followStart = newStart => {
     const otherEntries = entries.filter(({id}) => id !== original?.id);
     setValue('start', alignStart(newStart, otherEntries), {shouldDirty: true});
-    const getDate = instant => getLocalDate(instant, timeZone);
     const dayCount =
       start && end ? countDaysBetween(getDate(start), getDate(newStart)) : 0;
     if (dayCount !== 0) {
-      const date = addDays(getDate(end), dayCount);
-      const time = getLocalTime(end, timeZone);
-      setValue('end', combineDateAndTime(date, time, timeZone), {
-        shouldDirty: true,
-      });
+      setEnd(addDays(getDate(end), dayCount), end);
     }
     if (formState.isSubmitted) {
       trigger('end');
     }
   };
 
+  // An entry cut at midnight ends on the next date, but a new end time of 4:30 PM means the start's date.
+  const correctEndDate = newEnd => {
+    const hasSameDate = start && end && getDate(newEnd) === getDate(end);
+    if (hasSameDate && countSecondsBetween(start, newEnd) > MAX_ENTRY_SECONDS) {
+      setEnd(getDate(start), newEnd);
+    }
+  };
+
+  const remainder = findTimerRemainder(end, {entries, original});
   const seconds = start && end ? countSecondsBetween(start, end) : 0;
 
   return (
@@ -110,8 +133,19 @@ const TimeEntryFields = ({entries, original}) => {
         required
         maximumDate={today}
         validate={validateEnd}
+        onChange={correctEndDate}
         hint={seconds > 0 ? `${formatDuration(seconds)} in total` : undefined}
       />
+      {remainder && (
+        <SwitchField
+          name="deletesRemainder"
+          label="Delete the rest of this timer"
+          hint={`${formatDay(remainder.start)}, ${formatTimeRange(
+            remainder.start,
+            remainder.end,
+          )}`}
+        />
+      )}
       <TextField name="note" label="Note" multiline />
     </>
   );

@@ -1,6 +1,7 @@
 import {FormSheet} from '~components';
 import TimeEntryFields, {
   ENTRY_FIELD_NAMES,
+  findRemainderToDelete,
   toEntryFields,
   toEntryFormValues,
 } from '~components/time/TimeEntryFields';
@@ -9,6 +10,7 @@ import {toEntryRequest} from '~services/timeEntryService';
 import {
   useAddEmployeeTimeMutation,
   useCorrectTimeEntryMutation,
+  useDeleteEmployeeTimeMutation,
 } from '~services/timeReviewService';
 import ReasonField from './ReasonField';
 
@@ -18,6 +20,7 @@ const toRequest = values => toEntryRequest(toEntryFields(values));
 const EntryFormSheet = ({entry, employee, draft, entries}) => {
   const [addEmployeeTime] = useAddEmployeeTimeMutation();
   const [correctTimeEntry] = useCorrectTimeEntryMutation();
+  const [deleteEmployeeTime] = useDeleteEmployeeTimeMutation();
   const form = useSaveForm({
     record: entry,
     toFormValues: record => toEntryFormValues(record ?? draft),
@@ -30,6 +33,18 @@ const EntryFormSheet = ({entry, employee, draft, entries}) => {
       }).unwrap(),
     onSave: (values, target) =>
       correctTimeEntry({...toRequest(values), ...target}).unwrap(),
+    afterSave: async (_, values) => {
+      const remainder = findRemainderToDelete(values, {
+        entries,
+        original: entry,
+      });
+      if (remainder) {
+        await deleteEmployeeTime({
+          id: remainder.id,
+          editReason: values.editReason,
+        }).unwrap();
+      }
+    },
   });
 
   return (

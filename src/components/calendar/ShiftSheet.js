@@ -14,8 +14,11 @@ import useToday from '~hooks/useToday';
 import {formatCount} from '~utils/numberFormat';
 import {joinDetails} from '~utils/textFormat';
 
-/** Moves all of `assignments`, a work order's remaining ones in order, to start on another day. */
-const ShiftSheet = ({assignments}) => {
+/**
+ * Moves all of `assignments`, a work order's remaining ones in order, to start on
+ * another day. `plannedDate` is the day that the work order itself has just moved to.
+ */
+const ShiftSheet = ({assignments, plannedDate}) => {
   const {timeZone} = useCompany();
   const {formatDay} = useFormat();
   const actions = useAssignmentActions();
@@ -23,8 +26,8 @@ const ShiftSheet = ({assignments}) => {
 
   const form = useSaveForm({
     toFormValues: () => ({
-      firstDate: addWeekdays(dates[0], 1),
-      skipsWeekends: !dates.some(isWeekend),
+      firstDate: plannedDate ?? addWeekdays(dates[0], 1),
+      skipsWeekends: ![...dates, plannedDate ?? dates[0]].some(isWeekend),
     }),
     onSave: values =>
       actions.shiftAssignments(shiftAssignments(assignments, values, timeZone)),
@@ -39,7 +42,7 @@ const ShiftSheet = ({assignments}) => {
 
   return (
     <FormSheet
-      title="Move remaining days"
+      title={plannedDate ? 'Move the crew too?' : 'Move remaining days'}
       subtitle={joinDetails(
         assignments[0].workOrderTitle,
         'Times and crew stay the same',

@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
 import {
   DateTimeField,
   DecimalField,
@@ -7,6 +9,7 @@ import {
   TextField,
 } from '~components';
 import {addSeconds, countSecondsBetween} from '~domain/localDate';
+import useCrewShiftOffer from '~hooks/workOrders/useCrewShiftOffer';
 import useWorkOrderForm from '~hooks/workOrders/useWorkOrderForm';
 import {useGetProjectQuery} from '~services/projectService';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
@@ -21,9 +24,21 @@ const validateEnd = (plannedEnd, {plannedStart}) =>
   countSecondsBetween(plannedStart, plannedEnd) <= 0 &&
   getErrorMessage({code: 'before_start'});
 
-const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
+const WorkOrderForm = ({title, project, workOrder}) => {
+  const navigation = useNavigation();
   const form = useWorkOrderForm({project, workOrder});
   const [plannedStart, plannedEnd] = form.watch(['plannedStart', 'plannedEnd']);
+  const [previousStart] = useState(plannedStart);
+  const offerCrewShift = useCrewShiftOffer(workOrder?.id);
+
+  const leaveForm = async saved => {
+    if (workOrder) {
+      await offerCrewShift(previousStart, saved.plannedStart);
+      navigation.goBack();
+    } else {
+      navigation.replace('WorkOrderDetail', {workOrderId: saved.id});
+    }
+  };
 
   const keepDuration = newStart =>
     form.setValue(
@@ -38,7 +53,7 @@ const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
       subtitle={workOrder?.projectName ?? project.name}
       form={form}
       successMessage="Work order saved"
-      onSaved={onSaved}>
+      onSaved={leaveForm}>
       <TextField name="title" label="Title" required />
       <TextField name="instructions" label="Instructions" multiline />
       <DateTimeField
@@ -67,14 +82,12 @@ const WorkOrderForm = ({title, project, workOrder, onSaved}) => {
 };
 
 /** Edits the work order `workOrderId`, or adds one to the project `projectId`, whose site and plan give the defaults. */
-const WorkOrderFormScreen = ({navigation, route}) => {
+const WorkOrderFormScreen = ({route}) => {
   const {projectId, workOrderId} = route.params;
   const workOrderQuery = useGetWorkOrderQuery(workOrderId ?? skipToken);
   const projectQuery = useGetProjectQuery(workOrderId ? skipToken : projectId);
   const query = workOrderId ? workOrderQuery : projectQuery;
   const title = workOrderId ? 'Edit work order' : 'New work order';
-  const openCreated = ({id}) =>
-    navigation.replace('WorkOrderDetail', {workOrderId: id});
 
   if (!query.data) {
     return <Screen title={title} query={query} />;
@@ -84,7 +97,6 @@ const WorkOrderFormScreen = ({navigation, route}) => {
       title={title}
       project={projectQuery.data}
       workOrder={workOrderQuery.data}
-      onSaved={workOrderId ? undefined : openCreated}
     />
   );
 };

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildProject} from '../../../dev/fakeServer/projects';
+import {buildAssignment} from '../../../dev/fakeServer/schedule';
 import {
   buildAttachment,
   buildWorkOrder,
@@ -26,8 +27,9 @@ const openNewForm = async () => {
   return phone;
 };
 
-const openEditForm = async () => {
+const openEditForm = async (assignments = []) => {
   const phone = createTestPhone();
+  phone.server.db.assignments.push(...assignments);
   phone.server.db.workOrders.push(buildWorkOrder(SITE));
   phone.server.db.attachments.push(buildAttachment());
   await renderApp(phone, {signInAs: 'office', link: 'work-orders/work-order'});
@@ -217,5 +219,36 @@ describe('attachments', () => {
     await pressButton('Take photo');
 
     expect(screen.getByText(/Allow access to your camera/)).toBeOnTheScreen();
+  });
+});
+
+describe('a scheduled work order', () => {
+  const savePlannedStart = async (name, instant) => {
+    const phone = await openEditForm([
+      buildAssignment({
+        start: '2027-01-12T16:00:00Z',
+        end: '2027-01-12T20:00:00Z',
+      }),
+    ]);
+    await pickInstant(name, instant);
+    await pressButton('Save');
+    return phone.server.db;
+  };
+
+  test('offers to move the crew to its new day', async () => {
+    const db = await savePlannedStart(
+      /^Planned start date/,
+      '2027-01-19T20:00:00Z',
+    );
+
+    await pressButton('Move 1 assignment');
+
+    expect(db.assignments[0].start).toBe('2027-01-19T16:00:00Z');
+  });
+
+  test('closes its form at once when the day stays the same', async () => {
+    await savePlannedStart(/^Planned start time/, '2027-01-12T17:00:00Z');
+
+    expect(screen.queryByText('Edit work order')).toBeNull();
   });
 });

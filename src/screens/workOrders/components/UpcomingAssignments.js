@@ -1,14 +1,9 @@
-import sortBy from 'lodash-es/sortBy';
 import {useState} from 'react';
 import {Button, Group, ListRow, SectionHeader} from '~components';
 import AssignmentSheet from '~components/calendar/AssignmentSheet';
-import {isCancelled} from '~domain/assignments';
-import {hasEnded} from '~domain/jobs';
-import useQueuedAssignments from '~hooks/calendar/useQueuedAssignments';
 import useFormat from '~hooks/useFormat';
-import useNow from '~hooks/useNow';
 import useOverlay from '~hooks/useOverlay';
-import {useListAssignmentsQuery} from '~services/scheduleService';
+import useUpcomingAssignments from '~hooks/workOrders/useUpcomingAssignments';
 
 const INITIAL_ROW_COUNT = 4;
 
@@ -16,19 +11,8 @@ const INITIAL_ROW_COUNT = 4;
 const UpcomingAssignments = ({workOrderId}) => {
   const {formatDateTimeRange} = useFormat();
   const openOverlay = useOverlay();
-  const now = useNow();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const {currentData} = useListAssignmentsQuery({workOrderId});
-  const assignments = sortBy(
-    useQueuedAssignments(currentData?.items),
-    'start',
-    'employeeName',
-  ).filter(
-    item =>
-      item.workOrderId === workOrderId &&
-      !isCancelled(item) &&
-      !hasEnded(item, now),
-  );
+  const assignments = useUpcomingAssignments(workOrderId);
 
   if (assignments.length === 0) {
     return null;

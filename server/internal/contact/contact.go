@@ -76,6 +76,16 @@ func updateContact(tx *gorm.DB, contact model.Contact, patch openapi.ContactPatc
 	return saveContact(tx, contact, changes)
 }
 
+// FillEmail gives the contact id an email address, unless it has one.
+func FillEmail(tx *gorm.DB, companyID, id uuid.UUID, email string) error {
+	var contact model.Contact
+	query := database.ForUpdate(tx).Scopes(database.InCompany(companyID)).Where("id = ? AND email = ''", id).Find(&contact)
+	if query.Error != nil || query.RowsAffected == 0 {
+		return query.Error
+	}
+	return saveContact(tx, contact, database.Changes{"email": email})
+}
+
 // saveContact also tells the crews, whose jobs show the contact.
 func saveContact(tx *gorm.DB, contact model.Contact, changes database.Changes) error {
 	if len(changes) == 0 {

@@ -8,6 +8,8 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
+	"crewsquare/internal/contact"
+	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/mail"
 	"crewsquare/internal/model"
@@ -25,6 +27,7 @@ func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID
 }
 
 // SendEmail queues an email with a signed document's PDF.
+// A client with no email address gets the recipient's.
 func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
 	insert := func(tx *gorm.DB) error { return s.enqueueEmail(tx, caller, id, body) }
 	return idempotent.Create[model.Email](ctx, s.db, caller, body.ID, insert, mail.Get)
@@ -40,6 +43,13 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 	}
 	file, err := renderPDF(caller, document)
 	if err != nil {
+		return err
+	}
+	project, err := database.Find[model.Project](tx, caller.CompanyID, document.ProjectID)
+	if err != nil {
+		return err
+	}
+	if err := contact.FillEmail(tx, caller.CompanyID, project.ContactID, body.Recipient); err != nil {
 		return err
 	}
 	summary := fmt.Sprintf("A signed copy of “%s” for %s is attached.", document.Title, document.ProjectName)

@@ -59,6 +59,15 @@ func TestReplayedEmailSendsThePDFOnce(t *testing.T) {
 	assert.Contains(t, actual[0].Source, "Sign-off.pdf")
 }
 
+func TestRecipientBecomesTheEmailOfAClientWithNone(t *testing.T) {
+	f := newFixture(t, testserver.NewMailbox(t).Configure)
+	path := getPath(f.createSignedDocument())
+
+	f.Office.Post(path+"/emails", testserver.JSON{"id": uuid.New(), "recipient": "dana@example.com"}).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, "dana@example.com", testserver.Decode[openapi.Document](f.Office.Get(path)).ClientEmail)
+}
+
 func TestEmailIsRefusedWithoutSMTP(t *testing.T) {
 	f := newFixture(t)
 

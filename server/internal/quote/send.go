@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewsquare/internal/access"
+	"crewsquare/internal/contact"
 	"crewsquare/internal/database"
 	"crewsquare/internal/idempotent"
 	"crewsquare/internal/mail"
@@ -26,6 +27,7 @@ func (s *Service) GetPDF(ctx context.Context, caller access.Caller, id uuid.UUID
 }
 
 // SendEmail queues an email with the quote's PDF, and marks a draft as sent.
+// A contact with no email address gets the recipient's.
 func (s *Service) SendEmail(ctx context.Context, caller access.Caller, id uuid.UUID, body openapi.NewEmail) (openapi.Email, error) {
 	insert := func(tx *gorm.DB) error { return s.enqueueEmail(tx, caller, id, body) }
 	return idempotent.Create[model.Email](ctx, s.db, caller, body.ID, insert, mail.Get)
@@ -40,6 +42,9 @@ func (s *Service) enqueueEmail(tx *gorm.DB, caller access.Caller, id uuid.UUID, 
 		return mail.NewNotConfiguredError()
 	}
 	if err := markSent(tx, row); err != nil {
+		return err
+	}
+	if err := contact.FillEmail(tx, caller.CompanyID, row.ContactID, body.Recipient); err != nil {
 		return err
 	}
 	quote, err := getQuote(tx, caller, id)

@@ -111,6 +111,17 @@ func TestEmailMarksADraftAsSent(t *testing.T) {
 	assert.Equal(t, openapi.QuoteStatusSent, reloadQuote(company, quote).Status)
 }
 
+func TestFirstRecipientBecomesTheEmailOfAContactWithNone(t *testing.T) {
+	company := testserver.New(t, testserver.NewMailbox(t).Configure).CreateCompany()
+	quote := createQuote(company, buildPanelLine())
+
+	for _, recipient := range []string{"dana@example.com", "architect@example.com"} {
+		company.Office.Post(getPath(quote)+"/emails", testserver.JSON{"id": uuid.New(), "recipient": recipient}).RequireStatus(http.StatusCreated)
+	}
+
+	assert.Equal(t, "dana@example.com", reloadQuote(company, quote).Contact.Email)
+}
+
 func TestRejectedEmailIsListedAsFailed(t *testing.T) {
 	mailbox := testserver.NewMailbox(t)
 	mailbox.RejectRecipients(550)

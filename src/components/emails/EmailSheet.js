@@ -51,11 +51,16 @@ const EmailSheet = ({
         label="To"
         type="email"
         required="Enter an email address."
+        hint={
+          defaultRecipient
+            ? undefined
+            : 'The contact has no email yet, so this one is saved there.'
+        }
       />
       <TextField
         name="message"
         label="Message"
-        hint="Optional. The PDF is attached."
+        hint="Optional. The greeting, your name and the PDF are added for you."
         multiline
       />
     </FormSheet>

@@ -19,6 +19,7 @@ import (
 	"crewsquare/internal/apperror"
 	"crewsquare/internal/config"
 	"crewsquare/internal/database"
+	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 )
@@ -119,10 +120,15 @@ func linkByEmail(db *gorm.DB, account identity) error {
 	if !account.hasVerifiedEmail() {
 		return nil
 	}
-	return db.Model(&model.Employee{}).
+	var employee model.Employee
+	update := db.Model(&employee).Clauses(clause.Returning{}).
 		Where("active AND auth_subject IS NULL AND lower(email) = lower(?)", account.Email).
 		Where("NOT EXISTS (SELECT 1 FROM employees WHERE active AND auth_subject = ?)", account.Subject).
-		Update("auth_subject", account.Subject).Error
+		Update("auth_subject", account.Subject)
+	if update.Error != nil || update.RowsAffected == 0 {
+		return update.Error
+	}
+	return live.PublishToOffice(db, employee.CompanyID, live.Employees)
 }
 
 func buildAppRedirect(attempt model.LoginAttempt, name, value string) (string, error) {

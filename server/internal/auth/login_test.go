@@ -15,6 +15,7 @@ import (
 	"golang.org/x/oauth2"
 
 	"crewsquare/internal/config"
+	"crewsquare/internal/live"
 	"crewsquare/internal/model"
 	"crewsquare/internal/openapi"
 	"crewsquare/internal/testserver"
@@ -28,6 +29,7 @@ type loginFixture struct {
 	t        *testing.T
 	provider *mockoidc.MockOIDC
 	browser  *testserver.Client
+	admin    *testserver.User
 }
 
 func newLoginFixture(t *testing.T) loginFixture {
@@ -39,10 +41,11 @@ func newLoginFixture(t *testing.T) loginFixture {
 		settings.OIDCClientID = provider.ClientID
 		settings.OIDCClientSecret = provider.ClientSecret
 	})
+	company := server.CreateCompany()
 	testserver.Insert(server, model.Employee{
-		Record: server.CreateCompany().NewRecord(), Name: "Marco Ortiz", Email: "Marco@example.com", Role: model.RoleField, Active: true,
+		Record: company.NewRecord(), Name: "Marco Ortiz", Email: "Marco@example.com", Role: model.RoleField, Active: true,
 	})
-	return loginFixture{Server: server, t: t, provider: provider, browser: server.NewClient("")}
+	return loginFixture{Server: server, t: t, provider: provider, browser: server.NewClient(""), admin: company.Admin}
 }
 
 func buildLoginPath(redirectURI string) string {
@@ -90,6 +93,15 @@ func TestFirstSignInLinksTheEmployeeWithTheVerifiedEmail(t *testing.T) {
 	client := newLoginFixture(t).signInAs(marco)
 
 	assert.Equal(t, "Marco Ortiz", testserver.Decode[openapi.Employee](client.Get("/me")).Name)
+}
+
+func TestFirstSignInRefreshesTheOfficesEmployeeList(t *testing.T) {
+	f := newLoginFixture(t)
+	socket := f.admin.Connect()
+
+	f.signInAs(marco)
+
+	assert.Contains(t, socket.WaitForTopic(live.Employees).Topics, live.Employees)
 }
 
 // userInfoAccount has its email at the UserInfo endpoint only, as OpenID Connect allows.

@@ -76,7 +76,7 @@ async function convertQuote(page) {
     'Convert to project',
   );
   await submitSheet(page, {'Project name': 'Alder kitchen'}, 'Create project');
-  await expect(getVisibleText(page, 'Quoted $960.00')).toBeVisible();
+  await expect(getVisibleText(page, 'Quoted $960.00 pre-tax')).toBeVisible();
 }
 
 async function planProject(page, date) {

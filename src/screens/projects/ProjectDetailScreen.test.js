@@ -60,7 +60,9 @@ describe('summary', () => {
       summary: {workedSeconds: 21 * HOUR, quoteSubtotal: '2520.00'},
     });
 
-    expect(await screen.findByText('Quoted $2,520.00')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Quoted $2,520.00 pre-tax'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -29,7 +29,9 @@ const ProjectSummary = ({project}) => {
               : 'No work orders yet'}
           </Text>
           {quoteSubtotal && (
-            <Text variant="caption">Quoted {formatMoney(quoteSubtotal)}</Text>
+            <Text variant="caption">
+              Quoted {formatMoney(quoteSubtotal)} pre-tax
+            </Text>
           )}
         </Row>
         {hasHours && (

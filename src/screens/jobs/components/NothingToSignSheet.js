@@ -29,7 +29,7 @@ const NothingToSignSheet = ({projectId, close}) => {
       <Text color="textSecondary">
         {isOffice
           ? 'Add a document to the project and send it for signature.'
-          : 'Ask the office to send a document for signature. It shows here as soon as your phone is online.'}
+          : 'Ask the office to send a document for signature. Once they have, and you have signal, tap Collect signature again.'}
       </Text>
       {!isOffice && Boolean(phone) && (
         <Group>

@@ -87,16 +87,22 @@ const useAssignmentActions = () => {
 
   /** `assignments` are one employee's. */
   const cancelAssignments = async assignments => {
-    const [{workOrderTitle, employeeName, start, end}] = assignments;
+    const [{workOrderTitle, employeeId, employeeName, start, end}] =
+      assignments;
     const isSingle = assignments.length === 1;
     const subject = isSingle
       ? 'assignment'
       : `${assignments.length} assignments`;
+    const hasOneEmployee = assignments.every(
+      other => other.employeeId === employeeId,
+    );
     const isConfirmed = await askConfirmation({
-      title: `Cancel ${getFirstName(employeeName)}’s ${subject}?`,
+      title: hasOneEmployee
+        ? `Cancel ${getFirstName(employeeName)}’s ${subject}?`
+        : `Cancel ${subject}?`,
       message: isSingle
         ? `${workOrderTitle}, ${format.formatDateTimeRange(start, end)}.`
-        : 'The rest of each crew stays assigned.',
+        : 'Other assignments stay as they are.',
       confirmLabel: `Cancel ${subject}`,
       cancelLabel: 'Keep',
       isDestructive: true,

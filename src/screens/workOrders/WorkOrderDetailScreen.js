@@ -26,6 +26,7 @@ import useFormat from '~hooks/useFormat';
 import useWorkOrderActions from '~hooks/workOrders/useWorkOrderActions';
 import {useGetWorkOrderQuery} from '~services/workOrderService';
 import {getQueryData, withCurrentData} from '~utils/queryResult';
+import LeftoverAssignmentsBanner from './components/LeftoverAssignmentsBanner';
 import UpcomingAssignments from './components/UpcomingAssignments';
 import WorkOrderAttachments from './components/WorkOrderAttachments';
 import WorkOrderCrew from './components/WorkOrderCrew';
@@ -100,6 +101,9 @@ const WorkOrderDetailScreen = ({navigation, route}) => {
           noun="work order"
           onRestore={() => restoreWorkOrder(workOrder)}
         />
+      )}
+      {workOrder.status === 'done' && (
+        <LeftoverAssignmentsBanner workOrderId={workOrderId} />
       )}
       <Card>
         <HoursProgress

@@ -100,6 +100,23 @@ test('reopens a finished work order', async () => {
   expect(server.db.workOrders[0].status).toBe('open');
 });
 
+test('frees the crew of a work order that was done early', async () => {
+  const {server} = await openWorkOrder({status: 'done'}, [
+    buildAssignment({id: 'started', start: '2027-01-11T15:00:00Z'}),
+    buildAssignment({id: 'own'}),
+    buildAssignment({id: 'colleague', employeeId: 'office'}),
+  ]);
+
+  await pressButton('Free up the crew');
+  await pressButton('Cancel 2 assignments');
+
+  expect(server.db.assignments.map(({status}) => status)).toEqual([
+    'assigned',
+    'cancelled',
+    'cancelled',
+  ]);
+});
+
 test('says how many jobs deleting cancels', async () => {
   await openWorkOrder({futureAssignmentCount: 1});
 

@@ -26,7 +26,10 @@ const PayPeriodScreen = ({route}) => {
       isScrollable={false}
       footer={
         period?.status === 'closed' ? (
-          <ClosedPeriodFooter period={period} />
+          <ClosedPeriodFooter
+            period={period}
+            hasLateChanges={check.totals.hasLateChanges}
+          />
         ) : (
           <OpenPeriodFooter
             period={period}

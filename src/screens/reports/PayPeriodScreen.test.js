@@ -134,6 +134,16 @@ test('a closed period says that late time is not paid yet', async () => {
   ).toBeOnTheScreen();
 });
 
+test('late time leaves the last closing’s export in the history only', async () => {
+  db.closings = [buildClosing()];
+  setReportRow(db, buildReportRow({...PAY, hasLateChanges: true}));
+  await openPeriod();
+
+  expect(screen.getAllByRole('button', {name: /^Export/})).toEqual([
+    screen.getByRole('button', {name: 'Export Payroll as CSV'}),
+  ]);
+});
+
 test('reopens only with a reason, which the history then shows', async () => {
   db.closings = [buildClosing()];
   await openPeriod();
@@ -145,6 +155,13 @@ test('reopens only with a reason, which the history then shows', async () => {
   await pressButton('Reopen period');
 
   expect(await screen.findByText(/“Late phone”/)).toBeOnTheScreen();
+});
+
+test('a reopened period with no changes says where to correct time', async () => {
+  db.closings = [buildClosing({reopenedAt: '2027-01-11T15:30:00Z'})];
+  await openPeriod();
+
+  expect(screen.getByText(/go back to Reports/)).toBeOnTheScreen();
 });
 
 test('a reopened period shows each difference with its sign', async () => {

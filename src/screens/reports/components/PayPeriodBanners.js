@@ -5,7 +5,10 @@ import useFormat from '~hooks/useFormat';
 import {formatMoney} from '~utils/numberFormat';
 import {describeLateChange} from '../reportText';
 
-const describeStatus = ({status}, {totals, unready, payable, currency}) => {
+const describeStatus = (
+  {status},
+  {totals, unready, payments, payable, currency},
+) => {
   if (status === 'closed') {
     return totals.hasLateChanges
       ? {
@@ -20,6 +23,12 @@ const describeStatus = ({status}, {totals, unready, payable, currency}) => {
           message:
             'Its time is locked, and changes to rates or settings don’t alter it.',
         };
+  }
+  if (status === 'reopened' && unready.length + payments.length === 0) {
+    return {
+      message:
+        'Nothing has changed yet. To correct someone’s time, go back to Reports and tap their name.',
+    };
   }
   if (status === 'reopened') {
     return {

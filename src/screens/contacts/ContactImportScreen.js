@@ -30,6 +30,8 @@ const ContactImportScreen = ({route}) => {
   const {file, pickFile, preview, importFile, isImporting} = useContactImport(
     route.params?.file,
   );
+  // The address book hands over a file that the user never sees.
+  const isPickedFile = !route.params?.file;
   const refusal = describeRefusal(preview.error);
   const screenProps = {title: 'Import contacts', subtitle: file?.name};
 
@@ -78,14 +80,16 @@ const ContactImportScreen = ({route}) => {
       skeleton="rows"
       isScrollable={false}
       actions={
-        <HeaderButton
-          icon={FileUp}
-          label="Choose another file"
-          onPress={pickFile}
-        />
+        isPickedFile && (
+          <HeaderButton
+            icon={FileUp}
+            label="Choose another file"
+            onPress={pickFile}
+          />
+        )
       }
       footer={renderFooter}>
-      {report => <ImportPreview report={report} />}
+      {report => <ImportPreview report={report} hasRowNumbers={isPickedFile} />}
     </Screen>
   );
 };

@@ -12,10 +12,11 @@ const openContacts = async () => {
 };
 
 const openAddressBook = async result => {
-  const {device} = await openContacts();
-  device.addressBook.readContacts.mockResolvedValue(result);
+  const phone = await openContacts();
+  phone.device.addressBook.readContacts.mockResolvedValue(result);
   await pressButton('More actions');
   await pressButton('Import from address book');
+  return phone;
 };
 
 test('fills the form from one address book entry', async () => {
@@ -28,6 +29,28 @@ test('fills the form from one address book entry', async () => {
   await pressButton('Continue with 1');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Hana Sato');
+});
+
+test('previews several address book entries with no mention of a file', async () => {
+  const contacts = ['Hana Sato', 'Eli Rosen'].map(name =>
+    buildContact({id: name, name}),
+  );
+  const {server} = await openAddressBook({status: 'granted', contacts});
+  server.setRoute('POST /contacts/import', () => ({
+    addedCount: 1,
+    duplicateCount: 0,
+    refusedCount: 0,
+    ignoredColumns: [],
+    rows: [{rowNumber: 2, name: 'Hana Sato', outcome: 'added'}],
+  }));
+
+  await pressByRole('checkbox', /Hana Sato/);
+  await pressByRole('checkbox', /Eli Rosen/);
+  await pressButton('Continue with 2');
+
+  expect(await screen.findByText('Add 1 contact')).toBeOnTheScreen();
+  expect(screen.queryByText(/Row 2/)).toBeNull();
+  expect(screen.queryByLabelText('Choose another file')).toBeNull();
 });
 
 test('links to Settings when the address book is denied', async () => {

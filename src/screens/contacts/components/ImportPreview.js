@@ -35,11 +35,11 @@ const listFilters = ({addedCount, duplicateCount, refusedCount}) => [
   {value: 'refused', label: 'Refused', count: refusedCount},
 ];
 
-const renderRow = row => (
+const renderRow = (row, hasRowNumber) => (
   <ListRow
     title={row.name || 'No name'}
     subtitle={joinDetails(
-      `Row ${row.rowNumber}`,
+      hasRowNumber && `Row ${row.rowNumber}`,
       row.companyName,
       row.phone,
       row.email,
@@ -55,7 +55,7 @@ const renderRow = row => (
   </ListRow>
 );
 
-const ImportPreview = ({report}) => {
+const ImportPreview = ({report, hasRowNumbers}) => {
   const {refusedCount, ignoredColumns, isEncodingAssumed} = report;
   const [outcome, setOutcome] = useState();
   const rows = useMemo(
@@ -67,7 +67,7 @@ const ImportPreview = ({report}) => {
     <List
       items={rows}
       keyExtractor={row => String(row.rowNumber)}
-      renderItem={renderRow}
+      renderItem={row => renderRow(row, hasRowNumbers)}
       header={
         <>
           {isEncodingAssumed && (

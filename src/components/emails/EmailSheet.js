@@ -52,9 +52,7 @@ const EmailSheet = ({
         type="email"
         required="Enter an email address."
         hint={
-          defaultRecipient
-            ? undefined
-            : 'The contact has no email yet, so this one is saved there.'
+          defaultRecipient ? undefined : 'Also saved as the contact’s email.'
         }
       />
       <TextField

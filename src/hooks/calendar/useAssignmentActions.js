@@ -85,7 +85,6 @@ const useAssignmentActions = () => {
       ),
     );
 
-  /** `assignments` are one employee's. */
   const cancelAssignments = async assignments => {
     const [{workOrderTitle, employeeId, employeeName, start, end}] =
       assignments;

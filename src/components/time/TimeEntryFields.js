@@ -35,7 +35,7 @@ export const toEntryFormValues = entry => ({
   end: entry.end ?? '',
   note: entry.note ?? '',
   editReason: '',
-  deletesRemainder: true,
+  deletesRemainder: false,
 });
 
 /** The inverse of toEntryFormValues. A target member is null where it must replace an entry's. */

@@ -59,17 +59,17 @@ describe.each([
     expect(db.timeEntries[0].end).toBe('2027-01-05T00:30:00Z');
   });
 
-  test('the part after midnight is deleted', async () => {
+  test('the part after midnight can be deleted', async () => {
     const db = await pickEndTime();
+    await pressByRole('switch', SWITCH_NAME);
 
     await pressButton('Save');
 
     expect(db.timeEntries[1].deletedAt).toBeDefined();
   });
 
-  test('the part after midnight can be kept', async () => {
+  test('the part after midnight is kept by default', async () => {
     const db = await pickEndTime();
-    await pressByRole('switch', SWITCH_NAME);
 
     await pressButton('Save');
 

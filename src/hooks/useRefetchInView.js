@@ -9,9 +9,11 @@ import {selectRefreshedAt} from '~redux/slices/topicsSlice';
  */
 const useRefetchInView = ({startedTimeStamp, isFetching, refetch}, topic) => {
   const isFocused = useIsFocused();
-  const isStale = useSelector(
-    state => selectRefreshedAt(state, topic) > startedTimeStamp,
-  );
+  const isStale = useSelector(state => {
+    const refreshedAt = selectRefreshedAt(state, topic);
+    // After the clock is set back, no refetch could start later than `refreshedAt`.
+    return refreshedAt > startedTimeStamp && refreshedAt <= Date.now();
+  });
 
   useEffect(() => {
     if (isFocused && isStale && !isFetching) {

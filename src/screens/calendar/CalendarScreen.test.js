@@ -217,6 +217,19 @@ describe('when someone starts a timer', () => {
     expect(screen.getByLabelText(/^Felix Grant.*on the clock/)).toBeVisible();
   });
 
+  test('causes no refetch loop after the clock is set back', async () => {
+    await startTimer();
+    jest.setSystemTime(Date.now() - 60_000);
+    const requestCount = phone.server.getRequests('GET /calendar').length;
+
+    await act(async () => phone.device.pushGateway.emitChange(['timeOff']));
+    await advanceTime(1000);
+
+    expect(phone.server.getRequests('GET /calendar')).toHaveLength(
+      requestCount + 1,
+    );
+  });
+
   test('is not refetched behind another tab', async () => {
     await pressByRole('tab', /^Contacts/);
     const requestCount = phone.server.getRequests('GET /calendar').length;

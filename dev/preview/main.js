@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {name as appName, version as appVersion} from '../../app.json';
 import App from '../../src/App';
+import logoUrl from '../../src/assets/logo.svg';
 import {applyFontScale} from './applyFontScale';
 import {createDevice} from './device/createDevice';
 import {loadFonts} from './loadFonts';
@@ -13,6 +14,8 @@ const config = {
 };
 
 async function startPreview() {
+  // Vite's dev server resolves no path in index.html that leaves this directory.
+  document.querySelector('link[rel=icon]').href = logoUrl;
   const [device] = await Promise.all([createDevice(config), loadFonts()]);
   applyFontScale();
   AppRegistry.registerComponent(appName, () => App);

@@ -33,9 +33,7 @@ body,
 #splash-screen {
   position: fixed;
   inset: 0;
-  display: grid;
-  place-items: center;
-  background: #11355a;
+  background: url('../../src/assets/logo.svg') center / 96px no-repeat #11355a;
 }
 
 .system-banner,

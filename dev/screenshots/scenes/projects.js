@@ -1,4 +1,9 @@
-const {chooseOption, linkToRecord, pressButtons} = require('../sceneSteps');
+const {
+  chooseOption,
+  editResponses,
+  linkToRecord,
+  pressButtons,
+} = require('../sceneSteps');
 const {DETAIL_STATES, FORM_STATES, SEARCH_STATES} = require('../states');
 
 const kitchen = {link: linkToRecord('projects', 'Alder Street')};
@@ -90,6 +95,15 @@ module.exports = [
     link: linkToRecord('work-orders', 'Fit mirrors'),
   },
   {name: 'work-order-done', link: linkToRecord('work-orders', 'Strip out')},
+  {
+    name: 'work-order-done-early',
+    link: linkToRecord('work-orders', 'Hall storage'),
+    beforeOpen: ({page}) =>
+      editResponses(page, '**/api/work-orders/*', body => ({
+        ...body,
+        status: 'done',
+      })),
+  },
   {
     name: 'work-order-form',
     screen: 'WorkOrderForm',

@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Crewsquare API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Each operation's `x-roles` lists who may call it: a role, `account` (signed
     in, with or without an employee) or `public`. Everyone else is refused.

@@ -1,7 +1,9 @@
+import {StyleSheet} from 'react-native';
 import {Card, Row, Stack, Text} from '~components';
 import HoursProgress from '~components/projects/HoursProgress';
 import {getProjectBadge} from '~domain/projects';
 import useFormat from '~hooks/useFormat';
+import {spacing} from '~theme';
 import {formatCount, formatDuration, formatNumber} from '~utils/numberFormat';
 
 const formatQuoteShare = ({labourCost, quoteSubtotal}) =>
@@ -19,7 +21,7 @@ const ProjectSummary = ({project}) => {
     <Card>
       <HoursProgress {...summary} badge={getProjectBadge(project)} />
       <Stack gap="none">
-        <Row spread wrap>
+        <Row spread wrap gap="none" style={styles.row}>
           <Text variant="caption">
             {workOrderCount > 0
               ? `${doneWorkOrderCount} of ${formatCount(
@@ -28,28 +30,30 @@ const ProjectSummary = ({project}) => {
                 )} done`
               : 'No work orders yet'}
           </Text>
+          {hasHours && (
+            <Text variant="caption">
+              {formatDuration(summary.assignedSeconds)} assigned
+            </Text>
+          )}
+        </Row>
+        <Row spread wrap gap="none" style={styles.row}>
           {quoteSubtotal && (
             <Text variant="caption">
               Quoted {formatMoney(quoteSubtotal)} pre-tax
             </Text>
           )}
-        </Row>
-        {hasHours && (
-          <Row spread wrap>
+          {hasHours && labourCost && (
             <Text variant="caption">
-              {formatDuration(summary.assignedSeconds)} assigned
+              Labor {formatMoney(labourCost)}
+              {formatQuoteShare(summary)}
             </Text>
-            {labourCost && (
-              <Text variant="caption">
-                Labor {formatMoney(labourCost)}
-                {formatQuoteShare(summary)}
-              </Text>
-            )}
-          </Row>
-        )}
+          )}
+        </Row>
       </Stack>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({row: {columnGap: spacing.sm}});
 
 export default ProjectSummary;

@@ -54,7 +54,8 @@ func newScenarioWithOwner(t *testing.T, server *testserver.Server, ownerRole mod
 	owner := company.CreateUser(marker, ownerRole)
 	require.NoError(t, server.DB.Exec("UPDATE companies SET period_anchor = '2026-06-15', pay_period_days = 7 WHERE id = ?", company.ID).Error)
 
-	contact := company.CreateContact(func(row *model.Contact) { row.Name = marker })
+	// With no email, the contact would get a new version from the scenario's emailed quote.
+	contact := company.CreateContact(func(row *model.Contact) { row.Name, row.Email = marker, "client@example.com" })
 	project := company.CreateProject(func(row *model.Project) { row.Name, row.ContactID = marker, contact.ID })
 	workOrder := company.CreateWorkOrder(func(row *model.WorkOrder) { row.Title, row.ProjectID = marker, project.ID })
 	item := testserver.Insert(server, model.ChecklistItem{ID: uuid.New(), CompanyID: company.ID, WorkOrderID: workOrder.ID, Text: marker})

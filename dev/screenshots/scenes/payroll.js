@@ -1,4 +1,9 @@
-const {chooseOption, fillFields, pressButtons} = require('../sceneSteps');
+const {
+  chooseOption,
+  editResponses,
+  fillFields,
+  pressButtons,
+} = require('../sceneSteps');
 const {
   DETAIL_STATES,
   FORM_STATES,
@@ -135,6 +140,15 @@ module.exports = [
   },
   {name: 'period-current', link: linkToPeriod(0)},
   {name: 'period-closed', link: linkToPeriod(-2)},
+  {
+    name: 'period-late',
+    link: linkToPeriod(-2),
+    beforeOpen: ({page}) =>
+      editResponses(page, '**/api/pay-periods/close-check?*', body => ({
+        ...body,
+        totals: {...body.totals, hasLateChanges: true, lateSeconds: 5400},
+      })),
+  },
   {
     name: 'period-reopen',
     sheet: 'ReopenSheet',
